@@ -1,0 +1,6 @@
+export * from './document'
+export * from './lecture'
+export * from './line'
+export * from './medical'
+export * from './meeting'
+export * from './recipe'

@@ -1,0 +1,25 @@
+import * as z from 'zod'
+
+export const idSchema = z.guid().toLowerCase()
+
+export const timestampSchema = z.iso.datetime({ offset: true })
+
+/** A count, an index or a position in milliseconds. It fits PostgreSQL's `integer`. */
+export const countSchema = z.int32().min(0)
+
+export const countCodePoints = (text: string): number => Array.from(text).length
+
+/**
+ * Text that a person typed: trimmed, in composed form, and without NUL or half a surrogate pair,
+ * which PostgreSQL cannot store. Issue messages are codes that the app translates.
+ */
+export const typedText = (maxCodePoints: number): z.ZodString =>
+  z
+    .string()
+    .overwrite((text) => text.replace(/[\0\p{Surrogate}]/gu, ''))
+    .normalize('NFC')
+    .trim()
+    .refine((text) => countCodePoints(text) <= maxCodePoints, {
+      error: 'too_long',
+      params: { limit: maxCodePoints },
+    })

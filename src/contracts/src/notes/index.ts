@@ -1,0 +1,6 @@
+export * from './errors'
+export * from './events'
+export * from './note'
+export * from './segment'
+export * from './share'
+export * from './sync'

@@ -1,0 +1,76 @@
+import * as z from 'zod'
+import { countSchema, idSchema, timestampSchema, typedText } from '../fields'
+import { langSchema } from '../languages'
+import { LIMITS } from '../limits'
+
+export const docTypeSchema = z.enum(['lecture', 'meeting', 'recipe', 'medical', 'general'])
+export type DocType = z.infer<typeof docTypeSchema>
+
+export const noteStateSchema = z.enum(['recording', 'paused', 'interrupted', 'stopped'])
+export type NoteState = z.infer<typeof noteStateSchema>
+
+/** A moment that the listener tapped while recording. */
+export const markSchema = z.object({
+  kind: z.enum(['bookmark', 'decision', 'action']),
+  atMs: countSchema,
+})
+export type Mark = z.infer<typeof markSchema>
+
+export const consentSchema = z.object({ agreedAt: timestampSchema, text: typedText(2000).min(1) })
+export type Consent = z.infer<typeof consentSchema>
+
+/** `PUT /notes/:id`. A field that is left out keeps its value. An empty title means unnamed. */
+export const noteInputSchema = z.object({
+  title: typedText(LIMITS.titleCodePoints),
+  docType: docTypeSchema,
+  sourceLang: langSchema,
+  targetLang: langSchema,
+  state: noteStateSchema.exclude(['stopped']).optional(),
+  /** Whether the transcript is kept translated into `targetLang`, live and afterwards. */
+  translate: z.boolean().optional(),
+  marks: z.array(markSchema).max(2000).optional(),
+  consent: consentSchema.optional(),
+  /** When and where recording began. Together they settle spoken dates such as "tomorrow". */
+  createdAt: timestampSchema.optional(),
+  timeZone: z.string().max(64).optional(),
+})
+export type NoteInput = z.infer<typeof noteInputSchema>
+
+export const noteSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  title: z.string(),
+  docType: docTypeSchema,
+  sourceLang: langSchema,
+  targetLang: langSchema,
+  state: noteStateSchema,
+  translate: z.boolean(),
+  marks: z.array(markSchema),
+  consent: consentSchema.nullable(),
+  timeZone: z.string().nullable(),
+  audioUrl: z.string().nullable(),
+  durationSec: countSchema,
+  /** How much audio the server holds, from the start and without a hole. */
+  audioMs: countSchema,
+  /** The cursor: audio before it has its final text, or was cleared. */
+  transcribedMs: countSchema,
+  transcription: z.enum(['pending', 'done', 'out_of_minutes', 'failed']),
+  /** Why a pending transcription is not moving. */
+  waitingFor: z.enum(['audio', 'engine', 'queue']).nullable(),
+  rawCleared: z.boolean(),
+  /** Rises at Clear and "Transcribe again". Text of an older revision is void. */
+  revision: countSchema,
+  /** The index of the last final segment, or -1. */
+  lastIndex: z.int32(),
+  /** Each rises when the formatted document, or a translation, changes. */
+  documentVersion: countSchema,
+  translationVersion: countSchema,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+})
+export type Note = z.infer<typeof noteSchema>
+
+export const stopSchema = z.object({ chunkCount: countSchema })
+
+/** `id` makes a repeated request harmless. `atMs` defaults to all the audio received. */
+export const clearSchema = z.object({ id: idSchema.optional(), atMs: countSchema.optional() })

@@ -1,0 +1,35 @@
+import * as z from 'zod'
+import { errorBodySchema } from './errors'
+import { noteEvents, noteRequests } from './notes'
+
+export const SOCKET_PATH = '/socket'
+
+/** Close codes. The standard 1009 answers an oversized frame, and 1012 a server that is leaving. */
+export const SOCKET_CLOSE = {
+  malformed: 4400,
+  unauthorized: 4401,
+  tooSlow: 4408,
+  flooding: 4429,
+  failed: 4500,
+} as const
+
+export const socketRequestSchema = z.discriminatedUnion('kind', [
+  /** How a browser, which cannot set a handshake header, presents its token. */
+  z.object({ kind: z.literal('authenticate'), token: z.string().max(2000) }),
+  z.object({ kind: z.literal('ping') }),
+  ...noteRequests,
+])
+export type SocketRequest = z.infer<typeof socketRequestSchema>
+
+export const staleDataSchema = z.enum(['notes', 'entitlement', 'user', 'contacts'])
+export type StaleData = z.infer<typeof staleDataSchema>
+
+export const socketEventSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('pong') }),
+  /** The request of this kind was refused. The socket stays open. */
+  errorBodySchema.extend({ kind: z.literal('refused'), request: z.string() }),
+  /** Something of the signed-in account changed, and is worth fetching again. */
+  z.object({ kind: z.literal('stale'), data: staleDataSchema }),
+  ...noteEvents,
+])
+export type SocketEvent = z.infer<typeof socketEventSchema>
