@@ -1,0 +1,44 @@
+import * as z from 'zod'
+import { type Environment, parseEnvironment } from './environment'
+
+const SECRET_ADVICE =
+  'set it to at least 32 random characters, such as `openssl rand -hex 32` gives.'
+
+const environmentSchema = z.object({
+  DATABASE_URL: z
+    .string('set it to the address of a PostgreSQL database.')
+    .regex(/^postgres(ql)?:\/\//, 'write it as postgres://USER:PASSWORD@HOST:PORT/NAME.'),
+  SESSION_SECRET: z.string(SECRET_ADVICE).min(32, SECRET_ADVICE),
+  ROLE: z.enum(['all', 'api', 'worker']).default('all'),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+})
+
+export abstract class Settings {
+  abstract readonly databaseUrl: string
+  abstract readonly sessionSecret: string
+  abstract readonly role: 'all' | 'api' | 'worker'
+  abstract readonly host: string
+  abstract readonly port: number
+  /** Where people reach this server, without a trailing slash. Links are built on it. */
+  abstract readonly publicUrl: string
+  abstract readonly trustedProxies: number
+  abstract readonly logLevel: string
+}
+
+export function readSettings(environment: Environment): Settings {
+  const given = parseEnvironment(environmentSchema, environment)
+  return {
+    databaseUrl: given.DATABASE_URL,
+    sessionSecret: given.SESSION_SECRET,
+    role: given.ROLE,
+    host: given.HOST,
+    port: given.PORT,
+    publicUrl: given.PUBLIC_URL?.replace(/\/+$/, '') ?? `http://localhost:${given.PORT}`,
+    trustedProxies: given.TRUSTED_PROXIES,
+    logLevel: given.LOG_LEVEL,
+  }
+}

@@ -1,0 +1,9 @@
+/** Something that the operator must put right. Its message is one sentence that says what to do. */
+export class SetupError extends Error {}
+
+/** Ends the process with a setup error's sentence alone, and lets any other error through. */
+export function exitOnSetupError(error: unknown): never {
+  if (!(error instanceof SetupError)) throw error
+  console.error(error.message)
+  process.exit(1)
+}

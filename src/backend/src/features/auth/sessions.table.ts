@@ -1,0 +1,17 @@
+import { index, pgTable, timestamp, uuid } from 'drizzle-orm/pg-core'
+import { users } from '../users/users.table'
+
+/** A token is good only while its row is here. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    usedAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+  },
+  (table) => [index().on(table.userId)]
+)
+
+export type SessionRow = typeof sessions.$inferSelect

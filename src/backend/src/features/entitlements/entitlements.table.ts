@@ -1,0 +1,18 @@
+import type { Amounts, Plan } from '@hearleaf/contracts'
+import { jsonb, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core'
+import { users } from '../users/users.table'
+
+export const entitlements = pgTable('entitlements', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  plan: text().$type<Plan>().notNull(),
+  /** A paid plan that is not renewed by then falls back to the free one. */
+  periodEnd: timestamp({ withTimezone: true }).notNull(),
+  /** How much of each monthly allowance is spent in this period. */
+  used: jsonb().$type<Amounts>().notNull(),
+  /** What is left of the packs. */
+  packs: jsonb().$type<Amounts>().notNull(),
+})
+
+export type Balance = typeof entitlements.$inferSelect

@@ -1,0 +1,33 @@
+import type { Capabilities, Health } from '@hearleaf/contracts'
+import { Injectable } from '@nestjs/common'
+import { Database } from '@/database/database'
+import { Engines } from '@/engines/engines'
+import { Refusal } from '@/http/refusal'
+
+@Injectable()
+export class StatusService {
+  constructor(
+    private readonly engines: Engines,
+    private readonly database: Database
+  ) {}
+
+  async health(): Promise<Health> {
+    await this.database.pool.query('select').catch(() => {
+      throw new Refusal('unavailable', 'PostgreSQL does not answer.')
+    })
+    const states = Object.entries({ ...this.engines }).map(([job, engine]) => [
+      job,
+      engine.status(),
+    ])
+    return { status: 'ok', engines: Object.fromEntries(states) }
+  }
+
+  capabilities(): Capabilities {
+    const { speech, translation, wording } = this.engines
+    return {
+      speech: speech.languages(),
+      translation: translation.pairs(),
+      wording: wording.status().state === 'ready',
+    }
+  }
+}

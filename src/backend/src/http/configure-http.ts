@@ -1,0 +1,39 @@
+import { LIMITS } from '@hearleaf/contracts'
+import type { NestExpressApplication } from '@nestjs/platform-express'
+import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger'
+import type { Request, Response } from 'express'
+import helmet from 'helmet'
+import type { Logger } from 'pino'
+import { pinoHttp } from 'pino-http'
+import { logSerializers } from '@/config/log'
+import type { Settings } from '@/config/settings'
+import { RefusalFilter } from './refusal.filter'
+import { createValidationPipe } from './validation.pipe'
+
+export function configureHttp(app: NestExpressApplication, settings: Settings, log: Logger): void {
+  app.set('trust proxy', settings.trustedProxies)
+  app.use(
+    pinoHttp({
+      logger: log,
+      wrapSerializers: false,
+      // Only the route's pattern is logged: addresses and headers can carry secrets.
+      serializers: {
+        ...logSerializers,
+        req: ({ method }: Request) => ({ method }),
+        res: ({ statusCode, req }: Response) => ({ statusCode, route: req.route?.path }),
+      },
+    })
+  )
+  // Upgrading requests would break the viewer on a server that is reached over plain HTTP.
+  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }))
+  app.useBodyParser('json', { limit: LIMITS.jsonBodyBytes })
+  app.useGlobalPipes(createValidationPipe())
+  app.useGlobalFilters(new RefusalFilter(log))
+
+  const heading = new DocumentBuilder().setTitle('Hearleaf').addBearerAuth().build()
+  SwaggerModule.setup('openapi', app, () => SwaggerModule.createDocument(app, heading), {
+    ui: false,
+    raw: ['json'],
+    jsonDocumentUrl: 'openapi.json',
+  })
+}

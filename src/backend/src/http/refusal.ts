@@ -1,0 +1,19 @@
+import { type ErrorBody, type ErrorCode, ERRORS } from '@hearleaf/contracts'
+
+/** An answer that a client is meant to see, over HTTP or the socket. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string = ERRORS[code][1]
+  ) {
+    super(message)
+  }
+
+  get status(): number {
+    return ERRORS[this.code][0]
+  }
+
+  get body(): ErrorBody {
+    return { code: this.code, message: this.message }
+  }
+}

@@ -1,0 +1,64 @@
+import { type DynamicModule, Module } from '@nestjs/common'
+import { APP_GUARD } from '@nestjs/core'
+import type { Adapters } from '@/adapters'
+import { Log } from '@/config/log'
+import { Settings } from '@/config/settings'
+import { Database } from '@/database/database'
+import { Engines } from '@/engines/engines'
+import { AuthModule } from '@/features/auth/auth.module'
+import { EntitlementsModule } from '@/features/entitlements/entitlements.module'
+import { FormattingModule } from '@/features/formatting/formatting.module'
+import { NotesModule } from '@/features/notes/notes.module'
+import { SharingModule } from '@/features/sharing/sharing.module'
+import { StatusModule } from '@/features/status/status.module'
+import { TranscriptionModule } from '@/features/transcription/transcription.module'
+import { TranslationModule } from '@/features/translation/translation.module'
+import { UsersModule } from '@/features/users/users.module'
+import { AccessGuard } from '@/http/access.guard'
+import { JobRunner } from '@/jobs/job-runner'
+import { Jobs } from '@/jobs/jobs'
+import { MediaStore } from '@/media/media-store'
+import { Bus } from '@/realtime/bus'
+import { SocketRoutes } from '@/realtime/socket-routes'
+import { SocketServer } from '@/realtime/socket-server'
+import { UserEvents } from '@/realtime/user-events'
+
+@Module({
+  imports: [
+    AuthModule,
+    EntitlementsModule,
+    FormattingModule,
+    NotesModule,
+    SharingModule,
+    StatusModule,
+    TranscriptionModule,
+    TranslationModule,
+    UsersModule,
+  ],
+})
+export class ServerModule {
+  static with(settings: Settings, database: Database, adapters: Adapters): DynamicModule {
+    const forEveryFeature = [
+      { provide: Settings, useValue: settings },
+      { provide: Database, useValue: database },
+      { provide: Log, useValue: adapters.log },
+      { provide: Engines, useValue: adapters.engines },
+      { provide: MediaStore, useValue: adapters.media },
+      Bus,
+      Jobs,
+      SocketRoutes,
+      UserEvents,
+    ]
+    return {
+      module: ServerModule,
+      global: true,
+      providers: [
+        ...forEveryFeature,
+        JobRunner,
+        SocketServer,
+        { provide: APP_GUARD, useClass: AccessGuard },
+      ],
+      exports: forEveryFeature,
+    }
+  }
+}

@@ -1,0 +1,94 @@
+import { SOCKET_CLOSE } from '@hearleaf/contracts'
+import { expect, test } from 'vitest'
+import { serverForFile } from '../support/server'
+
+const server = await serverForFile()
+const signIn = (email, password) => server.stranger.post('/auth/sign-in', { email, password })
+
+test('emails and usernames match whatever their case or surrounding spaces', async () => {
+  const { password } = await server.signUp({
+    email: ' Reader@Hearleaf.TEST ',
+    username: ' Читатель ',
+    nativeLang: 'pt_BR',
+  })
+  const { body } = await signIn('READER@hearleaf.test', password)
+  expect(body.user).toMatchObject({ username: 'читатель', nativeLang: 'pt' })
+  expect(JSON.stringify(body)).not.toContain('argon2')
+
+  const again = (email, username) =>
+    server.stranger.post('/auth/sign-up', {
+      email,
+      username,
+      password,
+      nativeLang: 'en',
+      uiLang: 'en',
+    })
+  expect((await again('reader@hearleaf.test', 'other')).body.code).toBe('email_taken')
+  expect((await again('other@hearleaf.test', 'ЧИТАТЕЛЬ')).body.code).toBe('username_taken')
+})
+
+test('a wrong password and an unknown address get the same answer', async () => {
+  const { user } = await server.signUp()
+  const wrong = await signIn(user.email, 'not the password')
+  expect(wrong.status).toBe(401)
+  expect((await signIn('nobody@hearleaf.test', 'not the password')).body).toEqual(wrong.body)
+})
+
+test('only ten guesses are checked, even when they come at once', async () => {
+  const { user } = await server.signUp()
+  const answers = await Promise.all(
+    Array.from({ length: 16 }, (_, n) => signIn(user.email, `guess ${n}`))
+  )
+  expect(answers.map(({ status }) => status).sort()).toEqual([
+    ...Array(10).fill(401),
+    ...Array(6).fill(429),
+  ])
+})
+
+test('signing in often is no guessing', async () => {
+  const { user, password } = await server.signUp()
+  for (let n = 0; n < 12; n++) expect((await signIn(user.email, password)).status).toBe(200)
+})
+
+test('signing out revokes that token and its socket, and no other', async () => {
+  const phone = await server.signUp()
+  const other = (await signIn(phone.user.email, phone.password)).body.token
+  const socket = await phone.openSocket()
+  socket.send({ kind: 'ping' })
+  await expect.poll(() => socket.events).toEqual([{ kind: 'pong' }])
+
+  await phone.post('/auth/sign-out')
+  expect(await socket.closed).toBe(SOCKET_CLOSE.unauthorized)
+  expect((await phone.get('/me')).status).toBe(401)
+  expect(
+    (await server.stranger.get('/me', undefined, { authorization: `Bearer ${other}` })).status
+  ).toBe(200)
+  expect(server.logLines.join()).not.toContain(phone.token)
+})
+
+test('a malformed or oversized body gets a code and its cause', async () => {
+  const send = (text) =>
+    server.stranger.post('/auth/sign-up', Buffer.from(text), { 'content-type': 'application/json' })
+  expect((await send('{"email":')).body.code).toBe('invalid_request')
+  expect((await send(`["${'x'.repeat(300_000)}"]`)).body.code).toBe('too_large')
+  expect((await send('{"email":"a@b.test","password":"short"}')).body.message).toContain(
+    'password: password_length (at least 8)'
+  )
+})
+
+test('preferences follow the account', async () => {
+  const account = await server.signUp()
+  await account.patch('/me', { textScale: 1.5, uiLang: 'de-AT' })
+  expect((await account.get('/me')).body).toMatchObject({
+    textScale: 1.5,
+    uiLang: 'de',
+    nativeLang: 'en',
+  })
+  expect((await account.patch('/me', { textScale: 3 })).status).toBe(400)
+})
+
+test('/health names each engine, and OpenAPI describes the bodies', async () => {
+  expect((await server.stranger.get('/health')).body.engines.speech.state).toBe('ready')
+  const { paths } = (await server.stranger.get('/openapi.json')).body
+  expect(JSON.stringify(paths['/auth/sign-up'].post.requestBody)).toContain('nativeLang')
+})

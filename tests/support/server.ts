@@ -1,0 +1,9 @@
+import { afterAll } from 'vitest'
+import { ScratchServer } from '../../dev/server/scratch-server'
+
+/** A server for the whole test file: `const server = await serverForFile()`. */
+export async function serverForFile(options = {}) {
+  const server = await ScratchServer.start(options)
+  afterAll(() => server.stop())
+  return server
+}
