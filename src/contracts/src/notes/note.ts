@@ -2,6 +2,7 @@ import * as z from 'zod'
 import { countSchema, idSchema, timestampSchema, typedText } from '../fields'
 import { langSchema } from '../languages'
 import { LIMITS } from '../limits'
+import { translationQualitySchema } from '../translation'
 
 export const docTypeSchema = z.enum(['lecture', 'meeting', 'recipe', 'medical', 'general'])
 export type DocType = z.infer<typeof docTypeSchema>
@@ -25,7 +26,8 @@ export const noteInputSchema = z.object({
   docType: docTypeSchema,
   sourceLang: langSchema,
   targetLang: langSchema,
-  state: noteStateSchema.exclude(['stopped']).optional(),
+  /** Only `POST /notes/:id/stop` stops a note, and nothing starts it again. */
+  state: noteStateSchema.optional(),
   /** Whether the transcript is kept translated into `targetLang`, live and afterwards. */
   translate: z.boolean().optional(),
   marks: z.array(markSchema).max(2000).optional(),
@@ -55,7 +57,7 @@ export const noteSchema = z.object({
   /** The cursor: audio before it has its final text, or was cleared. */
   transcribedMs: countSchema,
   transcription: z.enum(['pending', 'done', 'out_of_minutes', 'failed']),
-  /** Why a pending transcription is not moving. */
+  /** Why a pending transcription is not moving. `queue` means that live text has fallen behind. */
   waitingFor: z.enum(['audio', 'engine', 'queue']).nullable(),
   rawCleared: z.boolean(),
   /** Rises at Clear and "Transcribe again". Text of an older revision is void. */
@@ -65,6 +67,8 @@ export const noteSchema = z.object({
   /** Each rises when the formatted document, or a translation, changes. */
   documentVersion: countSchema,
   translationVersion: countSchema,
+  /** Who made the segments' `translated` texts. Null while there are none. */
+  translationQuality: translationQualitySchema.nullable(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 })
@@ -74,3 +78,18 @@ export const stopSchema = z.object({ chunkCount: countSchema })
 
 /** `id` makes a repeated request harmless. `atMs` defaults to all the audio received. */
 export const clearSchema = z.object({ id: idSchema.optional(), atMs: countSchema.optional() })
+export type ClearRequest = z.infer<typeof clearSchema>
+
+/** `POST /notes/:id/transcribe`. `rest` also retries a failed note. `id` makes a repeat harmless. */
+export const transcribeSchema = z.object({
+  id: idSchema.optional(),
+  scope: z.enum(['again', 'rest']),
+  sourceLang: langSchema.optional(),
+})
+export type TranscribeRequest = z.infer<typeof transcribeSchema>
+
+/** `GET /notes/:id/transcribe/cost`: the listen minutes that each scope would spend. */
+export const transcribeCostSchema = z.object({ again: countSchema, rest: countSchema })
+export type TranscribeCost = z.infer<typeof transcribeCostSchema>
+
+export const startedMinutes = (ms: number): number => Math.ceil(ms / 60_000)

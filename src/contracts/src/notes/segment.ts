@@ -29,6 +29,10 @@ export type Segment = z.infer<typeof segmentSchema>
 export const draftSchema = placed.extend({ kind: z.literal('speech'), final: z.literal(false) })
 export type Draft = z.infer<typeof draftSchema>
 
+export const segmentQuerySchema = z.object({
+  after: z.preprocess((text) => Number(text || -1), z.int32().min(-1)).default(-1),
+})
+
 export const segmentPageSchema = z.object({
   revision: countSchema,
   segments: z.array(segmentSchema),

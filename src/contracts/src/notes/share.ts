@@ -1,11 +1,15 @@
 import * as z from 'zod'
 import { countSchema, idSchema, timestampSchema } from '../fields'
+import { normalizeCode } from './code'
+
+export const SHARE_TOKEN_LENGTH = 32
+export const SHARE_CODE_LENGTH = 8
 
 export const shareSessionSchema = z.object({
   id: idSchema,
   noteId: idSchema,
-  token: z.string().length(32),
-  code: z.string().length(8),
+  token: z.string().length(SHARE_TOKEN_LENGTH),
+  code: z.string().length(SHARE_CODE_LENGTH),
   /** The viewer's address. The token is in its fragment, which reaches no log or referrer. */
   url: z.string(),
   active: z.boolean(),
@@ -13,3 +17,8 @@ export const shareSessionSchema = z.object({
   expiresAt: timestampSchema,
 })
 export type ShareSession = z.infer<typeof shareSessionSchema>
+
+/** `POST /shares/lookup` trades the short code, as typed, for the token. */
+export const shareLookupSchema = z.object({ code: z.string().max(200).overwrite(normalizeCode) })
+
+export const shareTokenSchema = shareSessionSchema.pick({ token: true })
