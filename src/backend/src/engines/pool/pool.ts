@@ -1,0 +1,173 @@
+import type { Log } from '@/config/log'
+import type { Demand } from '../engine'
+import { Schedule } from './schedule'
+import { type Outcome, WorkerProcess } from './worker-process'
+
+export type TaskOptions<Setup> = {
+  /** The worker's file inside `engines/`, without `.worker.ts`. File names must be unique. */
+  entry: string
+  setup: Setup
+  /** What one process needs at its peak. */
+  memoryMb: number
+  /** The most cores that one call can use; 1 unless given. Work too light to count takes 0. */
+  maxCores?: number
+  maxProcesses?: number
+  /** How long a process waits for another call before it gives its memory back. */
+  idleMs?: number
+}
+
+export type Task<Input, Output> = {
+  /** `demand.urgency` is read again for as long as the call waits, so a getter can raise it. */
+  run(input: Input, demand: Demand): Promise<Output>
+  /** Ends the task's processes, and rejects its calls. */
+  close(): Promise<void>
+}
+
+type Kind = Required<TaskOptions<unknown>> & { closed: boolean }
+type Member = { kind: Kind; process: WorkerProcess; call?: Call; idleTimer?: NodeJS.Timeout }
+type Call = {
+  kind: Kind
+  input: unknown
+  demand: Demand
+  isRetry: boolean
+  resolve(output: unknown): void
+  reject(error: unknown): void
+}
+
+const DEFAULTS = { maxCores: 1, maxProcesses: Infinity, idleMs: 2 * 60_000, closed: false }
+const HUNG_AFTER_MS = 10 * 60_000
+
+/** The child processes of every engine, under one budget of cores and memory. */
+export class Pool {
+  private readonly schedule: Schedule
+  private readonly members = new Set<Member>()
+  private waiting: Call[] = []
+
+  constructor(
+    readonly budget: { cores: number; memoryMb: number },
+    private readonly log: Log
+  ) {
+    this.schedule = new Schedule(budget.cores)
+  }
+
+  /** Declares a kind of work. Its processes start when calls need them. */
+  task<Setup, Input, Output>(options: TaskOptions<Setup>): Task<Input, Output> {
+    const kind = { ...DEFAULTS, ...options }
+    return {
+      run: (input, demand) => this.run(kind, input, demand) as Promise<Output>,
+      close: () => this.close(kind),
+    }
+  }
+
+  processes(): { entry: string; pid?: number; busy: boolean }[] {
+    return [...this.members].map(({ kind, process, call }) => ({
+      entry: kind.entry,
+      pid: process.pid,
+      busy: call !== undefined,
+    }))
+  }
+
+  private async run(kind: Kind, input: unknown, demand: Demand): Promise<unknown> {
+    const { signal } = demand
+    signal?.throwIfAborted()
+    if (kind.closed) throw new Error('The engine is closed')
+    this.schedule.notice(demand, performance.now())
+    let withdraw = (): void => {}
+    return new Promise((resolve, reject) => {
+      const call = { kind, input, demand, isRetry: false, resolve, reject }
+      withdraw = () => this.withdraw(call, signal?.reason)
+      signal?.addEventListener('abort', withdraw)
+      this.waiting.push(call)
+      this.dispatch()
+    }).finally(() => signal?.removeEventListener('abort', withdraw))
+  }
+
+  private withdraw(call: Call, reason: unknown): void {
+    call.reject(reason)
+    this.waiting = this.waiting.filter((other) => other !== call)
+    for (const member of this.members) if (member.call === call) member.process.abort()
+  }
+
+  private async close(kind: Kind): Promise<void> {
+    kind.closed = true
+    for (const call of this.waiting) {
+      if (call.kind === kind) this.withdraw(call, new Error('The engine is closed'))
+    }
+    await Promise.all(this.membersOf(kind).map((member) => this.dismiss(member)))
+  }
+
+  private dispatch(): void {
+    for (const call of this.schedule.order(this.waiting)) {
+      const { kind, demand } = call
+      const cores = Math.min(kind.maxCores, this.schedule.freeCores(demand, performance.now()))
+      if (cores === 0 && kind.maxCores > 0) continue
+      const own = this.membersOf(kind)
+      const idle = own.find((member) => !member.call)
+      if (!idle && (own.length >= kind.maxProcesses || !this.makeRoom(kind))) continue
+      this.waiting = this.waiting.filter((other) => other !== call)
+      void this.start(call, idle ?? this.spawn(kind), cores)
+      // Serving one user changes whose turn it is.
+      return this.dispatch()
+    }
+  }
+
+  /**
+   * Ends idle processes until another of this kind fits in memory. A kind's first process starts in
+   * any case, or a small machine could never do that work.
+   */
+  private makeRoom(kind: Kind): boolean {
+    const isFirst = this.membersOf(kind).length === 0
+    const fits = (): boolean =>
+      [...this.members].reduce((sum, member) => sum + member.kind.memoryMb, kind.memoryMb) <=
+      this.budget.memoryMb
+    for (const member of this.members) {
+      const isSpare = isFirst || this.membersOf(member.kind).length > 1
+      if (!fits() && !member.call && isSpare) void this.dismiss(member)
+    }
+    return isFirst || fits()
+  }
+
+  private spawn(kind: Kind): Member {
+    const member = { kind, process: new WorkerProcess(kind.entry) }
+    this.members.add(member)
+    void member.process.ended.then(() => this.dismiss(member))
+    return member
+  }
+
+  private async start(call: Call, member: Member, cores: number): Promise<void> {
+    const grant = this.schedule.grant(call.demand, cores)
+    const watchdog = setTimeout(() => member.process.kill(), HUNG_AFTER_MS)
+    clearTimeout(member.idleTimer)
+    member.call = call
+    const outcome = await member.process.call(call.kind.setup, call.input, cores)
+    member.call = undefined
+    clearTimeout(watchdog)
+    this.schedule.release(grant)
+    if (outcome.kind === 'died') void this.dismiss(member)
+    else member.idleTimer = setTimeout(() => void this.dismiss(member), call.kind.idleMs).unref()
+    this.settle(call, outcome)
+    this.dispatch()
+  }
+
+  private settle(call: Call, outcome: Outcome): void {
+    if (outcome.kind === 'done') return call.resolve(outcome.output)
+    const { entry, closed } = call.kind
+    if (outcome.kind === 'failed' || call.isRetry || closed || call.demand.signal?.aborted) {
+      return call.reject(new Error(`The ${entry} worker ${outcome.kind}: ${outcome.reason}`))
+    }
+    this.log.warn({ worker: entry, reason: outcome.reason }, 'An engine process died')
+    call.isRetry = true
+    this.waiting.unshift(call)
+  }
+
+  private dismiss(member: Member): Promise<void> {
+    clearTimeout(member.idleTimer)
+    this.members.delete(member)
+    member.process.kill()
+    return member.process.ended
+  }
+
+  private membersOf(kind: Kind): Member[] {
+    return [...this.members].filter((member) => member.kind === kind)
+  }
+}
