@@ -16,22 +16,45 @@ export const documentBodySchema = z.discriminatedUnion('kind', [
 ])
 export type DocumentBody = z.infer<typeof documentBodySchema>
 
+export const DOCUMENT_ERRORS = {
+  transcription_pending: [409, 'The transcript is not finished yet.'],
+  document_too_long: [413, 'A document may hold at most 5,000 lines.'],
+  not_enough_speech: [422, 'Not enough speech to format.'],
+  no_recipe_found: [422, 'No recipe was found in this recording.'],
+  format_language_unsupported: [422, 'This server cannot format this type in this language.'],
+  format_failed: [500, 'Formatting failed. Try again.'],
+} as const
+export type DocumentErrorCode = keyof typeof DOCUMENT_ERRORS
+
+export const MOST_DOCUMENT_LINES = 5000
+
+/** Counts the passages that the wording model reads. A failed one keeps the speakers' own words. */
+export const formatProgressSchema = z.object({
+  total: countSchema,
+  done: countSchema,
+  failed: countSchema,
+})
+export type FormatProgress = z.infer<typeof formatProgressSchema>
+
 export const formattedDocSchema = z.object({
   noteId: idSchema,
   docType: docTypeSchema,
   lang: langSchema,
+  /** It can be shown in every status: while a run has nothing yet, or after it failed, it is the earlier one. */
   body: documentBodySchema.nullable(),
   status: z.enum(['pending', 'done', 'failed']),
+  progress: formatProgressSchema,
+  /** Why the status is `failed`. A failed run costs nothing. */
+  failure: z
+    .enum([...(Object.keys(DOCUMENT_ERRORS) as DocumentErrorCode[]), 'out_of_format_runs'])
+    .nullable(),
   /** True for a medical document, which a clinician must verify. */
   isDraft: z.boolean(),
   /** False while every line is in the speakers' own words. */
   worded: z.boolean(),
+  /** The user has changed it, so formatting again should ask first. */
+  edited: z.boolean(),
   version: countSchema,
 })
 export type FormattedDoc = z.infer<typeof formattedDocSchema>
-
-export const DOCUMENT_ERRORS = {
-  not_enough_speech: [422, 'Not enough speech to format.'],
-  no_recipe_found: [422, 'No recipe was found in this recording.'],
-  format_language_unsupported: [422, 'This server cannot format this type in this language.'],
-} as const
+export type FormatFailure = NonNullable<FormattedDoc['failure']>

@@ -1,19 +1,21 @@
 import * as z from 'zod'
 import { countSchema } from '../fields'
-import { lineSchema, lineTextSchema } from './line'
+import { lineBaseSchema, lineSchema, lineTextSchema } from './line'
+
+export const sectionSchema = lineBaseSchema.omit({ sources: true }).extend({
+  heading: lineTextSchema,
+  /** The index of its first segment. */
+  startIndex: countSchema,
+  points: z.array(lineSchema),
+})
+export type Section = z.infer<typeof sectionSchema>
 
 export const lectureBodySchema = z.object({
   kind: z.literal('lecture'),
-  title: z.string().optional(),
+  title: lineTextSchema.optional(),
   summary: z.array(lineSchema),
-  sections: z.array(
-    z.object({
-      id: z.string(),
-      heading: lineTextSchema,
-      startIndex: countSchema,
-      points: z.array(lineSchema),
-    })
-  ),
+  sections: z.array(sectionSchema),
+  /** Each with the words that define it. */
   terms: z.array(lineSchema.extend({ term: lineTextSchema })),
   /** Homework and exam hints. */
   hints: z.array(lineSchema),
@@ -22,7 +24,7 @@ export type LectureBody = z.infer<typeof lectureBodySchema>
 
 export const generalBodySchema = z.object({
   kind: z.literal('general'),
-  title: z.string().optional(),
+  title: lineTextSchema.optional(),
   summary: z.array(lineSchema),
   points: z.array(lineSchema),
 })

@@ -1,0 +1,95 @@
+import type { Habits } from './habits'
+import { COMMA, FINAL_MARK, phraseAt, startsUpper, type Token } from './tokens'
+
+const LONGEST_STUTTER = 4
+
+function isHesitation(token: Token, previous: Token | undefined, habits: Habits): boolean {
+  if (!habits.hesitations.has(token.word)) return false
+  const isAcronym = startsUpper(token.text) && startsUpper(token.text.slice(1))
+  const isUnit = /\d$/.test(previous?.text ?? '') && /^.m$/.test(token.word)
+  return !isAcronym && !isUnit
+}
+
+/** How many tokens from `position` are a filler. */
+function fillerAt(tokens: Token[], position: number, habits: Habits): number {
+  const token = tokens[position]
+  const previous = tokens[position - 1]
+  if (token && isHesitation(token, previous, habits)) return 1
+  if (previous && !COMMA.test(previous.text)) return 0
+  const length = phraseAt(tokens, position, habits.asides)
+  const isFenced = length > 0 && COMMA.test(tokens[position + length - 1]?.text ?? '')
+  // Before a figure, "like" means "about".
+  const hedgesFigure = /^\d/.test(tokens[position + length]?.text ?? '')
+  return isFenced && !hedgesFigure ? length : 0
+}
+
+const isSmall = ({ word }: Token, habits: Habits): boolean =>
+  habits.danglers.has(word) || habits.smallWords.has(word)
+
+/** The token before a filler takes over its full stop, and loses a comma that only fenced it. */
+function closeUp(before: Token, filler: Token, after: Token | undefined, habits: Habits): Token {
+  const bare = before.text.replace(COMMA, '')
+  if (!after) return { ...before, text: bare + (FINAL_MARK.exec(filler.text)?.[0] ?? '') }
+  const separates =
+    habits.clauseOpeners.size === 0 ||
+    /\d$/.test(bare) ||
+    (habits.clauseOpeners.has(after.word) && !isSmall(before, habits))
+  const onlyFenced = isSmall(before, habits) || isSmall(after, habits)
+  return COMMA.test(filler.text) && onlyFenced && !separates ? { ...before, text: bare } : before
+}
+
+function withoutFillers(tokens: Token[], habits: Habits): Token[] {
+  const kept: Token[] = []
+  for (let position = 0; position < tokens.length;) {
+    const length = fillerAt(tokens, position, habits)
+    position += Math.max(1, length)
+    const token = tokens[position - 1]
+    if (!token) break
+    if (length === 0) {
+      kept.push(token)
+      continue
+    }
+    const before = kept.pop()
+    if (before) kept.push(closeUp(before, token, tokens[position], habits))
+  }
+  return kept
+}
+
+function isRepeatedWord(first: Token, previous: Token | undefined, habits: Habits): boolean {
+  if (habits.doubles.has(first.word)) return false
+  // "Try it, it works" and "log in in the morning" are sound, so these count at a clause's start only.
+  const opensClause = !previous || habits.danglers.has(previous.word) || COMMA.test(previous.text)
+  return habits.danglers.has(first.word) || opensClause
+}
+
+/** How many tokens from `position` are said again straight after. */
+function stutterAt(tokens: Token[], position: number, habits: Habits): number {
+  const first = tokens[position]
+  const second = tokens[position + 1]
+  if (!first || !second) return 0
+  if (/^\D+-$/.test(first.text) && second.text.startsWith(first.text.slice(0, -1))) return 1
+
+  for (let length = 1; length <= LONGEST_STUTTER; length++) {
+    const last = tokens[position + length - 1]
+    const again = tokens[position + length]
+    if (!last || !again || !isSmall(last, habits)) return 0
+    if (again.word !== first.word) continue
+    // A capital inside a sentence is a name or a symbol, as in "vitamin A a day".
+    const hasCapital = startsUpper(again.text) || (position > 0 && startsUpper(first.text))
+    if (hasCapital && !habits.capitals.has(first.word)) return 0
+    const phrase = tokens.slice(position, position + length)
+    if (phrase.some((token, at) => token.word !== tokens[position + length + at]?.word)) continue
+    if (length > 1 || isRepeatedWord(first, tokens[position - 1], habits)) return length
+  }
+  return 0
+}
+
+/** Drops one sentence's fillers and stutters. Repeats that carry meaning ("no, no", "very very") stay. */
+export function withoutDisfluencies(sentence: Token[], habits: Habits): Token[] {
+  const tokens = withoutFillers(sentence, habits)
+  let resumeAt = 0
+  return tokens.filter((_, position) => {
+    if (position >= resumeAt) resumeAt = position + stutterAt(tokens, position, habits)
+    return position >= resumeAt
+  })
+}
