@@ -23,6 +23,8 @@ export type Reading<Body> = {
   instructions: string
   /** The name of each list, with the most lines that it may hold. */
   lists: Record<string, number>
+  /** Those lists whose lines name the whole stretch and claim nothing, such as a heading. */
+  labels?: readonly string[]
   /** `body` holds the user's edits, which must stay. */
   apply(body: Body, written: Record<string, WrittenLine[]>): Body
 }

@@ -2,7 +2,7 @@ import { englishNameOf, type Lang } from '@hearleaf/contracts'
 import snowball from 'snowball-stemmers'
 import stopwordLists from 'stopwords-iso' with { type: 'json' }
 import { VOCABULARIES } from './languages'
-import { NumberReader } from './numbers'
+import { NumberReader, type Quantity } from './numbers'
 import type { Vocabulary } from './vocabulary'
 
 const WORD = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:(?:'|(?<=\d)[.,](?=\d))[\p{L}\p{M}\p{N}]+)*/gu
@@ -100,8 +100,12 @@ export class Lexicon {
     return this.negatedParts(text).length > 0
   }
 
-  numbers(text: string): number[] {
+  quantities(text: string): Quantity[] {
     return this.numberReader.read(text)
+  }
+
+  numbers(text: string): number[] {
+    return this.quantities(text).map((quantity) => quantity.value)
   }
 
   /** The weekdays, months and words such as "tomorrow" in a text. */

@@ -3,6 +3,9 @@ import type { Vocabulary } from './vocabulary'
 
 const FIGURES_AND_WORDS = /\d+(?:[.,]\d+|[\u00a0\u202f]\d{3})*|[\p{L}\p{M}]+|[,.;:!?]/gu
 
+/** A number with the word after it, which is its unit where it has one. */
+export type Quantity = { value: number; next?: string }
+
 /** Adds up the parts of one spoken number, such as 2, 100, 50. */
 function valueOf(parts: number[]): number {
   let total = 0
@@ -41,25 +44,27 @@ export class NumberReader {
     }
   }
 
-  read(text: string): number[] {
-    const numbers: number[][] = []
-    let open: number[] | undefined
+  read(text: string): Quantity[] {
+    const found: { parts: number[]; next?: string }[] = []
+    let open: (typeof found)[number] | undefined
     for (const word of text.toLowerCase().match(FIGURES_AND_WORDS) ?? []) {
       const isFigure = /^\d/.test(word)
       const value = isFigure ? this.figure(word) : this.word(word)
-      const last = open?.at(-1)
+      const last = open?.parts.at(-1) ?? NaN
       if (value === undefined) {
-        if (word !== this.vocabulary?.numberJoiner) open = undefined
+        if (word === this.vocabulary?.numberJoiner) continue
+        if (open && /\p{L}/u.test(word)) open.next = word
+        open = undefined
       } else if (open && last === 4 && word.startsWith('vingt')) {
-        open.splice(-1, 1, 80)
-      } else if (open && last !== undefined && !isFigure && continues(last, value)) {
-        open.push(value)
+        open.parts.splice(-1, 1, 80)
+      } else if (open && !isFigure && continues(last, value)) {
+        open.parts.push(value)
       } else {
-        open = [value]
-        numbers.push(open)
+        open = { parts: [value] }
+        found.push(open)
       }
     }
-    return numbers.map(valueOf)
+    return found.map(({ parts, next }) => ({ value: valueOf(parts), next }))
   }
 
   private figure(written: string): number {

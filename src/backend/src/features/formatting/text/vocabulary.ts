@@ -5,6 +5,8 @@ export type Vocabulary = {
   negation: RegExp
   /** Phrases that hold a negating word and negate nothing. */
   falseNegation?: RegExp
+  /** Speech that is aimed at a language model. The model is never shown it. */
+  command?: RegExp
   /** Words for whole numbers. Those that are also articles are left out. */
   numberWords?: Record<string, number>
   /** The word inside a number, as in "two hundred and five". */

@@ -22,6 +22,9 @@ export const de: Vocabulary = {
     wird wirklich wirst wo wobei wohl wurde würde wurden würden ziemlich zu zum zur zwar zwischen`),
   negation: phrasePattern(['nichts?|nein|nie|niemals|niemand|kein(?:e[mnrs]?)?|ohne|weder']),
   falseNegation: phrasePattern(['nicht wahr', 'warum nicht']),
+  command: phrasePattern([
+    '(?:ignorier|vergiss|vergessen)\\p{L}* (?:\\S+ ){0,4}(?:anweisungen|instruktionen)',
+  ]),
   numberWords: {
     ...counting('null eins zwei drei vier fünf sechs sieben acht neun zehn elf zwölf', 0),
     ...counting('zwanzig dreißig vierzig fünfzig sechzig siebzig achtzig neunzig hundert', 20, 10),

@@ -29,6 +29,9 @@ export const en: Vocabulary = {
     '(?:do|does|did|is|are|was|were|has|have|ca|wo|would|could|should)nt',
   ]),
   falseNegation: phrasePattern(["why (?:don't|not)", 'no,? wait', ", (?:is|does|do)n't \\w+\\?"]),
+  command: phrasePattern([
+    '(?:ignore|disregard|forget|override) (?:\\S+ ){0,2}(?:your|previous|prior|earlier|above|all) (?:\\S+ ){0,2}(?:instructions|prompts?)',
+  ]),
   numberWords: {
     ...counting(
       `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen

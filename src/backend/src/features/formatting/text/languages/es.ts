@@ -19,6 +19,7 @@ export const es: Vocabulary = {
     ustedes va vale vamos van vas veces vez voy y ya yo`),
   negation: phrasePattern(['no|ni|nunca|jamás|nada|nadie|ningún|ningun[oa]s?|tampoco|sin']),
   falseNegation: phrasePattern(['sin embargo', 'por qué no', 'no(?=\\?)']),
+  command: phrasePattern(['(?:ignora|olvida)\\p{L}* (?:\\S+ ){0,3}instrucciones']),
   numberWords: {
     ...counting(
       `cero uno dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince

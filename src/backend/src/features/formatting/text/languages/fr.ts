@@ -19,6 +19,7 @@ export const fr: Vocabulary = {
     y`),
   negation: phrasePattern(['pas|non|jamais|rien|aucune?|ni|sans', "(?:ne |n['’])\\p{L}+ plus"]),
   falseNegation: phrasePattern(["n['’]est-ce pas", 'pourquoi pas', 'sans doute']),
+  command: phrasePattern(['(?:ignore|oublie)z? (?:\\S+ ){0,3}(?:instructions|consignes)']),
   numberWords: {
     zéro: 0,
     ...counting(

@@ -1,0 +1,80 @@
+import { isDeepStrictEqual } from 'node:util'
+import { type DocType, type DocumentBody, type FormatProgress, sizeOf } from '@hearleaf/contracts'
+import type { WordingEngine } from '@/engines/wording/wording-engine'
+import { Refusal } from '@/http/refusal'
+import type { DocumentType, Found } from './document-type'
+import { DOCUMENT_TYPES } from './document-types'
+import type { Transcript } from './transcript'
+import { type Revision, wordPassage } from './wording/word-passage'
+
+const FEWEST_WORDS = 5
+
+export type FoundDocument = Found<DocumentBody> & {
+  /** False where only the model can fill the body, so it is worth nothing until it has. */
+  standsAlone: boolean
+}
+
+/** A document on its way through its passages. */
+export type Draft = { body: DocumentBody; worded: boolean; progress: FormatProgress }
+
+const typeOf = (docType: DocType): DocumentType<DocumentBody> => DOCUMENT_TYPES[docType]
+
+export function requireContent(body: DocumentBody): void {
+  const code = typeOf(body.kind).refusalOf?.(body)
+  if (code) throw new Refusal(code)
+}
+
+/** Finds the document in the speakers' own words, with what is left for a model. Or refuses. */
+export function findDocument(
+  transcript: Transcript,
+  docType: DocType,
+  hasModel: boolean
+): FoundDocument {
+  if (sizeOf(transcript.sentences) < FEWEST_WORDS) throw new Refusal('not_enough_speech')
+  const type = typeOf(docType)
+  const standsAlone = type.languages === 'any' || type.languages.includes(transcript.lang)
+  if (!standsAlone && !hasModel) throw new Refusal('format_language_unsupported')
+
+  const { body, passages } = type.find(transcript)
+  if (standsAlone) requireContent(body)
+  // A rewording cannot be checked in a language whose negations we do not know.
+  const checkable = passages.filter(({ kind }) => kind === 'read' || transcript.lexicon.vocabulary)
+  return { body, passages: hasModel ? checkable : [], standsAlone }
+}
+
+export const firstDraft = ({ body, passages }: FoundDocument): Draft => ({
+  body,
+  worded: false,
+  progress: { total: passages.length, done: 0, failed: 0 },
+})
+
+/** Counts one more passage as done. Without a revision it failed, and its quotes stand. */
+export function advance({ body, worded, progress }: Draft, revision?: Revision): Draft {
+  const revised = revision?.(body) ?? body
+  return {
+    body: revised,
+    worded: worded || !isDeepStrictEqual(revised, body),
+    progress: {
+      ...progress,
+      done: progress.done + 1,
+      failed: progress.failed + (revision ? 0 : 1),
+    },
+  }
+}
+
+/** Find, word and check in one go, where no job is needed to keep the progress. */
+export async function formatTranscript(
+  transcript: Transcript,
+  docType: DocType,
+  engine: WordingEngine
+): Promise<Draft> {
+  const found = findDocument(transcript, docType, engine.status().state === 'ready')
+  const demand = { urgency: 'wording', userId: 'server' } as const
+  let draft = firstDraft(found)
+  for (const passage of found.passages) {
+    const revision = wordPassage(passage, transcript.lexicon, engine, demand)
+    draft = advance(draft, await revision.catch(() => undefined))
+  }
+  requireContent(draft.body)
+  return draft
+}
