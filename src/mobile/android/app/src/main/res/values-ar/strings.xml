@@ -1,0 +1,4 @@
+<resources>
+  <string name="channel_recording">التسجيل جارٍ</string>
+  <string name="channel_interrupted">انقطع التسجيل</string>
+</resources>

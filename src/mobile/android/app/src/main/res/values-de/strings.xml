@@ -1,0 +1,4 @@
+<resources>
+  <string name="channel_recording">Laufende Aufnahme</string>
+  <string name="channel_interrupted">Aufnahme unterbrochen</string>
+</resources>

@@ -1,0 +1,4 @@
+<resources>
+  <string name="channel_recording">Grabación en curso</string>
+  <string name="channel_interrupted">Grabación interrumpida</string>
+</resources>

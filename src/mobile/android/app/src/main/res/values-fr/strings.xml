@@ -1,0 +1,4 @@
+<resources>
+  <string name="channel_recording">Enregistrement en cours</string>
+  <string name="channel_interrupted">Enregistrement interrompu</string>
+</resources>

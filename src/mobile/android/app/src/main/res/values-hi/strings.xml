@@ -1,0 +1,4 @@
+<resources>
+  <string name="channel_recording">रिकॉर्डिंग जारी है</string>
+  <string name="channel_interrupted">रिकॉर्डिंग बाधित हुई</string>
+</resources>

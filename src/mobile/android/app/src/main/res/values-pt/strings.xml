@@ -1,0 +1,4 @@
+<resources>
+  <string name="channel_recording">Gravação em andamento</string>
+  <string name="channel_interrupted">Gravação interrompida</string>
+</resources>

@@ -1,0 +1,4 @@
+<resources>
+  <string name="channel_recording">Триває запис</string>
+  <string name="channel_interrupted">Запис перервано</string>
+</resources>

@@ -1,0 +1,14 @@
+<resources>
+  <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+    <item name="colorAccent">@color/accent</item>
+    <item name="android:windowBackground">@color/page</item>
+    <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+  </style>
+
+  <style name="BootTheme" parent="Theme.BootSplash">
+    <item name="bootSplashBackground">@color/brand</item>
+    <item name="bootSplashLogo">@drawable/leaf</item>
+    <item name="darkContentBarsStyle">false</item>
+    <item name="postBootSplashTheme">@style/AppTheme</item>
+  </style>
+</resources>
