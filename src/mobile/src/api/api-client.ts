@@ -1,0 +1,133 @@
+import { errorBodySchema, ERRORS, type ErrorCode } from '@hearleaf/contracts'
+import axios from 'axios'
+import * as z from 'zod'
+import type { Files, Transfer } from '@/services/storage'
+import { ApiError } from './api-error'
+import type { Connection } from './connection'
+import { parseJson } from './parse-json'
+
+const TIMEOUT_MS = 20_000
+const NO_CONTENT = 204
+const DOWNLOAD_REFUSALS: ErrorCode[] = ['unauthorized', 'not_found', 'internal']
+
+/** The schema of a route that answers 204. */
+export const noContent = z.void()
+
+export type ApiTransport = {
+  serverUrl: string
+  files: Pick<Files, 'upload' | 'download'>
+  connection: Connection
+}
+
+export type Credentials = {
+  /** With null, a request fails as `unauthorized` without being sent. */
+  token(): string | null
+  onRefused(token: string): void
+}
+
+export type RequestOptions = {
+  params?: Record<string, string | number | undefined>
+  headers?: Record<string, string>
+  signal?: AbortSignal
+  timeoutMs?: number
+}
+
+type FileTransfer = Omit<Transfer, 'url' | 'headers'> & { headers?: Transfer['headers'] }
+type Target = Pick<Transfer, 'url' | 'headers'>
+type Answer = { status: number; body: string }
+type Call = <Result>(
+  path: string,
+  body: unknown,
+  schema: z.ZodType<Result>,
+  options?: RequestOptions
+) => Promise<Result>
+
+/** Parses every answer with its contract, and fails only with an `ApiError`. */
+export class ApiClient {
+  readonly post = this.caller('POST')
+  readonly put = this.caller('PUT')
+  readonly patch = this.caller('PATCH')
+  readonly delete = this.caller('DELETE')
+
+  constructor(
+    private readonly transport: ApiTransport,
+    private readonly credentials?: Credentials
+  ) {}
+
+  withCredentials(credentials: Credentials): ApiClient {
+    return new ApiClient(this.transport, credentials)
+  }
+
+  get<Result>(path: string, schema: z.ZodType<Result>, options?: RequestOptions): Promise<Result> {
+    return this.caller('GET')(path, undefined, schema, options)
+  }
+
+  upload<Result>(path: string, file: FileTransfer, schema: z.ZodType<Result>): Promise<Result> {
+    return this.exchange(path, schema, file, (target) =>
+      this.transport.files.upload({ ...file, ...target })
+    )
+  }
+
+  /** A download has no body to read, so its refusals are told apart by their status. */
+  download(path: string, file: FileTransfer): Promise<void> {
+    return this.exchange(path, noContent, file, async (target) => {
+      const { status } = await this.transport.files.download({ ...file, ...target })
+      const code = DOWNLOAD_REFUSALS.find((refusal) => ERRORS[refusal][0] === status)
+      return status === 200
+        ? { status: NO_CONTENT, body: '' }
+        : { status, body: JSON.stringify({ code, message: '' }) }
+    })
+  }
+
+  private caller(method: string): Call {
+    return (path, body, schema, { params, headers, signal, timeoutMs = TIMEOUT_MS } = {}) =>
+      this.exchange(path, schema, { headers, signal }, async (target) => {
+        const { status, data } = await axios.request<string>({
+          ...target,
+          method,
+          // axios sends the whole buffer behind a view, so the bytes get a buffer of their own.
+          data: body instanceof Uint8Array ? new Uint8Array(body).buffer : body,
+          params,
+          signal,
+          timeout: timeoutMs,
+          responseType: 'text',
+          validateStatus: null,
+        })
+        return { status, body: data }
+      })
+  }
+
+  private async exchange<Result>(
+    path: string,
+    schema: z.ZodType<Result>,
+    { headers, signal }: Pick<FileTransfer, 'headers' | 'signal'>,
+    send: (target: Target) => Promise<Answer>
+  ): Promise<Result> {
+    const token = this.credentials?.token()
+    if (token === null) throw new ApiError('unauthorized')
+    try {
+      const answer = await send({
+        url: this.transport.serverUrl + path,
+        headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
+      })
+      const result = readAnswer(answer, schema)
+      this.transport.connection.report(true)
+      return result
+    } catch (error) {
+      const failure = error instanceof ApiError ? error : new ApiError('offline')
+      if (!signal?.aborted) this.transport.connection.report(failure.code !== 'offline')
+      if (token && failure.code === 'unauthorized') this.credentials?.onRefused(token)
+      throw failure
+    }
+  }
+}
+
+/** A newer server may refuse with a code that this build does not know. */
+const refusalSchema = errorBodySchema.extend({
+  code: z.string().pipe(errorBodySchema.shape.code.catch('internal')),
+})
+
+function readAnswer<Result>({ status, body }: Answer, schema: z.ZodType<Result>): Result {
+  if (status >= 300) throw new ApiError(refusalSchema.parse(parseJson(body)).code)
+  return schema.parse(status === NO_CONTENT ? undefined : JSON.parse(body))
+}

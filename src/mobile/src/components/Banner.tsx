@@ -1,0 +1,84 @@
+import type { LucideIcon } from 'lucide-react-native'
+import X from 'lucide-react-native/icons/x'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { makeStyles } from '@/theme/make-styles'
+import { SPACE } from '@/theme/metrics'
+import { type Tint, TINTS } from '@/theme/palettes'
+import { Card } from './Card'
+import { Icon } from './Icon'
+import { IconButton } from './IconButton'
+import { Text } from './Text'
+import { Touchable } from './Touchable'
+
+type Props = {
+  message: string
+  title?: string
+  tint?: Tint
+  icon?: LucideIcon
+  action?: { label: string; onPress(): void }
+  onDismiss?(): void
+}
+
+export function Banner({
+  message,
+  title,
+  tint = 'waiting',
+  icon,
+  action,
+  onDismiss,
+}: Props): ReactNode {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const { ink } = TINTS[tint]
+  return (
+    <Card tint={tint} style={styles.banner}>
+      {icon && <Icon icon={icon} size={20} tone={ink} />}
+      <View style={styles.content}>
+        <View role={tint === 'danger' ? 'alert' : 'status'} aria-live="polite" style={styles.words}>
+          {title ? (
+            <Text variant="caption" weight="bold" tone={ink}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="caption" tone={ink}>
+            {message}
+          </Text>
+        </View>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="caption" weight="bold" tone={ink} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+      {onDismiss && (
+        <IconButton
+          icon={X}
+          size={18}
+          tone={ink}
+          label={t('common.dismiss')}
+          onPress={() => onDismiss()}
+          style={styles.dismiss}
+        />
+      )}
+    </Card>
+  )
+}
+
+const useStyles = makeStyles(({ scale }) => ({
+  banner: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: 0 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.md,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 170 * scale, paddingVertical: 10 },
+  action: { maxWidth: '100%' },
+  actionLabel: { textDecorationLine: 'underline' },
+  dismiss: { marginEnd: -SPACE.md },
+}))

@@ -1,0 +1,3 @@
+export type AccountParams = { Plans: undefined; Settings: undefined }
+
+export const accountRoutes = <></>

@@ -1,0 +1,3 @@
+export type RecordingParams = { Transcribe: undefined }
+
+export const recordingRoutes = <></>
