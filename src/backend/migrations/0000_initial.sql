@@ -1,7 +1,37 @@
+CREATE SEQUENCE "public"."note_changes" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
 CREATE TABLE "attempts" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "chunks" (
+	"note_id" uuid NOT NULL,
+	"n" integer NOT NULL,
+	"sha256" text NOT NULL,
+	"format" jsonb NOT NULL,
+	"data_offset" integer NOT NULL,
+	"data_bytes" integer NOT NULL,
+	"samples" integer NOT NULL,
+	"start" integer,
+	"gap" jsonb,
+	CONSTRAINT "chunks_note_id_n_pk" PRIMARY KEY("note_id","n")
+);
+--> statement-breakpoint
+CREATE TABLE "live_pieces" (
+	"note_id" uuid NOT NULL,
+	"start" integer NOT NULL,
+	"samples" integer NOT NULL,
+	"format" jsonb NOT NULL,
+	"bytes" "bytea" NOT NULL,
+	CONSTRAINT "live_pieces_note_id_start_pk" PRIMARY KEY("note_id","start")
+);
+--> statement-breakpoint
+CREATE TABLE "playback_files" (
+	"note_id" uuid PRIMARY KEY NOT NULL,
+	"id" uuid NOT NULL,
+	"samples" integer NOT NULL,
+	"size" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -16,6 +46,91 @@ CREATE TABLE "entitlements" (
 	"period_end" timestamp with time zone NOT NULL,
 	"used" jsonb NOT NULL,
 	"packs" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "watchers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"note_id" uuid NOT NULL,
+	"share_id" uuid,
+	"seen_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "deleted_notes" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"change" bigint DEFAULT nextval('note_changes') NOT NULL,
+	CONSTRAINT "deleted_notes_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "notes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"doc_type" text NOT NULL,
+	"source_lang" text NOT NULL,
+	"target_lang" text NOT NULL,
+	"state" text DEFAULT 'recording' NOT NULL,
+	"translate" boolean DEFAULT false NOT NULL,
+	"marks" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"consent" jsonb,
+	"time_zone" text,
+	"chunk_count" integer,
+	"chunks_seen" integer DEFAULT 0 NOT NULL,
+	"samples_seen" integer DEFAULT 0 NOT NULL,
+	"chunks_placed" integer DEFAULT 0 NOT NULL,
+	"samples_placed" integer DEFAULT 0 NOT NULL,
+	"samples_heard" integer DEFAULT 0 NOT NULL,
+	"audio_due_at" timestamp with time zone,
+	"transcribed_ms" integer DEFAULT 0 NOT NULL,
+	"charged_ms" integer DEFAULT 0 NOT NULL,
+	"held_by" text,
+	"raw_cleared" boolean DEFAULT false NOT NULL,
+	"chunks_cleared" integer DEFAULT 0 NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"last_index" integer DEFAULT -1 NOT NULL,
+	"next_index" integer DEFAULT 0 NOT NULL,
+	"request_ids" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"document_version" integer DEFAULT 0 NOT NULL,
+	"translation_version" integer DEFAULT 0 NOT NULL,
+	"translation_quality" text,
+	"change" bigint DEFAULT nextval('note_changes') NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"stopped_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "shares" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"note_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"code" text NOT NULL,
+	"pass" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "shares_note_id_unique" UNIQUE("note_id"),
+	CONSTRAINT "shares_token_unique" UNIQUE("token"),
+	CONSTRAINT "shares_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "gaps" (
+	"note_id" uuid NOT NULL,
+	"at_ms" integer NOT NULL,
+	"cause" text NOT NULL,
+	"length_ms" integer NOT NULL,
+	"is_passed" boolean NOT NULL,
+	CONSTRAINT "gaps_note_id_at_ms_pk" PRIMARY KEY("note_id","at_ms")
+);
+--> statement-breakpoint
+CREATE TABLE "segments" (
+	"note_id" uuid NOT NULL,
+	"index" integer NOT NULL,
+	"kind" text NOT NULL,
+	"start_ms" integer NOT NULL,
+	"end_ms" integer NOT NULL,
+	"text" text NOT NULL,
+	"gap" jsonb,
+	"translated" text,
+	"translation_version" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "segments_note_id_index_pk" PRIMARY KEY("note_id","index")
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -39,6 +154,22 @@ CREATE TABLE "workers" (
 	"seen_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "chunks" ADD CONSTRAINT "chunks_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_pieces" ADD CONSTRAINT "live_pieces_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "playback_files" ADD CONSTRAINT "playback_files_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");
+ALTER TABLE "watchers" ADD CONSTRAINT "watchers_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watchers" ADD CONSTRAINT "watchers_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_notes" ADD CONSTRAINT "deleted_notes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "notes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shares" ADD CONSTRAINT "shares_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gaps" ADD CONSTRAINT "gaps_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "segments" ADD CONSTRAINT "segments_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "chunks_note_id_start_index" ON "chunks" USING btree ("note_id","start");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "watchers_note_id_index" ON "watchers" USING btree ("note_id");--> statement-breakpoint
+CREATE INDEX "watchers_share_id_index" ON "watchers" USING btree ("share_id");--> statement-breakpoint
+CREATE INDEX "deleted_notes_user_id_change_index" ON "deleted_notes" USING btree ("user_id","change");--> statement-breakpoint
+CREATE INDEX "notes_user_id_change_index" ON "notes" USING btree ("user_id","change");--> statement-breakpoint
+CREATE INDEX "segments_note_id_translation_version_index" ON "segments" USING btree ("note_id","translation_version");
