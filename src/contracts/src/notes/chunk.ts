@@ -2,6 +2,8 @@ import * as z from 'zod'
 import { countSchema } from '../fields'
 import { type Gap, gapSchema } from './segment'
 
+export const chunkNumberSchema = z.coerce.number().int().min(0).max(99_999)
+
 /** The query of `PUT /notes/:id/chunks/:n`, for a chunk that starts where an interruption ended. */
 export const chunkQuerySchema = z.object({
   gapCause: gapSchema.shape.cause.optional(),

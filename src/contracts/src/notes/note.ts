@@ -38,6 +38,9 @@ export const noteInputSchema = z.object({
 })
 export type NoteInput = z.infer<typeof noteInputSchema>
 
+/** `PATCH /notes/:id` changes only the fields that it names. */
+export const noteChangesSchema = noteInputSchema.partial()
+
 export const noteSchema = z.object({
   id: idSchema,
   userId: idSchema,
@@ -69,6 +72,8 @@ export const noteSchema = z.object({
   translationVersion: countSchema,
   /** Who made the segments' `translated` texts. Null while there are none. */
   translationQuality: translationQualitySchema.nullable(),
+  /** Rises with every change that `GET /sync` reports, so it tells which of two copies is newer. */
+  version: z.int().min(0),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 })

@@ -1,0 +1,29 @@
+import { Module } from '@nestjs/common'
+import { NotesModule } from '@/features/notes/notes.module'
+import { TranscriptModule } from '@/features/transcript/transcript.module'
+import { AudioController } from './audio.controller'
+import { AudioGateway } from './audio.gateway'
+import { AudioRepository } from './audio.repository'
+import { ChunksService } from './chunks.service'
+import { ImportService } from './import.service'
+import { LiveAudioService } from './live-audio.service'
+import { PlaybackService } from './playback.service'
+import { TimelineService } from './timeline.service'
+import { WarmDecoders } from './warm-decoders'
+
+@Module({
+  imports: [NotesModule, TranscriptModule],
+  controllers: [AudioController],
+  providers: [
+    AudioGateway,
+    AudioRepository,
+    ChunksService,
+    ImportService,
+    LiveAudioService,
+    PlaybackService,
+    TimelineService,
+    WarmDecoders,
+  ],
+  exports: [PlaybackService, TimelineService],
+})
+export class AudioModule {}
