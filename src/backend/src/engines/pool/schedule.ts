@@ -4,8 +4,9 @@ import { type Demand, URGENCIES, type Urgency } from '../engine'
 const PRESSING: readonly Urgency[] = ['overdueLive', 'turn', 'draft']
 /** Holds a core for seconds, so it leaves one alone while anyone is live. */
 const LONG: readonly Urgency[] = ['live', 'backlog', 'wording']
-const UNHURRIED: readonly Urgency[] = ['backlog', 'wording']
-const LIVE_LINGERS_MS = 10_000
+/** Shows that someone is reading along, and will soon want more. */
+const LIVE: readonly Urgency[] = ['turn', 'draft', 'liveTranslation']
+const LIVE_LINGERS_MS = 30_000
 
 export type Grant = { urgency: Urgency; cores: number }
 
@@ -19,7 +20,7 @@ export class Schedule {
   constructor(private readonly cores: number) {}
 
   notice({ urgency }: Demand, now: number): void {
-    if (!UNHURRIED.includes(urgency)) this.liveUntil = now + LIVE_LINGERS_MS
+    if (LIVE.includes(urgency)) this.liveUntil = now + LIVE_LINGERS_MS
   }
 
   /** Most urgent first, then the user who was served longest ago, then by arrival. */
@@ -41,7 +42,7 @@ export class Schedule {
   grant({ urgency, userId }: Demand, cores: number): Grant {
     const grant = { urgency, cores }
     this.grants.add(grant)
-    if (cores > 0) this.lastTurns.set(userId, ++this.turn)
+    this.lastTurns.set(userId, ++this.turn)
     return grant
   }
 
