@@ -75,3 +75,10 @@ export const noteEvents = [
   z.object({ kind: z.literal('admitted'), pass: z.string() }),
 ] as const
 export type NoteEvent = z.infer<(typeof noteEvents)[number]>
+
+/** All that the laptop viewer reads, so that its page need not carry the other schemas. */
+export const viewerEventSchema = z.discriminatedUnion('kind', [
+  ...noteEvents,
+  z.object({ kind: z.literal('refused'), code: z.enum(['share_not_found', 'share_full']) }),
+])
+export type ViewerEvent = z.infer<typeof viewerEventSchema>

@@ -1,0 +1,65 @@
+import { Info, TriangleAlert } from 'lucide-react'
+import { type ReactNode, useEffect, useState } from 'react'
+import { Banner } from '@/components/Banner'
+import { Page } from '@/components/Page'
+import { DisplayControls } from '@/features/display/DisplayControls'
+import { CopyButton } from '@/features/transcript/CopyButton'
+import { Transcript } from '@/features/transcript/Transcript'
+import { useI18n } from '@/i18n/useI18n'
+import { emptyReasonOf, hintOf, statusOf } from './describe-session'
+import { RefusalPage } from './RefusalPage'
+import { StatusChip } from './StatusChip'
+import { NEW_SESSION, watchShare } from './watch-share'
+
+export function SessionPage({ token }: { token: string }): ReactNode {
+  const { t } = useI18n()
+  const [session, setSession] = useState(NEW_SESSION)
+  useEffect(() => watchShare(token, setSession), [token])
+
+  const { link, transcript } = session
+  if (link === 'notFound' || link === 'full') return <RefusalPage cause={link} />
+
+  const { note, segments, drafts } = transcript
+  const hasText = note !== null && segments.length + drafts.length > 0
+  const title = note?.title || t(note ? 'transcript.untitled' : 'transcript.name')
+  const status = statusOf(session)
+  const hint = hintOf(session)
+  return (
+    <Page
+      heading={
+        <h1 dir="auto" title={title}>
+          {title}
+        </h1>
+      }
+      tools={
+        <>
+          <StatusChip status={status} />
+          <DisplayControls withTextSize />
+          <CopyButton transcript={transcript} disabled={!hasText} />
+        </>
+      }
+    >
+      <title>{t('transcript.pageTitle', { title })}</title>
+      {note?.docType === 'medical' && (
+        <Banner icon={TriangleAlert} tint="waiting">
+          <strong>{t('medical.draft')}</strong>
+          <p>{t('medical.noRecord')}</p>
+        </Banner>
+      )}
+      {hasText ? (
+        <Transcript note={note} segments={segments} drafts={drafts} />
+      ) : (
+        <div className="centered">
+          {transcript.status && <p>{t(`transcript.empty.${emptyReasonOf(session)}`)}</p>}
+        </div>
+      )}
+      <div aria-live="polite">
+        {hint && (
+          <Banner icon={Info} tint={status === 'ended' ? 'neutral' : 'waiting'}>
+            {t(`hint.${hint}`)}
+          </Banner>
+        )}
+      </div>
+    </Page>
+  )
+}
