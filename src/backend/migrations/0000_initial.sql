@@ -48,6 +48,20 @@ CREATE TABLE "entitlements" (
 	"packs" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "documents" (
+	"note_id" uuid PRIMARY KEY NOT NULL,
+	"doc_type" text NOT NULL,
+	"lang" text NOT NULL,
+	"body" json,
+	"status" text NOT NULL,
+	"progress" jsonb NOT NULL,
+	"failure" text,
+	"worded" boolean NOT NULL,
+	"edited" boolean NOT NULL,
+	"version" integer NOT NULL,
+	"run" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "watchers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"note_id" uuid NOT NULL,
@@ -159,6 +173,7 @@ ALTER TABLE "live_pieces" ADD CONSTRAINT "live_pieces_note_id_notes_id_fk" FOREI
 ALTER TABLE "playback_files" ADD CONSTRAINT "playback_files_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watchers" ADD CONSTRAINT "watchers_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watchers" ADD CONSTRAINT "watchers_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_notes" ADD CONSTRAINT "deleted_notes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
