@@ -13,6 +13,8 @@ export type Files = {
   /** May give fewer bytes than asked. Rejects at or past the end, so call `size` first. */
   read(path: string, offset: number, length: number): Promise<Uint8Array>
   write(path: string, bytes: Uint8Array): Promise<void>
+  /** Overwrites bytes inside an existing file, and leaves the rest as it is. */
+  writeAt(path: string, offset: number, bytes: Uint8Array): Promise<void>
   /** Rejects if `to` exists. */
   move(from: string, to: string): Promise<void>
   /** Removes a file or a whole folder. Harmless where there is none. */

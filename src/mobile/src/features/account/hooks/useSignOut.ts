@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next'
+import { useDialogs } from '@/components/overlays/useDialogs'
+import { useAccount } from './useAccount'
+
+/** Asks first where audio would stay behind on this phone. */
+export function useSignOut(): () => Promise<void> {
+  const { t } = useTranslation()
+  const dialogs = useDialogs()
+  const { core, outbox, recorder } = useAccount()
+
+  const confirm = (): Promise<boolean> =>
+    dialogs.confirm({
+      title: t(recorder.current ? 'account.signOut.recording' : 'account.signOut.unsent'),
+      message: t('account.signOut.message'),
+      confirmLabel: t('account.signOut.confirm'),
+      destructive: true,
+    })
+
+  return async () => {
+    const hasUnsentAudio = recorder.current !== null || outbox.hasUploads()
+    if (!hasUnsentAudio || (await confirm())) await core.session.signOut()
+  }
+}

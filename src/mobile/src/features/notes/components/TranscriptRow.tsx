@@ -1,0 +1,64 @@
+import { clockTime, type Lang } from '@hearleaf/contracts'
+import { memo, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Inline } from '@/components/Layout'
+import { Text } from '@/components/Text'
+import { SPACE } from '@/theme/metrics'
+import type { TranscriptLine } from '../hooks/useTranscript'
+import { GapMarker } from './GapMarker'
+
+type Props = {
+  line: TranscriptLine
+  lang: Lang
+  /** Shows the line's translation, where it has one. */
+  translationLang?: Lang
+  /** Keeps a place for a translation that is still to come. */
+  isTranslating?: boolean
+  /** Goes beside the time. */
+  badge?: ReactNode
+  /** Takes the place of the plain text, as for one with highlights. */
+  children?: ReactNode
+}
+
+export const TranscriptRow = memo(function TranscriptRow({
+  line,
+  lang,
+  translationLang,
+  isTranslating,
+  badge,
+  children = line.text,
+}: Props): ReactNode {
+  const { t } = useTranslation()
+  if (line.kind === 'gap') return <GapMarker gap={line} />
+  const isSpeech = line.kind === 'speech'
+  return (
+    <View testID={line.final ? 'segment' : 'draft'} style={styles.row}>
+      <Inline>
+        <Text variant="small" tone="muted">
+          {clockTime(line.startMs)}
+        </Text>
+        {badge}
+      </Inline>
+      {isSpeech ? (
+        <Text variant="transcript" tone={line.final ? 'strong' : 'muted'} lang={lang}>
+          {children}
+        </Text>
+      ) : (
+        <Text variant="transcript" tone="muted">
+          {t('notes.unclear')}
+        </Text>
+      )}
+      {translationLang && line.translated ? (
+        <Text tone="accent" lang={translationLang}>
+          {line.translated}
+        </Text>
+      ) : null}
+      {isTranslating && isSpeech && line.final && !line.translated && (
+        <Text tone="muted">{t('notes.translating')}</Text>
+      )}
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({ row: { gap: 2, paddingVertical: SPACE.sm - 2 } })

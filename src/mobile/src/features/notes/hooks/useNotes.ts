@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
+import { useAccount } from '@/features/account/hooks/useAccount'
+import { useFormat } from '@/i18n/useFormat'
+import type { LocalNote } from '../store/local-note'
+
+/** Newest first. */
+export function useNoteList(): readonly LocalNote[] {
+  return useStore(useAccount().notes.store)
+}
+
+/** Undefined once the note has been deleted. */
+export function useNote(noteId: string | undefined): LocalNote | undefined {
+  const { notes } = useAccount()
+  return useStore(notes.store, () => (noteId ? notes.get(noteId) : undefined))
+}
+
+/** A note without a name goes by its type and the time at which it began. */
+export function useNoteTitle(note: LocalNote): string {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const type = t(`notes.type.${note.docType}`)
+  return note.title || t('notes.untitled', { type, time: format.time(note.createdAt) })
+}

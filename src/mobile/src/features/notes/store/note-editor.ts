@@ -1,0 +1,91 @@
+import { type Lang, type NoteState, noteSchema, type TranscribeRequest } from '@hearleaf/contracts'
+import * as z from 'zod'
+import type { Transaction } from '@/db/database'
+import type { Account } from '@/features/account/account'
+import { clearNote, deleteNote, eraseNoteFiles, saveNote } from '../api/operations'
+import { blankNote, type NoteSetup } from './local-note'
+import { deletedNotes, type NoteChanges } from './notes.table'
+
+/** What a user does to notes. Each change shows at once, and reaches the server when it can. */
+export class NoteEditor {
+  constructor(private readonly account: Account) {}
+
+  /** Gives the new note's id. */
+  async create(
+    transaction: Transaction,
+    fields: NoteSetup & { title: string; state: NoteState }
+  ): Promise<string> {
+    const { notes, outbox, services, clock, userId } = this.account
+    const id = this.account.newId()
+    const createdAt = new Date(clock.now()).toISOString()
+    const timeZone = services.system.timeZone()
+    const base = blankNote({ ...fields, id, userId, createdAt, timeZone })
+    await notes.insert(transaction, { id, base, isOnServer: false, ownState: fields.state })
+    await outbox.add(transaction, id, saveNote, { noteId: id })
+    return id
+  }
+
+  /** A function gets the note's values as they are once all earlier changes are in. */
+  change(
+    noteId: string,
+    change: NoteChanges | ((note: Required<Pick<NoteChanges, 'marks'>>) => NoteChanges)
+  ): Promise<void> {
+    const { database, notes, outbox } = this.account
+    return database.write(async (transaction) => {
+      const exists = await notes.update(transaction, noteId, ({ base, changes, ownState }) => {
+        const added = typeof change === 'function' ? change({ ...base, ...changes }) : change
+        return { changes: { ...changes, ...added }, ownState: added.state ?? ownState }
+      })
+      if (exists) await outbox.add(transaction, noteId, saveNote, { noteId })
+    })
+  }
+
+  /** Removes all text. The audio up to this moment stays, and yields none. */
+  clear(noteId: string): Promise<void> {
+    const { database, notes, outbox, recorder } = this.account
+    const id = this.account.newId()
+    return database.write(async (transaction) => {
+      const ownMs = recorder.recordingOf(noteId)?.positionMs ?? notes.get(noteId)?.savedMs
+      if (!(await notes.update(transaction, noteId, () => ({ pendingClear: id })))) return
+      await notes.forgetParts(transaction, noteId)
+      // Without audio of our own, the server knows best where it ends.
+      await outbox.add(transaction, noteId, clearNote, { noteId, id, atMs: ownMs || undefined })
+    })
+  }
+
+  /** Spends minutes, so it is never queued: it happens now, at the cost just shown, or fails. */
+  async transcribe(noteId: string, request: Omit<TranscribeRequest, 'id'>): Promise<void> {
+    const { api, database, notes } = this.account
+    const body = { ...request, id: this.account.newId() }
+    const note = await api.post(`/notes/${noteId}/transcribe`, body, noteSchema)
+    await database.write((transaction) => notes.accept(transaction, note))
+  }
+
+  /** Turns a note's translation on, moves it to another language, or retries what failed. */
+  async translate(noteId: string, lang: Lang): Promise<void> {
+    await this.account.api.post(`/notes/${noteId}/translation`, { lang }, z.unknown())
+    this.account.sync.request()
+  }
+
+  delete(noteId: string): Promise<void> {
+    return this.account.database.write(async (transaction) => {
+      await this.removeFromPhone(transaction, noteId)
+      await transaction.sql.insert(deletedNotes).values({ id: noteId }).onConflictDoNothing()
+      await this.account.outbox.add(transaction, noteId, deleteNote, { noteId })
+    })
+  }
+
+  async removeFromPhone(transaction: Transaction, noteId: string): Promise<void> {
+    const { notes, outbox } = this.account
+    await notes.remove(transaction, noteId)
+    await outbox.empty(transaction, noteId)
+    await outbox.add(transaction, `files:${noteId}`, eraseNoteFiles, { noteId })
+  }
+
+  async dismissEarlyEnd(noteId: string): Promise<void> {
+    const { database, notes } = this.account
+    await database.write((transaction) =>
+      notes.update(transaction, noteId, () => ({ earlyEnd: null }))
+    )
+  }
+}

@@ -1,0 +1,71 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines'
+import { type ReactNode, useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { EmptyState } from '@/components/EmptyState'
+import { LiveList } from '@/components/LiveList'
+import { Scroll } from '@/components/Scroll'
+import { TranscriptRow } from '@/features/notes/components/TranscriptRow'
+import { useNoteStatus } from '@/features/notes/hooks/useNoteStatus'
+import { keyOfLine, useTranscript } from '@/features/notes/hooks/useTranscript'
+import type { LocalNote } from '@/features/notes/store/local-note'
+import { SPACE } from '@/theme/metrics'
+import { useLiveTranslation } from '../hooks/useLiveTranslation'
+import { RecordingBanners } from './RecordingBanners'
+import { SetupControls } from './SetupControls'
+
+/** The body of Transcribe while a note is being recorded. */
+export function LiveNote({ note }: { note: LocalNote }): ReactNode {
+  return (
+    <>
+      <Scroll style={styles.controls} contentContainerStyle={styles.controlsContent}>
+        <SetupControls />
+        <RecordingBanners note={note} />
+      </Scroll>
+      <LiveText note={note} />
+    </>
+  )
+}
+
+function LiveText({ note }: { note: LocalNote }): ReactNode {
+  const { t } = useTranslation()
+  const transcript = useTranscript(note)
+  const translation = useLiveTranslation(note)
+  const isKeepingUp = useNoteStatus(note).kind === 'live'
+  const { sourceLang, targetLang } = note
+  const look = useMemo(
+    () => ({
+      lang: sourceLang,
+      translationLang: translation === 'off' ? undefined : targetLang,
+      isTranslating: translation === 'running',
+    }),
+    [sourceLang, targetLang, translation]
+  )
+
+  if (!transcript?.lines.length) {
+    return (
+      <Scroll>
+        <EmptyState
+          icon={AudioLines}
+          title={t(note.rawCleared ? 'recording.empty.cleared' : 'recording.empty.title')}
+          message={t(isKeepingUp ? 'recording.empty.live' : 'recording.empty.later')}
+        />
+      </Scroll>
+    )
+  }
+  return (
+    <LiveList
+      data={transcript.lines}
+      extraData={look}
+      keyExtractor={keyOfLine}
+      estimatedItemSize={84}
+      renderItem={({ item }) => <TranscriptRow line={item} {...look} />}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  // With large text the controls scroll by themselves, and leave the transcript its share.
+  controls: { flexGrow: 0, maxHeight: '60%' },
+  controlsContent: { gap: SPACE.sm, paddingTop: 0, paddingBottom: SPACE.xs },
+})

@@ -1,0 +1,80 @@
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Chip } from '@/components/Chip'
+import { Inline, Stack } from '@/components/Layout'
+import { Switch } from '@/components/Switch'
+import { useOnline } from '@/core/context'
+import { LanguagePairChip } from '@/features/languages/components/LanguagePairChip'
+import { LanguageSheet } from '@/features/languages/components/LanguageSheet'
+import { DOC_TYPE_ICONS } from '@/features/notes/utils/doc-types'
+import { isTranslated, useTranslationOffer } from '../hooks/useLiveTranslation'
+import { useSetup, useSetupChanges } from '../hooks/useSetup'
+
+export function SetupControls(): ReactNode {
+  const { t } = useTranslation()
+  const { docType, sourceLang, targetLang } = useSetup()
+  const { changeType, changeLanguages } = useSetupChanges()
+  const type = t(`notes.type.${docType}`)
+  return (
+    <Stack gap="none">
+      <Inline wrap style={{ rowGap: 0 }}>
+        <Chip
+          opens
+          icon={DOC_TYPE_ICONS[docType]}
+          label={type}
+          aria-label={t('recording.typeLabel', { type })}
+          onPress={() => void changeType()}
+        />
+        <LanguagePairChip
+          heard
+          sourceLang={sourceLang}
+          targetLang={targetLang}
+          onChange={changeLanguages}
+        />
+      </Inline>
+      <TranslationSwitch />
+    </Stack>
+  )
+}
+
+function TranslationSwitch(): ReactNode {
+  const { t } = useTranslation()
+  const setup = useSetup()
+  const { changeLanguages } = useSetupChanges()
+  const offer = useTranslationOffer(setup)
+  const isOnline = useOnline()
+  const [isChoosing, setChoosing] = useState(false)
+  const isOn = isTranslated(setup) && offer !== 'none'
+
+  function detail(): string | undefined {
+    if (offer === 'none') return t('recording.translation.unsupported')
+    if (isOn && !isOnline) return t('common.waitingForConnection')
+    if (isOn && offer === 'basic') return t('recording.translation.basic')
+  }
+
+  function toggle(translate: boolean): void {
+    const needsAnotherLanguage = setup.sourceLang === setup.targetLang || offer === 'none'
+    if (translate && needsAnotherLanguage) setChoosing(true)
+    else changeLanguages({ translate })
+  }
+
+  return (
+    <>
+      <Switch
+        label={t('recording.translation.label')}
+        detail={detail()}
+        value={isOn}
+        onChange={toggle}
+      />
+      {isChoosing && (
+        <LanguageSheet
+          title={t('recording.translation.into')}
+          from={setup.sourceLang}
+          value={setup.targetLang}
+          onChoose={(targetLang) => changeLanguages({ targetLang, translate: true })}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,23 @@
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
+import { useAnnounce } from '@/components/useAnnounce'
+import type { Accounts } from '@/features/account/accounts'
+
+/** Lets someone who is not looking know that recording started, broke off, resumed or stopped. */
+export function useRecordingAnnouncements(accounts: Accounts): void {
+  const { t } = useTranslation()
+  const announce = useAnnounce()
+  const { account } = useStore(accounts.store)
+
+  useEffect(
+    () =>
+      account?.recorder.store.subscribe((view, before) => {
+        const phase = view?.phase
+        if (phase === before?.phase || phase === 'waiting' || phase === 'saving') return
+        if (phase === undefined) announce(t('recording.stopped'), 'success')
+        else announce(t(`recording.phase.${phase}`), phase === 'interrupted' ? 'warning' : 'tap')
+      }),
+    [account, announce, t]
+  )
+}
