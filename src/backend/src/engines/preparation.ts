@@ -10,11 +10,16 @@ export type Progress = {
   signal: AbortSignal
 }
 
+export type SelfPreparing = Engine & {
+  /** After a failure: finds out whether the engine is still ready. */
+  recheck(): Promise<void>
+}
+
 /** For the pool's work that is nobody's, such as converting a model. */
 export const UPKEEP: Demand = { urgency: 'backlog', userId: 'server' }
 
-const FIRST_RETRY_MS = 10_000
-const LONGEST_RETRY_MS = 5 * 60_000
+const FIRST_RETRY_MS = 4000
+const LONGEST_RETRY_MS = 60_000
 
 /**
  * The life cycle of an engine that needs a model. `getReady` gives the name of what is in use. While
@@ -24,10 +29,11 @@ export function selfPreparing(
   job: string,
   log: Log,
   getReady: (progress: Progress) => Promise<string>
-): Engine {
+): SelfPreparing {
   const closing = new AbortController()
   let status: EngineStatus = { state: 'preparing', detail: 'Looking for the model' }
   let firstAttempt: Promise<void> | undefined
+  let check: Promise<void> | undefined
   let retry: NodeJS.Timeout | undefined
 
   function become(state: EngineStatus['state'], detail: string, err?: unknown): void {
@@ -52,6 +58,10 @@ export function selfPreparing(
   return {
     status: () => status,
     prepare: () => (firstAttempt ??= attempt(FIRST_RETRY_MS)),
+    async recheck() {
+      if (status.state !== 'ready') return
+      await (check ??= attempt(FIRST_RETRY_MS).finally(() => (check = undefined)))
+    },
     async close() {
       closing.abort()
       clearTimeout(retry)

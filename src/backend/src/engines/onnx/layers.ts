@@ -2,7 +2,7 @@ import { ELEMENT_TYPES, type Graph, type Value } from './graph'
 import { quantize, transpose } from './quantize'
 
 /** AVX2 adds two 8-bit products in 16 bits, which saturates unless the weights keep to 7 bits. */
-const FAST_MAX_STEP = 63
+export const FAST_MAX_STEP = 63
 const BLOCK_SIZE = 128
 
 type Matrix = { name: string; rows: number; columns: number; values: Float32Array }

@@ -1,0 +1,21 @@
+import type { Environment } from '@/config/environment'
+import type { Log } from '@/config/log'
+import { createEngineContext } from './engine-context'
+import type { Engines } from './engines'
+import { unavailable } from './preparation'
+import { createSpeechEngine } from './speech/create-speech-engine'
+import { createWordingEngine } from './wording/create-wording-engine'
+
+/** The real engines. Nothing is fetched or started until they are prepared. */
+export function createEngines(environment: Environment, log: Log): Engines {
+  const context = createEngineContext(environment, log)
+  return {
+    speech: createSpeechEngine(context),
+    translation: {
+      ...unavailable('This server has no translator.'),
+      pairs: () => [],
+      translate: () => Promise.reject(new Error('This server has no translator')),
+    },
+    wording: createWordingEngine(context),
+  }
+}
