@@ -29,6 +29,7 @@ export class Database {
         const rows = await connection.query(statement, params)
         return { rows: method === 'get' ? rows[0]! : rows }
       },
+      undefined,
       { casing: 'snake_case' }
     )
   }
