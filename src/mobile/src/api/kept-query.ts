@@ -25,6 +25,7 @@ export function keptQuery<Data>(source: Source<Data>): KeptQuery<Data> {
   return {
     options: {
       queryKey,
+      gcTime: Infinity,
       queryFn: async () => {
         const data = await api.get(path, schema)
         await kept.write(data)
@@ -32,6 +33,7 @@ export function keptQuery<Data>(source: Source<Data>): KeptQuery<Data> {
       },
     },
     restore: async (queryClient) => {
+      queryClient.setQueryDefaults(queryKey, { gcTime: Infinity })
       queryClient.setQueryData(queryKey, await kept.read(), { updatedAt: 0 })
     },
   }

@@ -36,7 +36,11 @@ export function Banner({
     <Card tint={tint} style={styles.banner}>
       {icon && <Icon icon={icon} size={20} tone={ink} />}
       <View style={styles.content}>
-        <View role={tint === 'danger' ? 'alert' : 'status'} aria-live="polite" style={styles.words}>
+        <View
+          role={tint === 'danger' ? 'alert' : 'status'}
+          aria-live="polite"
+          style={[styles.words, Boolean(title) && styles.fullLine]}
+        >
           {title ? (
             <Text variant="caption" weight="bold" tone={ink}>
               {title}
@@ -78,7 +82,8 @@ const useStyles = makeStyles(({ scale }) => ({
     columnGap: SPACE.md,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 170 * scale, paddingVertical: 10 },
-  action: { maxWidth: '100%' },
+  fullLine: { flexBasis: '100%' },
+  action: { maxWidth: '100%', marginVertical: -SPACE.xs },
   actionLabel: { textDecorationLine: 'underline' },
   dismiss: { marginEnd: -SPACE.md },
 }))

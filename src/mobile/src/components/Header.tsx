@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: TARGET,
   },
-  masthead: { gap: SPACE.sm, paddingStart: SPACE.md },
+  masthead: { paddingStart: SPACE.md },
   actions: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
 })

@@ -5,8 +5,9 @@ import { GUTTER, SPACE } from '@/theme/metrics'
 
 export type ListRef = LegendListRef
 
-export type ListProps<Item> = Extract<LegendListProps<Item>, { renderItem: unknown }> & {
+export type ListProps<Item> = Omit<LegendListProps<Item>, 'children' | 'renderItem'> & {
   ref?: Ref<ListRef>
+  renderItem(row: { item: Item; index: number }): ReactNode
 }
 
 const KEYBOARD = Platform.select({

@@ -1,14 +1,30 @@
 import Leaf from 'lucide-react-native/icons/leaf'
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useTheme } from '@/theme/theme'
+import { makeStyles } from '@/theme/make-styles'
+import { RADIUS } from '@/theme/metrics'
+import { fontOf } from '@/theme/typography'
 import { Icon } from './Icon'
+import { Inline } from './Layout'
+import { Text } from './Text'
 
-export function Logo({ size = 32 }: { size?: number }): ReactNode {
-  const { colors } = useTheme()
+export function Logo(): ReactNode {
+  const { t } = useTranslation()
+  const styles = useStyles()
   return (
-    <View style={{ padding: size * 0.2, borderRadius: size / 4, backgroundColor: colors.accent }}>
-      <Icon icon={Leaf} size={size * 0.6} tone="inverse" />
-    </View>
+    <Inline>
+      <View style={styles.mark}>
+        <Icon icon={Leaf} size={20} tone="inverse" />
+      </View>
+      <Text variant="title" style={styles.name}>
+        {t('common.appName')}
+      </Text>
+    </Inline>
   )
 }
+
+const useStyles = makeStyles(({ colors, scale }) => ({
+  mark: { padding: 6, borderRadius: RADIUS.sm, backgroundColor: colors.accent },
+  name: fontOf('title', Math.min(scale, 1.3)),
+}))

@@ -32,7 +32,7 @@ export function Text({
 }: TextProps): ReactNode {
   const theme = useTheme()
   const language = lang ?? theme.lang
-  const isHeading = variant === 'title' || variant === 'heading'
+  const isHeading = ['display', 'title', 'heading'].includes(variant)
   const isFigure = variant === 'timer' || variant === 'small'
   const standsOut = isHeading || variant === 'timer' || weight === 'bold'
   return (

@@ -28,6 +28,8 @@ export type Form<Values> = {
   /** The props that tie a `Field` to one of the values. */
   field(name: Name<Values>): Partial<FieldProps>
   set<Key extends Name<Values>>(name: Key, value: Values[Key]): void
+  /** Starts afresh, without errors. */
+  reset(values?: Values): void
   submit(): void
 }
 
@@ -103,6 +105,7 @@ export function useForm<Values extends FormikValues, Parsed>({
       onSubmitEditing: () => moveOn(name),
     }),
     set: (name, value) => void formik.setFieldValue(name, value),
+    reset: (values) => formik.resetForm({ values }),
     submit,
   }
 }

@@ -34,7 +34,7 @@ export function createCore(services: Services): Core {
   })
   session.store.subscribe(({ kind }, before) => {
     if (before.kind !== 'signedIn' || kind === 'signedIn') return
-    queryClient.removeQueries({ predicate: ({ meta }) => !meta?.public })
+    queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'capabilities' })
   })
   return { services, publicApi, connection, queryClient, session, preferences, i18n }
 }

@@ -11,6 +11,7 @@ export const WEIGHTS = { regular: '400', medium: '500', bold: '600' } as const
 
 export const TYPE = {
   timer: { size: 32, line: 40, weight: 'bold' },
+  display: { size: 28, line: 34, weight: 'bold' },
   title: { size: 22, line: 28, weight: 'bold' },
   heading: { size: 18, line: 24, weight: 'bold' },
   transcript: { size: 17, line: 25, weight: 'regular' },

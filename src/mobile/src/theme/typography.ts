@@ -4,7 +4,9 @@ import { type TextVariant, TYPE, WEIGHTS } from './metrics'
 
 export function fontOf(variant: TextVariant, scale: number): TextStyle {
   const { size, line, weight } = TYPE[variant]
-  return { fontSize: size * scale, lineHeight: line * scale, fontWeight: WEIGHTS[weight] }
+  // Text that is large already grows less, so that its words still fit on a line.
+  const factor = size > TYPE.title.size ? Math.sqrt(scale) : scale
+  return { fontSize: size * factor, lineHeight: line * factor, fontWeight: WEIGHTS[weight] }
 }
 
 /** On a phone, `left` means the start of the text's own layout direction. */

@@ -1,12 +1,10 @@
-import { type ReactNode, useEffect } from 'react'
+import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { makeStyles } from '@/theme/make-styles'
 import { GUTTER, RADIUS, SPACE } from '@/theme/metrics'
 import { Text } from '../Text'
 import { Entrance } from './Entrance'
 import { useOverlays } from './overlays'
-
-const readingTimeMs = (message: string): number => 3000 + 50 * message.length
 
 /** Shows above the focused screen's floating card, or at the top while an overlay covers it. */
 export function Toast({ place }: { place: 'screen' | 'overlay' }): ReactNode {
@@ -16,17 +14,11 @@ export function Toast({ place }: { place: 'screen' | 'overlay' }): ReactNode {
     place === (state.layers.length > 0 ? 'overlay' : 'screen') ? state.toast : null
   )
 
-  useEffect(() => {
-    if (!toast) return
-    const timer = setTimeout(() => store.setState({ toast: null }), readingTimeMs(toast.message))
-    return () => clearTimeout(timer)
-  }, [store, toast])
-
   if (!toast) return null
   return (
     <Entrance role="status" style={[styles.toast, styles[place]]}>
       <Text variant="caption" weight="medium" tone="inverse">
-        {toast.message}
+        {toast}
       </Text>
     </Entrance>
   )

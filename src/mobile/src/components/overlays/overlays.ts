@@ -12,8 +12,10 @@ type State = {
   /** Questions that wait for their answer, each as the sheet or dialog that asks it. */
   questions: Question[]
   modal: 'hidden' | 'shown' | 'leaving'
-  toast: { message: string } | null
+  toast: string | null
 }
+
+const readingTimeMs = (message: string): number => 3000 + 50 * message.length
 
 /**
  * All sheets and dialogs share one native modal. iOS silently drops a modal, a share sheet or a
@@ -27,6 +29,13 @@ export class Overlays {
     toast: null,
   }))
   private questionCount = 0
+  private toastTimer?: ReturnType<typeof setTimeout>
+
+  toast(message: string): void {
+    if (this.toastTimer) clearTimeout(this.toastTimer)
+    this.store.setState({ toast: message })
+    this.toastTimer = setTimeout(() => this.store.setState({ toast: null }), readingTimeMs(message))
+  }
 
   /** Adds a layer on top, or redraws the one with its id. */
   put(layer: Layer): void {

@@ -15,11 +15,11 @@ type Toaster = {
 export function useToast(): Toaster {
   const { t } = useTranslation()
   const { crashes } = useServices()
-  const { store } = useOverlays()
+  const overlays = useOverlays()
   const announce = useAnnounce()
   return useMemo(() => {
     function show(message: string): void {
-      store.setState({ toast: { message } })
+      overlays.toast(message)
       announce(message)
     }
     return {
@@ -29,5 +29,5 @@ export function useToast(): Toaster {
         show(errorMessage(t, error))
       },
     }
-  }, [announce, crashes, store, t])
+  }, [announce, crashes, overlays, t])
 }

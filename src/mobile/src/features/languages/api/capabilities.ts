@@ -15,5 +15,5 @@ export const capabilitiesQuery = ({ publicApi, services }: Core): KeptQuery<Capa
 
 /** What this server can hear and translate. Undefined until the phone has reached it once. */
 export function useCapabilities(): Capabilities | undefined {
-  return useQuery({ ...capabilitiesQuery(useCore()).options, meta: { public: true } }).data
+  return useQuery(capabilitiesQuery(useCore()).options).data
 }

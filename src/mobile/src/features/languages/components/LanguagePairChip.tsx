@@ -34,6 +34,7 @@ export function LanguagePairChip({
   const pairName = usePairName()
   const [side, setSide] = useState<Side | null>(null)
   const pair = { sourceLang, targetLang }
+  const name = sourceLang === targetLang ? ownNameOf(sourceLang) : pairName(sourceLang, targetLang)
   const labels = {
     sourceLang: t(heard ? 'languages.spoken' : 'languages.from'),
     targetLang: t('languages.to'),
@@ -48,11 +49,8 @@ export function LanguagePairChip({
     <>
       <Chip
         opens
-        label={sourceLang === targetLang ? ownNameOf(sourceLang) : pairName(sourceLang, targetLang)}
-        aria-label={t('languages.pairLabel', {
-          from: ownNameOf(sourceLang),
-          to: ownNameOf(targetLang),
-        })}
+        label={name}
+        aria-label={t('common.labelled', { label: t('languages.title'), value: name })}
         onPress={() => setSide(sourceLocked ? 'targetLang' : 'sourceLang')}
       />
       {side && (
@@ -66,7 +64,7 @@ export function LanguagePairChip({
           {!sourceLocked && (
             <Inline>
               <Stack fill>
-                <Tabs
+                <Tabs<Side>
                   tabs={SIDES.map((value) => ({ value, label: labels[value] }))}
                   value={side}
                   onChange={setSide}

@@ -9,6 +9,8 @@ import {
 /** What the language that is being picked will be used for. */
 export type LanguageUse = {
   heard?: boolean
+  /** Text in any language may be translated into the pick. */
+  read?: boolean
   /** Text in this language will be translated into the pick. */
   from?: Lang
   /** Text in the pick will be translated into this language. */
@@ -29,10 +31,11 @@ function hearingRemark(lang: Lang, { speech }: Capabilities): Remark | undefined
 
 function translationRemark(
   lang: Lang,
-  { from, to }: LanguageUse,
+  { read, from, to }: LanguageUse,
   { translation }: Capabilities
 ): Remark | undefined {
   const qualities = []
+  if (read) qualities.push(translation.find((offer) => offer.to.includes(lang))?.quality)
   if (from && from !== lang) qualities.push(qualityFor(translation, from, lang))
   if (to && to !== lang) qualities.push(qualityFor(translation, lang, to))
   if (qualities.includes(undefined)) return 'notTranslated'

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native'
+import CloudOff from 'lucide-react-native/icons/cloud-off'
+import type { ReactNode } from 'react'
+import { IconTile } from '@/components/IconTile'
+import { Row } from '@/components/Row'
+import { usePairName } from '@/features/languages/hooks/usePairName'
+import { useNoteTitle } from '@/features/notes/hooks/useNotes'
+import { useNoteStatus, useNoteStatusLine } from '@/features/notes/hooks/useNoteStatus'
+import type { LocalNote } from '@/features/notes/store/local-note'
+import { DOC_TYPE_ICONS } from '@/features/notes/utils/doc-types'
+import { useRecording } from '@/features/recording/hooks/useRecording'
+import { useFormat } from '@/i18n/useFormat'
+import { TINTS } from '@/theme/palettes'
+
+export function NoteRow({ note }: { note: LocalNote }): ReactNode {
+  const { navigate } = useNavigation()
+  const format = useFormat()
+  const pairName = usePairName()
+  const title = useNoteTitle(note)
+  const status = useNoteStatusLine(note)
+  const isOffline = useNoteStatus(note).kind === 'offline'
+  const isBeingRecorded = useRecording('noteId') === note.id
+
+  const tint = status?.tint ?? 'neutral'
+  const length = !isBeingRecorded && note.durationMs > 0 && format.duration(note.durationMs)
+  const isTranslated = note.translate && note.sourceLang !== note.targetLang
+  const facts = status
+    ? [status.text]
+    : [format.day(note.createdAt), isTranslated && pairName(note.sourceLang, note.targetLang)]
+
+  return (
+    <Row
+      bold
+      title={title}
+      titleLines={2}
+      detail={format.facts(length, ...facts)}
+      detailTone={tint === 'neutral' ? 'muted' : TINTS[tint].ink}
+      leading={<IconTile icon={isOffline ? CloudOff : DOC_TYPE_ICONS[note.docType]} tint={tint} />}
+      onPress={() =>
+        isBeingRecorded ? navigate('Transcribe') : navigate('NoteDetail', { noteId: note.id })
+      }
+    />
+  )
+}

@@ -1,0 +1,50 @@
+import { type ReactNode, useEffect } from 'react'
+import { useOverlays } from '@/components/overlays/overlays'
+import { useAccountReady } from '@/features/account/hooks/useAccount'
+import { useSession } from '@/features/auth/hooks/useSession'
+import type { SessionState } from '@/features/auth/store/session'
+import { HomeScreen } from '@/screens/HomeScreen'
+import { SignInScreen } from '@/screens/SignInScreen'
+import { WelcomeScreen } from '@/screens/WelcomeScreen'
+import { accountRoutes } from './routes/account'
+import { notesRoutes } from './routes/notes'
+import { recordingRoutes } from './routes/recording'
+import { guestRoutes, talkRoutes } from './routes/talk'
+import { RootStack } from './stack'
+
+const STAGES = {
+  guest: <RootStack.Screen name="SignIn" component={SignInScreen} />,
+  newcomer: <RootStack.Screen name="Welcome" component={WelcomeScreen} />,
+  member: (
+    <>
+      <RootStack.Screen name="Home" component={HomeScreen} />
+      {recordingRoutes}
+      {notesRoutes}
+      {talkRoutes}
+      {accountRoutes}
+    </>
+  ),
+}
+
+function stageOf(session: SessionState, isAccountReady: boolean): keyof typeof STAGES | null {
+  if (session.kind === 'restoring') return null
+  if (session.kind !== 'signedIn') return 'guest'
+  if (session.isNew) return 'newcomer'
+  return isAccountReady ? 'member' : null
+}
+
+export function Screens(): ReactNode {
+  const overlays = useOverlays()
+  const stage = stageOf(useSession(), useAccountReady())
+
+  // A question must not outlive the screens that asked it.
+  useEffect(() => () => overlays.cancelQuestions(), [overlays, stage])
+
+  if (!stage) return null
+  return (
+    <RootStack.Navigator screenOptions={{ headerShown: false }}>
+      {STAGES[stage]}
+      <RootStack.Group navigationKey={stage}>{guestRoutes}</RootStack.Group>
+    </RootStack.Navigator>
+  )
+}

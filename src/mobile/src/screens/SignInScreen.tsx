@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Banner } from '@/components/Banner'
+import { Intro } from '@/components/Intro'
+import { Logo } from '@/components/Logo'
+import { Screen } from '@/components/Screen'
+import { SubmitButton } from '@/components/SubmitButton'
+import { EntryFields } from '@/features/auth/components/EntryFields'
+import { useEntryForm } from '@/features/auth/hooks/useEntryForm'
+import { useSession } from '@/features/auth/hooks/useSession'
+import { JoinRoomButton } from '@/features/home/components/JoinRoomButton'
+
+export function SignInScreen(): ReactNode {
+  const { t } = useTranslation()
+  const session = useSession()
+  const form = useEntryForm()
+  return (
+    <Screen
+      masthead={<Logo />}
+      footer={<SubmitButton form={form} label={t(`auth.${form.values.mode}`)} />}
+    >
+      {session.kind === 'expired' ? (
+        <Banner message={t('auth.expired')} />
+      ) : (
+        <Intro title={t('auth.headline')} message={t('auth.pitch')} />
+      )}
+      <EntryFields form={form} />
+      <JoinRoomButton />
+    </Screen>
+  )
+}
