@@ -1,0 +1,8 @@
+<!doctype html>
+<html lang="en">
+  <title>Returning to Hearleaf</title>
+  <link rel="icon" href="data:," />
+  <script>
+    new BroadcastChannel('signed-in').postMessage(location.href)
+  </script>
+</html>

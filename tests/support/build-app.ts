@@ -1,0 +1,24 @@
+import { mkdtemp, rm } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import path from 'node:path'
+import { build } from 'vite'
+import { bundlingConfig } from '../../dev/browser/bundling'
+
+/** Builds the app and the viewer once, in a way that does not disturb another run. */
+export default async function buildApp(project) {
+  const outDir = await mkdtemp(path.join(tmpdir(), 'hearleaf-app-'))
+
+  // Vite takes React's build from this variable, which Vitest has set to "test".
+  const { NODE_ENV } = process.env
+  process.env.NODE_ENV = 'production'
+  await build({
+    ...bundlingConfig('production'),
+    logLevel: 'error',
+    build: { outDir, minify: false, reportCompressedSize: false },
+  })
+  await build({ root: 'src/frontend', logLevel: 'error', build: { emptyOutDir: false } })
+  process.env.NODE_ENV = NODE_ENV
+
+  project.provide('appFolder', outDir)
+  return () => rm(outDir, { recursive: true, force: true })
+}
