@@ -5,6 +5,7 @@ import { Log } from '@/config/log'
 import { Settings } from '@/config/settings'
 import { Database } from '@/database/database'
 import { Engines } from '@/engines/engines'
+import { AudioModule } from '@/features/audio/audio.module'
 import { AuthModule } from '@/features/auth/auth.module'
 import { EntitlementsModule } from '@/features/entitlements/entitlements.module'
 import { FormattingModule } from '@/features/formatting/formatting.module'
@@ -25,6 +26,7 @@ import { UserEvents } from '@/realtime/user-events'
 
 @Module({
   imports: [
+    AudioModule,
     AuthModule,
     EntitlementsModule,
     FormattingModule,

@@ -2,17 +2,6 @@ import * as z from 'zod'
 import { errorBodySchema } from './errors'
 import { noteEvents, noteRequests } from './notes'
 
-export const SOCKET_PATH = '/socket'
-
-/** Close codes. The standard 1009 answers an oversized frame, and 1012 a server that is leaving. */
-export const SOCKET_CLOSE = {
-  malformed: 4400,
-  unauthorized: 4401,
-  tooSlow: 4408,
-  flooding: 4429,
-  failed: 4500,
-} as const
-
 export const socketRequestSchema = z.discriminatedUnion('kind', [
   /** How a browser, which cannot set a handshake header, presents its token. */
   z.object({ kind: z.literal('authenticate'), token: z.string().max(2000) }),

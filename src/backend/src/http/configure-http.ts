@@ -10,11 +10,16 @@ import type { Settings } from '@/config/settings'
 import { RefusalFilter } from './refusal.filter'
 import { createValidationPipe } from './validation.pipe'
 
+/** Node's own five minutes would cut off a large import on a slow line. */
+const UPLOAD_MS = 2 * 60 * 60 * 1000
+
 export function configureHttp(app: NestExpressApplication, settings: Settings, log: Logger): void {
+  app.getHttpServer().requestTimeout = UPLOAD_MS
   app.set('trust proxy', settings.trustedProxies)
   app.use(
     pinoHttp({
       logger: log,
+      customLogLevel: (_request, { statusCode }) => (statusCode < 400 ? 'debug' : 'info'),
       wrapSerializers: false,
       // Only the route's pattern is logged: addresses and headers can carry secrets.
       serializers: {
