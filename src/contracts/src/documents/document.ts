@@ -17,7 +17,7 @@ export const documentBodySchema = z.discriminatedUnion('kind', [
 export type DocumentBody = z.infer<typeof documentBodySchema>
 
 export const DOCUMENT_ERRORS = {
-  transcription_pending: [409, 'The transcript is not finished yet.'],
+  document_not_found: [404, 'This note has no formatted document.'],
   document_too_long: [413, 'A document may hold at most 5,000 lines.'],
   not_enough_speech: [422, 'Not enough speech to format.'],
   no_recipe_found: [422, 'No recipe was found in this recording.'],

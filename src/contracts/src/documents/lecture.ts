@@ -16,7 +16,7 @@ export const lectureBodySchema = z.object({
   summary: z.array(lineSchema),
   sections: z.array(sectionSchema),
   /** Each with the words that define it. */
-  terms: z.array(lineSchema.extend({ term: lineTextSchema })),
+  terms: z.array(lineBaseSchema.extend({ term: lineTextSchema, text: lineTextSchema })),
   /** Homework and exam hints. */
   hints: z.array(lineSchema),
 })

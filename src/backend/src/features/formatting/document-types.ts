@@ -1,4 +1,11 @@
 import type { DocumentBody } from '@hearleaf/contracts'
 import type { DocumentType } from './document-type'
+import { general } from './general'
+import { lecture } from './lecture'
+import { medical } from './medical'
 
-export const DOCUMENT_TYPES: { [Body in DocumentBody as Body['kind']]: DocumentType<Body> } = {}
+export const DOCUMENT_TYPES: { [Body in DocumentBody as Body['kind']]: DocumentType<Body> } = {
+  general,
+  lecture,
+  medical,
+}

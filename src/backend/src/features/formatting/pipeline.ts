@@ -1,5 +1,11 @@
 import { isDeepStrictEqual } from 'node:util'
-import { type DocType, type DocumentBody, type FormatProgress, sizeOf } from '@hearleaf/contracts'
+import {
+  type DocType,
+  type DocumentBody,
+  type FormatProgress,
+  type Lang,
+  sizeOf,
+} from '@hearleaf/contracts'
 import type { WordingEngine } from '@/engines/wording/wording-engine'
 import { Refusal } from '@/http/refusal'
 import type { DocumentType, Found } from './document-type'
@@ -19,6 +25,11 @@ export type Draft = { body: DocumentBody; worded: boolean; progress: FormatProgr
 
 const typeOf = (docType: DocType): DocumentType<DocumentBody> => DOCUMENT_TYPES[docType]
 
+export function hasFinder(docType: DocType, lang: Lang): boolean {
+  const { languages } = typeOf(docType)
+  return languages === 'any' || languages.includes(lang)
+}
+
 export function requireContent(body: DocumentBody): void {
   const code = typeOf(body.kind).refusalOf?.(body)
   if (code) throw new Refusal(code)
@@ -31,11 +42,10 @@ export function findDocument(
   hasModel: boolean
 ): FoundDocument {
   if (sizeOf(transcript.sentences) < FEWEST_WORDS) throw new Refusal('not_enough_speech')
-  const type = typeOf(docType)
-  const standsAlone = type.languages === 'any' || type.languages.includes(transcript.lang)
+  const standsAlone = hasFinder(docType, transcript.lang)
   if (!standsAlone && !hasModel) throw new Refusal('format_language_unsupported')
 
-  const { body, passages } = type.find(transcript)
+  const { body, passages } = typeOf(docType).find(transcript)
   if (standsAlone) requireContent(body)
   // A rewording cannot be checked in a language whose negations we do not know.
   const checkable = passages.filter(({ kind }) => kind === 'read' || transcript.lexicon.vocabulary)

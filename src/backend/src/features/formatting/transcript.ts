@@ -29,6 +29,8 @@ export function toTranscript(recording: Recording): Transcript {
   return { lang, sentences, lexicon: new Lexicon(lang), recordedAt, timeZone, marks }
 }
 
+export const isQuestion = (text: string): boolean => /[?？؟][\s"'”»)]*$/.test(text)
+
 /** A line's sources. It holds five at most, so the sentences that matter most go first. */
 export function sourcesOf(sentences: readonly Sentence[]): number[] {
   const distinct = new Set(sentences.flatMap((sentence) => sentence.sources))

@@ -73,8 +73,9 @@ function shorten(run: Run, habits: Habits, segmentEnd: number): Run[] {
     const score = breakScore(tokens, position, habits, segmentEnd) - offCentre
     if (score > best.score) best = { position, score }
   }
+  const isAtMark = /[,;，、；]$/.test(tokens[best.position - 1]?.text ?? '')
   return [tokens.slice(0, best.position), tokens.slice(best.position)].flatMap((half) =>
-    shorten({ tokens: half, punctuated }, habits, segmentEnd)
+    shorten({ tokens: half, punctuated: punctuated && isAtMark }, habits, segmentEnd)
   )
 }
 

@@ -5,7 +5,8 @@ import { VOCABULARIES } from './languages'
 import { NumberReader, type Quantity } from './numbers'
 import type { Vocabulary } from './vocabulary'
 
-const WORD = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:(?:'|(?<=\d)[.,](?=\d))[\p{L}\p{M}\p{N}]+)*/gu
+const WORD =
+  /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:(?:['_]|\.(?=\p{Ll})|(?<=\d)[.,](?=\d))[\p{L}\p{M}\p{N}]+)*/gu
 const ELIDING_WORD = /\d+(?:[.,]\d+)+|[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:'hui|'(?=\p{L}))?/gu
 const ELIDING: readonly Lang[] = ['ca', 'fr', 'it', 'oc']
 const WITHOUT_SPACES: readonly Lang[] = ['bo', 'ja', 'km', 'lo', 'my', 'th', 'zh-Hans', 'zh-Hant']

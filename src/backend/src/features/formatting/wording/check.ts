@@ -1,7 +1,7 @@
 import { capitalise, joinSentences, lineTextSchema } from '@hearleaf/contracts'
 import type { Rewording, WrittenLine } from '../document-type'
 import type { Lexicon } from '../text/lexicon'
-import { type Sentence, sourcesOf } from '../transcript'
+import { isQuestion, type Sentence, sourcesOf } from '../transcript'
 import { hasAmountsOf, hasDaysOf, hasNamesOf, keepsNegation, opensWithNewName } from './facts'
 
 const MOST_SUPPORTING_SENTENCES = 3
@@ -33,7 +33,7 @@ function isWellFormed(text: string, mostLetters: number, lexicon: Lexicon): bool
 }
 
 /** The fewest adjacent sentences that hold the most of a line's words. */
-function align(text: string, sentences: readonly Sentence[], lexicon: Lexicon): Sentence[] {
+export function align(text: string, sentences: readonly Sentence[], lexicon: Lexicon): Sentence[] {
   let best = { share: 0, start: 0, end: 0 }
   for (let length = 1; length <= MOST_SUPPORTING_SENTENCES; length++) {
     for (let start = 0, end = length; end <= sentences.length; start++, end++) {
@@ -41,7 +41,7 @@ function align(text: string, sentences: readonly Sentence[], lexicon: Lexicon): 
       if (share > best.share) best = { share, start, end }
     }
   }
-  const isAnswered = /[?？]$/.test(sentences[best.end - 1]?.text ?? '')
+  const isAnswered = isQuestion(sentences[best.end - 1]?.text ?? '')
   return sentences.slice(best.start, best.end + (isAnswered ? 1 : 0))
 }
 

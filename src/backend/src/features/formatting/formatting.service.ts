@@ -1,0 +1,71 @@
+import { isDeepStrictEqual } from 'node:util'
+import type { FormattedDoc, Note } from '@hearleaf/contracts'
+import { Injectable } from '@nestjs/common'
+import { Engines } from '@/engines/engines'
+import { EntitlementsService } from '@/features/entitlements/entitlements.service'
+import { NotesService } from '@/features/notes/notes.service'
+import { Refusal } from '@/http/refusal'
+import { DocumentsRepository } from './documents.repository'
+import { DocumentsService } from './documents.service'
+import type { StoredDocument } from './documents.table'
+import { findDocument, hasFinder } from './pipeline'
+import { basisOf, RunsService } from './runs.service'
+
+/**
+ * What a request to format amounts to. It is a `repeat` where a new run would give the same
+ * document, so a double tap or a lost answer costs nothing. A `mend` words what an earlier, paid
+ * run could not.
+ */
+function natureOf(
+  note: Note,
+  earlier: StoredDocument | undefined,
+  hasModel: boolean
+): 'new' | 'repeat' | 'mend' {
+  if (!earlier || earlier.status === 'failed') return 'new'
+  const { run, status, edited, progress } = earlier
+  if (run.basis && !isDeepStrictEqual(run.basis, basisOf(note))) return 'new'
+  if (status === 'pending') return 'repeat'
+  if (edited) return 'new'
+  const isWhole = progress.total > 0 && progress.failed === 0
+  if (isWhole || !hasModel) return 'repeat'
+  return hasFinder(note.docType, note.sourceLang) ? 'mend' : 'new'
+}
+
+@Injectable()
+export class FormattingService {
+  constructor(
+    private readonly documents: DocumentsService,
+    private readonly engines: Engines,
+    private readonly entitlements: EntitlementsService,
+    private readonly notes: NotesService,
+    private readonly runs: RunsService,
+    private readonly stored: DocumentsRepository
+  ) {}
+
+  async format(userId: string, noteId: string): Promise<FormattedDoc> {
+    const note = await this.notes.get(userId, noteId)
+    const { plan } = await this.entitlements.get(userId)
+    if (plan === 'free') throw new Refusal('plan_required')
+
+    const earlier = await this.stored.find(noteId)
+    const hasModel = this.engines.wording.status().state === 'ready'
+    const nature = natureOf(note, earlier, hasModel)
+    if (nature === 'repeat') return this.documents.get(userId, noteId)
+    const charge = nature === 'new' ? 1 : 0
+    await this.entitlements.require(userId, 'formatRuns', charge)
+
+    const mustWait = note.state === 'stopped' && note.transcription === 'pending'
+    const transcript = mustWait ? undefined : await this.runs.readTranscript(noteId, basisOf(note))
+    const found = transcript && findDocument(transcript, note.docType, hasModel)
+
+    // Finding holds no lock, so another request, or Clear, may have come between.
+    const isStored = await this.notes.withLock(noteId, async (current) => {
+      const isStale =
+        current.documentVersion !== note.documentVersion || current.revision !== note.revision
+      if (isStale) return false
+      await (found ? this.runs.begin(note, earlier, found, charge) : this.runs.wait(note, earlier))
+      return true
+    })
+    return isStored ? this.documents.get(userId, noteId) : this.format(userId, noteId)
+  }
+}

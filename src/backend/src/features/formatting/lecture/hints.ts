@@ -1,0 +1,35 @@
+import { isQuestion, type Sentence } from '../transcript'
+import { sharesSentence } from './points'
+import { pairOf, type Quote, quoteInContext, quoteOf } from './quotes'
+import type { Talk } from './talk'
+
+function hintAt(sentence: Sentence, talk: Talk): Quote | undefined {
+  const { cues } = talk
+  const { text, position } = sentence
+  const namesWork = cues.has('coursework', text)
+  const setsWork = cues.has('assignment', text) || (namesWork && cues.has('deadline', text))
+  if (!namesWork && !setsWork) return
+
+  const next = talk.sentences[position + 1]
+  // "Will this be on the exam?" is no hint without its answer.
+  if (isQuestion(text)) return next && setsWork ? pairOf(sentence, next, talk) : undefined
+  const givesDeadline =
+    next && cues.has('sequel', quoteOf(next, talk).text, 'start') && cues.has('deadline', next.text)
+  if (givesDeadline) return pairOf(sentence, next, talk)
+  if (!setsWork) return
+  return cues.has('sequel', quoteOf(sentence, talk).text, 'start')
+    ? quoteInContext(sentence, talk)
+    : quoteOf(sentence, talk)
+}
+
+/** Homework and exam hints. A word such as "exam" is not enough: work must be set, or a date given. */
+export function findHints(talk: Talk): Quote[] {
+  const hints: Quote[] = []
+  for (const sentence of talk.sentences) {
+    const last = hints.at(-1)
+    const hint = last?.sentences.includes(sentence) ? undefined : hintAt(sentence, talk)
+    if (!hint || hints.some(({ text }) => text === hint.text)) continue
+    hints.push(last && sharesSentence(last, hint) ? quoteOf(sentence, talk) : hint)
+  }
+  return hints
+}

@@ -1,0 +1,58 @@
+import { capitalise, type LectureBody, type Section } from '@hearleaf/contracts'
+import type { DocumentType } from '../document-type'
+import { findTitle, type HeadedPart, withHeadings } from './headings'
+import { findHints } from './hints'
+import { findOutline } from './outline'
+import { findCandidates, inSpokenOrder, sharesSentence, toLine } from './points'
+import type { Quote } from './quotes'
+import { findSummary } from './summary'
+import { readTalk, type Talk } from './talk'
+import { findTerms, type Term } from './terms'
+import { rewordPoint } from './wording'
+
+function toSection({ start, heading, points }: HeadedPart, { sentences }: Talk): Section {
+  return {
+    id: `section-${sentences[start]?.id}`,
+    heading,
+    startIndex: sentences[start]?.sources[0] ?? 0,
+    points: points.map((point) => toLine('point', point)),
+  }
+}
+
+function toTermLine(term: Term, { lang }: Talk): LectureBody['terms'][number] {
+  const { sentence, start, end } = term.mention
+  return {
+    id: `term-${sentence.id}`,
+    sources: toLine('term', term).sources,
+    term: capitalise(sentence.text.slice(start, end), lang),
+    text: term.meaning,
+  }
+}
+
+export const lecture: DocumentType<LectureBody> = {
+  languages: 'any',
+
+  find(transcript) {
+    const talk = readTalk(transcript)
+    const hints = findHints(talk)
+    const isMatter = (quote: Quote): boolean => !hints.some((hint) => sharesSentence(hint, quote))
+    const terms = inSpokenOrder(findTerms(talk)).filter(isMatter)
+    const outline = findOutline(talk, findCandidates(talk, terms).filter(isMatter))
+    const parts = withHeadings(outline, terms, talk)
+    const title = findTitle(talk)
+
+    const body: LectureBody = {
+      kind: 'lecture',
+      title: title || undefined,
+      summary: findSummary(title, parts, talk),
+      sections: parts.map((part) => toSection(part, talk)),
+      terms: terms.map((term) => toTermLine(term, talk)),
+      hints: hints.map((hint) => toLine('hint', hint)),
+    }
+    const points = parts.flatMap((part) => part.points)
+    return { body, passages: points.flatMap((point) => rewordPoint(point, talk)) }
+  },
+
+  refusalOf: ({ sections, hints }) =>
+    sections.length + hints.length === 0 ? 'not_enough_speech' : undefined,
+}

@@ -1,0 +1,79 @@
+import type { Lang } from '@hearleaf/contracts'
+import { cuePattern, cueSource, type PhrasePlace } from '../../text/phrases'
+import type { CuePhrases, LectureLanguage } from '../cues'
+import { de } from './de'
+import { en } from './en'
+import { es } from './es'
+import { fr } from './fr'
+import { it } from './it'
+import { ja } from './ja'
+import { pt } from './pt'
+import { ru } from './ru'
+import { zh } from './zh'
+
+const LANGUAGES: Partial<Record<Lang, LectureLanguage>> = {
+  de,
+  en,
+  es,
+  fr,
+  it,
+  ja,
+  pt,
+  ru,
+  'zh-Hans': zh,
+  'zh-Hant': zh,
+}
+
+type Cue = keyof CuePhrases
+
+const UNSPACED_EDGES = {
+  anywhere: ['', ''],
+  start: ['^', ''],
+  end: ['', '[。！？]?$'],
+  whole: ['^', '$'],
+}
+
+/** One language's cues as patterns. A cue that the language lacks matches nothing. */
+export class Cues {
+  private readonly language: LectureLanguage
+  private readonly patterns = new Map<string, RegExp>()
+
+  constructor(lang: Lang) {
+    this.language = LANGUAGES[lang] ?? {}
+  }
+
+  get nouns(): LectureLanguage['nouns'] {
+    return this.language.nouns
+  }
+
+  get overview(): string {
+    return this.language.overview ?? '%.'
+  }
+
+  pattern(cue: Cue, place: PhrasePlace = 'anywhere'): RegExp {
+    const key = `${cue} ${place}`
+    const pattern = this.patterns.get(key) ?? this.compile(this.language[cue] ?? '(?!)', place)
+    this.patterns.set(key, pattern)
+    return pattern
+  }
+
+  has(cue: Cue, text: string, place?: PhrasePlace): boolean {
+    return this.pattern(cue, place).test(text)
+  }
+
+  count(cue: Cue, text: string): number {
+    return text.split(this.pattern(cue)).length - 1
+  }
+
+  /** Where the text after a cue begins, or -1. */
+  endOf(cue: Cue, text: string, place?: PhrasePlace): number {
+    const match = this.pattern(cue, place).exec(text)
+    return match ? match.index + match[0].length : -1
+  }
+
+  private compile(phrases: string, place: PhrasePlace): RegExp {
+    if (!this.language.unspaced) return cuePattern(phrases, place)
+    const [before, after] = UNSPACED_EDGES[place]
+    return new RegExp(`${before}(?:${cueSource(phrases)})${after}`, 'u')
+  }
+}

@@ -1,0 +1,119 @@
+import { type Line, sizeOf } from '@hearleaf/contracts'
+import { bestOf } from '../text/ranking'
+import { sourcesOf } from '../transcript'
+import { type Quote, quotesOf } from './quotes'
+import type { Span, Talk } from './talk'
+import type { Term } from './terms'
+import { rankTopics } from './topics'
+import { worthOf } from './worth'
+
+export type Point = Quote & { worth: number; stems: Set<string> }
+
+const WORDS_PER_POINT = 100
+const POINTS = { fewest: 4, most: 8 }
+/** Below this worth a quote is more likely to confuse than to help. */
+const GOOD = -0.2
+/** Below this it is chatter, and no better than saying nothing. */
+const PASSABLE = -1.2
+const LONGEST_SILENCE_MS = 8 * 60_000
+/** A listener taps the bookmark just after hearing what it is for. */
+const BOOKMARK_REACH_MS = 20_000
+
+export const toLine = (
+  prefix: string,
+  { text, sentences }: Pick<Quote, 'text' | 'sentences'>
+): Line => ({
+  id: `${prefix}-${sentences[0].id}`,
+  sources: sourcesOf(sentences),
+  text,
+})
+
+export const inSpokenOrder = <Item extends Quote>(quotes: Item[]): Item[] =>
+  quotes.toSorted((a, b) => a.sentences[0].position - b.sentences[0].position)
+
+/** The best way to quote each sentence. One that explains a term is worth more. */
+export function findCandidates(talk: Talk, terms: Term[] = []): Point[] {
+  const explaining = new Map(terms.map((term) => [term.mention.sentence, term]))
+  return talk.sentences.flatMap((sentence) => {
+    const rated = quotesOf(sentence, talk).map((quote) => ({
+      ...quote,
+      worth: worthOf(quote, talk),
+    }))
+    const term = explaining.get(sentence)
+    if (term) rated.push({ ...term, worth: worthOf(term, talk) + 1 })
+    const best = bestOf(rated, (quote) => quote.worth)
+    if (!best) return []
+    const content = best.words.filter(({ kind }) => kind === 'topical' || kind === 'vague')
+    return { ...best, stems: new Set(content.map((word) => word.stem)) }
+  })
+}
+
+export const sharesSentence = (a: Quote, b: Quote): boolean =>
+  a.sentences.some((sentence) => b.sentences.includes(sentence))
+
+function overlap(a: Point, b: Point): number {
+  const shared = [...a.stems].filter((stem) => b.stems.has(stem))
+  return shared.length / Math.sqrt(a.stems.size * b.stems.size || 1)
+}
+
+/** What a candidate adds to the points already chosen. */
+export function gainOf(candidate: Point, chosen: Point[]): number {
+  if (chosen.some((point) => sharesSentence(point, candidate) || point.text === candidate.text))
+    return -Infinity
+  const repetition = Math.max(0, ...chosen.map((point) => overlap(point, candidate)))
+  return candidate.worth - 4 * Math.max(0, repetition - 0.35)
+}
+
+const during = (candidates: Point[], fromMs: number, toMs: number): Point[] =>
+  candidates.filter(({ sentences: [first] }) => first.endMs >= fromMs && first.startMs <= toMs)
+
+export const within = (points: Point[], { start, end }: Span): Point[] =>
+  points.filter(({ sentences: [{ position }] }) => position >= start && position < end)
+
+/** The points of one section: its good quotes, and one for each bookmark. Mere chatter has none. */
+export function choosePoints(span: Span, all: Point[], talk: Talk): Point[] {
+  const topics = rankTopics(span, talk).slice(0, 3)
+  const candidates = within(all, span).map((point) => {
+    const isOnTopic = topics.some(({ phrase }) =>
+      phrase.stems.every((stem) => point.stems.has(stem))
+    )
+    return { ...point, worth: point.worth + (isOnTopic ? 0.4 : -0.2) }
+  })
+  const chosen: Point[] = []
+  const addBest = (among: Point[], least: number): boolean => {
+    const best = bestOf(among, (candidate) => gainOf(candidate, chosen))
+    return best !== undefined && gainOf(best, chosen) > least && chosen.push(best) > 0
+  }
+
+  for (const { atMs } of talk.marks) {
+    const marked = during(candidates, atMs - BOOKMARK_REACH_MS, atMs)
+    if (!marked.some((candidate) => chosen.includes(candidate))) addBest(marked, -Infinity)
+  }
+
+  const byLength = Math.round(sizeOf(talk.sentences.slice(span.start, span.end)) / WORDS_PER_POINT)
+  const most = Math.min(POINTS.most, Math.max(POINTS.fewest, byLength))
+  while (chosen.length < most) {
+    const least = [PASSABLE, GOOD - 0.5][chosen.length] ?? GOOD
+    if (!addBest(candidates, least)) break
+  }
+  return inSpokenOrder(chosen)
+}
+
+/** Further points, so that the notes leave out no long stretch of speech. */
+export function fillSilences(points: Point[], all: Point[], talk: Talk): Point[] {
+  const fill = (fromMs: number, toMs: number): Point[] => {
+    const margin = (toMs - fromMs) / 5
+    if (toMs - fromMs <= LONGEST_SILENCE_MS) return []
+    const inside = all.filter(
+      ({ sentences: [{ startMs }] }) => startMs > fromMs + margin && startMs < toMs - margin
+    )
+    const best = bestOf(inside, (candidate) => candidate.worth)
+    const atMs = best?.sentences[0].startMs ?? 0
+    return best ? [...fill(fromMs, atMs), best, ...fill(atMs, toMs)] : []
+  }
+  const times = [
+    ...points.map((point) => point.sentences[0].startMs),
+    talk.sentences.at(-1)?.endMs ?? 0,
+  ]
+  return times.flatMap((toMs, position) => fill(times[position - 1] ?? 0, toMs))
+}

@@ -1,0 +1,40 @@
+import type { Lexicon } from '../text/lexicon'
+import { isQuestion, type Sentence, type Transcript } from '../transcript'
+import type { MedicalCues } from './cues'
+
+/** One or more questions in a row, with all that is said until the next. Either can be empty. */
+export type Exchange = { asked: Sentence[]; said: Sentence[] }
+
+const isOnly = (text: string, ...patterns: RegExp[]): boolean =>
+  !/[\p{L}\p{N}]/u.test(patterns.reduce((rest, pattern) => rest.split(pattern).join(' '), text))
+
+/** A listener says an answer back, to confirm it. */
+function isEcho({ text }: Sentence, said: Sentence[], lexicon: Lexicon): boolean {
+  const stems = lexicon.contentStems(text)
+  return said.some((earlier) => {
+    const known = lexicon.contentStems(earlier.text)
+    const sameSense = lexicon.isNegated(earlier.text) === lexicon.isNegated(text)
+    return sameSense && stems.length > 0 && stems.every((stem) => known.includes(stem))
+  })
+}
+
+export function toExchanges({ sentences, lexicon }: Transcript, cues: MedicalCues): Exchange[] {
+  let open: Exchange = { asked: [], said: [] }
+  const exchanges = [open]
+  for (const sentence of sentences) {
+    const { text } = sentence
+    const answers = open.asked.length > 0 && open.said.length === 0
+    if (!answers && isOnly(text, cues.courtesy, cues.assent)) continue
+
+    if (isQuestion(text) && !(cues.tag.test(text) && cues.plan.test(text))) {
+      if (open.said.length > 0) {
+        open = { asked: [], said: [] }
+        exchanges.push(open)
+      }
+      open.asked.push(sentence)
+    } else if (!isEcho(sentence, open.said, lexicon)) {
+      open.said.push(sentence)
+    }
+  }
+  return exchanges
+}
