@@ -1,0 +1,80 @@
+import type { RecipeFact } from '@hearleaf/contracts'
+import { sourcesOf } from '../transcript'
+import { heatsIn, type Quantity, settingsIn, timesIn, valueOf } from './speech/quantities'
+import { has, is, type Role, sentencesOf, type Term, textOf } from './speech/term'
+import type { Step } from './steps/steps'
+import type { Telling } from './telling'
+
+const SHORTEST_WAIT_IN_MINUTES = 15
+
+type Finding = { text: string; terms: Term[] } | undefined
+
+function counted({ heard }: Telling, cue: RegExp): Finding {
+  const utterances = new Set(
+    heard.filter(({ isQuestion }) => !isQuestion).map(({ utterance }) => utterance)
+  )
+  for (const terms of utterances) {
+    const text = cue.exec(textOf(terms))?.slice(1).find(Boolean)
+    const numberAt = terms.findIndex((term) => term.text === text?.split(' ')[0])
+    const unit = terms[numberAt + 1]?.unit?.kind
+    if (text && unit !== 'time' && unit !== 'heat')
+      return { text, terms: terms.slice(numberAt, numberAt + 1) }
+  }
+  return undefined
+}
+
+const asFinding = (quantity?: Quantity): Finding =>
+  quantity && { text: textOf(quantity.terms), terms: quantity.terms }
+
+function timed({ heard }: Telling, cue: RegExp): Finding {
+  const clauses = heard.filter(({ text, isQuestion }) => !isQuestion && cue.test(text))
+  return asFinding(clauses.flatMap(({ terms }) => timesIn(terms))[0])
+}
+
+const isLong = (time: Quantity): boolean =>
+  time.unit?.unit === 'minute'
+    ? (valueOf(time) ?? 0) >= SHORTEST_WAIT_IN_MINUTES
+    : time.unit?.unit !== 'second'
+
+/** The time of the one long step of a kind. Several are not added up, since they may overlap. */
+function onlyLongWait(steps: readonly Step[], ...kinds: Role[]): Finding {
+  const times = steps
+    .filter(({ words }) => has(words, ...kinds))
+    .flatMap(({ words }) => settingsIn(words))
+    .filter((setting) => setting.kind === 'time' && isLong(setting))
+  return times.length === 1 && !is(times[0]?.terms[0], 'beforehand')
+    ? asFinding(times[0])
+    : undefined
+}
+
+function ovenHeat(steps: readonly Step[]): Finding {
+  const inOven = steps.filter(({ words }) => has(words, 'oven', 'bakes'))
+  return asFinding(
+    inOven.flatMap(({ words }) => heatsIn(words)).find((heat) => (valueOf(heat) ?? 0) > 10)
+  )
+}
+
+export function findFacts(telling: Telling, steps: readonly Step[]): RecipeFact[] {
+  const { cues } = telling.language
+  const serves = counted(telling, cues.serves)
+  const findings: [RecipeFact['kind'], Finding][] = [
+    ['serves', serves],
+    ['makes', serves ? undefined : counted(telling, cues.makes)],
+    ['prep', timed(telling, cues.prep)],
+    [
+      'rest',
+      onlyLongWait(
+        steps.filter(({ words }) => !has(words, 'heats', 'bakes', 'oven')),
+        'rests'
+      ),
+    ],
+    ['cook', onlyLongWait(steps, 'heats', 'bakes', 'oven')],
+    ['total', timed(telling, cues.total)],
+    ['oven', ovenHeat(steps)],
+  ]
+  return findings.flatMap(([kind, found]) =>
+    found
+      ? { id: `fact-${kind}`, kind, text: found.text, sources: sourcesOf(sentencesOf(found.terms)) }
+      : []
+  )
+}

@@ -1,0 +1,60 @@
+import { phrasePattern } from '../../../text/phrases'
+import { COUNT } from '../lists'
+import type { Cues, RecipeLanguage } from '../types'
+import { grammar } from './grammar'
+import { pantry } from './pantry'
+import { conjugate, verbs } from './verbs'
+
+const ABOUT = '(?:(?:etwa|ungefähr|circa|so) )*'
+
+const OPTIONS = [
+  '(?:kann|kannst|könnt)(?: \\S+){0,2} auch',
+  'geht auch',
+  'wenn (?:du|man) kein\\p{L}*',
+  'wer (?:mag|will)',
+  'stattdessen|ersatzweise|manche',
+]
+
+const cues: Cues = {
+  option: phrasePattern(OPTIONS),
+  tip: phrasePattern([
+    ...OPTIONS,
+    'Trick|Geheimnis|Tipp|wichtig ist|Vorsicht|pass auf',
+    'hält sich|einfrieren|am besten schmeck\\p{L}+|aufgewärmt',
+  ]),
+  warning: phrasePattern(['zu (?:lange|viel|heiß)|öffnen']),
+  recall: phrasePattern(['gesagt|sagte']),
+  chatter: phrasePattern(['abonn\\p{L}+|Kanal|Videos?|Kommentare?n?|Rezept|Anweisungen']),
+  naming: phrasePattern(
+    ['(?:machen|mache|kochen|backen|Rezept für|das ist|zeige)(?: \\S+){0,3}', 'Omas|Mamas'],
+    'end'
+  ),
+  assembly: phrasePattern(['zusammensetzen|zum Servieren']),
+  total: phrasePattern(['insgesamt|alles in allem']),
+  prep: phrasePattern(['Vorbereitung\\p{L}*']),
+  serves: phrasePattern([
+    `(${COUNT}) (?:Personen|Portionen|Leute)`,
+    `reicht für ${ABOUT}(${COUNT})(?! Tage)`,
+  ]),
+  makes: phrasePattern([`(?:ergibt|das gibt) ${ABOUT}(${COUNT} \\p{L}+)`]),
+}
+
+export const de: RecipeLanguage = {
+  pantry,
+  grammar,
+  cues,
+  verbs,
+  nounish: 'weich, weiche, kühl, kühle, teil, rolle, stelle, decke, koch, gar, mix',
+  add: 'dazugeben',
+  put: 'geben',
+  meant: { Teich: 'Teig' },
+  verbPlace: 'last',
+  nounPlace: 'last',
+  compounds: true,
+  conjugate,
+  inflect: (word, isAdjective) => {
+    const nounEndings = /(e|el|er)$/.test(word) ? ['n', 's'] : ['e', 'en', 's']
+    const endings = isAdjective ? ['e', 'en', 'er', 'es', 'em'] : nounEndings
+    return word.length > 2 ? endings.map((ending) => word + ending) : []
+  },
+}

@@ -1,0 +1,63 @@
+import { phrasePattern } from '../../../text/phrases'
+import { COUNT } from '../lists'
+import type { Cues, RecipeLanguage } from '../types'
+import { grammar } from './grammar'
+import { pantry } from './pantry'
+import { conjugate, verbs } from './verbs'
+
+const OPTIONS = [
+  '(?:peux|peut|pouvez) (?:aussi|remplacer|utiliser)',
+  "si (?:tu n'as|t'as|vous n'avez) pas",
+  'si (?:tu préfères|vous préférez)',
+  'facultatif',
+  'marche aussi',
+  'certains',
+]
+
+const cues: Cues = {
+  option: phrasePattern(OPTIONS),
+  tip: phrasePattern([
+    ...OPTIONS,
+    "secret|astuce|le truc|conseil|l'important|attention",
+    'se (?:garde|conserve|congèle)',
+    'meilleure?s? (?:le lendemain|réchauffée?s?|tiède)',
+  ]),
+  warning: phrasePattern(['ouvre\\p{L}*|touche\\p{L}*|trop']),
+  recall: phrasePattern(['dit']),
+  chatter: phrasePattern(['abonne\\p{L}*|chaîne|vidéos?|commentaires|recette|instructions']),
+  naming: phrasePattern(
+    [
+      '(?:faire|fait|faisait|préparer|prépare|préparait|recette d[eu]s?|appelle|voici)(?: \\S+){0,2}',
+    ],
+    'end'
+  ),
+  assembly: phrasePattern(['montage|pour servir']),
+  total: phrasePattern(['en tout|au total']),
+  prep: phrasePattern(['de préparation']),
+  serves: phrasePattern([`(${COUNT}) (?:personnes|portions|convives)`]),
+  makes: phrasePattern([
+    `(?:ça (?:te |vous )?(?:fait|donne)|obtient) (?:environ )?(${COUNT} \\p{L}+)`,
+  ]),
+}
+
+const plural = (word: string): string => word + (/(au|eu|ou)$/.test(word) ? 'x' : 's')
+
+export const fr: RecipeLanguage = {
+  pantry,
+  grammar,
+  cues,
+  verbs,
+  nounish: `tranche, tranches, forme, taille, coupe, place, porte, réserve, grille, filtre, sèche, pile,
+    cuit, fait, fonds, poche, presse`,
+  add: 'ajouter',
+  put: 'mettre',
+  meant: { 'la patte': 'la pâte', 'du teint': 'du thym', 'de celle': 'de sel' },
+  verbPlace: 'first',
+  nounPlace: 'first',
+  compounds: false,
+  conjugate,
+  inflect: (phrase, isAdjective) => {
+    const genders = isAdjective ? [phrase, `${phrase}e`] : [phrase]
+    return genders.flatMap((form) => [form, plural(form), form.replace(/^[^ -]+/, plural)])
+  },
+}

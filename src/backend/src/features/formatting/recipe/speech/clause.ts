@@ -1,0 +1,74 @@
+import { has, is, type Role, skip, skipBack, type Term } from './term'
+
+/** Something that the cook says to do. */
+export type Action = {
+  verb: Term
+  /** The instruction as a step writes it, without "now I'm going to". */
+  words: Term[]
+  /** The subject, helpers and joining words that `words` leaves out. */
+  lead: Term[]
+}
+
+export type Clause = {
+  terms: Term[]
+  /** The whole run of speech that it is part of. */
+  utterance: Term[]
+  isQuestion: boolean
+  action?: Action
+}
+
+export type ClausePart = Pick<Clause, 'terms' | 'action'>
+
+export const JOINERS: Role[] = ['and', 'then', 'opener', 'comma', 'filler', 'forgot']
+
+/** The verb in the form that steps use. It keeps no other role, so "salt" is then no food. */
+export function asCommand(verb: Term, command = verb.command ?? verb.text): Term {
+  const roles = new Set(verb.roles)
+  for (const role of ['food', 'tool', 'shape', 'measure', 'state', 'sort'] as const)
+    roles.delete(role)
+  return { ...verb, roles, text: command, command, gap: ' ', unit: undefined }
+}
+
+const isDangling = (term: Term | undefined): boolean =>
+  is(term, ...JOINERS, 'or', 'of', 'article', 'subject', 'helper', 'condition', 'until', 'about') ||
+  (is(term, 'preposition', 'determiner') && !is(term, 'particle', 'pronoun', 'shape', 'again')) ||
+  term?.text === '?'
+
+/** Without fillers, doubled commas and loose ends. */
+export function tidy(terms: readonly Term[]): Term[] {
+  const said = terms.filter((term, index) => {
+    const isFenced = is(terms[index + 1], 'filler') && is(terms[index + 2], 'comma')
+    return !is(term, 'filler', 'forgot') && !(is(term, 'comma') && isFenced)
+  })
+  const words = said
+    .slice(skip(said, 0, ...JOINERS))
+    .filter((term, index, all) => !(is(term, 'comma') && is(all[index + 1], 'comma')))
+  while (isDangling(words.at(-1)) && !is(words.at(-1), 'verb')) words.pop()
+  return words
+}
+
+/** Whether a new thought begins here, after the words from `start` on. */
+export function beginsThought(terms: readonly Term[], index: number, start: number): boolean {
+  const term = terms[index]
+  if (is(term, 'stop', 'opener', 'then', 'forgot')) return true
+  const previous = terms[skipBack(terms, index, 'filler') - 1]
+  const isSubordinate = is(previous, 'condition', 'until', 'stop', 'like', 'preposition')
+  return index > start && is(term, 'subject', 'teller') && !isSubordinate
+}
+
+/** Cuts speech that holds no instruction into its thoughts. */
+export function toRemarks(terms: readonly Term[]): ClausePart[] {
+  const remarks: ClausePart[] = []
+  let start = 0
+  for (let index = 1; index <= terms.length; index++) {
+    const firstWord = skip(terms, start, ...JOINERS)
+    if (index < terms.length && (index <= firstWord || !beginsThought(terms, index, start)))
+      continue
+    const end = index < terms.length ? skipBack(terms, index, 'and', 'comma') : index
+    remarks.push({ terms: terms.slice(start, end) })
+    start = end
+  }
+  return remarks.filter((remark) => remark.terms.some((term) => !is(term, 'comma')))
+}
+
+export const isNegated = ({ lead }: Action): boolean => has(lead, 'negation')

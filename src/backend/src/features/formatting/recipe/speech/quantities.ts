@@ -1,0 +1,95 @@
+import { type CountedNoun, isMeasure, readNumeral } from '@hearleaf/contracts'
+import { has, is, skip, type Term, termsBefore } from './term'
+
+const OVEN_HEATS = { least: 90, most: 550 }
+
+/** A `count` is a number with no unit. */
+export type Quantity = {
+  kind: 'amount' | 'time' | 'heat' | 'size' | 'count'
+  start: number
+  end: number
+  terms: Term[]
+  unit?: CountedNoun
+}
+
+/** Of a range, the upper end. Nothing for "a little". */
+export function valueOf({ terms: [first] }: Pick<Quantity, 'terms'>): number | undefined {
+  if (is(first, 'article', 'measure')) return 1
+  if (is(first, 'pair')) return 2
+  const numeral = is(first, 'number') ? first?.text.split('–').at(-1) : undefined
+  return numeral ? readNumeral(numeral).valueOf() : undefined
+}
+
+/** "At 350" and "gas mark 4" are heats, although they name no degrees. */
+function isHeatSetting(terms: readonly Term[], index: number): boolean {
+  const value = valueOf({ terms: terms.slice(index, index + 1) }) ?? 0
+  if (is(terms[skip(terms, index + 1, 'size', 'sort', 'state')], 'food')) return false
+  if (value < 10) return is(terms[index - 1], 'oven')
+  const isCued =
+    is(terms[index - 1], 'setting') || has(termsBefore(terms, index, 10), 'oven', 'bakes')
+  return (isCued || terms.length <= 2) && value >= OVEN_HEATS.least && value <= OVEN_HEATS.most
+}
+
+/** Past the rest of "400 g tin", "2 latas de 400 g", "1 inch piece" or "350 degrees F". */
+function endOfUnit(terms: readonly Term[], unitAt: number): number {
+  const [unit, next, third, fourth] = terms.slice(unitAt, unitAt + 4)
+  const kind = unit?.unit?.kind
+  const nextKind = next?.unit?.kind
+  if (kind === 'heat') return nextKind === 'heat' ? unitAt + 2 : unitAt + 1
+  if (kind === 'size') return nextKind === 'cut' || nextKind === 'loose' ? unitAt + 2 : unitAt + 1
+  if (kind === 'pack' && is(next, 'of') && is(third, 'number') && is(fourth, 'measure')) {
+    return unitAt + 4
+  }
+  return (kind === 'metric' || kind === 'exact') && nextKind === 'pack' ? unitAt + 2 : unitAt + 1
+}
+
+export function quantityAt(terms: readonly Term[], start: number): Quantity | undefined {
+  const first = terms[start]
+  const found = (kind: Quantity['kind'], end: number, unit?: CountedNoun): Quantity => ({
+    kind,
+    start,
+    end,
+    terms: terms.slice(start, end),
+    unit,
+  })
+  if (is(first, 'span')) return found('time', start + 1)
+  if (is(first, 'measure') && is(terms[start + 1], 'of') && !is(terms[start - 1], 'determiner')) {
+    const isOne = first?.unit?.singular === first?.text && first?.unit?.kind !== 'cut'
+    return isOne ? found('amount', start + 1, first?.unit) : undefined
+  }
+  if (!is(first, 'number', 'article', 'pair', 'vague')) return undefined
+
+  const numberEnd = terms[start + 1]?.text === '×' ? start + 3 : start + 1
+  const unitAt = skip(terms, numberEnd, 'size')
+  const unit = terms[unitAt]?.unit
+  if (unit && (unit.kind !== 'heat' || is(first, 'number'))) {
+    const end = endOfUnit(terms, unitAt)
+    const last = terms[end - 1]?.unit ?? unit
+    return found(isMeasure(last) ? 'amount' : (last.kind as Quantity['kind']), end, unit)
+  }
+  if (is(first, 'vague')) return found('amount', start + 1)
+  if (numberEnd > start + 1) return found('size', numberEnd)
+  return found(is(first, 'number') && isHeatSetting(terms, start) ? 'heat' : 'count', start + 1)
+}
+
+export function quantitiesIn(terms: readonly Term[]): Quantity[] {
+  const quantities: Quantity[] = []
+  for (let index = 0; index < terms.length;) {
+    const quantity = quantityAt(terms, index)
+    if (quantity) quantities.push(quantity)
+    index = quantity?.end ?? index + 1
+  }
+  return quantities
+}
+
+export const timesIn = (terms: readonly Term[]): Quantity[] =>
+  quantitiesIn(terms).filter(({ kind }) => kind === 'time')
+
+export const heatsIn = (terms: readonly Term[]): Quantity[] =>
+  quantitiesIn(terms).filter(({ kind }) => kind === 'heat')
+
+/** Times and heats that were said exactly, unlike "in a minute". */
+export const settingsIn = (terms: readonly Term[]): Quantity[] =>
+  [...timesIn(terms), ...heatsIn(terms)].filter(
+    ({ terms: [first], unit }) => is(first, 'number', 'span') || unit?.unit === 'hour'
+  )

@@ -1,0 +1,45 @@
+import type { Lang } from '@hearleaf/contracts'
+import type { Transcript } from '../transcript'
+import { attachLateAmounts } from './ingredients/late-amounts'
+import { type Mention, mentionsIn } from './ingredients/mentions'
+import type { RecipeLanguage } from './languages/types'
+import { type Clause, JOINERS } from './speech/clause'
+import { readSpeech } from './speech/read-speech'
+import { has, is, skip, textOf } from './speech/term'
+
+export type Heard = Clause & {
+  text: string
+  mentions: Mention[]
+  /** It offers another way: "you can also use oil". */
+  isOption: boolean
+  /** It is about the telling, and not about the food. */
+  isChatter: boolean
+}
+
+/** A recipe as the cook told it, clause by clause. */
+export type Telling = { lang: Lang; language: RecipeLanguage; heard: Heard[] }
+
+export function listenTo(transcript: Transcript, language: RecipeLanguage): Telling {
+  const heard = readSpeech(transcript, language).map((clause) => {
+    const text = textOf(clause.terms)
+    return {
+      ...clause,
+      text,
+      mentions: mentionsIn(clause, language, transcript.lexicon),
+      isOption: language.cues.option.test(text),
+      isChatter: language.cues.chatter.test(text) && !has(clause.terms, 'measure'),
+    }
+  })
+  attachLateAmounts(heard)
+  return { lang: transcript.lang, language, heard }
+}
+
+/** A remark that names foods and says nothing about them: "Some salt, a little pepper." */
+export function isListOfFoods({ terms, mentions, action }: Heard): boolean {
+  const [first] = mentions
+  if (action || first?.stance !== 'plain' || has(terms, 'copula', 'teller', 'stop')) return false
+  const opening = skip(terms, 0, ...JOINERS, 'about', 'determiner', 'manner')
+  const [firstTerm] = first.terms
+  const start = Math.min(first.amount?.start ?? Infinity, firstTerm ? terms.indexOf(firstTerm) : 0)
+  return start <= opening
+}
