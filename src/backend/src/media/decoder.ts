@@ -1,7 +1,7 @@
 import { type AudioFormat, BYTES_PER_SAMPLE } from './encoded-audio'
 import { type Conversion, convert, PCM_ARGUMENTS } from './ffmpeg'
 
-/** A damaged frame yields no samples, so a decoder that stays short this long is made to finish. */
+/** A decoder that holds samples back for this long is made to finish. */
 const PATIENCE_MS = 2000
 
 function inputArguments(format: AudioFormat): string[] {
@@ -26,11 +26,20 @@ export class Decoder {
 
   constructor(format: AudioFormat) {
     const output = [...PCM_ARGUMENTS, '-flush_packets', '1', 'pipe:1']
-    this.conversion = convert('ffmpeg', [...inputArguments(format), '-i', 'pipe:0', ...output])
+    this.conversion = convert('ffmpeg', [
+      '-v',
+      'error',
+      ...inputArguments(format),
+      '-i',
+      'pipe:0',
+      ...output,
+    ])
     this.conversion.child.stdout.on('data', (part: Buffer) => {
       this.parts.push(part)
       this.onChange()
     })
+    // A damaged frame yields a message instead of its samples, so waiting for them is in vain.
+    this.conversion.child.stderr.once('data', () => this.close())
     const onExit = (): void => {
       this.isOpen = false
       this.onChange()

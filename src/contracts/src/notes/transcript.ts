@@ -72,7 +72,8 @@ export function applyNoteEvent(transcript: LiveTranscript, event: SocketEvent): 
       const { note } = event
       if (note.revision < transcript.revision) return transcript
       const current = advancedTo(atRevision(transcript, note.revision), note.transcribedMs)
-      return { ...current, note, translationVersion: note.translationVersion }
+      const drafts = note.transcription === 'pending' ? current.drafts : []
+      return { ...current, note, drafts, translationVersion: note.translationVersion }
     }
     case 'recording':
     case 'paused':

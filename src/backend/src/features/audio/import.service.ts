@@ -32,7 +32,8 @@ async function saveAndHash(body: AsyncIterable<Buffer>, file: string): Promise<s
 
 @Injectable()
 export class ImportService {
-  private readonly conversions = pLimit(availableParallelism())
+  /** Half the cores stay free for live text. */
+  private readonly conversions = pLimit(Math.ceil(availableParallelism() / 2))
 
   constructor(
     private readonly audio: AudioRepository,

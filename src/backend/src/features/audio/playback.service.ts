@@ -27,6 +27,7 @@ const PREPARE_PLAYBACK: Job<{ noteId: string }> = {
 
 /** A shorter note's file takes about a second, so it is made only if someone asks for it. */
 const PREPARED_FROM_SAMPLES = 10 * 60 * SAMPLE_RATE
+const BUSY_DELAY_MS = 10_000
 const READ_SAMPLES = 2 * 60 * SAMPLE_RATE
 
 export type Playable = { id: string; size: number; open(range?: ByteRange): Promise<Readable> }
@@ -49,6 +50,8 @@ export class PlaybackService implements OnModuleInit, OnApplicationShutdown {
 
   onModuleInit(): void {
     this.jobs.handle(PREPARE_PLAYBACK, async ({ noteId }, { signal }) => {
+      // Lectures end together, and their files must not take the cores from those that go on.
+      if (this.underWay.size > 0) return this.order(noteId, BUSY_DELAY_MS)
       const record = await this.records.find(noteId)
       if (!record) return
       await this.fileOf(record, signal).catch(async (error: unknown) => {
@@ -62,9 +65,8 @@ export class PlaybackService implements OnModuleInit, OnApplicationShutdown {
   }
 
   /** Call once a note has all its audio. */
-  async prepare({ id: noteId, samplesPlaced }: NoteRecord): Promise<void> {
-    if (samplesPlaced < PREPARED_FROM_SAMPLES) return
-    await this.jobs.add(PREPARE_PLAYBACK, { noteId }, { key: noteId })
+  async prepare({ id, samplesPlaced }: NoteRecord): Promise<void> {
+    if (samplesPlaced >= PREPARED_FROM_SAMPLES) await this.order(id)
   }
 
   async get(note: NoteKey): Promise<Playable> {
@@ -72,6 +74,10 @@ export class PlaybackService implements OnModuleInit, OnApplicationShutdown {
     if (record.samplesPlaced === 0) throw new Refusal('no_audio')
     const file = await this.fileOf(record, this.leaving.signal)
     return { ...file, open: (range) => this.media.read(note, nameOf(file), range) }
+  }
+
+  private order(noteId: string, delayMs = 0): Promise<void> {
+    return this.jobs.add(PREPARE_PLAYBACK, { noteId }, { key: noteId, delayMs })
   }
 
   private async fileOf(record: NoteRecord, signal: AbortSignal): Promise<PlaybackFile> {

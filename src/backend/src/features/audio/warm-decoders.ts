@@ -22,8 +22,10 @@ export class WarmDecoders implements OnApplicationShutdown {
     for (const noteId of this.idle.keys()) this.take(noteId)?.close()
   }
 
-  async decode(noteId: string, { format, bytes, samples }: Excerpt): Promise<Buffer> {
+  async decode(noteId: string, { format, bytes, start, samples }: Excerpt): Promise<Buffer> {
     if (!isDeepStrictEqual(format, PHONE_AAC)) return new Decoder(format).decodeLast(bytes)
+    // The first frame has none before it to flush out what the decoder heard last.
+    if (start === 0) this.take(noteId)?.close()
     const decoder = this.take(noteId) ?? new Decoder(format)
     const pcm = await decoder.decodeMore(bytes, samples)
     this.take(noteId)?.close()

@@ -95,15 +95,8 @@ export class NoteFeed {
 
     const status = liveStatusOf(record, Date.now())
     this.isPhoneOffline = status.kind === 'paused' && status.cause === 'offline'
-    const state = {
-      progress: {
-        kind: 'progress',
-        noteId,
-        note: noteProgressSchema.parse(sources.records.present(record)),
-      },
-      status,
-      viewers: { kind: 'viewers', noteId, count: await sources.watchers.viewerCount(noteId) },
-    } as const
+    const note = noteProgressSchema.parse(sources.records.present(record))
+    const count = await sources.watchers.viewerCount(noteId)
     const missedBy = this.segmentFinder(record)
     const { revision, lastIndex, translationVersion } = record
     for (const reader of readers) {
@@ -118,7 +111,9 @@ export class NoteFeed {
       }
       reader.point = { revision, after: lastIndex, translationVersion }
       reader.isNew = false
-      reader.tellChanges(state)
+      reader.tellIfChanged('progress', { kind: 'progress', noteId, note })
+      reader.tellIfChanged('status', status)
+      if (reader.isOwner) reader.tellIfChanged('viewers', { kind: 'viewers', noteId, count })
     }
   }
 

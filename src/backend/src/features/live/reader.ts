@@ -12,17 +12,22 @@ export class Reader {
   constructor(
     readonly peer: Peer,
     public point: ResumePoint,
-    /** Asked before anything is sent, since a viewer's time runs out. */
-    readonly mayRead: (record: NoteRecord) => boolean = () => true
+    /** Given for a viewer, whose time runs out. */
+    private readonly isShared?: (record: NoteRecord) => boolean
   ) {}
 
-  /** Sends each event that differs from the last one on its subject. */
-  tellChanges(events: Record<string, NoteEvent>): void {
-    for (const [subject, event] of Object.entries(events)) {
-      const text = JSON.stringify(event)
-      if (this.told.get(subject) !== text) this.peer.send(event)
-      this.told.set(subject, text)
-    }
+  get isOwner(): boolean {
+    return !this.isShared
+  }
+
+  mayRead(record: NoteRecord): boolean {
+    return this.isShared?.(record) ?? true
+  }
+
+  tellIfChanged(subject: string, event: NoteEvent): void {
+    const text = JSON.stringify(event)
+    if (this.told.get(subject) !== text) this.peer.send(event)
+    this.told.set(subject, text)
   }
 
   dismiss(noteId: string, cause: 'unshared' | 'deleted'): void {

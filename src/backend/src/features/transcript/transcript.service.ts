@@ -41,6 +41,9 @@ export type Transcribed = {
   segments: readonly (TimedText & { kind: 'speech' | 'unclear' })[]
 }
 
+const awaitsText = (record: NoteRecord, revision: number): boolean =>
+  record.revision === revision && transcriptionOf(record) === 'pending'
+
 /** A note's final text, its cursor and its charges, which only ever change together. */
 @Injectable()
 export class TranscriptService {
@@ -91,9 +94,8 @@ export class TranscriptService {
     { revision, fromMs, toMs, segments }: Transcribed
   ): Promise<boolean> {
     const isStored = await this.records.change(noteId, async (record) => {
-      const isCurrent = record.revision === revision && record.transcribedMs === fromMs
-      if (!isCurrent || transcriptionOf(record) !== 'pending' || toMs > audioMsOf(record))
-        return false
+      const joinsOn = fromMs === record.transcribedMs && toMs <= audioMsOf(record)
+      if (!joinsOn || !awaitsText(record, revision)) return false
       const due = minutesToReach(record, toMs)
       const paid = await this.entitlements.spendUpTo(record.userId, 'listenMinutes', due)
       const isPaid = paid === due
@@ -114,8 +116,8 @@ export class TranscriptService {
   /** Says why a pending note's text stands still. Only `engine` lifts without the user's tap. */
   async hold(noteId: string, revision: number, heldBy: NoteRecord['heldBy']): Promise<void> {
     await this.records.change(noteId, async (record) => {
-      const isCurrent = record.revision === revision && transcriptionOf(record) === 'pending'
-      if (isCurrent && record.heldBy !== heldBy) await this.records.save(record, { heldBy })
+      if (!awaitsText(record, revision) || record.heldBy === heldBy) return
+      await this.records.save(record, { heldBy })
     })
   }
 
@@ -135,7 +137,8 @@ export class TranscriptService {
     { ended }: { ended: boolean }
   ): Promise<void> {
     const record = await this.records.find(note.id)
-    if (record?.revision !== note.revision || !(await this.canPayUpTo(record, endMs))) return
+    if (!record || !awaitsText(record, note.revision)) return
+    if (!(await this.canPayUpTo(record, endMs))) return
     const draft: Draft = {
       kind: 'speech',
       final: false,

@@ -1,0 +1,39 @@
+import fc from 'fast-check'
+import { expect, test } from 'vitest'
+import { LIMITS } from '../../limits'
+import { decodeLiveFrame, encodeLiveFrame, LIVE_AUDIO_BYTES } from './live-frame'
+
+const SEEDED = { seed: 7 }
+
+const frames = fc.record({
+  noteId: fc.uuid(),
+  format: fc.constantFrom('pcm', 'aac'),
+  position: fc.nat(),
+  gap: fc.option(fc.record({ cause: fc.constantFrom('call', 'microphone'), lengthMs: fc.nat() }), {
+    nil: undefined,
+  }),
+  audio: fc.uint8Array(),
+})
+
+test('a frame comes back as it was sent, and the fullest one fits the socket', () => {
+  fc.assert(
+    fc.property(frames, (frame) => {
+      const bytes = encodeLiveFrame(frame)
+      expect(decodeLiveFrame(bytes)).toEqual(frame)
+      expect(bytes.length - frame.audio.length + LIVE_AUDIO_BYTES).toBeLessThanOrEqual(
+        LIMITS.socketFrameBytes
+      )
+    }),
+    SEEDED
+  )
+})
+
+test('noise, and a frame that is cut inside its header, are no frame', () => {
+  fc.assert(
+    fc.property(fc.uint8Array(), frames, fc.nat(70), (noise, frame, cut) => {
+      expect(decodeLiveFrame(noise)).toBeNull()
+      expect(decodeLiveFrame(encodeLiveFrame(frame).subarray(0, cut))).toBeNull()
+    }),
+    SEEDED
+  )
+})
