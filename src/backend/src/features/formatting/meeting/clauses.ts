@@ -1,0 +1,110 @@
+import type { Lexicon } from '../text/lexicon'
+import type { Sentence } from '../transcript'
+import type { Cue, MeetingLanguage } from './languages/language'
+import { People, type Person } from './people'
+
+/** A sentence, or a part of one that is a matter of its own, with all that its words show. */
+export type Clause = {
+  id: string
+  sentence: Sentence
+  text: string
+  /** The text without its lead-in. */
+  core: string
+  leadInCues: Set<Cue>
+  cues: Set<Cue>
+  /** The stems that say what it is about. */
+  subject: Set<string>
+  asks: boolean
+  addressed?: Person
+  doer?: Person
+  thanked?: Person
+  /** The words of its deadline. */
+  due?: string
+}
+
+const FEWEST_CLAUSE_WORDS = 3
+
+export class ClauseReader {
+  private readonly people: People
+  private readonly knownCues = new Map<string, Set<Cue>>()
+
+  constructor(
+    readonly lexicon: Lexicon,
+    readonly language: MeetingLanguage
+  ) {
+    this.people = new People(lexicon, language.phrasing)
+  }
+
+  clausesOf(sentence: Sentence): Clause[] {
+    const parts = this.split(this.respelled(sentence.text))
+    return parts.map((text, place) => this.read(text, sentence, `${sentence.id}.${place}`))
+  }
+
+  /** Reads a sentence as one clause, however many it holds. */
+  whole(sentence: Sentence): Clause {
+    return this.read(this.respelled(sentence.text), sentence, sentence.id)
+  }
+
+  subjectOf(text: string): Set<string> {
+    const { lexicon } = this
+    const { lightWords } = this.language.phrasing
+    const words = lexicon.words(text).map((word) => word.replace(/'s$/, ''))
+    const telling = words.filter((word) => !lexicon.isStopword(word) && !lightWords.has(word))
+    return new Set(telling.map((word) => lexicon.stem(word)))
+  }
+
+  private respelled(text: string): string {
+    const { respellings } = this.language.phrasing
+    return respellings.reduce(
+      (result, [wrong, right]) => result.replace(wrong, right),
+      text.replaceAll('’', "'")
+    )
+  }
+
+  private split(text: string): string[] {
+    const { clauseBreak, leadIn } = this.language.phrasing
+    const match = clauseBreak.exec(text)
+    if (!match) return [text]
+    const before = text.slice(0, match.index)
+    const [next = '', ...rest] = this.split(text.slice(match.index + match[0].length))
+    const said = before.replace(leadIn, '')
+    const standsAlone =
+      this.lexicon.words(said).length >= FEWEST_CLAUSE_WORDS && !this.cuesOf(said).has('condition')
+    return standsAlone ? [before, next, ...rest] : [before + match[0] + next, ...rest]
+  }
+
+  private read(text: string, sentence: Sentence, id: string): Clause {
+    const { phrasing, deadlines } = this.language
+    const core = text.replace(phrasing.leadIn, '')
+    const named = (patterns: RegExp[]): Person | undefined =>
+      this.people.find(core, patterns, sentence.punctuated)
+    return {
+      id,
+      sentence,
+      text,
+      core,
+      leadInCues: this.cuesOf(text.slice(0, text.length - core.length)),
+      cues: this.cuesOf(core),
+      subject: this.subjectOf(core),
+      asks: text.endsWith('?'),
+      addressed: named(phrasing.addressed),
+      doer: named(phrasing.doer),
+      thanked: named([phrasing.thanked]),
+      due: (deadlines.firm.exec(core) ?? deadlines.loose.exec(core))?.[0],
+    }
+  }
+
+  private cuesOf(text: string): Set<Cue> {
+    const plain = this.lexicon.words(text).join(' ').replaceAll("' ", "'")
+    let cues = this.knownCues.get(plain)
+    if (!cues) {
+      const families = Object.keys(this.language.cues) as Cue[]
+      cues = new Set(families.filter((cue) => this.language.cues[cue].test(plain)))
+      this.knownCues.set(plain, cues)
+    }
+    return cues
+  }
+}
+
+export const shared = (first: ReadonlySet<string>, second: ReadonlySet<string>): string[] =>
+  [...first].filter((stem) => second.has(stem))

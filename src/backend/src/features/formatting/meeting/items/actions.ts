@@ -1,0 +1,23 @@
+import type { Discussion } from '../discussion'
+import { taskLine } from '../lines/task-line'
+import { chanceOf } from '../moves/turn'
+import { either, type Item } from './item'
+import { type Task, TaskTracker } from './tasks'
+
+function confidenceIn({ state, turns, owner, dueIn }: Task): number {
+  const raised = either(turns.map((turn) => chanceOf(turn, 'request', 'commit', 'need', 'accept')))
+  if (state === 'taken') return raised
+  if (state === 'asked') return raised * (owner || dueIn ? 0.8 : 0.45)
+  return raised * 0.4
+}
+
+export function findActions(discussion: Discussion): Item[] {
+  const { tasks } = new TaskTracker(discussion)
+  return tasks.flatMap((task) => {
+    const { turns, owner, dueIn } = task
+    const line = taskLine(turns, discussion)
+    if (!line) return []
+    const support = [...turns.filter(({ move }) => move !== 'decline').reverse(), ...line.support]
+    return { ...line, list: 'actions', support, owner, dueIn, confidence: confidenceIn(task) }
+  })
+}

@@ -1,0 +1,21 @@
+import type { MeetingList } from '@hearleaf/contracts'
+import type { Turn } from '../moves/turn'
+
+/** Something for the minutes, before it is known whether it is sure enough for its list. */
+export type Item = {
+  list: MeetingList
+  /** The turn that states it. */
+  anchor: Turn
+  /** The other turns that it rests on, the weightiest first. */
+  support: Turn[]
+  text: string
+  /** From 0 to 1. */
+  confidence: number
+  owner?: string
+  /** The turn that has its deadline. */
+  dueIn?: Turn
+}
+
+/** The chance that at least one of several independent signs is right. */
+export const either = (chances: number[]): number =>
+  1 - chances.reduce((none, chance) => none * (1 - chance), 1)

@@ -1,0 +1,12 @@
+import type { Turn } from '../moves/turn'
+
+/** One course that the meeting considered, and what became of it. */
+export type Motion = {
+  state: 'open' | 'settled' | 'rejected' | 'reversed'
+  /** All that was said to it, in order. */
+  turns: Turn[]
+  /** Those of its turns that say what it is. */
+  statements: Turn[]
+  /** The earlier decision that it took the place of. */
+  replaces?: Motion
+}

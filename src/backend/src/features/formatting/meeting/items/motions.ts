@@ -1,0 +1,152 @@
+import type { Discussion } from '../discussion'
+import { chanceOf, distance, subjectOfAll, type Turn } from '../moves/turn'
+import type { Motion } from './motion'
+import { overturnedBy } from './reversals'
+
+/** For how many turns a motion can still be answered, or be taken up again by name. */
+const REACH = { open: 4, settled: 2, named: 10 }
+
+/** Follows each subject from its proposal, through objections, to its settlement or reversal. */
+export class MotionTracker {
+  readonly motions: Motion[] = []
+  /** The motion that a bare "yes" or "no" would answer. */
+  private onTable?: Motion
+
+  constructor(private readonly discussion: Discussion) {
+    for (const turn of discussion.turns) this.hear(turn)
+  }
+
+  private hear(turn: Turn): void {
+    switch (turn.move) {
+      case 'propose':
+        return this.propose(turn)
+      case 'decide':
+      case 'amend':
+        return this.decide(turn)
+      case 'agree':
+        return this.agree(turn)
+      case 'object':
+      case 'withdraw':
+        return this.object(turn)
+      case 'defer':
+      case 'leaveOpen':
+      case 'request':
+      case 'commit':
+        this.onTable = undefined
+    }
+  }
+
+  private answeredBy(turn: Turn): Motion | undefined {
+    const motion = this.onTable
+    if (!motion) return
+    const reach = motion.state === 'settled' ? REACH.settled : REACH.open
+    return distance(motion.turns, turn) <= reach ? motion : undefined
+  }
+
+  private namedBy(turn: Turn): Motion | undefined {
+    return this.motions.findLast(
+      ({ turns, statements, state }) =>
+        (state === 'open' || state === 'settled') &&
+        distance(turns, turn) <= (state === 'open' ? REACH.named : REACH.open) &&
+        this.discussion.overlap(turn.subject, subjectOfAll(statements)) >= 0.8
+    )
+  }
+
+  private open(turn: Turn): Motion {
+    const motion: Motion = { state: 'open', turns: [turn], statements: [turn] }
+    this.motions.push(motion)
+    this.onTable = motion
+    return motion
+  }
+
+  private propose(turn: Turn): void {
+    this.open(turn)
+  }
+
+  private decide(turn: Turn): void {
+    const answered = this.answeredBy(turn)
+    if (answered && this.turnsDown(turn, answered)) return this.object(turn)
+
+    const replaced = this.overturn(turn)
+    const named = this.namedBy(turn)
+    const continued = named ?? (answered && this.closes(turn, answered) ? answered : undefined)
+    continued?.turns.push(turn)
+    continued?.statements.push(turn)
+    const motion = continued ?? this.open(turn)
+    motion.state = 'settled'
+    motion.replaces ??= replaced ?? this.justWithdrawn(turn)
+    this.onTable = motion
+  }
+
+  /** "No video, then" only repeats a proposal to refuse it. */
+  private turnsDown(turn: Turn, { state, statements }: Motion): boolean {
+    const { lexicon } = this.discussion
+    return (
+      state !== 'settled' &&
+      !turn.marked &&
+      lexicon.isNegated(turn.core) &&
+      !statements.some(({ core }) => lexicon.isNegated(core)) &&
+      state === 'rejected' &&
+      this.discussion.coverage(turn.subject, subjectOfAll(statements)) >= 0.6
+    )
+  }
+
+  /** Whether a decision in other words is the outcome of the motion on the table. */
+  private closes(turn: Turn, { state, statements }: Motion): boolean {
+    const concludes =
+      turn.leadInCues.has('okay') || turn.leadInCues.has('so') || turn.cues.has('so')
+    if (state === 'open') return true
+    const isStated = statements.some(({ move }) => move !== 'propose')
+    return state === 'settled' && (turn.subject.size === 0 || (concludes && !isStated))
+  }
+
+  private agree(turn: Turn): void {
+    const motion = this.namedBy(turn) ?? this.answeredBy(turn) ?? this.implied(turn)
+    if (!motion || motion.state === 'rejected' || motion.state === 'reversed') return
+    const [proposal] = motion.statements
+    if (proposal && motion.state === 'open') {
+      motion.replaces = this.overturn(proposal) ?? this.justWithdrawn(proposal)
+    }
+    motion.state = 'settled'
+    motion.turns.push(turn)
+  }
+
+  /** An assent shows that a remark just before it was meant as a proposal. */
+  private implied(assent: Turn): Motion | undefined {
+    const remark = this.discussion
+      .before(assent, 2)
+      .find(
+        (turn) =>
+          ['talk', 'ask', 'need'].includes(turn.move) && chanceOf(turn, 'propose', 'decide') > 0.1
+      )
+    return remark && this.open(remark)
+  }
+
+  private object(turn: Turn): void {
+    const motion = this.answeredBy(turn)
+    const isUnanswered =
+      motion?.state === 'settled' && motion.turns.length === 1 && distance(motion.turns, turn) === 1
+    if (motion && (motion.state === 'open' || isUnanswered)) motion.state = 'rejected'
+    else if (motion?.state !== 'rejected') this.overturn(turn)
+    if (motion?.state === 'rejected') motion.turns.push(turn)
+  }
+
+  private overturn(turn: Turn): Motion | undefined {
+    const standing = this.motions.filter(({ state }) => state === 'settled')
+    const motion = overturnedBy(turn, standing, this.discussion, Boolean(this.justWithdrawn(turn)))
+    if (!motion) return
+    motion.state = 'reversed'
+    motion.turns.push(turn)
+    return motion
+  }
+
+  /** A decision that was given up a moment ago, and has nothing in its place yet. */
+  private justWithdrawn(turn: Turn): Motion | undefined {
+    return this.motions.findLast(
+      (motion) =>
+        motion.state === 'reversed' &&
+        distance(motion.turns, turn) <= REACH.open &&
+        !this.motions.some(({ replaces }) => replaces === motion)
+    )
+  }
+}

@@ -1,0 +1,116 @@
+import type { Discussion } from '../discussion'
+import { distance, subjectOfAll, type Turn } from '../moves/turn'
+
+/** One piece of work that came up, and who ended up with it. */
+export type Task = {
+  state: 'wanted' | 'asked' | 'declined' | 'taken'
+  /** All that was said to it, in order. */
+  turns: Turn[]
+  owner?: string
+  dueIn?: Turn
+}
+
+/** For how many turns a task can still be answered. */
+const REACH = 3
+
+/** Follows each piece of work from the need for it, through requests and refusals, to its taker. */
+export class TaskTracker {
+  readonly tasks: Task[] = []
+
+  constructor(private readonly discussion: Discussion) {
+    for (const turn of discussion.turns) {
+      if (turn.thanked) this.credit(turn)
+      this.hear(turn)
+    }
+  }
+
+  private hear(turn: Turn): void {
+    switch (turn.move) {
+      case 'need':
+        return this.note(turn, this.open(), 'wanted')
+      case 'request':
+        return this.request(turn)
+      case 'commit':
+      case 'accept':
+        return this.take(turn)
+      case 'agree':
+        return this.answer(turn, 'taken')
+      case 'decline':
+      case 'object':
+        return this.answer(turn, 'declined')
+    }
+  }
+
+  private latest(turn: Turn, reach = REACH): Task | undefined {
+    const task = this.tasks.at(-1)
+    return task && distance(task.turns, turn) <= reach ? task : undefined
+  }
+
+  private open(): Task {
+    const task: Task = { state: 'wanted', turns: [] }
+    this.tasks.push(task)
+    return task
+  }
+
+  private note(turn: Turn, task: Task, state: Task['state']): void {
+    task.turns.push(turn)
+    task.state = state
+    if (state === 'declined') task.owner = undefined
+    else if (turn.due) task.dueIn = turn
+  }
+
+  /** Whether a turn speaks of the same work, by its name or by "it". */
+  private refersTo(turn: Turn, task: Task): boolean {
+    const { discussion } = this
+    const names = discussion.subjectOf((turn.addressed ?? turn.doer)?.name ?? '')
+    const ownWords = turn.subject.size - names.size - discussion.subjectOf(turn.due ?? '').size
+    const points = discussion.phrasing.pointer.test(turn.core) && ownWords <= 3
+    return (
+      ownWords <= 0 || points || discussion.overlap(turn.subject, subjectOfAll(task.turns)) >= 0.8
+    )
+  }
+
+  private request(turn: Turn): void {
+    const latest = this.latest(turn)
+    const isPassedOn = latest && latest.state !== 'taken' && this.refersTo(turn, latest)
+    const task = isPassedOn ? latest : this.open()
+    task.owner = (turn.addressed ?? turn.doer)?.name ?? task.owner
+    this.note(turn, task, 'asked')
+  }
+
+  private take(turn: Turn): void {
+    const latest = this.latest(turn)
+    const isReply = latest && this.repliesTo(turn, latest)
+    if (!isReply && turn.move === 'accept' && !turn.cues.has('promise')) return
+    const task = isReply ? latest : this.open()
+    task.owner = turn.doer?.name ?? task.owner ?? this.spokenTo(turn)
+    this.note(turn, task, 'taken')
+  }
+
+  private repliesTo(turn: Turn, task: Task): boolean {
+    const isNext = distance(task.turns, turn) === 1
+    if (task.state === 'taken') return turn.move === 'accept' && isNext
+    if (turn.move === 'accept') return true
+    return this.refersTo(turn, task)
+  }
+
+  /** "You will" is said to its owner, and "I will" by whoever was just asked something by name. */
+  private spokenTo(turn: Turn): string | undefined {
+    if (!turn.cues.has('promise'))
+      return turn.cues.has('request') ? turn.addressed?.name : undefined
+    const [previous] = this.discussion.before(turn, 1)
+    return previous?.asks ? previous.addressed?.name : undefined
+  }
+
+  private answer(turn: Turn, state: Task['state']): void {
+    const task = this.latest(turn, turn.move === 'decline' ? REACH : 1)
+    const backsOut = turn.move === 'decline' && task && distance(task.turns, turn) === 1
+    if (task && (task.state === 'asked' || backsOut)) this.note(turn, task, state)
+  }
+
+  private credit(turn: Turn): void {
+    const task = this.latest(turn, 1)
+    if (task?.state === 'taken') task.owner ??= turn.thanked?.name
+    if (task?.owner === turn.thanked?.name) task?.turns.push(turn)
+  }
+}

@@ -1,0 +1,38 @@
+import { en } from 'chrono-node'
+import { anyOf, anywhere, type Deadlines } from '../language'
+
+const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day'
+const MONTH = anyOf(`january; february; march; april; may; june; july; august; september; october
+  november; december`)
+const ORDINAL = anyOf(`\\d\\d?(?:st|nd|rd|th)
+  (?:(?:twenty|thirty)[- ])?(?:first|second|third|(?:four|fif|six|seven|eigh|nin)th)
+  tenth; eleventh; twelfth; \\p{L}+teenth; twentieth; thirtieth`)
+const COUNT =
+  '(?:\\d+|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\\p{L}+teen|thirty)'
+const ENDS_PHRASE = '(?=[,.?!]|$| (?:and|so|at|please|then|if|to|for|or|as|because|when|i|we)\\b)'
+const PART = '(?:morning|afternoon|arvo|evening|night|lunchtime)'
+const PERIOD = '(?:day|week|month|quarter|year|term|sprint|shift|play|business)'
+const CLOCK = `(?:noon|midday|midnight|(?:half (?:past )?)?${COUNT}(?::\\d\\d| thirty)?(?: ?[ap]\\.?m| o'clock|${ENDS_PHRASE}|(?= to(?:day|morrow)| on )))`
+const DATE =
+  anyOf(`(?:the )?(?:${ORDINAL}|\\d\\d?) (?:of )?${MONTH}; ${MONTH} (?:the )?(?:${ORDINAL}|\\d\\d?)
+  the ${ORDINAL}${ENDS_PHRASE}`)
+const DAY =
+  anyOf(`(?:this |next )?${WEEKDAY}(?!')(?:,? ${DATE}| ${PART}| next week)?(?: at ${CLOCK})?; ${DATE}
+  (?:the day after )?tomorrow(?!')(?: ${PART})?(?: at ${CLOCK})?; to(?:day|night)(?!'); this ${PART}`)
+const SPAN =
+  anyOf(`(?:the )?(?:end|close|start|middle) of (?:the |this |next )?(?:${PERIOD}|${MONTH})(?: ${DAY})?
+  (?:early |later )?(?:this|next) (?:weekend|${PERIOD})(?!'); (?:the |our )?next (?:meeting|time)`)
+
+export const deadlines: Deadlines = {
+  calendar: en.casual,
+  firm: anywhere(`(?:by|before|no later than|ahead of) (?:first thing )?(?:${CLOCK}(?: (?:on )?${DAY})?|${DAY}|${SPAN}|${MONTH}|the weekend|lunch(?:time)?|christmas|easter|half term)
+    within (?:the next |the |an? )?(?:${COUNT} )?(?:working )?(?:hour|day|week|month|fortnight)s?`),
+  loose:
+    anywhere(`(?<!last |since |every |about |from |of |to |the )(?:first thing |later )?(?:on )?(?:${DAY}|${SPAN})
+    (?:over|at) the weekend; in the morning; first thing; (?:after|at) lunch; (?:straight|right) (?:away|after this)
+    in (?:a|a couple of|${COUNT}) (?:day|week|fortnight)s?; before (?:the (?:\\p{L}+ )?\\p{L}+|(?:i|we|you) \\p{L}+(?: home)?)(?=[,.?!]|$)`),
+  sameDay: anywhere(`today; tonight; this ${PART}; (?:end|close) of (?:the )?(?:day|play|business)$
+    (?:straight|right) (?:away|after this)`),
+  monthEnd: anywhere('end of (?:the |this )?month'),
+  vague: anywhere('next; week; weekend; month; end of; start of; middle of; within'),
+}

@@ -1,0 +1,117 @@
+import type { Chrono } from 'chrono-node'
+import { phrasePattern } from '../../text/phrases'
+
+/**
+ * Families of phrases that mean the same in every language. They are evidence for the move tagger,
+ * not rules, and they carry what it learnt in one language over to the others.
+ */
+export type Cue =
+  | 'yes'
+  | 'okay'
+  | 'no'
+  | 'so'
+  | 'but'
+  | 'wait'
+  | 'thanks'
+  | 'praise'
+  | 'ratify'
+  | 'poll'
+  | 'settled'
+  | 'plan'
+  | 'rule'
+  | 'change'
+  | 'suggest'
+  | 'opinion'
+  | 'hedge'
+  | 'reject'
+  | 'drawback'
+  | 'instead'
+  | 'cancel'
+  | 'request'
+  | 'need'
+  | 'someone'
+  | 'promise'
+  | 'future'
+  | 'errand'
+  | 'willing'
+  | 'unable'
+  | 'question'
+  | 'unknown'
+  | 'postpone'
+  | 'later'
+  | 'recap'
+  | 'topic'
+  | 'chairing'
+  | 'condition'
+  | 'hearsay'
+  | 'past'
+
+/** Matched against lower-case words with single spaces between them and no punctuation. */
+export type Cues = Record<Cue, RegExp>
+
+/** Matched against a sentence as it is shown, which may or may not have commas and capitals. */
+export type Phrasing = {
+  /** Puts back the apostrophes and such that a transcript left out. */
+  respellings: [RegExp, string][]
+  /** Opening words that carry no content. */
+  leadIn: RegExp
+  /** Closing words that carry no content. */
+  tail: RegExp
+  /** What stands between two clauses that are separate matters. */
+  clauseBreak: RegExp
+  /** Opening words that put forward or announce what follows. */
+  decisionFrame: RegExp
+  /** The words after which a task is named. */
+  taskFrame: RegExp
+  /** Where a reason or a remark is tacked on. */
+  aside: RegExp
+  /** A word that stands for something said before. */
+  pointer: RegExp
+  /** Words that say nothing of a subject, besides the stopwords. */
+  lightWords: ReadonlySet<string>
+  /** The group `dropped` is what the speaker gives up. */
+  dropped: RegExp[]
+  /** The group `name` is who is spoken to. */
+  addressed: RegExp[]
+  /** The group `name` is who is said to do something, and `role` is the same by job. */
+  doer: RegExp[]
+  /** The group `name` is who is thanked. */
+  thanked: RegExp
+  /** Words that stand where a name would. */
+  notNames: ReadonlySet<string>
+  /** A sentence that says what the meeting is for. */
+  purpose: RegExp
+  /** Introduces the list of subjects in the summary. */
+  discussed: string
+}
+
+export type Deadlines = {
+  calendar: Chrono
+  /** A deadline that says so, such as "by Friday". */
+  firm: RegExp
+  /** Any other time at which something could be done. */
+  loose: RegExp
+  sameDay: RegExp
+  monthEnd: RegExp
+  /** Words with which a deadline names no single day. */
+  vague: RegExp
+}
+
+export type MeetingLanguage = { cues: Cues; phrasing: Phrasing; deadlines: Deadlines }
+
+const listed = (phrases: string): string[] => phrases.trim().split(/\s*[;\n][;\s]*/)
+
+/** One group of a pattern, from choices that are separated by semicolons or new lines. */
+export const anyOf = (phrases: string): string => `(?:${listed(phrases).join('|')})`
+
+export const anywhere = (phrases: string): RegExp => phrasePattern(listed(phrases))
+
+/** Any run of the phrases at the start of a text, with the marks and spaces after it. */
+export const opening = (phrases: string): RegExp =>
+  pattern(`^(?:[¿¡]?${anyOf(phrases)}(?:[\\s,.:;!?…]+|$))+`)
+
+export const pattern = (source: string): RegExp => new RegExp(source, 'iu')
+
+/** A word that may be a name, with its title. Whether it is one is checked afterwards. */
+export const NAME =
+  "(?<name>(?:(?:mr|mrs|ms|miss|dr|herr|frau|monsieur|madame|señor|señora|don|doña)\\.? )?\\p{L}[\\p{L}-]+(?:(?<= o|^o)'\\p{L}+)?)"

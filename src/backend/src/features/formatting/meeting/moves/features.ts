@@ -1,0 +1,102 @@
+import { tagEnglish } from '../../text/english-tagger'
+import type { Lexicon } from '../../text/lexicon'
+import { type Clause, shared } from '../clauses'
+import { MOVES, type PerMove } from './move'
+
+/** Each feature that a clause has, with its strength from 0 to 1. */
+export type Features = Map<string, number>
+
+/** A word, and what stands for it where it belongs to a topic. */
+export type Token = { word: string; mask: string }
+
+const NEIGHBOURS = [-3, -2, -1, 1, 2, 3]
+const NEIGHBOUR_STRENGTH = 0.25
+const FAINTEST = 0.08
+const MEMORY = { near: 4, far: 30 }
+
+export function tokensOf(text: string, lexicon: Lexicon): Token[] {
+  const tokens =
+    lexicon.lang === 'en'
+      ? tagEnglish(text).map(({ text: word, tag }) => ({ word: word.toLowerCase(), mask: tag }))
+      : lexicon.words(text).map((word) => ({ word, mask: `-${word.slice(-2)}` }))
+  return tokens.filter(({ word }) => !/^[.?!]$/.test(word))
+}
+
+function signsOf(clause: Clause): string[] {
+  const { cues, leadInCues, asks, addressed, doer, thanked, due, core } = clause
+  const shown = { asks, addressed, doer, thanked, due, empty: !core }
+  return [
+    ...cues,
+    ...[...leadInCues].map((cue) => `^${cue}`),
+    ...Object.entries(shown).flatMap(([sign, isShown]) => (isShown ? sign : [])),
+    `subject${Math.min(4, Math.ceil(Math.log2(clause.subject.size + 1)))}`,
+  ]
+}
+
+function wordingOf(
+  { text, core }: Clause,
+  lexicon: Lexicon,
+  vocabulary: ReadonlySet<string>
+): string[] {
+  const words = tokensOf(core, lexicon).map(({ word, mask }) =>
+    vocabulary.has(word) ? word : mask
+  )
+  const edged = ['^', ...words, '$']
+  const leadIn = lexicon.words(text.slice(0, text.length - core.length))
+  return [
+    ...leadIn.map((word) => `${word} ^`),
+    ...words,
+    ...edged.slice(1).map((word, position) => `${edged[position]} ${word}`),
+    edged.slice(0, 3).join(' '),
+  ].map((feature) => `${lexicon.lang}:${feature}`)
+}
+
+/** What the words of each clause, and of those beside it, show. Topic words are masked. */
+export function wordFeatures(
+  clauses: readonly Clause[],
+  lexicon: Lexicon,
+  vocabulary: ReadonlySet<string>
+): Features[] {
+  const signs = clauses.map(signsOf)
+  return clauses.map((clause, position) => {
+    const features: Features = new Map([['bias', 1]])
+    const wording = wordingOf(clause, lexicon, vocabulary)
+    // A long clause would otherwise outvote its own cues.
+    const strength = Math.min(0.6, 2.2 / Math.sqrt(wording.length))
+    for (const feature of wording) features.set(feature, strength)
+    for (const sign of signs[position] ?? []) features.set(sign, 1)
+    if (lexicon.numbers(clause.core).length > 0) features.set('number', 1)
+    for (const step of [-1, 1]) {
+      for (const sign of signs[position + step] ?? ['edge'])
+        features.set(`${step} ${sign}`, NEIGHBOUR_STRENGTH)
+    }
+    return features
+  })
+}
+
+/** What a first reading made of the clauses around one, and of those whose subject it takes up. */
+export function exchangeFeatures(
+  clauses: readonly Clause[],
+  firstReading: readonly PerMove[],
+  position: number
+): Features {
+  const features: Features = new Map()
+  const note = (relation: string, other: number): void => {
+    firstReading[other]?.forEach((chance, move) => {
+      if (chance < FAINTEST) return
+      const feature = `${relation} ${MOVES[move]}!`
+      features.set(feature, Math.max(chance, features.get(feature) ?? 0))
+    })
+  }
+  const subject = clauses[position]?.subject ?? new Set()
+  const echoes = (other: number): boolean =>
+    shared(subject, clauses[other]?.subject ?? new Set()).length > 0
+
+  for (const step of NEIGHBOURS) note(String(step), position + step)
+  for (let distance = 1; distance <= MEMORY.far; distance++) {
+    const isNear = distance <= MEMORY.near
+    if (echoes(position - distance)) note(isNear ? 'echoes' : 'recalls', position - distance)
+    if (isNear && echoes(position + distance)) note('echoed', position + distance)
+  }
+  return features
+}

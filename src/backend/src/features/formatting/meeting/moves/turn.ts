@@ -1,0 +1,25 @@
+import { bestOf, sumOf } from '../../text/ranking'
+import type { Clause } from '../clauses'
+import { type Move, MOVES, type PerMove } from './move'
+
+/** A clause with its place in the meeting and the move that it makes. */
+export type Turn = Clause & { position: number; move: Move; chances: PerMove; marked?: boolean }
+
+/** A missed move loses an item, while a false one mostly ends as a suggestion. */
+const TALK_WEIGHT = 0.4
+
+export const chanceOf = ({ chances }: { chances: PerMove }, ...moves: Move[]): number =>
+  sumOf(moves.map((move) => chances[MOVES.indexOf(move)] ?? 0))
+
+export function toTurn(clause: Clause, position: number, chances: PerMove): Turn {
+  const scoreOf = (move: Move): number =>
+    chanceOf({ chances }, move) * (move === 'talk' ? TALK_WEIGHT : 1)
+  return { ...clause, position, chances, move: bestOf(MOVES, scoreOf) ?? 'talk' }
+}
+
+export const subjectOfAll = (turns: readonly Turn[]): Set<string> =>
+  new Set(turns.flatMap((turn) => [...turn.subject]))
+
+/** How many turns have passed since the last of `earlier`. */
+export const distance = (earlier: readonly Turn[], turn: Turn): number =>
+  turn.position - (earlier.at(-1)?.position ?? -Infinity)
