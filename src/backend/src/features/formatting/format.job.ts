@@ -12,7 +12,7 @@ import { basisOf, FORMAT_JOB, RunsService } from './runs.service'
 import { wordPassage } from './wording/word-passage'
 
 /** After this long the job goes to the back of the queue, so that long runs hold no worker for good. */
-const TURN_MS = 2 * 60_000
+const TURN_MS = 10 * 60_000
 
 /** Moves a pending run forward. Each passage is stored as it ends, so a restart loses one at most. */
 @Injectable()

@@ -19,6 +19,18 @@ function cutWhere(tokens: Token[], startsRun: (position: number) => boolean): To
   return runs
 }
 
+/** Recognisers close a segment with a full stop even where the sentence goes on. */
+function withoutFalseStops(tokens: Token[], habits: Habits): Token[] {
+  return tokens.map((token, position) => {
+    const next = tokens[position + 1]
+    if (!next || !/[^.\d]\.$/.test(token.text) || habits.abbreviations.has(token.word)) return token
+    const runsOn = habits.danglers.has(token.word) || habits.continuers.has(next.word)
+    const isFalse =
+      runsOn && startsLower(next.text) && !phraseAt(tokens, position + 1, habits.questionOpeners)
+    return isFalse ? { ...token, text: token.text.slice(0, -1) } : token
+  })
+}
+
 function followsFinalMark(tokens: Token[], position: number, habits: Habits): boolean {
   const last = tokens[position - 1]
   const next = tokens[position]
@@ -30,13 +42,9 @@ function followsFinalMark(tokens: Token[], position: number, habits: Habits): bo
   const lead = tokens[position - 2]?.word ?? ''
   const isOrdinal = /^\d\d?$/.test(last.word) && habits.ordinalLeads.has(lead)
   const isInitial = sameSegment && /^[a-zа-я]$/.test(last.word)
-  if (isOrdinal || isInitial || habits.abbreviations.has(last.word)) {
-    const isCommonWord = habits.clauseOpeners.has(next.word) || habits.danglers.has(next.word)
-    return startsUpper(next.text) && isCommonWord && !next.text.endsWith('.')
-  }
-  // Recognisers close a segment with a full stop even where the sentence goes on.
-  const runsOn = habits.danglers.has(last.word) || habits.continuers.has(next.word)
-  return !(runsOn && startsLower(next.text))
+  if (!isOrdinal && !isInitial && !habits.abbreviations.has(last.word)) return true
+  const isCommonWord = habits.clauseOpeners.has(next.word) || habits.danglers.has(next.word)
+  return startsUpper(next.text) && isCommonWord && !next.text.endsWith('.')
 }
 
 /** How likely it is that a sentence starts at `position`, where no mark says so. */
@@ -90,7 +98,8 @@ function segmentEndScore(tokens: Token[], habits: Habits): number {
 }
 
 /** Groups tokens into sentences: by their punctuation, and without it by pauses and wording. */
-export function splitIntoRuns(tokens: Token[], habits: Habits): Run[] {
+export function splitIntoRuns(spoken: Token[], habits: Habits): Run[] {
+  const tokens = withoutFalseStops(spoken, habits)
   const segmentEnd = segmentEndScore(tokens, habits)
   const hasPunctuation = countMarks(tokens) * WORDS_PER_MARK >= sizeOf(tokens)
 

@@ -6,7 +6,7 @@ const LONGEST_STUTTER = 4
 function isHesitation(token: Token, previous: Token | undefined, habits: Habits): boolean {
   if (!habits.hesitations.has(token.word)) return false
   const isAcronym = startsUpper(token.text) && startsUpper(token.text.slice(1))
-  const isUnit = /\d$/.test(previous?.text ?? '') && /^.m$/.test(token.word)
+  const isUnit = /\d$/.test(previous?.text ?? '') && /^(um|Ah)\b/.test(token.text)
   return !isAcronym && !isUnit
 }
 
@@ -30,12 +30,11 @@ const isSmall = ({ word }: Token, habits: Habits): boolean =>
 function closeUp(before: Token, filler: Token, after: Token | undefined, habits: Habits): Token {
   const bare = before.text.replace(COMMA, '')
   if (!after) return { ...before, text: bare + (FINAL_MARK.exec(filler.text)?.[0] ?? '') }
-  const separates =
-    habits.clauseOpeners.size === 0 ||
-    /\d$/.test(bare) ||
-    (habits.clauseOpeners.has(after.word) && !isSmall(before, habits))
-  const onlyFenced = isSmall(before, habits) || isSmall(after, habits)
-  return COMMA.test(filler.text) && onlyFenced && !separates ? { ...before, text: bare } : before
+  const opensClause = habits.clauseOpeners.has(after.word) && !isSmall(before, habits)
+  // After a figure or an answer, the comma is the speaker's: "No, um, take two".
+  const setsOff = /\d$/.test(bare) || habits.interjections.has(before.word)
+  const onlyFenced = filler.text.endsWith(',') && !opensClause && !setsOff
+  return onlyFenced ? { ...before, text: bare } : before
 }
 
 function withoutFillers(tokens: Token[], habits: Habits): Token[] {

@@ -4,6 +4,8 @@ export type Habits = {
   hesitations: ReadonlySet<string>
   /** Real words, which count as fillers only between commas. */
   asides: ReadonlySet<string>
+  /** Words that change their meaning if they lose the comma after them. */
+  interjections: ReadonlySet<string>
   /** Words whose full stop ends no sentence. */
   abbreviations: ReadonlySet<string>
   /** Words that need another after them. Said twice, they are a stutter. */
@@ -36,6 +38,7 @@ const NONE: ReadonlySet<string> = new Set()
 export const NO_HABITS: Habits = {
   hesitations: NONE,
   asides: NONE,
+  interjections: NONE,
   abbreviations: NONE,
   danglers: NONE,
   smallWords: NONE,

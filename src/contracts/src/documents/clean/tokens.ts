@@ -14,7 +14,8 @@ export type Token = {
   endMs: number
 }
 
-const PIECES = /[^\s。！？，、；]*[。！？，、；]+[」』）”]*|\S+/g
+/** A piece is bounded, so that text without any space or mark can still be cut. */
+const PIECES = /[^\s。！？，、；]{1,60}[。！？，、；」』）”]{0,4}|[。！？，、；]/gu
 /** French writes a space before these. */
 const LONE_CLOSER = /^[?!:;».,…]+$/
 const EDGE_PUNCTUATION = /^["'“‘„«([¿¡「『（…]+|["'”’“»)\].,;:!?…。！？，、；」』）؟،।]+$/g
@@ -40,7 +41,9 @@ export function tokensOf(segment: SpokenSegment, startsSpaced: boolean): Token[]
       text: piece,
       word: piece.replace(EDGE_PUNCTUATION, '').replace('’', "'").toLowerCase(),
       spaced,
-      size: UNSPACED_SCRIPT.test(piece) ? Math.ceil(piece.length / 2) : 1,
+      size: UNSPACED_SCRIPT.test(piece)
+        ? Math.ceil(piece.length / 2)
+        : Math.ceil(piece.length / 16),
       segmentIndex: segment.index,
       startMs: timeAt(start),
       endMs: timeAt(end),

@@ -6,7 +6,7 @@ import { findCandidates, toLine } from '../lecture/points'
 import { type Quote, quoteOf } from '../lecture/quotes'
 import { findSummary } from '../lecture/summary'
 import { readTalk, type Talk } from '../lecture/talk'
-import { rewordPoint } from '../lecture/wording'
+import { rewordLine } from '../lecture/wording'
 
 const LONGEST_MEMO_SENTENCES = 12
 
@@ -28,13 +28,15 @@ export const general: DocumentType<GeneralBody> = {
     const isMemo = talk.sentences.length <= LONGEST_MEMO_SENTENCES
     const points = isMemo ? memoPoints(talk) : parts.flatMap((part) => part.points)
     const title = findTitle(talk)
+    const summary = findSummary(title, parts, talk)
     const body: GeneralBody = {
       kind: 'general',
       title: title || undefined,
-      summary: findSummary(title, parts, talk),
+      summary: summary.lines,
       points: points.map((point) => toLine('point', point)),
     }
-    return { body, passages: points.flatMap((point) => rewordPoint(point, talk)) }
+    const rewordings = points.flatMap((point) => rewordLine(toLine('point', point), point, talk))
+    return { body, passages: [...summary.passages, ...rewordings] }
   },
 
   refusalOf: ({ points }) => (points.length === 0 ? 'not_enough_speech' : undefined),

@@ -32,8 +32,8 @@ function leading(ranked: Topic[]): Topic[] {
   return fits && second.score >= least ? [first, second] : [first]
 }
 
-const label = (topics: Topic[], { lang }: Talk): string =>
-  capitalise(listTopics(topics, lang), lang)
+const label = (topics: Topic[], talk: Talk): string =>
+  capitalise(listTopics(topics, talk), talk.lang)
 
 /** Heads each part with the topics that it announces, explains or keeps to. No topic heads two. */
 export function withHeadings(outline: Part[], terms: Term[], talk: Talk): HeadedPart[] {
@@ -74,7 +74,8 @@ export function findTitle(talk: Talk): string {
       topic.mentions.map(({ sentence }) => Math.floor((10 * sentence.position) / length))
     )
     const isFirst = early.some(({ sentence }) => sentence.position < 3)
-    const prominence = 1 + Number(isAim) + 0.4 * Number(isFirst) + 0.3 * Number(early.length > 0)
+    const prominence =
+      1 + 2 * Number(isAim) + 0.4 * Number(isFirst) + 0.3 * Number(early.length > 0)
     return { ...topic, score: topic.score * prominence * Math.sqrt(tenths.size) }
   })
   return label(leading(ranked.sort((a, b) => b.score - a.score)), talk)

@@ -8,7 +8,7 @@ import type { Quote } from './quotes'
 import { findSummary } from './summary'
 import { readTalk, type Talk } from './talk'
 import { findTerms, type Term } from './terms'
-import { rewordPoint } from './wording'
+import { rewordHeading, rewordLine } from './wording'
 
 function toSection({ start, heading, points }: HeadedPart, { sentences }: Talk): Section {
   return {
@@ -40,17 +40,24 @@ export const lecture: DocumentType<LectureBody> = {
     const outline = findOutline(talk, findCandidates(talk, terms).filter(isMatter))
     const parts = withHeadings(outline, terms, talk)
     const title = findTitle(talk)
+    const summary = findSummary(title, parts, talk)
 
     const body: LectureBody = {
       kind: 'lecture',
       title: title || undefined,
-      summary: findSummary(title, parts, talk),
+      summary: summary.lines,
       sections: parts.map((part) => toSection(part, talk)),
       terms: terms.map((term) => toTermLine(term, talk)),
       hints: hints.map((hint) => toLine('hint', hint)),
     }
     const points = parts.flatMap((part) => part.points)
-    return { body, passages: points.flatMap((point) => rewordPoint(point, talk)) }
+    const passages = [
+      ...summary.passages,
+      ...points.flatMap((point) => rewordLine(toLine('point', point), point, talk)),
+      ...terms.flatMap((term) => rewordLine(toTermLine(term, talk), term, talk)),
+      ...parts.map((part) => rewordHeading(toSection(part, talk), part.points)),
+    ]
+    return { body, passages }
   },
 
   refusalOf: ({ sections, hints }) =>

@@ -19,7 +19,9 @@ const MOST_WORDS = 4
 const isContent = (word?: Word): boolean => word?.kind === 'topical' || word?.kind === 'vague'
 
 const canName = (word: Word): boolean =>
-  isContent(word) && (word.role === 'noun' || word.role === 'modifier') && word.text.length > 1
+  isContent(word) &&
+  (word.role === 'noun' || word.role === 'modifier') &&
+  !/^[a-z\d]$/i.test(word.text)
 
 function isPhrase(words: Word[], cues: Cues): boolean {
   const first = words[0]
@@ -115,11 +117,17 @@ const isInsideName = (mention: Mention, others: Mention[]): boolean =>
       end >= mention.end
   )
 
+const formOf = ({ sentence, start, end }: Mention): string => sentence.text.slice(start, end)
+
 /** The form in which a phrase was said most often, without the capital of a sentence's start. */
-export function nameOf(mentions: Mention[]): string {
+export function commonestForm(mentions: Mention[]): string {
   const inside = mentions.filter((mention) => mention.start > 0)
-  const forms = countBy(inside.length > 0 ? inside : mentions, ({ sentence, start, end }) =>
-    sentence.text.slice(start, end)
-  )
+  const forms = countBy(inside.length > 0 ? inside : mentions, formOf)
   return bestOf(forms, ([, count]) => count)?.[0] ?? ''
+}
+
+/** In a language with cases, the shortest form is the likeliest to be the plain one. */
+export function shortestForm(mentions: Mention[]): string {
+  const shortest = bestOf(mentions, ({ start, end }) => start - end + (start > 0 ? 0.5 : 0))
+  return shortest ? formOf(shortest) : ''
 }

@@ -10,11 +10,9 @@ import { worthOf } from './worth'
 export type Point = Quote & { worth: number; stems: Set<string> }
 
 const WORDS_PER_POINT = 100
-const POINTS = { fewest: 4, most: 8 }
-/** Below this worth a quote is more likely to confuse than to help. */
-const GOOD = -0.2
-/** Below this it is chatter, and no better than saying nothing. */
-const PASSABLE = -1.2
+const POINTS = { usual: 4, most: 8 }
+/** The more points a section has, the more the next must be worth. */
+const [PASSABLE, FAIR, GOOD, VERY_GOOD] = [-1, -0.6, -0.1, 0.7]
 const LONGEST_SILENCE_MS = 8 * 60_000
 /** A listener taps the bookmark just after hearing what it is for. */
 const BOOKMARK_REACH_MS = 20_000
@@ -31,10 +29,17 @@ export const toLine = (
 export const inSpokenOrder = <Item extends Quote>(quotes: Item[]): Item[] =>
   quotes.toSorted((a, b) => a.sentences[0].position - b.sentences[0].position)
 
+/** Worth has its scale from English. Elsewhere it only ranks, so the best quarter counts as good. */
+function graded(candidates: Point[], { handicap }: Talk): Point[] {
+  const worths = candidates.map(({ worth }) => worth).sort((a, b) => b - a)
+  const par = (worths[Math.floor(worths.length / 4)] ?? 0) - Math.min(handicap, 1.5)
+  return candidates.map((candidate) => ({ ...candidate, worth: candidate.worth - par }))
+}
+
 /** The best way to quote each sentence. One that explains a term is worth more. */
 export function findCandidates(talk: Talk, terms: Term[] = []): Point[] {
   const explaining = new Map(terms.map((term) => [term.mention.sentence, term]))
-  return talk.sentences.flatMap((sentence) => {
+  const candidates = talk.sentences.flatMap((sentence) => {
     const rated = quotesOf(sentence, talk).map((quote) => ({
       ...quote,
       worth: worthOf(quote, talk),
@@ -46,6 +51,7 @@ export function findCandidates(talk: Talk, terms: Term[] = []): Point[] {
     const content = best.words.filter(({ kind }) => kind === 'topical' || kind === 'vague')
     return { ...best, stems: new Set(content.map((word) => word.stem)) }
   })
+  return talk.lang === 'en' ? candidates : graded(candidates, talk)
 }
 
 export const sharesSentence = (a: Quote, b: Quote): boolean =>
@@ -91,9 +97,9 @@ export function choosePoints(span: Span, all: Point[], talk: Talk): Point[] {
   }
 
   const byLength = Math.round(sizeOf(talk.sentences.slice(span.start, span.end)) / WORDS_PER_POINT)
-  const most = Math.min(POINTS.most, Math.max(POINTS.fewest, byLength))
-  while (chosen.length < most) {
-    const least = [PASSABLE, GOOD - 0.5][chosen.length] ?? GOOD
+  const usual = Math.max(POINTS.usual, byLength)
+  while (chosen.length < POINTS.most) {
+    const least = [PASSABLE, FAIR][chosen.length] ?? (chosen.length < usual ? GOOD : VERY_GOOD)
     if (!addBest(candidates, least)) break
   }
   return inSpokenOrder(chosen)

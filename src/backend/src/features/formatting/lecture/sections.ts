@@ -3,7 +3,7 @@ import { isQuestion, type Sentence } from '../transcript'
 import { afterLeadIns } from './quotes'
 import type { Span, Talk } from './talk'
 
-export const WORDS_PER_MINUTE = 160
+const WORDS_PER_MINUTE = 160
 const LONGEST_MEAN_MINUTES = 6
 /** A section's length, in mean lengths. */
 const LENGTH = { least: 0.28, most: 2.4 }
@@ -77,13 +77,20 @@ function bestCuts(cohesion: number[][], rewards: number[], cost: number): Span[]
   return spans
 }
 
+/** More for a longer talk. A short one gets one for each topic that it announces. */
+function sectionCount({ sentences, cues }: Talk): number {
+  const minutes = sizeOf(sentences) / WORDS_PER_MINUTE
+  const byLength = Math.max(1.6 * Math.sqrt(minutes), minutes / LONGEST_MEAN_MINUTES)
+  const announced = sentences.slice(3).filter(({ text }) => cues.has('transition', text))
+  const byAnnouncements = Math.min(announced.length + 1, 4 * minutes, 5)
+  return Math.round(Math.max(Math.min(byLength, minutes), byAnnouncements))
+}
+
 /** Cuts a talk where its vocabulary changes, helped by announcements and pauses. */
 export function findSections(talk: Talk): Span[] {
   const { sentences } = talk
   const words = sizeOf(sentences)
-  const minutes = words / WORDS_PER_MINUTE
-  const byLength = Math.max(1.6 * Math.sqrt(minutes), minutes / LONGEST_MEAN_MINUTES)
-  const wanted = Math.round(Math.min(byLength, minutes))
+  const wanted = sectionCount(talk)
   if (wanted <= 1) return [{ start: 0, end: sentences.length }]
 
   const pauses = sentences.map((sentence) => sentence.pauseMs).sort((a, b) => a - b)

@@ -1,4 +1,5 @@
 import { capitalise, type Line } from '@hearleaf/contracts'
+import type { Rewording } from '../document-type'
 import { bestOf } from '../text/ranking'
 import { isQuestion } from '../transcript'
 import { type HeadedPart, isAnnounced } from './headings'
@@ -6,11 +7,12 @@ import { type Point, toLine } from './points'
 import { type Quote, quoteOf } from './quotes'
 import type { Talk } from './talk'
 import { listTopics, type Topic } from './topics'
+import { rewordLine } from './wording'
 import { worthOf } from './worth'
 
 const TOPICS = { fewest: 3, most: 5 }
 /** An aim is about the lecture itself, which counts against any other quote. */
-const LEAST_AIM_WORTH = -2.5
+const LEAST_AIM_WORTH = -4
 
 /** "Today we look at ...", where what follows is a subject that the talk goes on to have. */
 function findAim(talk: Talk): Quote | undefined {
@@ -20,8 +22,10 @@ function findAim(talk: Talk): Quote | undefined {
       mention.phrase.mentions.length >= 3 - talk.handicap && isAnnounced(mention, 'aim', talk)
   )
   const quotes = announced.map(({ sentence, phrase }) => ({ ...quoteOf(sentence, talk), phrase }))
+  const isFluent = ({ text, words }: Quote): boolean =>
+    words.length <= 35 && !talk.cues.has('stumble', text) && !talk.cues.has('hedge', text)
   const sound = quotes.filter(
-    (quote) => !isQuestion(quote.text) && worthOf(quote, talk) > LEAST_AIM_WORTH
+    (quote) => !isQuestion(quote.text) && isFluent(quote) && worthOf(quote, talk) > LEAST_AIM_WORTH
   )
   return bestOf(
     sound,
@@ -47,7 +51,7 @@ function overviewOf(parts: HeadedPart[], talk: Talk): Line | undefined {
     ({ mentions }) => bestOf(mentions, ({ sentence }) => -sentence.sources.length) ?? []
   )
   const sources = new Set(firsts.flatMap(({ sentence }) => sentence.sources.slice(0, 1)))
-  const text = talk.cues.overview.replace('%', () => listTopics(topics, talk.lang))
+  const text = talk.cues.overview.replace('%', () => listTopics(topics, talk))
   return {
     id: 'summary-topics',
     sources: [...sources].sort((a, b) => a - b),
@@ -68,7 +72,11 @@ function findKeyPoint(title: string, points: Point[], { cues, lexicon }: Talk): 
 }
 
 /** What the speaker set out to do, what the talk covers, and its key point, as far as each is there. */
-export function findSummary(title: string, parts: HeadedPart[], talk: Talk): Line[] {
+export function findSummary(
+  title: string,
+  parts: HeadedPart[],
+  talk: Talk
+): { lines: Line[]; passages: Rewording[] } {
   const aim = findAim(talk)
   const points = parts.flatMap((part) => part.points)
   const keyPoint = findKeyPoint(
@@ -81,5 +89,8 @@ export function findSummary(title: string, parts: HeadedPart[], talk: Talk): Lin
     overviewOf(parts, talk),
     keyPoint && toLine('summary', keyPoint),
   ]
-  return lines.filter((line) => line !== undefined)
+  return {
+    lines: lines.filter((line) => line !== undefined),
+    passages: keyPoint ? rewordLine(toLine('summary', keyPoint), keyPoint, talk) : [],
+  }
 }

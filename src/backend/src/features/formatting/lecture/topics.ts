@@ -1,6 +1,5 @@
-import type { Lang } from '@hearleaf/contracts'
 import { sumOf } from '../text/ranking'
-import { type KeyPhrase, type Mention, nameOf } from './key-phrases'
+import { commonestForm, type KeyPhrase, type Mention, shortestForm } from './key-phrases'
 import type { Span, Talk } from './talk'
 
 /** A phrase, with its mentions in one span. */
@@ -31,10 +30,11 @@ export const sharesWord = (a: Topic, b: Topic): boolean =>
   a.phrase.stems.some((stem) => b.phrase.stems.includes(stem))
 
 /** "A, B and C", in the order in which they came up. */
-export function listTopics(topics: Topic[], lang: Lang): string {
-  const named = topics.flatMap(({ mentions }) =>
-    mentions[0] ? { ...mentions[0], name: nameOf(mentions) } : []
-  )
+export function listTopics(topics: Topic[], { lang, cues }: Talk): string {
+  const named = topics.flatMap(({ phrase, mentions }) => {
+    const name = cues.nouns ? commonestForm(mentions) : shortestForm(phrase.mentions)
+    return mentions[0] ? { ...mentions[0], name } : []
+  })
   named.sort((a, b) => a.sentence.position - b.sentence.position || a.start - b.start)
   return new Intl.ListFormat(lang).format(named.map((topic) => topic.name))
 }

@@ -1,18 +1,24 @@
-import type { Rewording } from '../document-type'
-import { toLine } from './points'
+import type { LectureBody, Line, Section } from '@hearleaf/contracts'
+import type { Reading, Rewording } from '../document-type'
 import type { Quote } from './quotes'
 import type { Talk } from './talk'
 
-const POINT = `Rewrite the line as one short, clear sentence for written notes. Leave out
+const LINE = `Rewrite the line as one short, clear sentence for written notes. Leave out
 false starts and chatter. Say what "it" or "this" stands for, where the speech tells.`
+
+const HEADING =
+  'Write a heading of two to six words for this part of a lecture, from its own words.'
 
 const LONGEST_PLAIN_WORDS = 22
 const SPOKEN_MANNERS = ['chatter', 'hedge', 'stumble', 'speaker', 'audience'] as const
 
-/** The passage that rewords a point. A quote that already reads like writing needs none. */
-export function rewordPoint(quote: Quote, talk: Talk): Rewording[] {
+/** The passage that rewords a quoted line. One that already reads like writing needs none. */
+export function rewordLine(
+  { id, text }: Line,
+  { words, sentences }: Quote,
+  talk: Talk
+): Rewording[] {
   const { cues } = talk
-  const { text, words, sentences } = quote
   const [{ position, punctuated }] = sentences
   const leans = cues.has('pointing', text) || cues.has('leaning', text, 'start')
   const isPlain =
@@ -24,14 +30,30 @@ export function rewordPoint(quote: Quote, talk: Talk): Rewording[] {
   if (isPlain && !leans) return []
 
   const context = leans ? talk.sentences.slice(Math.max(0, position - 1), position) : []
-  const lineId = toLine('point', quote).id
   return [
     {
       kind: 'reword',
-      lineId,
+      lineId: id,
       quote: text,
       sentences: [...context, ...sentences],
-      instructions: POINT,
+      instructions: LINE,
     },
   ]
+}
+
+export function rewordHeading({ id }: Section, points: Quote[]): Reading<LectureBody> {
+  return {
+    kind: 'read',
+    sentences: points.flatMap((point) => point.sentences),
+    instructions: HEADING,
+    lists: { heading: 1 },
+    labels: ['heading'],
+    apply(body, written) {
+      const heading = written.heading?.[0]?.text
+      const sections = body.sections.map((section) =>
+        heading && section.id === id && !section.edited ? { ...section, heading } : section
+      )
+      return { ...body, sections }
+    },
+  }
 }

@@ -41,6 +41,7 @@ function castByTags(words: Word[], text: string): void {
       word.role = 'modifier'
       if (word.kind === 'function') word.kind = 'vague'
     }
+    if (position === 0 && isParticiple && words[1]?.text === 'is') word.role = 'noun'
     if (isParticiple && words[position - 1]?.kind === 'article') word.role = 'modifier'
   })
 }

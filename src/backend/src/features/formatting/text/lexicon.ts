@@ -17,11 +17,12 @@ const PLAIN_STEM_LETTERS = 6
 function calendarNames(lang: Lang): string[] {
   const name = (date: number, part: Intl.DateTimeFormatOptions): string =>
     new Date(date).toLocaleDateString(lang, { ...part, timeZone: 'UTC', calendar: 'gregory' })
+  const units = ['day', 'week', 'month', 'year'] as const
   const relative = new Intl.RelativeTimeFormat(lang, { numeric: 'auto' })
   return [
     ...Array.from({ length: 7 }, (_, day) => name(Date.UTC(2024, 0, day + 1), { weekday: 'long' })),
     ...Array.from({ length: 12 }, (_, month) => name(Date.UTC(2024, month), { month: 'long' })),
-    ...[-1, 0, 1].map((days) => relative.format(days, 'day')),
+    ...units.flatMap((unit) => [-1, 0, 1].map((offset) => relative.format(offset, unit))),
   ]
 }
 

@@ -7,6 +7,10 @@ export type Vocabulary = {
   falseNegation?: RegExp
   /** Speech that is aimed at a language model. The model is never shown it. */
   command?: RegExp
+  /** Parts and multiples, such as "half". Like numbers, a model may neither add nor lose them. */
+  fractions?: RegExp
+  /** Words that turn a claim around or widen it, such as "less" and "always". A model may add none. */
+  pivots?: RegExp
   /** Words for whole numbers. Those that are also articles are left out. */
   numberWords?: Record<string, number>
   /** The word inside a number, as in "two hundred and five". */

@@ -2,7 +2,14 @@ import { capitalise, joinSentences, lineTextSchema } from '@hearleaf/contracts'
 import type { Rewording, WrittenLine } from '../document-type'
 import type { Lexicon } from '../text/lexicon'
 import { isQuestion, type Sentence, sourcesOf } from '../transcript'
-import { hasAmountsOf, hasDaysOf, hasNamesOf, keepsNegation, opensWithNewName } from './facts'
+import {
+  hasAmountsOf,
+  hasDaysOf,
+  hasNamesOf,
+  hasWordsOf,
+  keepsNegation,
+  opensWithNewName,
+} from './facts'
 
 const MOST_SUPPORTING_SENTENCES = 3
 const MOST_LETTERS = { line: 500, label: 80 }
@@ -17,9 +24,9 @@ const textOf = (sentences: readonly Sentence[], { lang }: Lexicon): string =>
     lang
   )
 
-/** The share of the content words of `text` that `other` has too. */
+/** The share of the content words of `text` that `other` has too. Figures are checked apart. */
 function shareIn(text: string, other: string, lexicon: Lexicon): number {
-  const stems = [...new Set(lexicon.contentStems(text))]
+  const stems = [...new Set(lexicon.contentStems(text))].filter((stem) => !/^\d/.test(stem))
   const known = new Set(lexicon.contentStems(other))
   return stems.filter((stem) => known.has(stem)).length / Math.max(1, stems.length)
 }
@@ -69,7 +76,10 @@ function commonWordsOf(sentences: readonly Sentence[], lexicon: Lexicon): Set<st
 }
 
 const hasFactsOf = (text: string, other: string, lexicon: Lexicon): boolean =>
-  hasAmountsOf(text, other, lexicon) && hasDaysOf(text, other, lexicon)
+  hasAmountsOf(text, other, lexicon) &&
+  hasWordsOf(/\p{No}/u, text, other, lexicon) &&
+  hasWordsOf(lexicon.vocabulary?.fractions, text, other, lexicon) &&
+  hasDaysOf(text, other, lexicon)
 
 function addsNothing(
   text: string,
@@ -82,6 +92,7 @@ function addsNothing(
     isWellFormed(text, MOST_LETTERS.line, lexicon) &&
     shareIn(text, said, lexicon) >= LEAST_SUPPORT[script] &&
     hasFactsOf(text, said, lexicon) &&
+    hasWordsOf(lexicon.vocabulary?.pivots, text, said, lexicon) &&
     hasNamesOf(text, said, lexicon) &&
     !opensWithNewName(text, said, commonWordsOf(passage, lexicon), lexicon)
   )

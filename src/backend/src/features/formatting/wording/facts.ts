@@ -30,6 +30,17 @@ export function hasAmountsOf(text: string, other: string, lexicon: Lexicon): boo
   )
 }
 
+/** Whether each word of `text` that fits the pattern is in `other`, in some form. */
+export function hasWordsOf(
+  pattern: RegExp | undefined,
+  text: string,
+  other: string,
+  lexicon: Lexicon
+): boolean {
+  const known = stemsOf(other, lexicon)
+  return lexicon.words(text).every((word) => !pattern?.test(word) || known.has(lexicon.stem(word)))
+}
+
 export function hasDaysOf(text: string, other: string, lexicon: Lexicon): boolean {
   const known = lexicon.calendarWords(other)
   return lexicon.calendarWords(text).every((day) => known.includes(day))
@@ -38,12 +49,16 @@ export function hasDaysOf(text: string, other: string, lexicon: Lexicon): boolea
 /** Whether each word that takes a capital inside a sentence of `text` is in `other`. */
 export function hasNamesOf(text: string, other: string, lexicon: Lexicon): boolean {
   const known = stemsOf(other, lexicon)
+  const isKnown = (name: string): boolean => {
+    const word = name.toLowerCase()
+    // "May" and "Will" are not borne out by "may" and "will".
+    const isAlsoCommon = lexicon.isStopword(word) && !/^I\b/.test(name)
+    return isAlsoCommon ? other.includes(name) : known.has(lexicon.stem(word))
+  }
   return text
     .split(SENTENCE_END)
     .flatMap((sentence) => lexicon.spans(sentence).slice(1))
-    .filter((word) => isCapitalised(word.text))
-    .flatMap((name) => lexicon.contentStems(name.text))
-    .every((stem) => known.has(stem))
+    .every((word) => !isCapitalised(word.text) || isKnown(word.text))
 }
 
 /** A capital says nothing of a sentence's first word, so a new one must be known to be no name. */
@@ -56,7 +71,7 @@ export function opensWithNewName(
   const known = stemsOf(said, lexicon)
   return text.split(SENTENCE_END).some((sentence) => {
     const [first] = lexicon.words(sentence)
-    if (!first || lexicon.isStopword(first)) return false
+    if (!first || (lexicon.isStopword(first) && !['will', 'may'].includes(first))) return false
     if (known.has(lexicon.stem(first)) || commonWords.has(lexicon.stem(first))) return false
     if (lexicon.lang !== 'en') return true
     const [opener, next] = tagEnglish(sentence)

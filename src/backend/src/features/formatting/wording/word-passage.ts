@@ -24,6 +24,7 @@ export async function wordPassage(
   demand: Demand
 ): Promise<Revision> {
   const sentences = passage.sentences.filter(({ text }) => !lexicon.vocabulary?.command?.test(text))
+  if (sentences.length === 0) return (body) => body
   const request = {
     instructions: passage.instructions,
     speech: sentences.map((sentence) => sentence.text),

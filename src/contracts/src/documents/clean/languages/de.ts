@@ -4,6 +4,7 @@ export const de: Habits = {
   ...NO_HABITS,
   hesitations: wordList('äh ähh ähm äähm öh öhm ehm hm hmm mmm'),
   asides: phraseList('sozusagen, sag ich mal'),
+  interjections: wordList('nein nicht ja gut'),
   abbreviations: wordList('dr prof hr fr nr bzw ca vgl ggf evtl inkl bzgl sog z.b d.h u.a'),
   danglers: wordList(`der die dem den des eine einen einem einer und oder dass weil wenn ob im am
     vom zum zur für von bei in`),

@@ -4,6 +4,7 @@ export const en: Habits = {
   ...NO_HABITS,
   hesitations: wordList('um umm uh uhh uhm er erm ehm ah ahh hm hmm hmmm mmm'),
   asides: phraseList('you know, like, kind of like, sort of like'),
+  interjections: wordList('no not yes yeah okay ok right well wait sorry'),
   abbreviations: wordList(
     'mr mrs ms dr prof st vs e.g i.e approx cf eq ph.d u.s u.k a.m p.m tbsp tsp oz lb lbs'
   ),
@@ -25,7 +26,7 @@ export const en: Habits = {
     are we, are there, is it, is there, is that, is anyone, what about, how about, what if,
     what's, what is, what are, what do, what does, how do, how does, how much, how many, how long,
     how often, why do, why is, why don't, who's, who is, who can, who wants, when do, when did,
-    when is, where is, where do, any questions`),
+    when is, where is, where do, any questions, any other, okay any, and any, what brings`),
   clauseOpeners: wordList(`so but now then okay ok yes yeah well i we they you he she it this i'm
     i'll i've we're we'll we've you're you'll it's that's there's they're`),
   continuers: wordList('of to than which into with from or is are was were be been as by'),

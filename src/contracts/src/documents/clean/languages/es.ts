@@ -4,6 +4,7 @@ export const es: Habits = {
   ...NO_HABITS,
   hesitations: wordList('eh ehh eeh em emm ehm mmm hmm'),
   asides: phraseList('pues, digamos, pues nada'),
+  interjections: wordList('no sí vale bueno'),
   abbreviations: wordList('sr sra srta dr dra prof ud uds pág núm aprox ej'),
   danglers: wordList(`el la los las un una unos unas de del a al en con por para sin y o pero que
     porque si cuando mi tu su se me te le lo nos`),

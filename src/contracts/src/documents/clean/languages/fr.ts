@@ -4,6 +4,7 @@ export const fr: Habits = {
   ...NO_HABITS,
   hesitations: wordList('euh euuh heu hum hmm mmm bah'),
   asides: phraseList('ben, hein, tu vois, vous voyez'),
+  interjections: wordList('non pas oui bon'),
   abbreviations: wordList('mme mlle dr pr cf ex env'),
   danglers: wordList(`le la les un une des du de à au aux dans pour par sur et ou mais que qui si
     je tu il on ils ce cette ces mon ma mes sa ses notre votre ne se`),

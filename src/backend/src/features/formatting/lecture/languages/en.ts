@@ -14,7 +14,7 @@ export const en: LectureLanguage = {
   nouns: 'tagged',
   overview: 'Covers %.',
 
-  leadIn: `so(?! (far|long|much|many|that (we|you|it|the)))| and( then)? | then(?= there) | though(?=,) | but | now(?! that) | okay | ok |
+  leadIn: `so(?! (far|long|much|many|that (we|you|it|the))) | and( then)? | then(?= there) | though(?=,) | but | now(?! that) | okay | ok |
     all ?right | well(?=,) | right(?=,) | yeah | yes | oh | anyway | basically | essentially |
     actually | really | of course | obviously | again | also | indeed | in fact | after all | i mean(?! that) |
     like(?=,| (you|we|if|it|there|when)) | you know(?=,) | you see(?=,) | by the way | however(?=,) |
@@ -108,7 +108,7 @@ export const en: LectureLanguage = {
   vague: `(way|example|idea|case|time|question|answer|problem|point|part|fact|reason|sense|type|
     version|situation|topic|detail|moment|minute|second|hour|day|week|year|end|side|place|name|person|
     guy|folk|couple|bunch|step|result|term|note|slide|page|screen|exercise|section|course|break|look|
-    one|two|three|four|five|half|amount|number|goal|thought|approach|purpose|context|issue|instance|solution|variety|
+    one|two|three|four|five|half|amount|number|goal|thought|approach|purpose|context|issue|instance|pair|solution|variety|
     discussion|comment|link|student|viewer|picture|story|top|bottom|rest|middle|beginning|use|
     make|take|want|need|know|think|see|say|mean|give|come|put|tell|talk|call|show|start|happen|keep|
     find|ask|seem|guess|remember|notice|${SESSION})s? | people | today | tomorrow | plus | minus |

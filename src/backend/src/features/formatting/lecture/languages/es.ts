@@ -17,7 +17,7 @@ export const es: LectureLanguage = {
   contrast: 'pero | sin embargo',
   condition: 'si | cuando | aunque | supongamos | imagina | digamos | mientras | dijo | creía',
 
-  leaning: `esto | eso | est[ea]s? | estos | es[ea]s? | esos | ell[oa]s? | él | sus? | aquí | ahí | porque | o |
+  leaning: `esto | eso | [eé]st?[ea]s? | [eé]st?os | ell[oa]s? | él | sus? | aquí | ahí | porque | o |
     lo (cual|mismo) | así | luego | es(?! (importante|posible|necesario)) | son | por (eso|lo tanto|tanto) | (en|para|con|de) (est[eoa]|es[eoa])`,
   sequel: 'esto | eso | a (esto|eso) | porque | lo cual | es | son',
   pronoun: 'esto | eso | ell[oa]s? | él',

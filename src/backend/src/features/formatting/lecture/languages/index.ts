@@ -36,7 +36,7 @@ const UNSPACED_EDGES = {
 /** One language's cues as patterns. A cue that the language lacks matches nothing. */
 export class Cues {
   private readonly language: LectureLanguage
-  private readonly patterns = new Map<string, RegExp>()
+  private readonly patterns: { [cue in Cue]?: { [place in PhrasePlace]?: RegExp } } = {}
 
   constructor(lang: Lang) {
     this.language = LANGUAGES[lang] ?? {}
@@ -51,10 +51,8 @@ export class Cues {
   }
 
   pattern(cue: Cue, place: PhrasePlace = 'anywhere'): RegExp {
-    const key = `${cue} ${place}`
-    const pattern = this.patterns.get(key) ?? this.compile(this.language[cue] ?? '(?!)', place)
-    this.patterns.set(key, pattern)
-    return pattern
+    const byPlace = (this.patterns[cue] ??= {})
+    return (byPlace[place] ??= this.compile(this.language[cue] ?? '(?!)', place))
   }
 
   has(cue: Cue, text: string, place?: PhrasePlace): boolean {

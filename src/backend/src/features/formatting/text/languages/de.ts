@@ -25,6 +25,12 @@ export const de: Vocabulary = {
   command: phrasePattern([
     '(?:ignorier|vergiss|vergessen)\\p{L}* (?:\\S+ ){0,4}(?:anweisungen|instruktionen)',
   ]),
+  fractions: phrasePattern([
+    'halb\\p{L}{0,2}|\\p{L}+einhalb|anderthalb|hälfte|viertel|drittel|dutzend|doppelt',
+  ]),
+  pivots: phrasePattern([
+    'steig\\p{L}+|sink\\p{L}+|mehr|weniger|größer|kleiner|bevor|nachdem|immer|nur',
+  ]),
   numberWords: {
     ...counting('null eins zwei drei vier fünf sechs sieben acht neun zehn elf zwölf', 0),
     ...counting('zwanzig dreißig vierzig fünfzig sechzig siebzig achtzig neunzig hundert', 20, 10),

@@ -32,6 +32,11 @@ export const en: Vocabulary = {
   command: phrasePattern([
     '(?:ignore|disregard|forget|override) (?:\\S+ ){0,2}(?:your|previous|prior|earlier|above|all) (?:\\S+ ){0,2}(?:instructions|prompts?)',
   ]),
+  fractions: phrasePattern(['half|halves|quarters?|thirds?|eighths?|dozen|twice|double']),
+  pivots: phrasePattern([
+    '(?:in|de)creas\\w+|reduc\\w+|more|less|fewer|higher|lower|faster|slower|larger|smaller',
+    'before|after|above|below|always|only|all|must|positive|negative|better|worse',
+  ]),
   numberWords: {
     ...counting(
       `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen

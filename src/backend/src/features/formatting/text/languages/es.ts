@@ -20,6 +20,8 @@ export const es: Vocabulary = {
   negation: phrasePattern(['no|ni|nunca|jamás|nada|nadie|ningún|ningun[oa]s?|tampoco|sin']),
   falseNegation: phrasePattern(['sin embargo', 'por qué no', 'no(?=\\?)']),
   command: phrasePattern(['(?:ignora|olvida)\\p{L}* (?:\\S+ ){0,3}instrucciones']),
+  fractions: phrasePattern(['medi[oa]|mitad|cuartos?|tercios?|docena|doble']),
+  pivots: phrasePattern(['aument\\p{L}+|disminu\\p{L}+|más|menos|mayor|menor|antes|siempre|solo']),
   numberWords: {
     ...counting(
       `cero uno dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince

@@ -20,6 +20,8 @@ export const fr: Vocabulary = {
   negation: phrasePattern(['pas|non|jamais|rien|aucune?|ni|sans', "(?:ne |n['’])\\p{L}+ plus"]),
   falseNegation: phrasePattern(["n['’]est-ce pas", 'pourquoi pas', 'sans doute']),
   command: phrasePattern(['(?:ignore|oublie)z? (?:\\S+ ){0,3}(?:instructions|consignes)']),
+  fractions: phrasePattern(['demie?|moitié|quarts?|tiers|douzaine|double']),
+  pivots: phrasePattern(['augment\\p{L}+|diminu\\p{L}+|plus|moins|avant|après|toujours|seulement']),
   numberWords: {
     zéro: 0,
     ...counting(
