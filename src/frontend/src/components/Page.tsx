@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 
-type Props = { heading?: ReactNode; tools: ReactNode; children: ReactNode }
+type Props = { heading?: ReactNode; status?: ReactNode; tools: ReactNode; children: ReactNode }
 
-export function Page({ heading, tools, children }: Props): ReactNode {
+export function Page({ heading, status, tools, children }: Props): ReactNode {
   return (
     <div className="page">
       <header>
@@ -11,6 +11,7 @@ export function Page({ heading, tools, children }: Props): ReactNode {
           Hearleaf
         </div>
         {heading}
+        {status}
         <div className="tools">{tools}</div>
       </header>
       <main>{children}</main>

@@ -11,7 +11,7 @@
 .button {
   min-height: 48px;
   border: 1px solid var(--outline);
-  background: var(--page);
+  background: none;
   color: var(--body);
   font: inherit;
   font-weight: 500;
@@ -39,6 +39,11 @@
     opacity: 0.45;
     cursor: default;
   }
+}
+
+/* Wide enough for "Copied", so that the other controls stay where they are. */
+.copy {
+  min-width: 7.25em;
 }
 
 .button-pair {

@@ -18,7 +18,7 @@ body {
   height: 100dvh;
   background: var(--desk);
   color: var(--body);
-  font-family: system-ui, sans-serif;
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Inter, system-ui, sans-serif;
   font-size: 1.0625rem;
   line-height: 1.4;
 }
@@ -40,12 +40,14 @@ body {
     display: flex;
     flex-wrap: wrap;
     align-items: center;
-    gap: 8px 20px;
-    padding: 24px var(--gutter) 8px;
+    gap: 8px 16px;
+    padding: 28px var(--gutter) 12px;
+    justify-content: space-between;
 
     h1 {
       flex: 1 1 8rem;
       max-width: max-content;
+      margin-inline: 4px auto;
       overflow: hidden;
       color: var(--muted);
       font: inherit;
@@ -79,7 +81,6 @@ body {
   flex-wrap: wrap;
   align-items: center;
   gap: 8px 16px;
-  margin-inline-start: auto;
 }
 
 .centered {
@@ -105,6 +106,14 @@ body {
   }
 }
 
+.emblem {
+  margin: auto;
+  padding: 20px;
+  border-radius: 50%;
+  background: var(--neutral);
+  color: var(--accent);
+}
+
 .unseen {
   position: absolute;
   width: 1px;
@@ -127,8 +136,18 @@ body {
       padding-top: 12px;
     }
   }
+}
+
+@media (width < 48rem) {
+  .page > header h1 {
+    flex-basis: 100%;
+    order: 1;
+    max-width: none;
+    margin: 0;
+  }
 
   .tools {
+    order: 2;
     gap: 8px;
   }
 }

@@ -1,4 +1,4 @@
-import { Info, TriangleAlert } from 'lucide-react'
+import { AudioLines, Info, TriangleAlert } from 'lucide-react'
 import { type ReactNode, useEffect, useState } from 'react'
 import { Banner } from '@/components/Banner'
 import { Page } from '@/components/Page'
@@ -31,9 +31,9 @@ export function SessionPage({ token }: { token: string }): ReactNode {
           {title}
         </h1>
       }
+      status={<StatusChip status={status} />}
       tools={
         <>
-          <StatusChip status={status} />
           <DisplayControls withTextSize />
           <CopyButton transcript={transcript} disabled={!hasText} />
         </>
@@ -50,6 +50,7 @@ export function SessionPage({ token }: { token: string }): ReactNode {
         <Transcript note={note} segments={segments} drafts={drafts} />
       ) : (
         <div className="centered">
+          <AudioLines className="emblem" size={72} />
           {transcript.status && <p>{t(`transcript.empty.${emptyReasonOf(session)}`)}</p>}
         </div>
       )}

@@ -25,7 +25,7 @@ export function CopyButton({ transcript, disabled }: Props): ReactNode {
     )
 
   return (
-    <button className="button" disabled={disabled} onClick={copy}>
+    <button className="button copy" disabled={disabled} onClick={copy}>
       {outcome === 'done' ? <Check size={20} /> : <Copy size={20} />}
       <span aria-live="polite">{i18n.t(`copy.${outcome}`)}</span>
     </button>

@@ -1,4 +1,10 @@
-import { type Draft, type NoteProgress, ownNameOf, type Segment } from '@hearleaf/contracts'
+import {
+  directionOf,
+  type Draft,
+  type NoteProgress,
+  ownNameOf,
+  type Segment,
+} from '@hearleaf/contracts'
 import { ArrowDown } from 'lucide-react'
 import { memo, type ReactNode } from 'react'
 import { useI18n } from '@/i18n/useI18n'
@@ -37,11 +43,11 @@ export function Transcript({ note, segments, drafts }: Props): ReactNode {
             <div role="columnheader" className="time">
               <span className="unseen">{t('transcript.time')}</span>
             </div>
-            <div role="columnheader" lang={sourceLang}>
+            <div role="columnheader" lang={sourceLang} dir={directionOf(sourceLang)}>
               {ownNameOf(sourceLang)}
             </div>
             {targetLang && (
-              <div role="columnheader" className="target">
+              <div role="columnheader" className="target" dir={directionOf(targetLang)}>
                 <span lang={targetLang}>{ownNameOf(targetLang)}</span>
                 {translationQuality === 'basic' && (
                   <span className="badge waiting">{t('transcript.basicTranslation')}</span>
