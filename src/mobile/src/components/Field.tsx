@@ -4,7 +4,7 @@ import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import { type ReactNode, type Ref, useId, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Platform, TextInput, type TextInputProps, View } from 'react-native'
+import { TextInput, type TextInputProps, View } from 'react-native'
 import { makeStyles } from '@/theme/make-styles'
 import { SPACE, TARGET, TYPE } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
@@ -79,14 +79,7 @@ export function Field({
           setFocused(false)
           input.onBlur?.(event)
         }}
-        // iOS swaps an input's left and right in a right-to-left layout, and Android does not.
-        style={[
-          styles.input,
-          input.multiline && styles.multiline,
-          { textAlign },
-          Platform.select({ ios: { direction: 'ltr' } }),
-          input.style,
-        ]}
+        style={[styles.input, input.multiline && styles.multiline, { textAlign }, input.style]}
       />
       {secureTextEntry && (
         <IconButton

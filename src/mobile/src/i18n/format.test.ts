@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest'
+import { expect, onTestFinished, test } from 'vitest'
 import { createI18n } from './create-i18n'
 import { createFormat, localeFor } from './format'
 
@@ -38,7 +38,10 @@ test.each([
   ['ru', { 1: 'one', 3: 'few', 11: 'many', 21: 'one' }],
   ['ar', { 0: 'zero', 2: 'two', 7: 'few', 15: 'many', 100: 'other' }],
   ['zh-Hans', { 1: 'other' }],
-])('%s has its own plural forms', (lang, forms) => {
+])('%s has its own plural forms, without the Intl.Locale that Hermes lacks', (lang, forms) => {
+  const { Locale } = Intl
+  delete Intl.Locale
+  onTestFinished(() => void Object.assign(Intl, { Locale }))
   const i18n = createI18n(lang)
   for (const form of ['zero', 'one', 'two', 'few', 'many', 'other']) {
     i18n.addResource(lang, 'translation', `form_${form}`, form)

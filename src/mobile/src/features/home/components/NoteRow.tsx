@@ -18,8 +18,8 @@ export function NoteRow({ note }: { note: LocalNote }): ReactNode {
   const pairName = usePairName()
   const title = useNoteTitle(note)
   const status = useNoteStatusLine(note)
-  const isOffline = useNoteStatus(note).kind === 'offline'
   const isBeingRecorded = useRecording('noteId') === note.id
+  const isWaiting = useNoteStatus(note).kind === 'offline' && !isBeingRecorded
 
   const tint = status?.tint ?? 'neutral'
   const length = !isBeingRecorded && note.durationMs > 0 && format.duration(note.durationMs)
@@ -32,10 +32,11 @@ export function NoteRow({ note }: { note: LocalNote }): ReactNode {
     <Row
       bold
       title={title}
+      titleLang={note.title ? note.sourceLang : undefined}
       titleLines={2}
       detail={format.facts(length, ...facts)}
       detailTone={tint === 'neutral' ? 'muted' : TINTS[tint].ink}
-      leading={<IconTile icon={isOffline ? CloudOff : DOC_TYPE_ICONS[note.docType]} tint={tint} />}
+      leading={<IconTile icon={isWaiting ? CloudOff : DOC_TYPE_ICONS[note.docType]} tint={tint} />}
       onPress={() =>
         isBeingRecorded ? navigate('Transcribe') : navigate('NoteDetail', { noteId: note.id })
       }

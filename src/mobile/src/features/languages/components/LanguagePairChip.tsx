@@ -6,8 +6,9 @@ import { Chip } from '@/components/Chip'
 import { IconButton } from '@/components/IconButton'
 import { Inline, Stack } from '@/components/Layout'
 import { Tabs } from '@/components/Tabs'
+import { useCapabilities } from '../api/capabilities'
 import { usePairName } from '../hooks/usePairName'
-import type { LanguageUse } from '../utils/language-offers'
+import { type LanguageUse, remarksOn } from '../utils/language-offers'
 import { LanguageSheet } from './LanguageSheet'
 
 export type LanguagePair = { sourceLang: Lang; targetLang: Lang }
@@ -33,6 +34,8 @@ export function LanguagePairChip({
   const { t } = useTranslation()
   const pairName = usePairName()
   const [side, setSide] = useState<Side | null>(null)
+  const capabilities = useCapabilities()
+  const canSwap = !remarksOn(targetLang, { heard }, capabilities).includes('notHeard')
   const pair = { sourceLang, targetLang }
   const name = sourceLang === targetLang ? ownNameOf(sourceLang) : pairName(sourceLang, targetLang)
   const labels = {
@@ -73,6 +76,7 @@ export function LanguagePairChip({
               <IconButton
                 icon={ArrowLeftRight}
                 label={t('languages.swap')}
+                disabled={!canSwap}
                 onPress={() => onChange({ sourceLang: targetLang, targetLang: sourceLang })}
               />
             </Inline>
