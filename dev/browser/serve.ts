@@ -1,4 +1,4 @@
-import { createServer, type ProxyOptions } from 'vite'
+import { build, createServer, preview, type ProxyOptions } from 'vite'
 import { AIRPLANE_COOKIE, apiPathOf } from './api-path'
 import { bundlingConfig } from './bundling'
 
@@ -6,7 +6,7 @@ export type BrowserApp = { url: string; close(): Promise<void> }
 
 const API_PATH = `^${apiPathOf('\\d+')}`
 
-export function apiProxy(apiUrl: string): Record<string, ProxyOptions> {
+function apiProxy(apiUrl: string): Record<string, ProxyOptions> {
   return {
     [API_PATH]: {
       target: apiUrl,
@@ -38,4 +38,23 @@ export async function serveBrowserApp({
   })
   await server.listen()
   return { url: `http://localhost:${port}`, close: () => server.close() }
+}
+
+/** The production build, for tests and benchmarks. Vite takes React's own build from NODE_ENV. */
+export async function buildBrowserApp(outDir: string): Promise<void> {
+  await build({
+    ...bundlingConfig('production'),
+    logLevel: 'error',
+    build: { outDir, minify: false, reportCompressedSize: false },
+  })
+}
+
+export async function serveBuiltApp(outDir: string, apiUrl: string): Promise<BrowserApp> {
+  const server = await preview({
+    configFile: false,
+    logLevel: 'silent',
+    build: { outDir },
+    preview: { host: '127.0.0.1', port: 0, proxy: apiProxy(apiUrl) },
+  })
+  return { url: server.resolvedUrls!.local[0]!, close: () => server.close() }
 }

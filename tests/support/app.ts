@@ -2,12 +2,10 @@ import { readFile } from 'node:fs/promises'
 import path from 'node:path'
 import axe from 'axe-core'
 import { chromium } from 'playwright-core'
-import { preview } from 'vite'
 import { afterAll, expect, inject, onTestFinished } from 'vitest'
-import which from 'which'
-import { apiProxy } from '../../dev/browser/serve'
+import { findChromium } from '../../dev/browser/chromium'
+import { serveBuiltApp } from '../../dev/browser/serve'
 
-const BROWSERS = ['chromium', 'chromium-browser', 'google-chrome']
 const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', timezoneId: 'UTC' }
 const SAFE_AREA = { top: 24, bottom: 16 }
 const WAIT_MS = Number(process.env.WAIT_MS ?? 60_000)
@@ -28,23 +26,10 @@ function once(opened, key, open) {
 }
 
 function launchChromium(microphoneWav) {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    BROWSERS.map((name) => which.sync(name, { nothrow: true })).find(Boolean)
-  if (!executablePath) throw new Error('Install Chromium, or name its program in CHROMIUM_PATH.')
   const args = ['--use-fake-device-for-media-stream', '--autoplay-policy=no-user-gesture-required']
   if (microphoneWav)
     args.push(`--use-file-for-fake-audio-capture=${path.resolve(microphoneWav)}%noloop`)
-  return chromium.launch({ executablePath, args })
-}
-
-function serveBuiltApp(apiUrl) {
-  return preview({
-    configFile: false,
-    logLevel: 'silent',
-    build: { outDir: inject('appFolder') },
-    preview: { host: '127.0.0.1', port: 0, proxy: apiProxy(apiUrl) },
-  })
+  return chromium.launch({ executablePath: findChromium(), args })
 }
 
 /** A page with storage of its own, closed with the test. A console error or warning fails the test. */
@@ -73,14 +58,14 @@ export async function openPage({ microphoneWav, ...options } = {}) {
 
 /** The app on a phone of its own, signed in if `account` is given. Other options go to `openPage`. */
 export async function openPhone(server, { account, ...options } = {}) {
-  const site = await once(sites, server.url, () => serveBuiltApp(server.url))
+  const site = await once(sites, server.url, () => serveBuiltApp(inject('appFolder'), server.url))
   const page = await openPage({ ...PHONE, ...options })
   const devtools = await page.context().newCDPSession(page)
   await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA })
 
   const started = () => page.locator('body[data-started]').waitFor({ state: 'attached' })
   const login = account ? { email: account.user.email, password: account.password } : {}
-  await page.goto(`${site.resolvedUrls.local[0]}?${new URLSearchParams(login)}`)
+  await page.goto(`${site.url}?${new URLSearchParams(login)}`)
   await started()
 
   const role = (kind, name) => page.getByRole(kind, { name, exact: true })
