@@ -4,8 +4,9 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
     ['module-resolver', { alias: { '@': path.join(__dirname, 'src') } }],
-    // zod uses `export * as`, which the preset leaves alone.
+    // The preset handles neither zod's `export * as` nor the plural rules' static blocks.
     '@babel/plugin-transform-export-namespace-from',
+    '@babel/plugin-transform-class-static-block',
     // Has to come last.
     'react-native-worklets/plugin',
   ],

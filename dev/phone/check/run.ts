@@ -19,6 +19,9 @@ try {
     check()
     console.log(`✓ ${claim}`)
   }
+} catch (error) {
+  console.error(String(error))
+  process.exitCode = 1
 } finally {
   rmSync(scratch, { recursive: true })
 }
