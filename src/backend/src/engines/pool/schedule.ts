@@ -25,7 +25,7 @@ export class Schedule {
 
   /** Most urgent first, then the user who was served longest ago, then by arrival. */
   order<Call extends { demand: Demand }>(waiting: readonly Call[]): Call[] {
-    if (waiting.length === 0) this.lastTurns.clear()
+    if (waiting.length === 0 && this.grants.size === 0) this.lastTurns.clear()
     const rank = ({ demand }: Call): number => URGENCIES.indexOf(demand.urgency)
     const lastTurn = ({ demand }: Call): number => this.lastTurns.get(demand.userId) ?? 0
     return waiting.toSorted((a, b) => rank(a) - rank(b) || lastTurn(a) - lastTurn(b))

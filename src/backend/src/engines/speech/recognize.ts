@@ -1,42 +1,23 @@
-import { deflateSync } from 'node:zlib'
 import { SAMPLES_PER_MS } from '@hearleaf/contracts'
+import { type Attempt, judge } from './attempt'
 import { pack } from './packing'
-import { textOf, toSentences, type Word } from './sentences'
+import { toSentences, type Word } from './sentences'
 import { gapsAfter, lengthOf, partOf, type Stretch, totalLengthOf } from './spans'
 import type { Heard, Span, SpeechRequest } from './speech-engine'
 import { fitToSpeech } from './word-times'
 
 export type Effort = 'quick' | 'usual' | 'utmost'
 
-/** What a model made of some samples. A word spans the first and last moment at which it was heard. */
-export type Attempt = {
-  words: Word[]
-  finished: boolean
-  meanLogProb: number
-  noSpeechOdds: number
-}
-
 export type Listener = (samples: Float32Array, effort: Effort) => Promise<Attempt>
 
-const MOST_COMPRESSIBLE = 2.4
-const UNSURE_LOG_PROB = -1
-const GARBLED_LOG_PROB = -1.5
-const NO_SPEECH_ODDS = 0.6
 /** Less voice than this without words is a cough, a laugh or an "um". */
 const SHORTEST_MISSED_MS = 1200
 const SHORTEST_SPLIT_MS = 4000
-
-function repeatsItself({ words, finished }: Attempt): boolean {
-  // One byte for each character, or scripts that take three would always look repetitive.
-  const bytes = Buffer.from(textOf(words), 'latin1')
-  return !finished || bytes.length / deflateSync(bytes).length > MOST_COMPRESSIBLE
-}
-
-const isNoise = ({ noSpeechOdds, meanLogProb }: Attempt): boolean =>
-  noSpeechOdds > NO_SPEECH_ODDS && meanLogProb < UNSURE_LOG_PROB
+/** Voice is detected a little after a sentence's first sound, which playback must not cut off. */
+const LEAD_IN_MS = 150
 
 /** Cuts at a long pause near the middle. */
-function halve(stretch: Stretch): Stretch[] {
+function halve(stretch: Stretch): [Stretch, Stretch] {
   const { startMs, endMs, speech } = stretch
   const totalMs = totalLengthOf(speech)
   const cuts = gapsAfter(speech, endMs).map((pause, i) => {
@@ -48,12 +29,19 @@ function halve(stretch: Stretch): Stretch[] {
   return [partOf(stretch, startMs, cutMs), partOf(stretch, cutMs, endMs)]
 }
 
-/** The parts of a stretch that hold speech, and none of these words. */
-function missedParts(stretch: Stretch, words: Span[]): Stretch[] {
+/** The runs of speech between the words that are long enough to matter. */
+function missedRuns(stretch: Stretch, words: Span[]): Span[][] {
   const opening = { startMs: stretch.startMs, endMs: stretch.startMs }
   return gapsAfter([opening, ...words], stretch.endMs)
-    .map(({ startMs, endMs }) => partOf(stretch, startMs, endMs))
-    .filter(({ speech }) => totalLengthOf(speech) >= SHORTEST_MISSED_MS)
+    .map(({ startMs, endMs }) => partOf(stretch, startMs, endMs).speech)
+    .filter((speech) => totalLengthOf(speech) >= SHORTEST_MISSED_MS)
+}
+
+function withLeadIns(heard: Heard[]): Heard[] {
+  return heard.map((sentence, i) => ({
+    ...sentence,
+    startMs: Math.max(sentence.startMs - LEAD_IN_MS, heard[i - 1]?.endMs ?? 0),
+  }))
 }
 
 const byStart = (a: Span, b: Span): number => a.startMs - b.startMs
@@ -65,6 +53,7 @@ const byStart = (a: Span, b: Span): number => a.startMs - b.startMs
  */
 export class Recognition {
   private readonly whole: Stretch
+  private readonly unclear: Span[] = []
 
   constructor(
     private readonly request: SpeechRequest,
@@ -76,44 +65,52 @@ export class Recognition {
 
   async exact(): Promise<Heard[]> {
     const { lang } = this.request
-    let words = await this.wordsIn(this.whole, 'usual')
+    const words = await this.wordsIn(this.whole, 'usual')
     const heard: Heard[] = []
-    for (const { speech } of missedParts(this.whole, words)) {
-      const [startMs, endMs] = [speech[0]!.startMs, speech.at(-1)!.endMs]
-      const before = words.filter((word) => word.startMs < endMs)
+    for (const run of missedRuns({ ...this.whole, speech: this.unclear }, words)) {
+      const [startMs, endMs] = [run[0]!.startMs, run.at(-1)!.endMs]
+      const before = words.splice(0, words.findLastIndex((word) => word.startMs < endMs) + 1)
       heard.push(...toSentences(before, lang), { kind: 'unclear', startMs, endMs, text: '' })
-      words = words.slice(before.length)
     }
-    return [...heard, ...toSentences(words, lang)]
+    return withLeadIns([...heard, ...toSentences(words, lang)])
   }
 
   /** One try. A failed draft is left out, since the exact pass follows. */
   async quick(): Promise<Heard[]> {
     const attempt = await this.attempt(this.whole, 'quick')
-    if (isNoise(attempt) || repeatsItself(attempt)) return []
-    return toSentences(attempt.words, this.request.lang)
+    const verdict = judge(attempt)
+    return verdict === 'noise' || verdict === 'garbled'
+      ? []
+      : toSentences(attempt.words, this.request.lang)
   }
 
   private async wordsIn(stretch: Stretch, effort: Effort): Promise<Word[]> {
     const attempt = await this.attempt(stretch, effort)
-    if (isNoise(attempt)) return []
-    const { words, meanLogProb } = attempt
-    if (words.length === 0 || meanLogProb < GARBLED_LOG_PROB || repeatsItself(attempt)) {
-      return effort === 'utmost' ? [] : this.retry(stretch)
-    }
-    const recovered = await this.wordsInEach(missedParts(stretch, words))
-    return [...words, ...recovered].sort(byStart)
-  }
-
-  private retry(stretch: Stretch): Promise<Word[]> {
+    const verdict = judge(attempt)
+    if (verdict === 'noise') return []
+    if (verdict !== 'garbled') return this.withMissedWords(stretch, attempt.words)
+    if (effort === 'utmost') return this.giveUp(stretch)
     if (totalLengthOf(stretch.speech) < SHORTEST_SPLIT_MS) return this.wordsIn(stretch, 'utmost')
-    return this.wordsInEach(halve(stretch))
+    const [first, second] = halve(stretch)
+    return [...(await this.wordsIn(first, effort)), ...(await this.wordsIn(second, effort))]
   }
 
-  private async wordsInEach(parts: Stretch[]): Promise<Word[]> {
-    const words: Word[] = []
-    for (const part of parts) words.push(...(await this.wordsIn(part, 'usual')))
+  /** Most of what the model passes over is laughter or murmur, so only sure words are taken. */
+  private async withMissedWords(stretch: Stretch, words: Word[]): Promise<Word[]> {
+    const missed = { ...stretch, speech: missedRuns(stretch, words).flat() }
+    if (missed.speech.length === 0) return words
+    const attempt = await this.attempt(missed, 'usual')
+    const verdict = judge(attempt)
+    if (verdict === 'sure') {
+      return [...words, ...(await this.withMissedWords(missed, attempt.words))].sort(byStart)
+    }
+    if (verdict !== 'noise') this.giveUp(missed)
     return words
+  }
+
+  private giveUp({ speech }: Stretch): Word[] {
+    this.unclear.push(...speech)
+    return []
   }
 
   private async attempt(stretch: Stretch, effort: Effort): Promise<Attempt> {

@@ -6,8 +6,12 @@ export type Word = Span & { text: string }
 
 /** A longer run of words is split at its best pause. */
 export const LONGEST_SENTENCE_MS = 24_000
-/** Ends a sentence even where the model wrote no full stop. */
-const LONG_SILENCE_MS = 2500
+/** How much silence ends a sentence where the model's punctuation does not. */
+export const ENDING_PAUSE_MS = {
+  afterAbbreviation: 450,
+  withoutFullStop: 1000,
+  inMidSentence: 2500,
+}
 const COMMA_WORTH_MS = 400
 
 const FULL_STOP = /(?<!\.)\p{Sentence_Terminal}[\p{Pe}\p{Pf}\p{Pi}"']*$/u
@@ -18,20 +22,32 @@ const TITLE = /^(Mr|Mrs|Ms|Dr|Dra|Prof|St|Sr|Sra|Mme|Mlle|Hr|Fr|Nr|vs|bzw|ca)\.$
 const DOTTED_ORDINALS: readonly Lang[] = [
   'bs', 'cs', 'da', 'de', 'et', 'fi', 'hr', 'hu', 'is', 'lv', 'nn', 'no', 'pl', 'sk', 'sl', 'sr', 'tr',
 ]
-/** A word that is usually shortened still ends a sentence when this much silence follows it. */
-const DECIDING_PAUSE_MS = 450
+const WIDE_COMMAS: Partial<Record<Lang, string>> = { ja: '、', 'zh-Hans': '，', 'zh-Hant': '，' }
 
 export const endsSentence = (text: string): boolean => FULL_STOP.test(text)
 
-function breaksBetween(word: Word, next: Word, lang: Lang): boolean {
+export function breaksBetween(word: Word, next: Word, lang: Lang): boolean {
   const text = word.text.trim()
   const pauseMs = next.startMs - word.endMs
-  if (pauseMs >= LONG_SILENCE_MS) return true
-  if (!endsSentence(text)) return false
+  const goesOnInLowerCase = /^ ?\p{Ll}/u.test(next.text)
+  if (!endsSentence(text)) {
+    const goesOn = goesOnInLowerCase || PAUSE_MARK.test(text)
+    return pauseMs >= (goesOn ? ENDING_PAUSE_MS.inMidSentence : ENDING_PAUSE_MS.withoutFullStop)
+  }
   const isOrdinal = DOTTED_ORDINALS.includes(lang) && /^\d{1,2}\.$/.test(text)
-  const goesOn =
-    isOrdinal || INITIALS.test(text) || TITLE.test(text) || /^ ?\p{Ll}/u.test(next.text)
-  return !goesOn || pauseMs >= DECIDING_PAUSE_MS
+  const mayGoOn = goesOnInLowerCase || isOrdinal || INITIALS.test(text) || TITLE.test(text)
+  return !mayGoOn || pauseMs >= ENDING_PAUSE_MS.afterAbbreviation
+}
+
+/** Whisper often writes Chinese and Japanese with no punctuation, so the speaker's pauses supply it. */
+function punctuateByPauses(words: Word[], comma: string): Word[] {
+  return words.map((word, i) => {
+    const next = words[i + 1]
+    if (PAUSE_MARK.test(word.text)) return word
+    const pauseMs = next ? next.startMs - word.endMs : Infinity
+    if (pauseMs < COMMA_WORTH_MS) return word
+    return { ...word, text: word.text + (pauseMs < ENDING_PAUSE_MS.withoutFullStop ? comma : '。') }
+  })
 }
 
 function splitLong(words: Word[]): Word[][] {
@@ -55,7 +71,8 @@ export const textOf = (words: Word[]): string =>
 
 export function toSentences(words: Word[], lang: Lang): Heard[] {
   const runs: Word[][] = []
-  for (const word of words) {
+  const comma = WIDE_COMMAS[lang]
+  for (const word of comma ? punctuateByPauses(words, comma) : words) {
     const run = runs.at(-1)
     if (run && !breaksBetween(run.at(-1)!, word, lang)) run.push(word)
     else runs.push([word])

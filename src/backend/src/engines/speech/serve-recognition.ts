@@ -1,7 +1,8 @@
 import type { Lang } from '@hearleaf/contracts'
 import { serve } from '../pool/serve'
+import type { Attempt } from './attempt'
 import { Scripts } from './languages'
-import { type Attempt, type Effort, Recognition } from './recognize'
+import { type Effort, Recognition } from './recognize'
 import type { Heard, SpeechRequest } from './speech-engine'
 
 export type RecognitionCall = SpeechRequest & { pass: 'exact' | 'quick' }

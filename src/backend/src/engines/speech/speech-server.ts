@@ -1,7 +1,7 @@
 import { joinSentences, type Lang, SAMPLE_RATE, writeWav } from '@hearleaf/contracts'
 import * as z from 'zod'
+import type { Attempt } from './attempt'
 import { stylePromptOf, whisperCodeOf } from './languages'
-import type { Attempt } from './recognize'
 import type { Word } from './sentences'
 
 export type SpeechServer = { url: string; model: string; apiKey?: string }

@@ -1,5 +1,5 @@
 import { joinSentences, type Lang } from '@hearleaf/contracts'
-import { endsSentence, LONGEST_SENTENCE_MS } from '@/engines/speech/sentences'
+import { breaksBetween, LONGEST_SENTENCE_MS } from '@/engines/speech/sentences'
 import type { Heard } from '@/engines/speech/speech-engine'
 
 const FALSE_STOP = /[.…]+$/
@@ -14,9 +14,15 @@ export function mendSeam(last: Heard | undefined, following: Heard[], lang: Lang
   const [next, ...rest] = following
   if (!last) return following
   if (last.kind !== 'speech' || next?.kind !== 'speech') return [last, ...following]
-  const continuation = next.text.replace(FALSE_START, '')
-  const isOneSentence = !endsSentence(last.text) || /^\p{Ll}/u.test(continuation)
-  if (!isOneSentence || next.endMs - last.startMs > LONGEST_SENTENCE_MS) return [last, ...following]
-  const text = joinSentences([last.text.replace(FALSE_STOP, ''), continuation], lang)
-  return [{ ...last, endMs: next.endMs, text }, ...rest]
+  const tail = { ...next, text: next.text.replace(FALSE_START, '') }
+  const head = /^\p{Ll}/u.test(tail.text)
+    ? { ...last, text: last.text.replace(FALSE_STOP, '') }
+    : last
+  if (breaksBetween(head, tail, lang) || tail.endMs - head.startMs > LONGEST_SENTENCE_MS) {
+    return [last, ...following]
+  }
+  return [
+    { ...head, endMs: tail.endMs, text: joinSentences([head.text, tail.text], lang) },
+    ...rest,
+  ]
 }

@@ -1,3 +1,4 @@
+import { ENDING_PAUSE_MS } from '@/engines/speech/sentences'
 import { gapsAfter, lengthOf, type Stretch } from '@/engines/speech/spans'
 import { KEPT_PAUSE_MS, type Span, WINDOW_MS } from '@/engines/speech/speech-engine'
 import type { Tape } from './tape'
@@ -22,8 +23,6 @@ const SPEAKER_STOPPED_MS = 4000
 const SILENCE_WORTH_PASSING_MS = 5000
 /** Left ahead of the cursor, since voice is detected a little after it begins. */
 const LEAD_IN_MS = 500
-/** A pause this long is taken to end a sentence, and a longer one is no better a place to cut. */
-const FULL_STOP_MS = 1000
 /** Cutting a second earlier must be made up for by a pause that is this many seconds longer. */
 const EARLY_CUT_COST = 0.06
 const SEARCH_WITHOUT_PAUSE_MS = 5000
@@ -49,7 +48,7 @@ function fullAt(speech: Span[]): number | undefined {
 /** The longest pause, with a leaning towards late ones. */
 export function bestPause(pauses: Span[]): Span | undefined {
   const worth = (pause: Span): number =>
-    Math.min(lengthOf(pause), FULL_STOP_MS) + EARLY_CUT_COST * pause.startMs
+    Math.min(lengthOf(pause), ENDING_PAUSE_MS.withoutFullStop) + EARLY_CUT_COST * pause.startMs
   return pauses.toSorted((a, b) => worth(b) - worth(a))[0]
 }
 
@@ -66,7 +65,7 @@ export function nextWindow(tape: Tape, fromMs: number, horizon: Horizon): Window
   const upToPause = (pause: Span): Window =>
     upTo(
       pause.endMs - Math.min(LEAD_IN_MS, Math.floor(lengthOf(pause) / 2)),
-      lengthOf(pause) < FULL_STOP_MS
+      lengthOf(pause) < ENDING_PAUSE_MS.inMidSentence
     )
 
   const speech = tape.speechIn(fromMs, atMs)

@@ -1,13 +1,13 @@
 import { type Lang, SAMPLES_PER_MS } from '@hearleaf/contracts'
 import type { Tokenizer } from '@huggingface/tokenizers'
 import { openTokenizer } from '../../onnx/session'
+import type { Attempt } from '../attempt'
 import { stylePromptOf, whisperCodeOf } from '../languages'
-import type { Attempt, Effort } from '../recognize'
-import type { Word } from '../sentences'
-import { alignTokens } from './align'
-import { ENCODER_FRAME_MS, readConfig, type WhisperConfig } from './config'
-import { generate, type Token } from './generate'
+import type { Effort } from '../recognize'
+import { readConfig, type WhisperConfig } from './config'
+import { generate } from './generate'
 import { Network } from './network'
+import { toWords } from './words'
 
 const FULL_WINDOW_MS = 30_000
 
@@ -20,12 +20,6 @@ const WINDOWS: Record<Effort, { silenceMs: number; shortestMs: number }> = {
 
 /** Scripts that Whisper spells out byte by byte need this many. */
 const MOST_TOKENS_A_SECOND = 30
-
-const UNSPACED_LETTER =
-  /^[\p{sc=Han}\p{sc=Hira}\p{sc=Kana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmr}\p{sc=Mymr}]/u
-const isSpoken = (text: string): boolean => /[\p{L}\p{N}]/u.test(text)
-const beginsWord = (text: string): boolean =>
-  /^ (?![.,:;!?»%])/.test(text) || (UNSPACED_LETTER.test(text) && /^\p{L}/u.test(text))
 
 export class Whisper {
   private constructor(
@@ -56,7 +50,7 @@ export class Whisper {
     })
     return {
       ...outcome,
-      words: this.toWords(tokens, encoded.frames),
+      words: toWords(tokens, encoded.frames, this.tokenizer),
       meanLogProb: tokens.reduce((sum, { logProb }) => sum + logProb, 0) / (tokens.length + 1),
     }
   }
@@ -72,40 +66,5 @@ export class Whisper {
       config.task_to_id.transcribe,
       config.no_timestamps_token_id,
     ]
-  }
-
-  private toWords(tokens: Token[], frames: Int32Array): Word[] {
-    const pieces = this.toPieces(tokens)
-    // Punctuation is not spoken, and the model looks well ahead to choose it.
-    const spoken = pieces.filter(({ text }) => isSpoken(text))
-    const heardAt = alignTokens(spoken.map(({ attention }) => attention))
-    const words: Word[] = []
-    let opening = ''
-    for (const { text } of pieces) {
-      const open = opening || beginsWord(text) ? undefined : words.at(-1)
-      if (open) open.text += text
-      else opening += text
-      if (!isSpoken(text)) continue
-      const atMs = frames[heardAt.shift()!]! * ENCODER_FRAME_MS
-      if (open) open.endMs = atMs
-      else words.push({ text: opening, startMs: atMs, endMs: atMs })
-      opening = ''
-    }
-    return words
-  }
-
-  /** Joins tokens that hold only some of a character's bytes. */
-  private toPieces(tokens: Token[]): { text: string; attention: Float32Array }[] {
-    const pieces = []
-    let run: Token[] = []
-    for (const token of tokens) {
-      run.push(token)
-      const ids = run.map(({ id }) => id)
-      const text = this.tokenizer.decode(ids, { clean_up_tokenization_spaces: false })
-      if (text.endsWith('\uFFFD')) continue
-      pieces.push({ text: text.replaceAll('\uFFFD', ''), attention: run[0]!.attention })
-      run = []
-    }
-    return pieces
   }
 }
