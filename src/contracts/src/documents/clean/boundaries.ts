@@ -1,7 +1,8 @@
 import type { Habits } from './habits'
 import { COMMA, FINAL_MARK, phraseAt, sizeOf, startsLower, startsUpper, type Token } from './tokens'
 
-const MOST_WORDS = { punctuated: 60, bare: 32 }
+/** A sentence whose ends are only guessed is kept shorter, since it may well be two. */
+const MOST_WORDS = { known: 70, guessed: 32 }
 const MOST_SEGMENTS = 5
 /** The score from which a break in text without punctuation ends a sentence of any length. */
 const SURE_BREAK = 3
@@ -56,7 +57,7 @@ function breakScore(tokens: Token[], position: number, habits: Habits, segmentEn
   if (last.segmentIndex !== next.segmentIndex) {
     score += segmentEnd + Math.min(3, Math.max(0, next.startMs - last.endMs) / 400)
   }
-  if (COMMA.test(last.text)) score += 2
+  if (COMMA.test(last.text)) score += habits.danglers.has(next.word) ? 3 : 2
   if (/[;；]$/.test(last.text)) score += 5
   if (phraseAt(tokens, position, habits.openers)) score += SURE_BREAK
   else if (phraseAt(tokens, position, habits.questionOpeners)) score += 1.5
@@ -69,8 +70,9 @@ function breakScore(tokens: Token[], position: number, habits: Habits, segmentEn
 
 function shorten(run: Run, habits: Habits, segmentEnd: number): Run[] {
   const { tokens, punctuated } = run
+  const hasTrueEnds = punctuated || segmentEnd > SURE_BREAK
   const fits =
-    sizeOf(tokens) <= MOST_WORDS[punctuated ? 'punctuated' : 'bare'] &&
+    sizeOf(tokens) <= (hasTrueEnds ? MOST_WORDS.known : MOST_WORDS.guessed) &&
     new Set(tokens.map((token) => token.segmentIndex)).size <= MOST_SEGMENTS
   if (fits || tokens.length < 2) return [run]
 
@@ -81,9 +83,9 @@ function shorten(run: Run, habits: Habits, segmentEnd: number): Run[] {
     const score = breakScore(tokens, position, habits, segmentEnd) - offCentre
     if (score > best.score) best = { position, score }
   }
-  const isAtMark = /[,;，、；]$/.test(tokens[best.position - 1]?.text ?? '')
+  const isAtClause = best.score > 2.5 && /[,;，、；]$/.test(tokens[best.position - 1]?.text ?? '')
   return [tokens.slice(0, best.position), tokens.slice(best.position)].flatMap((half) =>
-    shorten({ tokens: half, punctuated: punctuated && isAtMark }, habits, segmentEnd)
+    shorten({ tokens: half, punctuated: punctuated && isAtClause }, habits, segmentEnd)
   )
 }
 

@@ -26,15 +26,17 @@ function fillerAt(tokens: Token[], position: number, habits: Habits): number {
 const isSmall = ({ word }: Token, habits: Habits): boolean =>
   habits.danglers.has(word) || habits.smallWords.has(word)
 
-/** The token before a filler takes over its full stop, and loses a comma that only fenced it. */
-function closeUp(before: Token, filler: Token, after: Token | undefined, habits: Habits): Token {
-  const bare = before.text.replace(COMMA, '')
-  if (!after) return { ...before, text: bare + (FINAL_MARK.exec(filler.text)?.[0] ?? '') }
-  const opensClause = habits.clauseOpeners.has(after.word) && !isSmall(before, habits)
-  // After a figure or an answer, the comma is the speaker's: "No, um, take two".
-  const setsOff = /\d$/.test(bare) || habits.interjections.has(before.word)
-  const onlyFenced = filler.text.endsWith(',') && !opensClause && !setsOff
-  return onlyFenced ? { ...before, text: bare } : before
+/** Whether the comma before a filler would be there without it, as in "No, um, two" or a list. */
+function isOwnComma(kept: Token[], following: Token[], habits: Habits): boolean {
+  const [before, earlier] = kept.slice(-2).reverse()
+  const [after, later] = following
+  if (!before || !after || !after.spaced) return true
+  if (/\d,$/.test(before.text) || habits.interjections.has(before.word)) return true
+  if (isSmall(before, habits)) return false
+  if (habits.clauseOpeners.has(after.word)) return true
+  if (isSmall(after, habits)) return false
+  const hasMoreCommas = [earlier, ...following].some((token) => COMMA.test(token?.text ?? ''))
+  return hasMoreCommas || habits.danglers.has(later?.word ?? '')
 }
 
 function withoutFillers(tokens: Token[], habits: Habits): Token[] {
@@ -43,13 +45,16 @@ function withoutFillers(tokens: Token[], habits: Habits): Token[] {
     const length = fillerAt(tokens, position, habits)
     position += Math.max(1, length)
     const token = tokens[position - 1]
-    if (!token) break
-    if (length === 0) {
-      kept.push(token)
-      continue
+    if (token && length === 0) kept.push(token)
+    const before = kept[kept.length - 1]
+    if (!token || !before || length === 0) continue
+
+    const following = tokens.slice(position, position + 3)
+    const onlyFenced = COMMA.test(token.text) && !isOwnComma(kept, following, habits)
+    if (onlyFenced || following.length === 0) {
+      const text = before.text.replace(COMMA, '') + (FINAL_MARK.exec(token.text)?.[0] ?? '')
+      kept[kept.length - 1] = { ...before, text }
     }
-    const before = kept.pop()
-    if (before) kept.push(closeUp(before, token, tokens[position], habits))
   }
   return kept
 }

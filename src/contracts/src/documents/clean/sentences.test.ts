@@ -12,10 +12,11 @@ describe('fillers and stutters', () => {
     ['en', 'Um, so the the cell, uh, divides.', 'So the cell divides.'],
     ['en', "It's, like, a, you know, membrane.", "It's a membrane."],
     ['en', 'I I think we can we can des- design it, um.', 'I think we can design it.'],
+    ['en', 'No, um, the chicken, uh, stock and salt.', 'No, the chicken, stock and salt.'],
     ['de', 'Äh, wir messen im im Labor.', 'Wir messen im Labor.'],
     ['fr', 'Euh, le le noyau se divise.', 'Le noyau se divise.'],
     ['es', 'Eh, la la célula se divide.', 'La célula se divide.'],
-    ['ru', 'Ну, клетка, э-э, делится.', 'Клетка делится.'],
+    ['ru', 'Ну, ядро лежит в, э-э, клетке.', 'Ядро лежит в клетке.'],
     ['ja', 'えーと、細胞は、あのー、分裂します。', '細胞は、分裂します。'],
     ['zh-Hans', '呃，细胞会分裂。', '细胞会分裂。'],
   ])('go in %s: %s', (lang, said, clean) => {

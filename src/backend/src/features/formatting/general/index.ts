@@ -1,9 +1,10 @@
 import type { GeneralBody } from '@hearleaf/contracts'
 import type { DocumentType } from '../document-type'
-import { findTitle, withHeadings } from '../lecture/headings'
+import { withHeadings } from '../lecture/headings'
 import { findOutline } from '../lecture/outline'
 import { findCandidates, toLine } from '../lecture/points'
 import { type Quote, quoteOf } from '../lecture/quotes'
+import { findSubject } from '../lecture/subject'
 import { findSummary } from '../lecture/summary'
 import { readTalk, type Talk } from '../lecture/talk'
 import { rewordLine } from '../lecture/wording'
@@ -27,11 +28,11 @@ export const general: DocumentType<GeneralBody> = {
     const parts = withHeadings(findOutline(talk, findCandidates(talk)), [], talk)
     const isMemo = talk.sentences.length <= LONGEST_MEMO_SENTENCES
     const points = isMemo ? memoPoints(talk) : parts.flatMap((part) => part.points)
-    const title = findTitle(talk)
-    const summary = findSummary(title, parts, talk)
+    const subject = findSubject(talk)
+    const summary = findSummary(subject, parts, talk)
     const body: GeneralBody = {
       kind: 'general',
-      title: title || undefined,
+      title: subject.title || undefined,
       summary: summary.lines,
       points: points.map((point) => toLine('point', point)),
     }

@@ -48,6 +48,8 @@ export type CuePhrases = {
   transition: string
   /** States what the whole lecture is about. */
   aim: string
+  greeting: string
+  anotherDay: string
   conclusion: string
 
   /** Comes between a term and what it means. */

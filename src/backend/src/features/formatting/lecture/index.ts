@@ -1,10 +1,11 @@
 import { capitalise, type LectureBody, type Section } from '@hearleaf/contracts'
 import type { DocumentType } from '../document-type'
-import { findTitle, type HeadedPart, withHeadings } from './headings'
+import { type HeadedPart, withHeadings } from './headings'
 import { findHints } from './hints'
 import { findOutline } from './outline'
 import { findCandidates, inSpokenOrder, sharesSentence, toLine } from './points'
 import type { Quote } from './quotes'
+import { findSubject } from './subject'
 import { findSummary } from './summary'
 import { readTalk, type Talk } from './talk'
 import { findTerms, type Term } from './terms'
@@ -39,12 +40,12 @@ export const lecture: DocumentType<LectureBody> = {
     const terms = inSpokenOrder(findTerms(talk)).filter(isMatter)
     const outline = findOutline(talk, findCandidates(talk, terms).filter(isMatter))
     const parts = withHeadings(outline, terms, talk)
-    const title = findTitle(talk)
-    const summary = findSummary(title, parts, talk)
+    const subject = findSubject(talk)
+    const summary = findSummary(subject, parts, talk)
 
     const body: LectureBody = {
       kind: 'lecture',
-      title: title || undefined,
+      title: subject.title || undefined,
       summary: summary.lines,
       sections: parts.map((part) => toSection(part, talk)),
       terms: terms.map((term) => toTermLine(term, talk)),

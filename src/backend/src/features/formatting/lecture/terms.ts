@@ -9,8 +9,10 @@ import { worthOf } from './worth'
 export type Term = Quote & { mention: Mention; meaning: string; worth: number }
 
 const LEAST_WORTH = -0.7
-/** "Is called" is surer than "is a", so its sentence may be rougher. */
-const NAMING_BONUS = 1.2
+/** "Is called" is surer than "is a", so its sentence may be rougher: most of all if the name recurs. */
+const NAMING_BONUS = { once: 0.6, recurring: 2 }
+/** An announcement names a term without explaining it. */
+const SPOILERS = ['stumble', 'transition', 'anotherDay'] as const
 const LEAST_STRENGTH = 1.2
 const MOST_GLOSS_WORDS = 25
 
@@ -76,12 +78,18 @@ function glossedIn(sentence: Sentence, talk: Talk): Term | undefined {
   return { ...quote, mention, meaning: gloss.text, worth: worthOf(quote, talk) }
 }
 
+/** Where the tagger took a name's second word for a verb, the phrase is only its first. */
+function isHalfAName({ sentence, end, phrase }: Mention, { words }: Talk): boolean {
+  const next = words[sentence.position]?.find((word) => word.start === end + 1)
+  return phrase.stems.length === 1 && next?.kind === 'topical'
+}
+
 /** "... is called entropy." What it is may be in the sentence before, or the one after. */
 function namedIn(sentence: Sentence, talk: Talk): Term | undefined {
   const { cues, sentences } = talk
   const from = cues.endOf('names', sentence.text)
   const mention = from < 0 ? undefined : phraseFrom(from, sentence, talk)
-  if (!mention) return
+  if (!mention || isHalfAName(mention, talk)) return
 
   let quote = quoteAround(mention, talk)
   const [previous, next] = [sentences[sentence.position - 1], sentences[sentence.position + 1]]
@@ -100,7 +108,8 @@ function namedIn(sentence: Sentence, talk: Talk): Term | undefined {
   ) {
     quote = pairOf(sentence, next, talk)
   }
-  return { ...quote, mention, meaning: quote.text, worth: worthOf(quote, talk) + NAMING_BONUS }
+  const bonus = NAMING_BONUS[mention.phrase.mentions.length > 2 ? 'recurring' : 'once']
+  return { ...quote, mention, meaning: quote.text, worth: worthOf(quote, talk) + bonus }
 }
 
 /** The terms that the speaker explains, each with its best explanation. */
@@ -109,7 +118,8 @@ export function findTerms(talk: Talk): Term[] {
   for (const sentence of talk.sentences) {
     if (isQuestion(sentence.text)) continue
     const term = definedIn(sentence, talk) ?? glossedIn(sentence, talk) ?? namedIn(sentence, talk)
-    if (!term || talk.cues.has('stumble', term.meaning)) continue
+    if (!term || SPOILERS.some((cue) => talk.cues.has(cue, term.meaning))) continue
+    if (talk.lexicon.contentStems(term.meaning).length < 3) continue
     if (term.worth > (terms.get(term.mention.phrase)?.worth ?? LEAST_WORTH)) {
       terms.set(term.mention.phrase, term)
     }

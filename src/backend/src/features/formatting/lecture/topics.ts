@@ -1,9 +1,14 @@
+import { capitalise } from '@hearleaf/contracts'
 import { sumOf } from '../text/ranking'
 import { commonestForm, type KeyPhrase, type Mention, shortestForm } from './key-phrases'
 import type { Span, Talk } from './talk'
 
 /** A phrase, with its mentions in one span. */
 export type Topic = { phrase: KeyPhrase; mentions: Mention[]; score: number }
+
+/** How many letters may lie between "let's talk about" and the name of the topic. */
+const ANNOUNCEMENT_REACH = 30
+const MOST_WORDS = 5
 
 /** The phrases of a span, ranked by how often it says them and how little the rest of the talk does. */
 export function rankTopics(
@@ -38,3 +43,26 @@ export function listTopics(topics: Topic[], { lang, cues }: Talk): string {
   named.sort((a, b) => a.sentence.position - b.sentence.position || a.start - b.start)
   return new Intl.ListFormat(lang).format(named.map((topic) => topic.name))
 }
+
+export function isAnnounced(
+  { sentence, start }: Mention,
+  cue: 'aim' | 'transition',
+  { cues }: Talk
+): boolean {
+  const end = cues.endOf(cue, sentence.text)
+  return end >= 0 && start >= end && start - end <= ANNOUNCEMENT_REACH
+}
+
+/** The best topic, with a second where that is nearly as strong and no part of the first. */
+export function leading(ranked: Topic[]): Topic[] {
+  const [first] = ranked
+  if (!first) return []
+  const second = ranked.find((topic) => !sharesWord(topic, first))
+  const fits = second && first.phrase.stems.length + second.phrase.stems.length <= MOST_WORDS
+  // One word alone seldom says enough.
+  const least = first.score * (first.phrase.stems.length === 1 ? 0.4 : 0.7)
+  return fits && second.score >= least ? [first, second] : [first]
+}
+
+export const labelOf = (topics: Topic[], talk: Talk): string =>
+  capitalise(listTopics(topics, talk), talk.lang)

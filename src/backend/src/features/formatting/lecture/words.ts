@@ -1,5 +1,6 @@
 import { tagEnglish } from '../text/english-tagger'
 import type { Lexicon } from '../text/lexicon'
+import { countBy } from '../text/ranking'
 import type { Sentence } from '../transcript'
 import type { Cues } from './languages'
 
@@ -30,20 +31,41 @@ function kindOf(word: string, lexicon: Lexicon, cues: Cues): Word['kind'] {
   return isSymbol || cues.has('vague', word, 'whole') ? 'vague' : 'topical'
 }
 
-function castByTags(words: Word[], text: string): void {
-  const tagged = tagEnglish(text)
-  const tagAt = new Map(tagged.map(({ start, tag }) => [start, tag]))
+/** The tagger calls every participle a verb, also in "content filtering" and "a weighted sum". */
+function participleRole({ text }: Word, previous?: Word, next?: Word): Word['role'] {
+  if (previous?.kind === 'article' && /(ing|ed|en)$/.test(text)) return 'modifier'
+  const endsName = !next || ['is', 'and', 'can'].includes(next.text)
+  const followsName = !previous || (previous.kind === 'topical' && previous.role !== 'verb')
+  return text.endsWith('ing') && endsName && followsName ? 'noun' : 'verb'
+}
+
+function tagSentence(words: Word[], text: string): void {
+  const tagAt = new Map(tagEnglish(text).map(({ start, tag }) => [start, tag]))
   words.forEach((word, position) => {
     const isContraction = tagAt.get(word.start + word.text.lastIndexOf("'")) === 'AUX'
     word.role = isContraction ? 'verb' : ROLE_OF_TAG[tagAt.get(word.start) ?? '']
-    const isParticiple = word.role === 'verb' && /(ing|ed|en)$/.test(word.text)
-    if (text[word.end] === '-' && /\w/.test(text[word.end + 1] ?? '')) {
+    if (word.role === 'verb')
+      word.role = participleRole(word, words[position - 1], words[position + 1])
+    if (/^-\w/.test(text.slice(word.end))) {
       word.role = 'modifier'
       if (word.kind === 'function') word.kind = 'vague'
     }
-    if (position === 0 && isParticiple && words[1]?.text === 'is') word.role = 'noun'
-    if (isParticiple && words[position - 1]?.kind === 'article') word.role = 'modifier'
   })
+}
+
+function castByTags(all: Word[][], sentences: Sentence[]): void {
+  sentences.forEach(({ text }, position) => tagSentence(all[position] ?? [], text))
+  // The tagger slips on rare words, so one that it mostly takes for a noun is a noun throughout.
+  const topical = all.flat().filter((word) => word.kind === 'topical')
+  const formOf = (word: Word): string => word.text.toLowerCase()
+  const uses = countBy(topical, formOf)
+  const asNoun = countBy(
+    topical.filter((word) => word.role === 'noun'),
+    formOf
+  )
+  for (const word of topical) {
+    if ((asNoun.get(formOf(word)) ?? 0) > 0.6 * (uses.get(formOf(word)) ?? 0)) word.role = 'noun'
+  }
 }
 
 function castByCapitals(all: Word[][]): void {
@@ -85,7 +107,7 @@ export function readWords(sentences: Sentence[], lexicon: Lexicon, cues: Cues): 
   )
 
   const hasCapitals = sentences.some((sentence) => sentence.punctuated)
-  if (cues.nouns === 'tagged') sentences.forEach(({ text }, at) => castByTags(all[at] ?? [], text))
+  if (cues.nouns === 'tagged') castByTags(all, sentences)
   else if (cues.nouns === 'capitalised' && hasCapitals) castByCapitals(all)
   else if (cues.nouns) castByArticles(all)
   else for (const word of all.flat()) word.role = 'noun'

@@ -6,13 +6,14 @@ import type { Talk } from './talk'
 import type { Word } from './words'
 
 /** Adapted from a logistic regression on 590 model-labelled English quotes. */
-export const WEIGHTS = {
+const WEIGHTS = {
   substance: 1.5,
   density: 1.7,
   opensWithSubject: 0.7,
   definition: 0.5,
   reason: 0.2,
   emphasis: 0.3,
+  conclusion: 1.5,
   advice: 0.2,
   generality: 0.6,
   year: 0.7,
@@ -71,10 +72,11 @@ function countRepeats(words: Word[]): number {
   )
 }
 
-export function signsOf(
-  { text, words, sentences, isExcerpt }: Quote,
-  { cues, keyness }: Talk
-): Signs {
+function signsOf({ text, words, sentences, isExcerpt }: Quote, talk: Talk): Signs {
+  const { cues, keyness } = talk
+  // A short sentence such as "Here is the key point." speaks for the next.
+  const previous = talk.sentences[sentences[0].position - 1]
+  const herald = previous && previous.size < 9 ? previous.text : ''
   const said = sentences.map((sentence) => sentence.text).join(' ')
   const topical = words.filter((word) => word.kind === 'topical')
   const stems = [...new Set(topical.map((word) => word.stem))]
@@ -89,6 +91,7 @@ export function signsOf(
     definition: cues.has('definition', text),
     reason: cues.has('reason', text),
     emphasis: cues.has('emphasis', said),
+    conclusion: cues.has('conclusion', `${herald} ${said}`),
     advice: cues.has('advice', text),
     generality: cues.has('generality', text),
     year: /\b(1\d|20)\d\ds?\b/.test(text),

@@ -23,10 +23,11 @@ export function toExchanges({ sentences, lexicon }: Transcript, cues: MedicalCue
   const exchanges = [open]
   for (const sentence of sentences) {
     const { text } = sentence
-    const answers = open.asked.length > 0 && open.said.length === 0
+    const answers =
+      open.asked.length > 0 && open.said.every((said) => isOnly(said.text, cues.courtesy))
     if (!answers && isOnly(text, cues.courtesy, cues.assent)) continue
 
-    if (isQuestion(text) && !(cues.tag.test(text) && cues.plan.test(text))) {
+    if (isQuestion(text) && !cues.tag.test(text)) {
       if (open.said.length > 0) {
         open = { asked: [], said: [] }
         exchanges.push(open)

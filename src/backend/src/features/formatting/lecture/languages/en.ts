@@ -15,7 +15,7 @@ export const en: LectureLanguage = {
   overview: 'Covers %.',
 
   leadIn: `so(?! (far|long|much|many|that (we|you|it|the))) | and( then)? | then(?= there) | though(?=,) | but | now(?! that) | okay | ok |
-    all ?right | well(?=,) | right(?=,) | yeah | yes | oh | anyway | basically | essentially |
+    al(l )?right | well(?=,) | right(?=,) | yeah | yes | oh | anyway | basically | essentially |
     actually | really | of course | obviously | again | also | indeed | in fact | after all | i mean(?! that) |
     like(?=,| (you|we|if|it|there|when)) | you know(?=,) | you see(?=,) | by the way | however(?=,) |
     similarly(?=,) | likewise | additionally | in addition(?=,) | furthermore | moreover | finally |
@@ -26,7 +26,7 @@ export const en: LectureLanguage = {
     as you (can see|know)(?=,) | in other words | that is(?=,) | to be (clear|honest|fair) |
     (in|to) (summary|short|conclusion|sum up|summari[sz]e|recap)(?=,) | on the (flip side|other hand) |
     (you (can|should|might) )?(remember|notice|note|recall|keep in mind)( that(?! (is|was))|(?=,)) |
-    it turns out( that|(?=,)) | (a |as a )?(quick )?side note(?=,) |
+    here's (a|the|one)( \\w+){1,4}(?=[:,]) | it turns out( that|(?=,)) | (a |as a )?(quick )?side note(?=,) |
     (it's|it is) (important|worth) (to (note|remember)|noting|mentioning) that |
     (the|my|one) (\\w+ )?(point|thing|idea|takeaway|upshot)( here| to remember)? is( that|(?=,))`,
   tail: `(?<=, )(right|okay|ok|yeah|you know|so to speak|as i said|as we saw)| basically | or something( like that)? |
@@ -48,8 +48,8 @@ export const en: LectureLanguage = {
   sequel: `it('s)? | they('re)? | (this|that|these|those)('s|(?= (is|are|was|were|\\w+s|can|will) )) | he | she | because | which`,
   pronoun: "it | it's | its | they | they're | them | their | he | she | his | that's",
   pointing: `this | these | those | here | over there | (that|which) one | (in|of|to|at|for|with|by|on|from|do|if|than|about|like|use|uses|add|beyond) that |
-    (left|right)-hand | (red|green|blue|yellow|purple) (line|dot|point|box|curve|one|cell|bar|arrow)s? | click |
-    on the (left|right|screen|board|slide) | (you|we)( can|'ll)? see | shown | axis | (that|those) (\\w+) (is|was|has) | the same thing | the following |
+    (left|right)-hand | the (red|green|blue|yellow|purple) (?!light|blood)\\w+ | click |
+    on the (left|right|screen|board|slide) | (you|we)( can|'ll)? see | shown | axis | the (first|second|former|latter)(?= (in|is|until|one) |[,.]) | (that|those) (\\w+) (is|was|has) | the same thing | the following |
     (graph|figure|table|plot|picture|diagram) (\\w+ ){0,3}shows`,
   question: `(is|are|does|do|did|can|could|should|would|was|isn't|wouldn't) (it|you|we|i|there|that|this|the) |
     (how|what|why|where) (do|does|did|can|should|are|is (the|an?|this|that|it)|about|if)`,
@@ -83,7 +83,7 @@ export const en: LectureLanguage = {
   generality: `always | never | usually | typically | generally | in general | in practice | often |
     commonly | every | any | each | whenever | tends? to | law | theorem | principle | rule`,
 
-  opener: `(and |so |but |okay,? |ok,? )?now | (okay|ok|all ?right|great|good),? (so|let's|now) | all ?right | next |
+  opener: `(and |so |but |okay,? |ok,? )?now | (okay|ok|al(l )?right|great|good),? (so|let's|now) | al(l )?right | next |
     finally | lastly | another | (second|third)(ly)?(?=,) | by the way | so far | before (we|i) |
     (so,? |but )(what|how|why) | to (see|understand|answer|start|begin) | speaking of`,
   transition: `(let's|let us|let me|${WE_WILL}|time to|shall we|should we)( \\w+){0,2} (${DISCUSS}) |
@@ -91,24 +91,26 @@ export const en: LectureLanguage = {
     (next|second|third|last|final|another) (\\w+ )?(topic|part|section|subject|thing)( is)? |
     (we're|we are|welcome) back | side note | to (sum up|summari[sz]e|wrap up|recap) | in (summary|conclusion)`,
   aim: `(today|(this|today's) (${SESSION})),?( [\\w']+){0,7} (${DISCUSS}|about|on) |
-    (topic|subject|goal|aim|plan) (\\w+ ){0,3}(today|${SESSION}) is | today's (topic|subject) is |
+    (topic|subject|goal|aim|plan) (\\w+ ){0,3}(today|${SESSION}) is | today's (topic|subject) is | here,? we (${DISCUSS}) |
     (this|today's|welcome( \\w+){1,9}) (${SESSION}) (on|about) | (${SESSION}),? is called | ${WE_WILL}( \\w+){0,4} (${DISCUSS})`,
+  greeting: 'hello | hi | welcome | good (morning|afternoon|evening)',
+  anotherDay: `(next|last|previous) (time|week|${SESSION}) | tomorrow | yesterday | later`,
   conclusion: `to (sum up|summari[sz]e|conclude|wrap up) | summing up | in (summary|conclusion|short) |
-    takeaway | take-home | bottom line | upshot | (main|key|whole|central|big) (point|idea|message|lesson) |
+    takeaway | take-home | rule of thumb | (thing|important) to remember | bottom line | upshot | (main|key|whole|central|big) (point|idea|message|lesson) |
     most important (thing|point|idea)`,
 
   defines: `(is|are)( \\w+ly| just)? defined (as|to be) | refers? to | means(?! that) | stands for |
     (is|are)( \\w+ly| just)?(?= (an?(?! (bit|little|lot|good|great|very|really|nice|big|huge|important) )|the(?! (same|first|last|other|one|only) )|what|when|how|any|one (that|where|in which)) ) |
     (?=((states|says) that | measures|describes|tells (you|us)) )`,
-  names: `(is|are|it's|that's|what's|they're|something|\\w+,?)(?<!file|folder|directory|variable|(${SESSION}),?( is)?|to be)( \\w+ly| also| often| sometimes)? (called|known as|termed|referred to as) |
-    (we|you|people|they|\\w+(ists|ians))('ll| will| would| \\w+ly| often)? call( (this|that|it|these|them))?`,
+  names: `(is|are|it's|that's|what's|they're|something|\\w+,?)(?<!file|folder|directory|variable|frame|column|team|(${SESSION}),?( is)?|to be)( \\w+ly| also| often| sometimes)? (called|known as|termed|referred to as) |
+    (we|you|people|they|\\w+(ists|ians))('ll| will| would| \\w+ly| often)? call( (this|these) \\w+(?= (an?|the) )| (this|that|it|these|them))?`,
   glosses: `(which|that) (is|are)( \\w+ly| just)?(?= (like )?(an?(?! (bit|little|lot) )|the) ) | which means | meaning`,
   article: 'a | an | the',
   link: 'of',
   vague: `(way|example|idea|case|time|question|answer|problem|point|part|fact|reason|sense|type|
     version|situation|topic|detail|moment|minute|second|hour|day|week|year|end|side|place|name|person|
     guy|folk|couple|bunch|step|result|term|note|slide|page|screen|exercise|section|course|break|look|
-    one|two|three|four|five|half|amount|number|goal|thought|approach|purpose|context|issue|instance|pair|solution|variety|
+    one|two|three|four|five|half|amount|number|goal|thought|approach|purpose|context|issue|instance|method|technique|pair|solution|variety|
     discussion|comment|link|student|viewer|picture|story|top|bottom|rest|middle|beginning|use|
     make|take|want|need|know|think|see|say|mean|give|come|put|tell|talk|call|show|start|happen|keep|
     find|ask|seem|guess|remember|notice|${SESSION})s? | people | today | tomorrow | plus | minus |
