@@ -55,6 +55,11 @@ const FRACTIONS: Rule[] = [
       return `${writeFraction(value)} ${kitchen.agree(unit, value)}`
     },
   ],
+  // half a napa cabbage
+  [
+    '(?<!<into> |\\d )(?:<articles> )?(<parts>) (?:<of> )?<articles> (?!<noun>)',
+    ([part = ''], kitchen) => `${writeFraction(fractionOf('1', part, kitchen))} `,
+  ],
   // three quarters of a cup, half an onion
   [
     '(?<!<into> |<the> (?=<parts> <food>))(?:(\\d|<articles>)[ -])?(<parts>)[ -](<of> ?)?(<articles> )?(?=(?:<sizes> ){0,2}(<noun>))',

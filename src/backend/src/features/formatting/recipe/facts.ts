@@ -1,7 +1,7 @@
 import type { RecipeFact } from '@hearleaf/contracts'
 import { sourcesOf } from '../transcript'
 import { heatsIn, type Quantity, settingsIn, timesIn, valueOf } from './speech/quantities'
-import { has, is, type Role, sentencesOf, type Term, textOf } from './speech/term'
+import { has, is, sentencesOf, skip, type Term, textOf } from './speech/term'
 import type { Step } from './steps/steps'
 import type { Telling } from './telling'
 
@@ -9,16 +9,19 @@ const SHORTEST_WAIT_IN_MINUTES = 15
 
 type Finding = { text: string; terms: Term[] } | undefined
 
-function counted({ heard }: Telling, cue: RegExp): Finding {
+function counted({ heard }: Telling, cue: RegExp, withNoun = false): Finding {
   const utterances = new Set(
     heard.filter(({ isQuestion }) => !isQuestion).map(({ utterance }) => utterance)
   )
   for (const terms of utterances) {
     const text = cue.exec(textOf(terms))?.slice(1).find(Boolean)
-    const numberAt = terms.findIndex((term) => term.text === text?.split(' ')[0])
-    const unit = terms[numberAt + 1]?.unit?.kind
-    if (text && unit !== 'time' && unit !== 'heat')
-      return { text, terms: terms.slice(numberAt, numberAt + 1) }
+    const numberAt = terms.findIndex((term) => term.text === text)
+    const nounAt = skip(terms, numberAt + 1, 'size')
+    const unit = terms[nounAt]?.unit?.kind
+    if (numberAt < 0 || unit === 'time' || unit === 'heat') continue
+    const hasNoun = withNoun && is(terms[nounAt], 'dish', 'shape', 'measure', 'food')
+    const said = terms.slice(numberAt, (hasNoun ? nounAt : numberAt) + 1)
+    return { text: textOf(said), terms: said }
   }
   return undefined
 }
@@ -36,15 +39,19 @@ const isLong = (time: Quantity): boolean =>
     ? (valueOf(time) ?? 0) >= SHORTEST_WAIT_IN_MINUTES
     : time.unit?.unit !== 'second'
 
-/** The time of the one long step of a kind. Several are not added up, since they may overlap. */
-function onlyLongWait(steps: readonly Step[], ...kinds: Role[]): Finding {
+/** The one long time in these steps. Several are not added up, since they may overlap. */
+function onlyLongWait(steps: readonly Step[]): Finding {
   const times = steps
-    .filter(({ words }) => has(words, ...kinds))
     .flatMap(({ words }) => settingsIn(words))
     .filter((setting) => setting.kind === 'time' && isLong(setting))
   return times.length === 1 && !is(times[0]?.terms[0], 'beforehand')
     ? asFinding(times[0])
     : undefined
+}
+
+function cooks({ words, instructions }: Step): boolean {
+  if (instructions.every(({ verb }) => is(verb, 'rests'))) return false
+  return has(words, 'heats', 'bakes', 'oven') || heatsIn(words).length > 0
 }
 
 function ovenHeat(steps: readonly Step[]): Finding {
@@ -59,16 +66,10 @@ export function findFacts(telling: Telling, steps: readonly Step[]): RecipeFact[
   const serves = counted(telling, cues.serves)
   const findings: [RecipeFact['kind'], Finding][] = [
     ['serves', serves],
-    ['makes', serves ? undefined : counted(telling, cues.makes)],
+    ['makes', serves ? undefined : counted(telling, cues.makes, true)],
     ['prep', timed(telling, cues.prep)],
-    [
-      'rest',
-      onlyLongWait(
-        steps.filter(({ words }) => !has(words, 'heats', 'bakes', 'oven')),
-        'rests'
-      ),
-    ],
-    ['cook', onlyLongWait(steps, 'heats', 'bakes', 'oven')],
+    ['rest', onlyLongWait(steps.filter((step) => has(step.words, 'rests') && !cooks(step)))],
+    ['cook', onlyLongWait(steps.filter(cooks))],
     ['total', timed(telling, cues.total)],
     ['oven', ovenHeat(steps)],
   ]

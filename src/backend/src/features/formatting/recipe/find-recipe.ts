@@ -1,7 +1,7 @@
 import { capitalise, commaList, type CookQuestion, type RecipeBody } from '@hearleaf/contracts'
 import type { Found } from '../document-type'
 import type { Transcript } from '../transcript'
-import { findTips, findUnplaced } from './asides'
+import { findUnplaced } from './also-heard'
 import { findFacts } from './facts'
 import { type Listed, listIngredients, toIngredient } from './ingredients/ingredient-list'
 import { RECIPE_LANGUAGES } from './languages'
@@ -9,11 +9,13 @@ import { readRecipe, rewordStep } from './passages'
 import { questionsOnIngredient, questionsOnSteps } from './questions'
 import { has, is, type Term, textOf } from './speech/term'
 import { inCookingOrder } from './steps/afterthoughts'
-import { findInstructions, foodsOf, type Instruction } from './steps/instructions'
+import { findInstructions } from './steps/find-instructions'
+import { COOKING_VERBS, foodsOf, type Instruction } from './steps/instruction'
 import { withoutRepeats } from './steps/repeats'
 import { type Step, toSteps } from './steps/steps'
 import { listenTo, type Telling } from './telling'
-import { findTitle } from './title'
+import { findTips } from './tips'
+import { findTitle, markTitleFoods } from './title'
 
 const FEWEST_FOODS = 2
 /** Foods, and instructions that only a cook would give, for each clause of the speech. */
@@ -37,9 +39,7 @@ function isRecipe(
 ): boolean {
   const foods = listed.filter(({ named }) => has(named.terms, 'food')).length
   const cooking = instructions.filter(({ words }) =>
-    words.some(
-      (term) => is(term, 'adds', 'heats', 'bakes', 'rests', 'works') && !is(term, 'general', 'food')
-    )
+    words.some((term) => is(term, ...COOKING_VERBS) && !is(term, 'general', 'food'))
   )
   const withFood = instructions.filter((instruction) => foodsOf(instruction).length > 0)
   return (
@@ -49,19 +49,11 @@ function isRecipe(
   )
 }
 
-/** The foods in "today we make chicken with rice" are the dish, and not yet its ingredients. */
-function setTitleAside({ heard }: Telling, title: readonly Term[]): void {
-  for (const mention of heard.flatMap(({ mentions }) => mentions)) {
-    if (!mention.amount && mention.terms.some((term) => title.includes(term)))
-      mention.stance = 'aside'
-  }
-}
-
 function toCard(telling: Telling, title: Term[], listed: Listed[], steps: Step[]): RecipeBody {
   const staples = commaList(telling.language.pantry.staple.toLowerCase())
   const questions: CookQuestion[] = questionsOnSteps(steps)
   const ingredients = listed.map((each, place) => {
-    const line = toIngredient(each, `ingredient-${place}`, telling)
+    const line = toIngredient(each, `ingredient-${place}`, telling.lang)
     questions.push(...questionsOnIngredient(each, line, staples))
     return line
   })
@@ -90,7 +82,7 @@ export function findRecipe(transcript: Transcript): Found<RecipeBody> {
 
   const telling = listenTo(transcript, language)
   const title = findTitle(telling)
-  setTitleAside(telling, title)
+  markTitleFoods(telling, title)
   const instructions = inCookingOrder(withoutRepeats(findInstructions(telling)), telling.heard)
   const listed = listIngredients(telling, instructions)
   if (!isRecipe(telling, listed, instructions)) return { body: EMPTY_CARD, passages: [] }

@@ -1,6 +1,7 @@
 import type { Lang } from '@hearleaf/contracts'
 import type { Transcript } from '../transcript'
-import { attachLateAmounts } from './ingredients/late-amounts'
+import { announcedPart } from './ingredients/groups'
+import { applyLaterRemarks } from './ingredients/later-remarks'
 import { type Mention, mentionsIn } from './ingredients/mentions'
 import type { RecipeLanguage } from './languages/types'
 import { type Clause, JOINERS } from './speech/clause'
@@ -10,6 +11,8 @@ import { has, is, skip, textOf } from './speech/term'
 export type Heard = Clause & {
   text: string
   mentions: Mention[]
+  /** The part of the dish that it turns to: "now the filling". */
+  part?: string
   /** It offers another way: "you can also use oil". */
   isOption: boolean
   /** It is about the telling, and not about the food. */
@@ -26,11 +29,12 @@ export function listenTo(transcript: Transcript, language: RecipeLanguage): Tell
       ...clause,
       text,
       mentions: mentionsIn(clause, language, transcript.lexicon),
+      part: announcedPart(clause),
       isOption: language.cues.option.test(text),
       isChatter: language.cues.chatter.test(text) && !has(clause.terms, 'measure'),
     }
   })
-  attachLateAmounts(heard)
+  applyLaterRemarks(heard)
   return { lang: transcript.lang, language, heard }
 }
 
@@ -39,7 +43,6 @@ export function isListOfFoods({ terms, mentions, action }: Heard): boolean {
   const [first] = mentions
   if (action || first?.stance !== 'plain' || has(terms, 'copula', 'teller', 'stop')) return false
   const opening = skip(terms, 0, ...JOINERS, 'about', 'determiner', 'manner')
-  const [firstTerm] = first.terms
-  const start = Math.min(first.amount?.start ?? Infinity, firstTerm ? terms.indexOf(firstTerm) : 0)
-  return start <= opening
+  const start = terms.findIndex((term) => term === first.phrase[0])
+  return start <= skip(terms, opening, 'part', 'of')
 }

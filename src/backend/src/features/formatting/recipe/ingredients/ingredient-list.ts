@@ -1,91 +1,78 @@
-import { capitalise, type Ingredient } from '@hearleaf/contracts'
+import { capitalise, type Ingredient, type Lang } from '@hearleaf/contracts'
 import { sourcesOf } from '../../transcript'
 import { mayBeSame, mayReferTo } from '../speech/foods'
 import { valueOf } from '../speech/quantities'
 import { has, is, sentencesOf, textOf } from '../speech/term'
-import type { Instruction } from '../steps/instructions'
-import { type Heard, isListOfFoods, type Telling } from '../telling'
-import { groupsOf } from './groups'
+import type { Instruction } from '../steps/instruction'
+import type { Telling } from '../telling'
 import type { Mention } from './mentions'
+import { findUses, type Use } from './uses'
 
 /** One line of the list, from all that was said of its food. */
 export type Listed = {
-  /** The fullest name. */
+  /** Where it has its fullest name. */
   named: Mention
-  measured?: Mention
+  measured?: Use
   noted?: Mention
   group?: string
-  /** The amount was said in a step, and so is not a total that later steps draw on. */
-  isUsedUp: boolean
 }
 
-const isExact = (mention?: Mention): boolean =>
-  mention?.amount !== undefined &&
-  (mention.amount.unit !== undefined || valueOf(mention.amount) !== undefined)
+function isExact(mention?: Mention): boolean {
+  const amount = mention?.amount
+  return amount !== undefined && (amount.unit !== undefined || valueOf(amount) !== undefined)
+}
+
+function isSameFood(use: Use, { named, measured }: Listed): boolean {
+  if (mayReferTo(use, named)) {
+    // After "a spoon of sesame oil" has gone in, "a little oil" is another oil.
+    const isOtherSort = use.words.length < named.words.length && has(use.terms, 'staple')
+    return !(isOtherSort && use.amount && !use.isMore && measured?.role === 'added')
+  }
+  if (mayReferTo(named, use)) return !isExact(measured) || (has(use.terms, 'part') && !isExact(use))
+  if (use.amount) return false
+  const isRecalled =
+    use.role === 'named' &&
+    use.words.every((word) => named.words.includes(word)) &&
+    is(use.phrase[0], 'determiner')
+  return isRecalled || (use.words.length > 1 && textOf(named.terms).endsWith(textOf(use.terms)))
+}
 
 /** Whether a second amount for a food is a second use of it, and no repeat or share of the first. */
-function isSecondUse(mention: Mention, line: Listed, isInStep: boolean, group?: string): boolean {
-  const [first, second] = [line.measured?.amount, mention.amount]
-  if (!first || !second || !isExact(line.measured) || !isExact(mention)) return false
-  if (mention.isShare) return line.isUsedUp && has(mention.clause.terms, 'remaining')
-  if (mention.isMore || (group !== undefined && group !== line.group)) return true
-  const isSameUnit = first.unit?.unit === second.unit?.unit
-  const [had, now] = [valueOf(first) ?? 0, valueOf(second) ?? 0]
-  if (isSameUnit && had === now) return isInStep && line.isUsedUp && second.unit !== undefined
-  if (is(second.terms[0], 'article') && !second.unit) return isInStep && line.isUsedUp
-  return !(isSameUnit && now < had && isInStep && !line.isUsedUp)
+function isSecondUse(use: Use, { measured: first, group }: Listed): boolean {
+  if (!first?.amount || !use.amount || !isExact(first) || !isExact(use)) return false
+  const wasTotal = first.role === 'named'
+  if (use.isRest) return !wasTotal
+  if (use.isShare) return false
+  if (use.isMore || (group !== undefined && use.group !== group)) return true
+  if (use.role === 'named' && !is(use.amount.terms[0], 'number')) return false
+
+  if (first.amount.unit?.unit !== use.amount.unit?.unit) return true
+  const [had, now] = [valueOf(first.amount) ?? 0, valueOf(use.amount) ?? 0]
+  if (had === now) return first.role === 'added' && use.role === 'added'
+  return !(now < had && wasTotal && use.role !== 'named')
 }
 
-function addTo(lines: Listed[], mention: Mention, isInStep: boolean, group?: string): void {
-  const same = lines.filter(
-    ({ named, measured }) =>
-      mayReferTo(mention, named) ||
-      (mayReferTo(named, mention) &&
-        (!isExact(measured) || (has(mention.terms, 'part') && !isExact(mention))))
-  )
-  const line = same.findLast((candidate) => !isSecondUse(mention, candidate, isInStep, group))
-  const measured = mention.amount && mention
-  const noted = mention.note.length > 0 ? mention : undefined
+function addTo(lines: Listed[], use: Use): void {
+  const line = lines.findLast((each) => isSameFood(use, each) && !isSecondUse(use, each))
+  const noted = use.note.length > 0 ? use : undefined
   if (!line) {
-    lines.push({ named: mention, measured, noted, group, isUsedUp: isInStep })
+    lines.push({ named: use, measured: use.amount && use, noted, group: use.group })
     return
   }
-  line.noted ??= noted
   if (isExact(line.measured)) return
-  const isFuller = mention.words.length > line.named.words.length && !has(mention.terms, 'part')
-  if (isFuller || (isExact(mention) && mayReferTo(line.named, mention))) line.named = mention
-  if (isExact(mention) && !mention.isShare) Object.assign(line, { measured, isUsedUp: isInStep })
-}
-
-/** Whether the cook uses the food, and does not only talk of it. */
-function isUsed(mention: Mention, clause: Heard, isInStep: boolean): boolean {
-  if (mention.stance !== 'plain') return false
-  if (clause.isQuestion) return mention.isAnswered === true
-  if (isInStep) return true
-  if (clause.isOption || clause.isChatter) return false
-  return (
-    mention.amount !== undefined ||
-    has(clause.terms, 'supply', 'fetches', 'toTaste') ||
-    isListOfFoods(clause)
-  )
+  line.noted ??= noted
+  const isFuller = use.words.length > line.named.words.length && !has(use.terms, 'part')
+  if (isFuller || (isExact(use) && mayReferTo(line.named, use))) line.named = use
+  if (isExact(use) && !(use.isShare && use.amount?.kind === 'count')) line.measured = use
 }
 
 export function listIngredients(telling: Telling, instructions: readonly Instruction[]): Listed[] {
-  const inSteps = new Set(instructions.flatMap(({ clauses }) => clauses))
-  const groups = groupsOf(telling)
   const lines: Listed[] = []
-  for (const clause of telling.heard) {
-    const isInStep = inSteps.has(clause)
-    for (const mention of clause.mentions) {
-      const usesUp = isInStep && !is(clause.action?.verb, 'fetches')
-      if (isUsed(mention, clause, isInStep)) addTo(lines, mention, usesUp, groups.get(clause))
-    }
-  }
-  const order = [...new Set([undefined, ...lines.map(({ group }) => group)])]
-  const isDivided = new Set(lines.map(({ group }) => group)).size > 1
-  return lines
-    .map((line) => (isDivided ? line : { ...line, group: undefined }))
-    .sort((a, b) => order.indexOf(a.group) - order.indexOf(b.group))
+  for (const use of findUses(telling, instructions)) addTo(lines, use)
+  const groups = new Set(lines.map(({ group }) => group))
+  if (groups.size === 1) return lines.map(({ group, ...line }) => line)
+  const order = [undefined, ...groups]
+  return lines.sort((a, b) => order.indexOf(a.group) - order.indexOf(b.group))
 }
 
 export const isListed = (mention: Mention, lines: readonly Listed[]): boolean =>
@@ -94,15 +81,14 @@ export const isListed = (mention: Mention, lines: readonly Listed[]): boolean =>
 export function toIngredient(
   { named, measured, noted, group }: Listed,
   id: string,
-  { lang }: Telling
+  lang: Lang
 ): Ingredient {
-  const amount = measured?.amount?.terms ?? []
-  const item = [textOf(named.terms), textOf(noted?.note ?? [])].filter(Boolean).join(', ')
+  const amount = measured?.amount?.terms.filter((term) => !is(term, 'again', 'filler')) ?? []
   return {
     id,
-    ...(amount.length > 0 && { qty: textOf(amount.filter((term) => !is(term, 'again'))) }),
-    item,
+    ...(amount.length > 0 && { qty: textOf(amount) }),
+    item: noted ? `${textOf(named.terms)}, ${textOf(noted.note)}` : textOf(named.terms),
     ...(group && { group: capitalise(group, lang) }),
-    sources: sourcesOf(sentencesOf([...(measured?.terms ?? []), ...amount, ...named.terms])),
+    sources: sourcesOf(sentencesOf([...amount, ...(measured?.terms ?? []), ...named.terms])),
   }
 }

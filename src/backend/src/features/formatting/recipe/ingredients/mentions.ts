@@ -1,72 +1,71 @@
 import type { Lexicon } from '../../text/lexicon'
 import type { RecipeLanguage } from '../languages/types'
 import { type Clause, isNegated } from '../speech/clause'
-import { type FoodName, type FoodPhrase, foodsIn } from '../speech/foods'
-import { quantitiesIn, type Quantity } from '../speech/quantities'
-import { has, is, skip, skipBack, type Term, termsBefore } from '../speech/term'
+import type { FoodName, FoodPhrase } from '../speech/foods'
+import { quantitiesIn, type Quantity, quantityAt } from '../speech/quantities'
+import { has, is, type Role, skip, skipBack, type Term, termsBefore } from '../speech/term'
+import { foodPhrasesIn } from './food-phrases'
+
+const LINKS: Role[] = ['of', 'determiner', 'again', 'filler', 'remaining']
 
 /** One naming of a food. */
 export type Mention = FoodName & {
-  clause: Clause
   /** Its name as it was said, with what describes it. */
   terms: Term[]
+  /** All of it, from its amount or its article on. */
+  phrase: Term[]
   amount?: Quantity
   /** "Finely chopped", "to taste". */
   note: Term[]
-  /** `aside` is a comparison or a dish's name, and `refused` is "no garlic". */
-  stance: 'plain' | 'aside' | 'refused'
+  /** `aside`: a comparison or a dish's name. `denied`: "don't burn the garlic". `refused`: "no garlic". */
+  stance: 'plain' | 'aside' | 'denied' | 'refused'
   /** "Another cup". */
   isMore: boolean
-  /** "Two of the eggs", "the remaining cup". */
+  /** "Two of the eggs". */
   isShare: boolean
+  /** "The remaining cup". */
+  isRest: boolean
+  /** The dish is named after it. */
+  isInTitle?: boolean
   /** Its amount came in a later remark. */
   isAnswered?: boolean
 }
 
-const LONGEST_UNKNOWN_NAME = 2
-
-/** A word that we do not know is a food if it is measured: "half a teaspoon of amchur". */
-function unknownFoods(terms: Term[], known: FoodPhrase[], lexicon: Lexicon): FoodPhrase[] {
-  const isUnknown = (term?: Term): boolean =>
-    term?.roles.size === 0 &&
-    !term.unit &&
-    /^\p{L}{3,}$/u.test(term.text) &&
-    !lexicon.isStopword(term.text.toLowerCase())
-  return quantitiesIn(terms).flatMap(({ kind, unit, end: amountEnd, terms: [first] }) => {
-    const start = skip(terms, amountEnd, 'of', 'state', 'sort')
-    const isMeasured = is(first, 'number') || (unit?.kind === 'loose' && start > amountEnd)
-    if (kind !== 'amount' || !unit || unit.kind === 'cut' || !isMeasured) return []
-    let end = start
-    while (end < start + LONGEST_UNKNOWN_NAME && isUnknown(terms[end])) end++
-    const words = terms.slice(start, end).map(({ text }) => text.toLowerCase())
-    const next = known.find((food) => food.start === end)
-    if (end === start) return []
-    if (next) return { ...next, start, words: [...words, ...next.words] }
-    return { start, end, words, head: words.at(-1) ?? '' }
-  })
+/** Where "finely chopped fresh" or "skinless, boneless" begins before a food. */
+function descriptionStart({ terms, action }: Clause, food: FoodPhrase): number {
+  let start = skipBack(terms, food.start, 'state', 'sort', 'size')
+  const beforeComma = skipBack(terms, start, 'state', 'size', 'comma')
+  if (start < food.start && is(terms[beforeComma - 1], 'number', 'of')) start = beforeComma
+  if (is(terms[start], 'state', 'sort')) start = skipBack(terms, start, 'manner')
+  const verbAt = action ? terms.indexOf(action.verb) : -1
+  return skip(
+    terms,
+    verbAt < food.end - 1 ? Math.max(start, verbAt + 1) : start,
+    'again',
+    'meanwhile',
+    'comma'
+  )
 }
 
-function amountBefore(
-  terms: Term[],
-  quantities: Quantity[],
-  food: FoodPhrase,
-  start: number
-): Quantity | undefined {
-  const linkStart = skipBack(terms, start, 'of', 'determiner', 'again', 'filler', 'remaining')
-  const amount = quantities.findLast(({ end }) => end >= linkStart && end <= food.start)
-  if (amount?.kind === 'amount') {
-    const isVessel =
-      is(amount.terms[0], 'article') &&
-      is(amount.terms.at(-1), 'tool') &&
-      is(terms[amount.start - 1], 'preposition') &&
-      !is(terms[amount.start - 1], 'with', 'particle')
-    const isCut =
-      amount.unit?.kind === 'cut' &&
-      !is(amount.terms[0], 'number') &&
-      has(terms.slice(amount.end, start), 'determiner')
-    return isVessel || isCut ? undefined : amount
-  }
-  if (amount?.kind !== 'count') return undefined
+/** "In a bowl of water" and "a piece of the cabbage" measure nothing. */
+function isMeasuring(terms: Term[], { terms: said, start, end, unit }: Quantity): boolean {
+  if (is(said[0], 'number')) return true
+  const isPlace = is(terms[start - 1], 'preposition') && !is(terms[start - 1], 'with', 'particle')
+  if (isPlace && is(said.at(-1), 'tool')) return false
+  return unit?.kind !== 'cut' || !is(terms[end + 1], 'determiner')
+}
+
+function amountBefore(terms: Term[], food: FoodPhrase, start: number): Quantity | undefined {
+  // In "3 cloves", the cloves are the food and no unit.
+  const counted = quantityAt(terms.slice(0, food.start), food.start - 1)
+  if (counted?.kind === 'count' && is(terms[food.start], 'measure')) return counted
+  // A comma may follow the amount, unless that measures a food before it: "flour, 2 cups, sugar".
+  const links: Role[] = has(terms.slice(0, start), 'food') ? LINKS : [...LINKS, 'comma']
+  const linkStart = skipBack(terms, start, ...links)
+  const amount = quantitiesIn(terms).findLast(({ end }) => end >= linkStart && end <= food.start)
+  if (amount?.kind === 'amount') return isMeasuring(terms, amount) ? amount : undefined
+  const isUncountable = is(terms[food.end - 1], 'staple') && !is(terms[food.end - 1], 'countable')
+  if (amount?.kind !== 'count' || isUncountable || is(terms[amount.end], 'comma')) return undefined
   const [first] = amount.terms
   if (!first || !is(first, 'article')) return amount
   const isCounted =
@@ -75,20 +74,25 @@ function amountBefore(
 }
 
 /** "The tomato paste, about three tablespoons". */
-function amountAfter(terms: Term[], quantities: Quantity[], end: number): Quantity | undefined {
+function amountAfter(terms: Term[], end: number): Quantity | undefined {
   const at = skip(terms, end, 'comma', 'about', 'filler', 'particle')
-  const amount = quantities.find(({ start }) => start >= end && start <= at)
+  const amount = quantitiesIn(terms).find(({ start }) => start >= end && start <= at)
   if (amount?.kind !== 'amount' || !amount.unit || amount.unit.kind === 'cut') return undefined
-  const measuresAnother = is(terms[skip(terms, amount.end, 'state', 'sort', 'size')], 'of', 'food')
+  const measuresAnother = is(
+    terms[skip(terms, amount.end, 'state', 'sort', 'size')],
+    'of',
+    'food',
+    'likeness'
+  )
   return measuresAnother || is(amount.terms.at(-1), 'tool') ? undefined : amount
 }
 
-function noteAt(terms: Term[], index: number): Term[] {
+export function noteAt(terms: Term[], index: number): Term[] {
   const start = skip(terms, index, 'comma')
   if (is(terms[start], 'toTaste')) return terms.slice(start, start + 1)
-  const end = skipBack(terms, skip(terms, start, 'state', 'manner', 'and'), 'and')
+  const end = skipBack(terms, skip(terms, start, 'state', 'manner', 'and'), 'and', 'first')
   const note = terms.slice(start, end)
-  const belongsToNext = is(terms[end], 'food', 'sort', 'determiner', 'pronoun', 'number', 'article')
+  const belongsToNext = is(terms[end], 'food', 'sort', 'determiner', 'pronoun', 'article')
   return is(note[0], 'and') || !has(note, 'state') || belongsToNext ? [] : note
 }
 
@@ -98,61 +102,57 @@ function stanceOf(
   end: number,
   amount?: Quantity
 ): Mention['stance'] {
-  const phraseStart = skipBack(terms, amount?.start ?? start, 'determiner', 'article', 'of')
-  const listStart = skipBack(terms, phraseStart, 'or', 'food', 'sort')
-  const isExact = is(amount?.terms[0], 'number')
-  const isCompared = has(termsBefore(terms, phraseStart, 2), 'like') && !isExact && !amount?.unit
-  const namesDish =
-    is(terms[skip(terms, end, 'style')], 'dish', 'component', 'likeness') &&
-    !is(terms[end], 'food', 'verb')
-  if (isCompared || namesDish) return 'aside'
-  const isDenied = action ? isNegated(action) : has(termsBefore(terms, phraseStart, 3), 'negation')
-  return isDenied || is(terms[listStart - 1], 'without', 'negation') ? 'refused' : 'plain'
+  const isMeasured = amount?.unit !== undefined || is(amount?.terms[0], 'number')
+  const isCompared = has(termsBefore(terms, start, 2), 'like') && !isMeasured
+  const next = terms[skip(terms, end, 'style')]
+  const namesDish = is(next, 'dish', 'component') && !is(next, 'food', 'verb') && !isMeasured
+  if (isCompared || namesDish || is(terms[end], 'likeness')) return 'aside'
+  if (is(terms[skipBack(terms, start, 'or', 'food', 'sort') - 1], 'without')) return 'refused'
+  const isDenied = action ? isNegated(action) : has(termsBefore(terms, start, 3), 'negation')
+  return isDenied || is(terms[start - 1], 'negation') ? 'denied' : 'plain'
+}
+
+function toMention(clause: Clause, food: FoodPhrase, language: RecipeLanguage): Mention {
+  const { terms } = clause
+  const described = descriptionStart(clause, food)
+  const before = amountBefore(terms, food, described)
+  const afterAmount = Math.max(described, before?.end ?? 0)
+  // A size belongs to the name only where things are counted: "2 large eggs", but "little salt".
+  const start =
+    before?.kind === 'count' ? afterAmount : Math.min(food.start, skip(terms, afterAmount, 'size'))
+  const end = language.nounPlace === 'first' ? skip(terms, food.end, 'state', 'sort') : food.end
+  const phraseStart = skipBack(
+    terms,
+    before?.start ?? described,
+    'determiner',
+    'article',
+    'remaining',
+    'again'
+  )
+  const lead = terms.slice(phraseStart, start)
+  return {
+    head: food.head,
+    words: food.words,
+    terms: terms.slice(Math.max(start, described), end).filter((term) => !is(term, 'filler')),
+    phrase: terms.slice(phraseStart, end),
+    amount: before ?? amountAfter(terms, end),
+    note: noteAt(terms, end),
+    stance: stanceOf(clause, phraseStart, end, before),
+    isMore: has(lead, 'again'),
+    isShare: terms
+      .slice(before?.end ?? start, start)
+      .some((term) => is(term, 'determiner') && !is(term, 'each')),
+    isRest: has(lead, 'remaining'),
+  }
 }
 
 export function mentionsIn(clause: Clause, language: RecipeLanguage, lexicon: Lexicon): Mention[] {
-  const { terms, action } = clause
-  const quantities = quantitiesIn(terms)
-  const known = foodsIn(terms, language).filter(
-    ({ start }) => terms[start] !== action?.verb || is(action?.verb, 'sort', 'staple')
-  )
-  const unknown = unknownFoods(terms, known, lexicon)
-  const foods = [
-    ...unknown,
-    ...known.filter(({ end }) => !unknown.some((food) => food.end === end)),
-  ]
-
-  return foods
-    .sort((a, b) => a.start - b.start)
-    .map((food) => {
-      const afterVerb = action ? terms.indexOf(action.verb) + 1 : 0
-      const described = skipBack(
-        terms,
-        skipBack(terms, food.start, 'state', 'sort', 'size'),
-        'manner'
-      )
-      const first = skip(
-        terms,
-        afterVerb < food.end ? Math.max(described, afterVerb) : described,
-        'again',
-        'vague'
-      )
-      const end = language.nounPlace === 'first' ? skip(terms, food.end, 'state', 'sort') : food.end
-      const before = amountBefore(terms, quantities, food, first)
-      const start = Math.max(first, before?.end ?? 0)
-      const amount = before ?? amountAfter(terms, quantities, end)
-      const lead = terms.slice(Math.max(0, (before?.start ?? start) - 2), start)
-      return {
-        head: food.head,
-        words: food.words,
-        clause,
-        terms: terms.slice(start, end),
-        amount,
-        note: noteAt(terms, end),
-        stance: stanceOf(clause, start, end, before),
-        isMore: has(lead, 'again'),
-        isShare:
-          has(lead, 'remaining') || has(terms.slice(before?.end ?? start, start), 'determiner'),
-      }
-    })
+  let shared: Quantity | undefined
+  return foodPhrasesIn(clause, language, lexicon).map((food) => {
+    const mention = toMention(clause, food, language)
+    // "A teaspoon each of salt and cumin" measures both.
+    if (mention.amount)
+      shared = is(clause.terms[mention.amount.end], 'each') ? mention.amount : undefined
+    return { ...mention, amount: mention.amount ?? shared }
+  })
 }

@@ -10,6 +10,10 @@ export type Pantry = {
   sort: string
   /** Describes it: chopped, cold. */
   state: string
+  /** A word for many foods, which needs no line beside their own: meat, herbs. */
+  generic: string
+  /** A food only after an amount or an article. */
+  unsure: string
   /** Needs no amount to cook with. */
   staple: string
   /** Used by the spoon, so that a cup of it was probably misheard. */
@@ -47,7 +51,11 @@ export type Grammar = {
   thing: string
   /** Shows that the words before it were a subject: is, should. */
   copula: string
+  /** Before a participle: was browned. */
+  passive: string
   condition: string
+  /** A condition that belongs to the next instruction even without a comma: once, when. */
+  moment: string
   until: string
   before: string
   determiner: string
@@ -58,6 +66,8 @@ export type Grammar = {
   with: string
   particle: string
   manner: string
+  /** Says when, and is kept before its verb. */
+  meanwhile: string
   about: string
   /** An amount without a number. */
   vague: string
@@ -91,7 +101,16 @@ export type Grammar = {
 
 /** Infinitives by what they do. A `general` verb is a step only with something of the kitchen. */
 export type Verbs = Record<
-  'adds' | 'heats' | 'bakes' | 'rests' | 'works' | 'serves' | 'general' | 'fetches' | 'makes',
+  | 'adds'
+  | 'mixes'
+  | 'heats'
+  | 'bakes'
+  | 'rests'
+  | 'works'
+  | 'serves'
+  | 'general'
+  | 'fetches'
+  | 'makes',
   string
 >
 
@@ -100,13 +119,24 @@ export type VerbForm = 'command' | 'infinitive' | 'third' | 'past' | 'participle
 /** A form, or a form with the verb that a step writes for it: angebraten, anbraten. */
 export type Conjugated = string | [form: string, command: string]
 
-export type Cues = Record<
-  'tip' | 'option' | 'warning' | 'recall' | 'chatter' | 'naming' | 'assembly' | 'total' | 'prep',
-  RegExp
-> & {
-  /** Each captures the number. */
+export type Cues = {
+  tip: RegExp
+  /** Offers another way, whose foods are no ingredients. */
+  option: RegExp
+  /** Makes a tip of a "don't". */
+  warning: RegExp
+  /** "Did I say…". */
+  recall: RegExp
+  /** Speaks of the telling, and not of the food. */
+  chatter: RegExp
+  /** Ends just before the name of the dish. */
+  naming: RegExp
+  /** Ends the last group of ingredients. */
+  assembly: RegExp
+  total: RegExp
+  prep: RegExp
+  /** Captures the number, as `makes` does. */
   serves: RegExp
-  /** Captures the number with its noun. */
   makes: RegExp
 }
 

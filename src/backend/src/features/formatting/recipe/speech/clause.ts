@@ -1,4 +1,6 @@
-import { has, is, type Role, skip, skipBack, type Term } from './term'
+import { capitalise, type Lang, type Line } from '@hearleaf/contracts'
+import { sourcesOf } from '../../transcript'
+import { has, is, type Role, sentencesOf, skip, skipBack, type Term, textOf } from './term'
 
 /** Something that the cook says to do. */
 export type Action = {
@@ -14,12 +16,26 @@ export type Clause = {
   /** The whole run of speech that it is part of. */
   utterance: Term[]
   isQuestion: boolean
+  /** It follows a listener's question. */
+  isAnswer: boolean
   action?: Action
 }
 
 export type ClausePart = Pick<Clause, 'terms' | 'action'>
 
 export const JOINERS: Role[] = ['and', 'then', 'opener', 'comma', 'filler', 'forgot']
+
+const LEADING_ON: Role[] = [
+  'or',
+  'of',
+  'article',
+  'determiner',
+  'preposition',
+  'subject',
+  'helper',
+  'condition',
+  'until',
+]
 
 /** The verb in the form that steps use. It keeps no other role, so "salt" is then no food. */
 export function asCommand(verb: Term, command = verb.command ?? verb.text): Term {
@@ -29,10 +45,19 @@ export function asCommand(verb: Term, command = verb.command ?? verb.text): Term
   return { ...verb, roles, text: command, command, gap: ' ', unit: undefined }
 }
 
-const isDangling = (term: Term | undefined): boolean =>
-  is(term, ...JOINERS, 'or', 'of', 'article', 'subject', 'helper', 'condition', 'until', 'about') ||
-  (is(term, 'preposition', 'determiner') && !is(term, 'particle', 'pronoun', 'shape', 'again')) ||
-  term?.text === '?'
+export function commaAfter(terms: readonly Term[]): Term[] {
+  const last = terms.at(-1)
+  if (!last) return []
+  return [...terms, { roles: new Set(['comma']), text: ',', gap: '', sentence: last.sentence }]
+}
+
+/** Whether the last word leads to something that was cut off. */
+function endsLoosely(words: readonly Term[]): boolean {
+  const [before, last] = [words.at(-2), words.at(-1)]
+  if (is(last, 'verb', 'particle', 'shape') || (is(last, 'before') && before?.unit)) return false
+  if (is(last, 'pronoun')) return is(before, 'food', 'tool', 'shape')
+  return is(last, ...JOINERS, ...LEADING_ON) || last?.text === '?'
+}
 
 /** Without fillers, doubled commas and loose ends. */
 export function tidy(terms: readonly Term[]): Term[] {
@@ -43,14 +68,24 @@ export function tidy(terms: readonly Term[]): Term[] {
   const words = said
     .slice(skip(said, 0, ...JOINERS))
     .filter((term, index, all) => !(is(term, 'comma') && is(all[index + 1], 'comma')))
-  while (isDangling(words.at(-1)) && !is(words.at(-1), 'verb')) words.pop()
+  while (endsLoosely(words)) words.pop()
   return words
 }
 
 /** Whether a new thought begins here, after the words from `start` on. */
 export function beginsThought(terms: readonly Term[], index: number, start: number): boolean {
   const term = terms[index]
-  if (is(term, 'stop', 'opener', 'then', 'forgot')) return true
+  const headsGroup =
+    is(term, 'groupLead') &&
+    is(terms[index + 2], 'component') &&
+    !is(terms[index - 1], 'verb') &&
+    !term?.sentence.punctuated
+  const digresses =
+    is(term, 'condition') && !is(term, 'before', 'moment') && is(terms[index + 1], 'teller')
+  const turnsElsewhere =
+    is(term, 'meanwhile') && !is(term, 'span') && is(terms[index + 1], 'preposition')
+  if (headsGroup || digresses || turnsElsewhere || is(term, 'stop', 'opener', 'then', 'forgot'))
+    return true
   const previous = terms[skipBack(terms, index, 'filler') - 1]
   const isSubordinate = is(previous, 'condition', 'until', 'stop', 'like', 'preposition')
   return index > start && is(term, 'subject', 'teller') && !isSubordinate
@@ -72,3 +107,7 @@ export function toRemarks(terms: readonly Term[]): ClausePart[] {
 }
 
 export const isNegated = ({ lead }: Action): boolean => has(lead, 'negation')
+
+export function quote(terms: readonly Term[], lang: Lang, mark = '.'): Omit<Line, 'id'> {
+  return { text: capitalise(textOf(terms), lang) + mark, sources: sourcesOf(sentencesOf(terms)) }
+}

@@ -2,19 +2,52 @@ import { kitchenOf, type Lang, readNumeral } from '@hearleaf/contracts'
 import type { RecipeLanguage } from '../languages/types'
 import { type FoodPhrase, foodsIn, mayBeSame } from './foods'
 import { quantitiesIn, type Quantity, quantityAt, valueOf } from './quantities'
-import { has, is, type Role, skip, skipBack, type Term } from './term'
+import { has, is, type Role, skip, skipBack, type Term, textOf } from './term'
 
 const CUE: Role[] = ['corrects', 'mayCorrect', 'comma']
 const AFTER_CUE: Role[] = [...CUE, 'thing', 'copula', 'about', 'filler', 'setting']
 const BEFORE_FOOD: Role[] = ['of', 'size', 'state', 'determiner']
 /** How many utterances back a correction reaches: without naming its food, and naming it. */
 const REACH = { unnamed: 1, named: 200 }
+const MOST_CANDIDATES = 4
 
 /** A quantity where it was said, with the food that it measures. */
 type Said = { utterance: Term[]; quantity: Quantity; food?: FoodPhrase }
 
-/** Takes back what the cook took back: "two cups of flour, no wait, three". */
-export class Corrector {
+const haveSameFood = (a: Said, b: Said): boolean =>
+  a.food !== undefined && b.food !== undefined && mayBeSame(a.food, b.food)
+
+const haveSameValue = (a: Said, b: Said): boolean => valueOf(a.quantity) === valueOf(b.quantity)
+
+/** "Two tablespoons, I mean teaspoons". */
+function bareUnitAt(terms: readonly Term[], start: number): Quantity | undefined {
+  const term = terms[start]
+  if (!term || !is(term, 'measure')) return undefined
+  return { kind: 'amount', start, end: start + 1, terms: [term], unit: term.unit }
+}
+
+/** The quantity after a cue. After a sure one it may end the utterance: "I misread that, 375". */
+function offeredAt(terms: readonly Term[], index: number, isSure: boolean): Quantity | undefined {
+  const next = quantityAt(terms, index)
+  const isArticle =
+    next?.kind === 'count' && is(terms[index], 'article') && index + 1 < terms.length
+  if (next && !isArticle) return next
+  if (!isSure) return undefined
+  const last = quantitiesIn(terms).at(-1)
+  const standsAlone =
+    last?.end === terms.length && last.start > index && is(terms[last.start - 1], 'comma')
+  return (
+    bareUnitAt(terms, index) ?? (standsAlone && !has(terms.slice(index), 'food') ? last : undefined)
+  )
+}
+
+function mayReplace(right: Quantity, wrong: Quantity): boolean {
+  if (right.unit) return right.kind === wrong.kind
+  const ratio = (valueOf(right) ?? 0) / (valueOf(wrong) ?? Infinity)
+  return ratio >= 0.2 && ratio <= 5
+}
+
+class Corrector {
   private readonly done: Term[][] = []
 
   constructor(
@@ -26,22 +59,24 @@ export class Corrector {
     for (const utterance of utterances) {
       const terms = [...utterance]
       for (let index = 0; index < terms.length; index++) {
-        if (is(terms[index], 'corrects', 'mayCorrect')) this.correctAt(terms, index)
+        if (is(terms[index], 'corrects', 'mayCorrect')) index = this.correctAt(terms, index)
+        else if (is(terms[index], 'negation')) this.correctDenied(terms, index)
       }
       if (terms.length > 0) this.done.push(terms)
     }
     return this.done
   }
 
-  private correctAt(terms: Term[], cueAt: number): void {
-    const start = skipBack(terms, cueAt, 'comma', 'filler')
+  /** Gives the place to read on from, which is before the cue if that was taken out. */
+  private correctAt(terms: Term[], cueAt: number): number {
+    const [start, length] = [skipBack(terms, cueAt, 'comma', 'filler'), terms.length]
     const next = skip(terms, cueAt, ...AFTER_CUE)
-    const isSure = has(terms.slice(start, next), 'corrects')
-    const quantity = quantityAt(terms, next) ?? (isSure ? bareUnitAt(terms, next) : undefined)
-    const isArticle =
-      quantity?.kind === 'count' && is(terms[next], 'article') && next + 1 < terms.length
-    if (quantity && !isArticle) this.correctQuantity(this.saidAt(terms, quantity), start, isSure)
+    const cues = terms.slice(cueAt, next).filter((term) => is(term, 'corrects', 'mayCorrect'))
+    const isSure = cues.length > 1 || has(cues, 'corrects')
+    const quantity = offeredAt(terms, next, isSure)
+    if (quantity) this.correctQuantity(this.saidAt(terms, quantity), start, isSure)
     else if (isSure) this.correctFood(terms, start, skip(terms, cueAt, ...CUE, 'determiner'))
+    return terms.length < length ? start : cueAt
   }
 
   private saidAt(utterance: Term[], quantity: Quantity): Said {
@@ -64,36 +99,59 @@ export class Corrector {
   }
 
   private correctQuantity(right: Said, cueStart: number, isSure: boolean): void {
-    const { utterance, food } = right
-    const isSameFood = (said: Said, as = food): boolean =>
-      as !== undefined && said.food !== undefined && mayBeSame(said.food, as)
-    const earlier = this.saidBefore(utterance, cueStart, REACH.named)
-    const near = this.saidBefore(utterance, cueStart, REACH.unnamed).slice(0, isSure ? 4 : 1)
+    const { utterance, quantity, food } = right
     const wrong = food
-      ? earlier.find((said) => isSameFood(said))
-      : near.find(({ quantity }) => mayReplace(right.quantity, quantity))
+      ? this.saidBefore(utterance, cueStart, REACH.named).find((said) => haveSameFood(said, right))
+      : this.saidBefore(utterance, cueStart, REACH.unnamed)
+          .slice(0, isSure ? MOST_CANDIDATES : 1)
+          .find((said) => mayReplace(quantity, said.quantity))
     if (!wrong) return
-
-    // "Did I say one cup of sugar? Make that two" also changes the cup that was first said.
-    const isRecalled = wrong.utterance.some(({ text }) => this.language.cues.recall.test(text))
-    const first = earlier.filter(
-      (said) =>
-        isRecalled &&
-        said.utterance !== wrong.utterance &&
-        isSameFood(said, wrong.food) &&
-        valueOf(said.quantity) === valueOf(wrong.quantity)
-    )
+    const original = this.originalOf(wrong)
     utterance.splice(cueStart, this.endOfCorrection(right, wrong) - cueStart)
-    for (const said of [wrong, ...first]) this.replace(said, right.quantity)
+    this.replace(wrong, quantity)
+    if (original) this.replace(original, quantity)
+  }
+
+  /** "Did I say one cup of sugar?" and a listener's "Two?" only recall what was said before. */
+  private originalOf(recalled: Said): Said | undefined {
+    const text = textOf(recalled.utterance)
+    if (!text.endsWith('?') && !this.language.cues.recall.test(text)) return undefined
+    const { unit } = recalled.quantity
+    const isDistinct = recalled.food || recalled.quantity.kind !== 'count'
+    return this.saidBefore([], 0, isDistinct ? REACH.named : REACH.unnamed + 1).find(
+      (said) =>
+        said.utterance !== recalled.utterance &&
+        haveSameValue(said, recalled) &&
+        (!unit || unit.unit === said.quantity.unit?.unit) &&
+        (!recalled.food || haveSameFood(said, recalled))
+    )
+  }
+
+  /** "It's three eggs, not two." */
+  private correctDenied(terms: Term[], negationAt: number): void {
+    const denied = is(terms[negationAt + 1], 'number') && quantityAt(terms, negationAt + 1)
+    if (!denied) return
+    const [right, ...earlier] = this.saidBefore(terms, negationAt, REACH.named)
+    if (right?.utterance !== terms) return
+    const wrong = earlier.find(
+      (said) =>
+        valueOf(said.quantity) === valueOf(denied) &&
+        (right.food ? haveSameFood(said, right) : said.quantity.kind === right.quantity.kind)
+    )
+    const start = skipBack(terms, negationAt, 'comma')
+    terms.splice(start, denied.end - start)
+    if (wrong) this.replace(wrong, right.quantity)
   }
 
   /** Past an echo too: "no wait, three, three eggs". */
-  private endOfCorrection({ utterance, quantity, food }: Said, wrong: Said): number {
+  private endOfCorrection(right: Said, wrong: Said): number {
+    const { utterance, quantity, food } = right
     const end = food?.end ?? quantity.end
-    const echo = quantityAt(utterance, skip(utterance, end, 'comma'))
-    if (!echo || valueOf(echo) !== valueOf(quantity)) return end
-    const again = this.saidAt(utterance, echo).food
-    return again && wrong.food && mayBeSame(again, wrong.food) ? again.end : end
+    const next = quantityAt(utterance, skip(utterance, end, 'comma'))
+    const echo = next && this.saidAt(utterance, next)
+    return echo?.food && haveSameValue(echo, right) && haveSameFood(echo, wrong)
+      ? echo.food.end
+      : end
   }
 
   private replace({ utterance, quantity: wrong }: Said, right: Quantity): void {
@@ -118,15 +176,11 @@ export class Corrector {
   }
 }
 
-/** "Two tablespoons, I mean teaspoons". */
-function bareUnitAt(terms: readonly Term[], start: number): Quantity | undefined {
-  const term = terms[start]
-  if (!term || !is(term, 'measure')) return undefined
-  return { kind: 'amount', start, end: start + 1, terms: [term], unit: term.unit }
-}
-
-function mayReplace(right: Quantity, wrong: Quantity): boolean {
-  if (right.unit) return right.kind === wrong.kind
-  const ratio = (valueOf(right) ?? 0) / (valueOf(wrong) ?? Infinity)
-  return ratio >= 0.2 && ratio <= 5
+/** Takes back what the cook took back: "two cups of flour, no wait, three". */
+export function withCorrections(
+  utterances: readonly Term[][],
+  lang: Lang,
+  language: RecipeLanguage
+): Term[][] {
+  return new Corrector(lang, language).correct(utterances)
 }

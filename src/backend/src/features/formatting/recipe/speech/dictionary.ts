@@ -33,11 +33,13 @@ export class Dictionary {
     lang: Lang,
     private readonly language: RecipeLanguage
   ) {
-    this.addPantry()
     this.addVerbs()
+    this.addPantry()
     this.addKitchen(lang)
     for (const [role, list] of Object.entries(language.grammar)) this.addList(list, role as Role)
     this.addList(language.nounish, 'nounish')
+    this.addList(language.grammar.moment, 'condition')
+    this.addList(language.grammar.meanwhile, 'manner')
     for (const [key, entry] of this.entries) {
       if (key.length > 3) this.unaccented.set(withoutAccents(key), entry)
     }
@@ -96,7 +98,11 @@ export class Dictionary {
         const inflected = names.flatMap((name) =>
           this.language.inflect(name, ADJECTIVES.includes(role))
         )
-        for (const form of [...names, ...inflected]) {
+        // A made-up plural of "Salz" must not hide the verb "salzen".
+        const plurals = inflected.filter(
+          (form) => !this.entries.get(keyOf(form))?.roles.has('command')
+        )
+        for (const form of [...names, ...plurals]) {
           this.add(form, role).name ??= names[0]?.toLowerCase().split(/ |(?<=')/)
         }
       }
@@ -126,6 +132,8 @@ export class Dictionary {
       }
     }
     this.addList(words.articles, 'article')
+    this.addList(words.ones, 'one')
+    this.addList(words.perPiece, 'each')
     this.addList(words.pairs, 'pair')
     this.addList(words.sizes, 'size')
     this.addList(words.of, 'of')

@@ -19,6 +19,7 @@ function nounLastAt(terms: readonly Term[], index: number): FoodPhrase {
   let end = index + 1
   while (
     is(terms[end], 'form', 'part') &&
+    !is(terms[end], 'countable') &&
     !(is(terms[end], 'verb') && is(terms[end + 1], 'pronoun'))
   ) {
     end++
@@ -40,7 +41,7 @@ function isFoodAt(terms: readonly Term[], index: number, language: RecipeLanguag
   const term = terms[index]
   if (!is(term, 'food')) return false
   const hasOf = is(terms[index + 1], 'of')
-  const next = terms[skip(terms, index + 1, 'of', 'state')]
+  const next = terms[skip(terms, index + 1, 'of', 'state', 'manner', 'determiner')]
   if (is(term, 'measure')) return !is(next, 'food')
   return !(language.nounPlace === 'first' && hasOf && is(term, 'form', 'part') && is(next, 'food'))
 }

@@ -1,5 +1,5 @@
 import { type CountedNoun, isMeasure, readNumeral } from '@hearleaf/contracts'
-import { has, is, skip, type Term, termsBefore } from './term'
+import { has, is, skip, skipBack, type Term, termsBefore } from './term'
 
 const OVEN_HEATS = { least: 90, most: 550 }
 
@@ -20,14 +20,20 @@ export function valueOf({ terms: [first] }: Pick<Quantity, 'terms'>): number | u
   return numeral ? readNumeral(numeral).valueOf() : undefined
 }
 
-/** "At 350" and "gas mark 4" are heats, although they name no degrees. */
-function isHeatSetting(terms: readonly Term[], index: number): boolean {
+/** Cooks leave units out: "at 350" and "gas mark 4" are heats, and "another 40" is a time. */
+function kindOfBareNumber(terms: readonly Term[], index: number): Quantity['kind'] {
   const value = valueOf({ terms: terms.slice(index, index + 1) }) ?? 0
-  if (is(terms[skip(terms, index + 1, 'size', 'sort', 'state')], 'food')) return false
-  if (value < 10) return is(terms[index - 1], 'oven')
+  const before = terms[skipBack(terms, index, 'about') - 1]
+  const next = terms[skip(terms, index + 1, 'size', 'sort', 'state')]
+  if (is(next, 'food', 'dish', 'shape')) return 'count'
+  if (value < 10 && is(before, 'oven')) return 'heat'
+  if (value >= 5 && value < OVEN_HEATS.least && is(terms[index - 1], 'again')) return 'time'
+
+  const countsSomething = next?.roles.size === 0 && /^\p{L}{4}/u.test(next.text)
   const isCued =
-    is(terms[index - 1], 'setting') || has(termsBefore(terms, index, 10), 'oven', 'bakes')
-  return (isCued || terms.length <= 2) && value >= OVEN_HEATS.least && value <= OVEN_HEATS.most
+    has(termsBefore(terms, index, 10), 'oven', 'bakes') ||
+    (!countsSomething && (!before || is(before, 'preposition', 'copula')))
+  return isCued && value >= OVEN_HEATS.least && value <= OVEN_HEATS.most ? 'heat' : 'count'
 }
 
 /** Past the rest of "400 g tin", "2 latas de 400 g", "1 inch piece" or "350 degrees F". */
@@ -53,7 +59,11 @@ export function quantityAt(terms: readonly Term[], start: number): Quantity | un
     unit,
   })
   if (is(first, 'span')) return found('time', start + 1)
-  if (is(first, 'measure') && is(terms[start + 1], 'of') && !is(terms[start - 1], 'determiner')) {
+  if (
+    is(first, 'measure') &&
+    is(terms[start + 1], 'of') &&
+    !(is(terms[start - 1], 'determiner') && is(first, 'tool'))
+  ) {
     const isOne = first?.unit?.singular === first?.text && first?.unit?.kind !== 'cut'
     return isOne ? found('amount', start + 1, first?.unit) : undefined
   }
@@ -69,7 +79,7 @@ export function quantityAt(terms: readonly Term[], start: number): Quantity | un
   }
   if (is(first, 'vague')) return found('amount', start + 1)
   if (numberEnd > start + 1) return found('size', numberEnd)
-  return found(is(first, 'number') && isHeatSetting(terms, start) ? 'heat' : 'count', start + 1)
+  return found(is(first, 'number') ? kindOfBareNumber(terms, start) : 'count', start + 1)
 }
 
 export function quantitiesIn(terms: readonly Term[]): Quantity[] {

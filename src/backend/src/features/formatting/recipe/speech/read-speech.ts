@@ -1,7 +1,7 @@
 import type { Transcript } from '../../transcript'
 import type { RecipeLanguage } from '../languages/types'
 import { type Clause, JOINERS } from './clause'
-import { Corrector } from './corrections'
+import { withCorrections } from './corrections'
 import { has, is, skipBack, type Term } from './term'
 import { toUtterances } from './utterances'
 import { readVerbFirst } from './verb-first'
@@ -31,19 +31,21 @@ function questionIn(terms: readonly Term[]): [start: number, end: number] | unde
 /** "Do I cover it?" "Yes." is an instruction. */
 function isConfirmed(question: readonly Term[], answer: readonly Term[]): boolean {
   const opening = question.find((term) => is(term, 'asks'))
-  return is(opening, 'subject') && is(answer[0], 'yes') && !has(answer, 'verb', 'negation')
+  const asksToDo =
+    is(opening, 'subject') && is(question[question.indexOf(opening as Term) + 1], 'verb', 'helper')
+  return asksToDo && is(answer[0], 'yes') && !has(answer, 'verb', 'negation')
 }
 
 /** The speech as clauses: instructions, questions and other remarks, with corrections applied. */
 export function readSpeech(transcript: Transcript, language: RecipeLanguage): Clause[] {
-  const corrector = new Corrector(transcript.lang, language)
-  const utterances = corrector.correct(toUtterances(transcript, language))
+  const utterances = withCorrections(toUtterances(transcript, language), transcript.lang, language)
 
   return utterances.flatMap((utterance, place): Clause[] => {
+    const isAnswer = questionIn(utterances[place - 1] ?? []) !== undefined
     const read = (terms: Term[]): Clause[] => {
       const parts =
         language.verbPlace === 'first' ? readVerbFirst(terms) : readVerbLast(terms, language.put)
-      return parts.map((part) => ({ ...part, utterance, isQuestion: false }))
+      return parts.map((part) => ({ ...part, utterance, isQuestion: false, isAnswer }))
     }
     const [start, end] = questionIn(utterance) ?? [0, 0]
     const [question, rest] = [utterance.slice(start, end), utterance.slice(end)]
@@ -51,7 +53,7 @@ export function readSpeech(transcript: Transcript, language: RecipeLanguage): Cl
     if (question.length === 0 || isConfirmed(question, answer)) return read(utterance)
     return [
       ...read(utterance.slice(0, start)),
-      { terms: question, utterance, isQuestion: true },
+      { terms: question, utterance, isQuestion: true, isAnswer },
       ...read(rest),
     ]
   })

@@ -3,9 +3,30 @@ import { phrasePattern } from '../../text/phrases'
 import { type Sentence, sourcesOf, type Transcript } from '../../transcript'
 import type { RecipeLanguage } from '../languages/types'
 import { Dictionary, type Entry, tokensIn } from './dictionary'
+import { withImpliedAmounts } from './implied-amounts'
 import { is, type Role, type Term } from './term'
 
 const LONGEST_UTTERANCE = 150
+const OPENING: Role[] = [
+  'then',
+  'opener',
+  'subject',
+  'teller',
+  'thing',
+  'asks',
+  'yes',
+  'verb',
+  'condition',
+  'negation',
+  'without',
+  'stop',
+  'groupLead',
+  'forgot',
+  'filler',
+  'meanwhile',
+  'helper',
+  'oven',
+]
 const dictionaries = new Map<Lang, Dictionary>()
 
 function dictionaryOf(lang: Lang, language: RecipeLanguage): Dictionary {
@@ -14,7 +35,8 @@ function dictionaryOf(lang: Lang, language: RecipeLanguage): Dictionary {
   return dictionary
 }
 
-const withoutFullStop = (text: string): string => text.replace(/\s*[.!…]+$/, '').replace(/^¡/, '')
+const withoutFullStop = (text: string): string =>
+  text.replace(/\s*[.!…]+$|^¡|(?<=\p{L})\.(?= \p{Ll})/gu, '')
 
 /** A guessed full stop may have fallen inside an amount: "half a. Teaspoon". */
 function mendCutAmounts(sentences: readonly Sentence[], lang: Lang): Sentence[] {
@@ -43,9 +65,10 @@ function rolesOfUnknown(text: string): Set<Role> {
 
 /** A known word takes the dictionary's capitals, so that it can stand anywhere in a line. */
 function spell(said: string, entry: Entry | undefined, isFirst: boolean): string {
-  if (entry?.unit?.kind === 'heat') return said
+  if (entry?.unit?.kind === 'heat' && said !== said.toLowerCase()) return said
   if (entry?.spelling.toLowerCase() === said.toLowerCase()) return entry.spelling
-  return isFirst ? said.charAt(0).toLowerCase() + said.slice(1) : said
+  const isCommonWord = entry !== undefined && entry.spelling === entry.spelling.toLowerCase()
+  return isFirst || isCommonWord ? said.charAt(0).toLowerCase() + said.slice(1) : said
 }
 
 function termsOf(text: string, sentence: Sentence, dictionary: Dictionary): Term[] {
@@ -70,19 +93,17 @@ function termsOf(text: string, sentence: Sentence, dictionary: Dictionary): Term
 function runsOn(utterance: readonly Term[], next: Term): boolean {
   const last = utterance.at(-1)
   if (!last || last.text === '?' || utterance.length > LONGEST_UTTERANCE) return false
-  if (is(last, 'and', 'or', 'of', 'article')) return true
+  if (is(last, 'and', 'or', 'of', 'article') && !is(last, 'one')) return true
   if (last.sentence.punctuated) return false
-  const isOpen = is(
-    last,
-    'determiner',
-    'preposition',
-    'subject',
-    'helper',
-    'number',
-    'verb',
-    'state'
-  )
-  return !is(next, 'then', 'opener') && (isOpen || !is(next, 'subject', 'teller', 'asks', 'yes'))
+  if (is(last, 'subject', 'helper', 'until', 'condition') || (is(last, 'number') && next.unit))
+    return true
+  if (is(last, 'determiner', 'preposition') && !is(last, 'pronoun', 'particle')) return true
+  const awaitsObject =
+    is(last, 'verb', 'preposition') && !is(last, 'food', 'tool', 'nounish', 'state')
+  if (is(next, 'determiner', 'pronoun', 'article', 'number', 'vague')) return awaitsObject
+  if (is(next, 'food'))
+    return awaitsObject || is(last, 'number', 'measure', 'state', 'sort', 'size')
+  return !is(next, ...OPENING)
 }
 
 /** The speech as runs of terms, with its amounts written in figures. */
@@ -96,7 +117,7 @@ export function toUtterances({ sentences, lang }: Transcript, language: RecipeLa
   for (const sentence of mendCutAmounts(sentences, lang)) {
     const said = withoutFullStop(sentence.text.normalize('NFC').replaceAll('’', "'"))
     const plain = said.replace(mistaken, (words) => meant.get(words.toLowerCase()) ?? words)
-    const terms = termsOf(writeAmounts(plain, lang), sentence, dictionary)
+    const terms = withImpliedAmounts(termsOf(writeAmounts(plain, lang), sentence, dictionary))
     const previous = utterances.at(-1)
     if (previous && terms[0] && runsOn(previous, terms[0])) previous.push(...terms)
     else if (terms.length > 0) utterances.push(terms)

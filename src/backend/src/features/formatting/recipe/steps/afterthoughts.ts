@@ -1,17 +1,18 @@
 import { heatsIn, timesIn } from '../speech/quantities'
 import { has, is, type Term } from '../speech/term'
 import type { Heard } from '../telling'
-import type { Instruction } from './instructions'
+import { COOKING_VERBS, type Instruction } from './instruction'
 
 /** Whether the cook says, in this utterance or just before it, that this comes late. */
 function wasForgotten({ clauses: [clause] }: Instruction, heard: readonly Heard[]): boolean {
   const { utterance, terms } = clause
   const upToHere = utterance.slice(0, utterance.indexOf(terms.at(-1) as Term) + 1)
-  const previous = heard[heard.indexOf(clause) - 1]
-  return (
-    has(upToHere, 'forgot') ||
-    (!previous?.action && has(previous?.utterance ?? [], 'forgot') && !previous?.mentions.length)
-  )
+  const previous = heard[heard.indexOf(clause) - 1]?.utterance ?? []
+  const isAnnounced =
+    previous !== utterance &&
+    has(previous, 'forgot') &&
+    !previous.some((term) => is(term, ...COOKING_VERBS) && !is(term, 'food'))
+  return has(upToHere, 'forgot') || isAnnounced
 }
 
 function sharesWith(terms: readonly Term[]): (instruction: Instruction) => boolean {
@@ -33,6 +34,15 @@ export function heatsOven({ words }: Instruction): boolean {
     !has(words, 'food', 'bakes', 'pronoun') &&
     timesIn(words).length === 0
   )
+}
+
+/** "Chill it before baking", when no baking is left. */
+function comesTooLate({ words }: Instruction, later: readonly Instruction[]): boolean {
+  const beforeAt = words.findIndex((term) => is(term, 'before'))
+  const anchor = words
+    .slice(beforeAt, beforeAt + 4)
+    .filter((term) => is(term, 'heats', 'bakes', 'oven'))
+  return beforeAt >= 0 && anchor.length > 0 && !later.some(sharesWith(anchor))
 }
 
 /** Its place among the instructions before it, or -1 to leave it where it was said. */
@@ -62,13 +72,18 @@ export function inCookingOrder(
 ): Instruction[] {
   const ordered: Instruction[] = []
   let moved: Instruction | undefined
-  for (const instruction of instructions) {
+  for (const [index, instruction] of instructions.entries()) {
     const [{ utterance, terms }] = instruction.clauses
     const goesWithMoved = moved?.clauses[0].utterance === utterance && is(terms[0], 'and')
     const place =
       moved && goesWithMoved
         ? ordered.indexOf(moved) + 1
-        : placeOf(instruction, ordered, wasForgotten(instruction, heard))
+        : placeOf(
+            instruction,
+            ordered,
+            wasForgotten(instruction, heard) ||
+              comesTooLate(instruction, instructions.slice(index + 1))
+          )
     ordered.splice(place < 0 ? ordered.length : place, 0, instruction)
     moved = place < 0 ? undefined : instruction
   }

@@ -3,63 +3,79 @@ import { type Sentence, sourcesOf } from '../../transcript'
 import { JOINERS } from '../speech/clause'
 import { settingsIn } from '../speech/quantities'
 import { has, is, sentencesOf, skip, type Term, textOf } from '../speech/term'
-import { foodsOf, type Instruction } from './instructions'
+import { type Instruction, KITCHEN_THINGS } from './instruction'
 
-const MOST_TERMS = 26
+const MOST_TERMS = 20
 const MOST_INSTRUCTIONS = 3
-const SHORT = 6
+const SHORT = 5
 
 export type Step = { line: Line; instructions: Instruction[]; words: Term[]; sentences: Sentence[] }
 
-function joinersOf({ clauses: [{ terms }] }: Instruction): Term[] {
-  return terms.slice(0, skip(terms, 0, ...JOINERS))
+/** Instructions that were said in one breath, and stay one sentence. */
+type Chain = Instruction[]
+
+const wordsOf = (chain: Chain): Term[] => chain.flatMap(({ words }) => words)
+
+const joinersOf = ({ clauses: [{ terms }] }: Instruction): Term[] =>
+  terms.slice(0, skip(terms, 0, ...JOINERS))
+
+function continues(chain: Chain, next: Instruction): boolean {
+  const last = chain.at(-1)
+  const joiners = joinersOf(next)
+  const length = wordsOf(chain).length
+  const isJoined =
+    has(joiners, 'and', 'comma') && last?.clauses.at(-1)?.utterance === next.clauses[0].utterance
+  const movesOn =
+    has(joiners, 'opener') ||
+    (has(joiners, 'then') && length > SHORT) ||
+    is(next.words[0], 'condition')
+  const fits =
+    chain.length < MOST_INSTRUCTIONS &&
+    (length + next.words.length <= MOST_TERMS || length <= SHORT)
+  return isJoined && fits && !movesOn && last?.verb !== undefined && next.verb !== undefined
 }
 
-const wereSaidTogether = (a: Instruction, b: Instruction): boolean =>
-  a.clauses.at(-1)?.utterance === b.clauses[0].utterance
-
-function belongsTo(step: readonly Instruction[], next: Instruction): boolean {
-  const last = step.at(-1)
-  const length = step.flatMap(({ words }) => words).length
-  if (!last || step.length >= MOST_INSTRUCTIONS || length + next.words.length > MOST_TERMS)
-    return false
-  const isSlight =
-    next.words.length <= SHORT && foodsOf(next).length === 0 && settingsIn(next.words).length === 0
-  const movesOn = has(joinersOf(next), 'then', 'opener') || joinersOf(next).length === 0
-  return isSlight || (wereSaidTogether(last, next) && (!movesOn || length <= SHORT))
+/** "Mix well" is no step of its own. */
+function isSlight(chain: Chain): boolean {
+  const words = wordsOf(chain)
+  return (
+    words.length <= SHORT &&
+    !has(words, ...KITCHEN_THINGS, 'until') &&
+    settingsIn(words).length === 0
+  )
 }
 
-/** Instructions that were said in one breath stay one sentence, with the cook's own "and". */
-function write(instructions: readonly Instruction[], lang: Lang): string {
-  const pieces = instructions.map((instruction, place) => {
+function runsOf<Item>(
+  items: readonly Item[],
+  goesOn: (run: Item[], next: Item) => boolean
+): Item[][] {
+  const runs: Item[][] = []
+  for (const item of items) {
+    const run = runs.at(-1)
+    if (run && goesOn(run, item)) run.push(item)
+    else runs.push([item])
+  }
+  return runs
+}
+
+function toSentence(chain: Chain, lang: Lang): string {
+  const pieces = chain.map((instruction, place) => {
     const text = textOf(instruction.words)
-    const previous = instructions[place - 1]
-    if (!previous) return capitalise(text, lang)
-    const joiners = joinersOf(instruction)
-    const and = joiners.find((term) => is(term, 'and'))
-    const runsOn =
-      wereSaidTogether(previous, instruction) &&
-      previous.verb &&
-      instruction.verb &&
-      has(joiners, 'and', 'comma') &&
-      !has(joiners, 'opener')
-    if (!runsOn) return `. ${capitalise(text, lang)}`
-    return and ? ` ${and.text} ${text}` : `, ${text}`
+    if (place === 0) return capitalise(text, lang)
+    const and = joinersOf(instruction).find((term) => is(term, 'and'))
+    return and && place === chain.length - 1 ? ` ${and.text} ${text}` : `, ${text}`
   })
   return `${pieces.join('')}.`
 }
 
 export function toSteps(instructions: readonly Instruction[], lang: Lang): Step[] {
-  const groups: Instruction[][] = []
-  for (const instruction of instructions) {
-    const last = groups.at(-1)
-    if (last && belongsTo(last, instruction)) last.push(instruction)
-    else groups.push([instruction])
-  }
-  return groups.map((group, place) => {
-    const words = group.flatMap((instruction) => instruction.words)
+  const chains = runsOf(instructions, continues)
+  const steps = runsOf(chains, (step, next) => step.length < MOST_INSTRUCTIONS && isSlight(next))
+  return steps.map((step, place) => {
+    const words = wordsOf(step.flat())
     const sentences = sentencesOf(words)
-    const line = { id: `step-${place}`, text: write(group, lang), sources: sourcesOf(sentences) }
-    return { line, instructions: group, words, sentences }
+    const text = step.map((chain) => toSentence(chain, lang)).join(' ')
+    const line = { id: `step-${place}`, text, sources: sourcesOf(sentences) }
+    return { line, instructions: step.flat(), words, sentences }
   })
 }

@@ -36,7 +36,7 @@ const cues: Cues = {
     `(${COUNT}) (?:Personen|Portionen|Leute)`,
     `reicht für ${ABOUT}(${COUNT})(?! Tage)`,
   ]),
-  makes: phrasePattern([`(?:ergibt|das gibt) ${ABOUT}(${COUNT} \\p{L}+)`]),
+  makes: phrasePattern([`(?:ergibt|das gibt) ${ABOUT}(${COUNT})`]),
 }
 
 export const de: RecipeLanguage = {

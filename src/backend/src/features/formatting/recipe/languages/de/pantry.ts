@@ -41,6 +41,8 @@ export const pantry: Pantry = {
   state: `frisch, gefroren, roh, gekocht, heiß, warm, lauwarm, kalt, kochend, weich, flüssig, geschmolzen,
     zerlassen, reif, gehackt, geschnitten, gewürfelt, gerieben, gepresst, geschält, geröstet, gesiebt,
     geschlagen, entsteint, altbacken`,
+  generic: 'Gemüse, Kräuter, Fleisch',
+  unsure: 'Stärke, Fond',
   staple: 'Salz, Pfeffer, Wasser, Öl',
   potent: 'Salz, Pfeffer, Backpulver, Natron, Hefe, Zimt, Muskat, Kümmel, Safran, Vanille',
   dish: `Suppe, Eintopf, Salat, Kuchen, Torte, Strudel, Auflauf, Gratin, Gulasch, Ragout, Frikassee,

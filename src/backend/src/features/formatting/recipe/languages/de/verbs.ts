@@ -6,6 +6,7 @@ import type { Conjugated, RecipeLanguage, Verbs } from '../types'
 export const verbs: Verbs = {
   adds: `geben, fügen, gießen, schütten, streuen, bestreuen, träufeln, beträufeln, würzen, salzen, pfeffern,
     rühren, verrühren, mischen, vermischen, vermengen, heben, löschen, tun, kommen`,
+  mixes: 'mischen, vermischen, verrühren',
   heats: `kochen, köcheln, braten, dünsten, schmoren, schwitzen, rösten, frittieren, garen, dämpfen, grillen,
     blanchieren, erhitzen, erwärmen, schmelzen, zerlassen, reduzieren, karamellisieren, bräunen`,
   bakes: 'backen, überbacken',

@@ -40,8 +40,8 @@ const MEAT_AND_FISH = `bacon, beef, brisket, chicken/hen, chorizo, duck, goat, g
   shrimp, snapper, swordfish, tilapia, trout, tuna, bonito, snail, foie gras, tofu/bean curd, tempeh,
   seitan`
 
-const DAIRY = `butter, buttermilk, cheese, cream, crème fraîche, curd, egg, egg yolk/yolk,
-  egg white/whites, ghee, ice-cream, kefir, labneh, lard, margarine, milk, paneer, shortening, suet,
+const DAIRY = `butter, buttermilk, cheese, cream, crème fraîche, curd, egg, yolk egg/egg yolk/yolk,
+  white egg/egg white/whites, ghee, ice-cream, kefir, labneh, lard, margarine, milk, paneer, shortening, suet,
   dripping, yogurt/yoghurt, half-and-half,
   ${each('# cream', 'sour, heavy, double, single, whipping, heavy whipping, clotted')},
   ${each('# milk', 'condensed, sweetened condensed, evaporated, coconut, almond, oat, soy, skim')},
@@ -54,7 +54,7 @@ const DAIRY = `butter, buttermilk, cheese, cream, crème fraîche, curd, egg, eg
   )}`
 
 const GRAINS_AND_PULSES = `flour, barley, bran, bread, breadcrumb/bread crumb, panko, baguette, brioche,
-  bun, ciabatta, cracker, crouton, bagel, english muffin, pita/pita bread/pitta, tortilla, sourdough,
+  bun, ciabatta, cracker, crouton, bagel, english muffin, pita bread/pita/pitta, tortilla, sourdough,
   buckwheat, bulgur, cornmeal, cornflake, cornstarch/corn starch/cornflour, couscous, farro, grits,
   masa/masa harina, matzo, millet, oats/oatmeal, polenta, quinoa, rice, semolina/rava/sooji, starch,
   tapioca, arrowroot, wheat, besan, atta, maida, pasta, noodle, macaroni, spaghetti, penne, linguine,
@@ -76,7 +76,7 @@ const GRAINS_AND_PULSES = `flour, barley, bran, bread, breadcrumb/bread crumb, p
 const HERBS_AND_SPICES = `salt, pepper, peppercorn, ajwain, allspice, anise/aniseed, star anise,
   asafoetida/hing, baharat, basil, bay leaf/bay, berbere, caraway, cardamom, cayenne/cayenne pepper,
   chervil, chive, cilantro, cinnamon, clove, coriander, cumin/jeera, curry leaf, curry powder,
-  curry paste, dill, fenugreek/methi, five spice, herb, herbes de provence, juniper berry, lavender,
+  curry paste, ginger garlic paste, dill, fenugreek/methi, five spice, herb, herbes de provence, juniper berry, lavender,
   lime-leaf/kaffir lime leaf, mace, marjoram, masala, garam masala, chaat masala/chat masala, mint,
   mixed spice, MSG, nigella, nutmeg, oregano, paprika, parsley, ras el hanout, rosemary, saffron, sage,
   sumac, tarragon, thyme, turmeric/haldi, vanilla, za'atar, bouquet garni, old bay, gochugaru, achiote,
@@ -84,7 +84,7 @@ const HERBS_AND_SPICES = `salt, pepper, peppercorn, ajwain, allspice, anise/anis
   ${each('# salt', 'sea, kosher, table, celery, garlic, rock, seasoned')},
   ${each('# seasoning', 'Italian, Cajun, Creole, taco, poultry, jerk')}`
 
-const STORE_CUPBOARD = `water, ice/ice cube, oil, cooking spray, vinegar, balsamic vinegar/balsamic,
+const STORE_CUPBOARD = `water/ice water, ice/ice cube, oil, cooking spray, vinegar, balsamic vinegar/balsamic,
   stock, broth, bouillon, stock-cube/bouillon cube, dashi, sugar, honey, jaggery, molasses, treacle,
   syrup, agave, stevia, sweetener, jam, jelly, marmalade, chocolate, cocoa/cacao, caramel, marzipan,
   marshmallow, sprinkles, dulce de leche, Nutella, peanut-butter, almond-butter, applesauce, yeast,

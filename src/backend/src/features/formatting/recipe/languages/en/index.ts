@@ -10,12 +10,11 @@ const ABOUT = '(?:(?:about|around|roughly|maybe|like|up to|a good|you|a family o
 const OPTIONS = [
   'instead',
   'substitute',
-  'optional(?:ly)?',
+  'is optional|optionally',
   'alternatively',
-  'some people',
-  '(?:can|could) (?:also|always|even|use|swap|skip|buy)',
+  '(?:some|many|lot of|other) (?:people|folks|cooks)',
+  '(?:can|could) (?:also|always|even|use|swap|skip)',
   'or you (?:can|could)',
-  'you could',
   "if you (?:don't have|do not have|haven't got|can't (?:find|get)|prefer)",
   'works? (?:too|as well|just as well|fine|really well)',
   '(?:is|are) (?:fine|best)',
@@ -40,7 +39,7 @@ const cues: Cues = {
     "you(?:'ll)? know (?:it's|they're|when)",
     '(?:it|they) should (?:still )?(?:look|feel|sound|smell|wobble|come|spring|fall)',
   ]),
-  warning: phrasePattern(['over\\p{L}+|skip|rush|crowd|open|touch|peek']),
+  warning: phrasePattern(['over\\p{L}+|skip|rush|crowd|open|touch|peek|too (?:much|long|hot)']),
   recall: phrasePattern(['said|say']),
   chatter: phrasePattern([
     'subscribe|channel|videos?|website|blog|comments?|dot com|camera|recording|cookbook',
@@ -68,7 +67,7 @@ const cues: Cues = {
     `for ${ABOUT}(${COUNT}) (?:\\w+ )?(?:people|persons|of us|adults|guests)`,
   ]),
   makes: phrasePattern([
-    `(?:makes|(?:will|should|'ll) (?:make|get)|yields?|gives you|you get) ${ABOUT}(${COUNT} (?:dozen |small |little |big |large )?\\p{L}+)`,
+    `(?:makes|(?:will|should|'ll) (?:make|get)|yields?|gives you|you get) ${ABOUT}(${COUNT})`,
   ]),
 }
 
@@ -105,6 +104,8 @@ export const en: RecipeLanguage = {
     'need the dough on': 'knead the dough on',
     'need the dough until': 'knead the dough until',
     'and need it': 'and knead it',
+    'for like': 'for about',
+    "'em": 'them',
     'in goes': 'add',
     'in go the': 'add the',
     'now in with': 'now add',

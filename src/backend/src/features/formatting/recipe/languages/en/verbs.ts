@@ -4,6 +4,7 @@ import type { RecipeLanguage, Verbs } from '../types'
 export const verbs: Verbs = {
   adds: `add, pour, sprinkle, scatter, drizzle, season, dump, tip, toss, stir, mix, combine, fold, whisk,
     incorporate, crumble, ladle, spoon, dust, dot, top, put, throw, chuck, drop, pop, place`,
+  mixes: 'mix, combine, stir, whisk, beat, blend, sift, cream',
   heats: `cook, boil, parboil, simmer, fry, stir-fry, deep-fry, pan-fry, sauté, sear, brown, braise,
     stew, steam, poach, blanch, grill, broil, toast, char, caramelise, caramelize, sweat, soften,
     heat, reheat, warm, melt, reduce, scald, scramble, microwave, bubble, wilt, thicken, render`,
@@ -23,15 +24,16 @@ export const verbs: Verbs = {
     sterilise, sterilize, nestle, submerge, smooth`,
   serves: 'serve, garnish, decorate, eat',
   general: `put, throw, chuck, drop, pop, place, stick, shove, slide, set, let, leave, allow, keep, turn,
-    switch, bring, give, finish, check, test, wait, push, pull, lift, move, work, apply, save, store,
+    switch, bring, give, finish, check, wait, push, pull, lift, move, work, apply, save, store,
     close, continue, sit, stand, eat, break, form, clean, process, increase, raise, return, pass, take,
     get, grab, use, do`,
-  fetches: 'take, get, grab, use, do',
+  fetches: 'take, get, grab, use, do, check',
   makes: 'make, create',
 }
 
+/** "Got" is left out, since it nearly always means "have". */
 const IRREGULAR = formTable(`put put put, cut cut cut, let let let, set set set, split split split,
-  spread spread spread, beat beat beaten, take took taken, give gave given, get got gotten,
+  spread spread spread, beat beat beaten, take took taken, give gave given, get gotten gotten,
   make made made, keep kept kept, leave left left, bring brought brought, throw threw thrown,
   break broke broken, shake shook shaken, tear tore torn, grind ground ground, freeze froze frozen,
   lay laid laid, stick stuck stuck, rise rose risen, sit sat sat, stand stood stood, eat ate eaten,

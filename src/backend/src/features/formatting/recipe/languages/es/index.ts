@@ -38,7 +38,7 @@ const cues: Cues = {
     `(${COUNT}) (?:personas|raciones|porciones|comensales)`,
     `(?:da|alcanza|rinde|sale) para ${ABOUT}(${COUNT})`,
   ]),
-  makes: phrasePattern([`(?:salen|rinde|saldrán) ${ABOUT}(${COUNT} \\p{L}+)`]),
+  makes: phrasePattern([`(?:salen|rinde|saldrán) ${ABOUT}(${COUNT})`]),
 }
 
 function plural(word: string): string {

@@ -43,6 +43,8 @@ export const pantry: Pantry = {
   state: `fresco, congelado, crudo, cocido, duro, caliente, tibio, templado, frío, hirviendo, blando,
     derretido, maduro, grande, mediano, pequeño, entero, picado, picadito, cortado, troceado, rallado,
     triturado, machacado, pelado, batido, tostado, asado, frito, escurrido, desmenuzado, laminado`,
+  generic: 'carne, marisco',
+  unsure: 'bonito, clara, mora, res, rape, lima',
   staple: 'sal, pimienta, agua, aceite, hielo',
   potent: 'sal, pimienta, levadura, bicarbonato, canela, comino, azafrán, pimentón, vainilla',
   dish: `sopa, crema, caldo, guiso, estofado, potaje, cocido, puchero, ensalada, ensaladilla, tortilla,

@@ -4,6 +4,7 @@ import type { RecipeLanguage, Verbs } from '../types'
 export const verbs: Verbs = {
   adds: `añadir, agregar, echar, incorporar, verter, espolvorear, rociar, regar, sazonar, salar,
     salpimentar, condimentar, aliñar, mezclar, integrar, poner, meter, colocar`,
+  mixes: 'mezclar, batir',
   heats: `cocer, cocinar, hervir, freír, sofreír, rehogar, pochar, saltear, dorar, sellar, tostar, guisar,
     estofar, calentar, derretir, fundir, reducir, cuajar, escaldar, espesar, caramelizar, acitronar`,
   bakes: 'hornear, asar, gratinar',

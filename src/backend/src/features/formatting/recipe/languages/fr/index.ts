@@ -35,9 +35,7 @@ const cues: Cues = {
   total: phrasePattern(['en tout|au total']),
   prep: phrasePattern(['de préparation']),
   serves: phrasePattern([`(${COUNT}) (?:personnes|portions|convives)`]),
-  makes: phrasePattern([
-    `(?:ça (?:te |vous )?(?:fait|donne)|obtient) (?:environ )?(${COUNT} \\p{L}+)`,
-  ]),
+  makes: phrasePattern([`(?:ça (?:te |vous )?(?:fait|donne)|obtient) (?:environ )?(${COUNT})`]),
 }
 
 const plural = (word: string): string => word + (/(au|eu|ou)$/.test(word) ? 'x' : 's')

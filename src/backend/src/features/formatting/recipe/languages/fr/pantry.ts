@@ -42,6 +42,8 @@ export const pantry: Pantry = {
   state: `frais, fraîche, surgelé, cru, cuit, dur, chaud, tiède, froid, bouillant, mou, ramolli, fondu, mûr,
     moyen, entier, entière, haché, coupé, émincé, ciselé, râpé, écrasé, concassé, pelé, épluché, battu,
     grillé, égoutté, dénoyauté, effilé, tamisé, rassis, en dés, en rondelles, en morceaux`,
+  generic: 'viande, volaille',
+  unsure: 'sole, blancs, jaunes, moules, colin',
   staple: 'sel, poivre, eau, huile, glaçon',
   potent: 'sel, poivre, levure, bicarbonate, cannelle, muscade, cumin, safran, vanille',
   dish: `soupe, potage, velouté, salade, gratin, gratin dauphinois, quiche, quiche lorraine, tarte,

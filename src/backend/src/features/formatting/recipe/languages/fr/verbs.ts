@@ -4,6 +4,7 @@ import type { RecipeLanguage, Verbs } from '../types'
 export const verbs: Verbs = {
   adds: `ajouter, rajouter, incorporer, verser, saupoudrer, parsemer, arroser, mouiller, assaisonner, saler,
     poivrer, sucrer, mélanger, mettre, remettre, déposer, disposer, plonger, jeter`,
+  mixes: 'mélanger, fouetter',
   heats: `cuire, bouillir, frémir, mijoter, frire, revenir, rissoler, sauter, saisir, dorer, griller, suer,
     braiser, pocher, blanchir, chauffer, réchauffer, fondre, réduire, épaissir, caraméliser, flamber`,
   bakes: 'enfourner, rôtir, gratiner',

@@ -1,0 +1,69 @@
+import { has, is, termsBefore } from '../speech/term'
+import { COOKING_VERBS, type Instruction } from '../steps/instruction'
+import { type Heard, isListOfFoods, type Telling } from '../telling'
+import { groupsOf } from './groups'
+import type { Mention } from './mentions'
+
+/** A mention of a food that goes into the dish. */
+export type Use = Mention & {
+  /** `named` outside the steps, where an amount is a total that the steps draw on. */
+  role: 'named' | 'handled' | 'added'
+  group?: string
+}
+
+const FOODS_IN_A_LIST = 3
+/** Clauses before the first instruction and after the last that still count as cooking. */
+const MARGIN = 2
+
+/** "You need flour and eggs", but not "he used to have his with cheddar". */
+function namesSupplies({ terms, mentions: [first] }: Heard): boolean {
+  const start = terms.findIndex((term) => term === first?.phrase[0])
+  return has(termsBefore(terms, start, 2), 'supply', 'fetches') && !is(terms[start - 1], 'with')
+}
+
+/** Outside the steps, a food counts if it is measured, listed, or named in the midst of cooking. */
+function isNeeded(mention: Mention, clause: Heard, isWhileCooking: boolean): boolean {
+  if (clause.isQuestion) return mention.isAnswered === true
+  if (clause.isOption) return false
+  if (mention.isInTitle) return true
+  if (mention.amount || has(mention.note, 'toTaste') || isListOfFoods(clause)) return true
+  if (clause.isChatter) return false
+  if (namesSupplies(clause)) return true
+  const isHandled = clause.terms.some(
+    (term) => is(term, ...COOKING_VERBS, 'number') && !is(term, 'food', 'nounish', 'state')
+  )
+  const isOnlyForCooking = has(mention.terms, 'staple', 'potent') || mention.words.length > 1
+  return (
+    isWhileCooking && (isHandled || isOnlyForCooking || clause.mentions.length >= FOODS_IN_A_LIST)
+  )
+}
+
+/** "The meat" and "the herbs" mostly stand for foods that have their own names. */
+export const standsForOthers = ({ terms, amount }: Mention): boolean =>
+  terms.every((term) => is(term, 'generic', 'shape')) && !amount?.unit
+
+export function findUses(telling: Telling, instructions: readonly Instruction[]): Use[] {
+  const { heard } = telling
+  const groups = groupsOf(heard, telling.language)
+  const instructionOf = new Map(
+    instructions.flatMap((each) => each.clauses.map((clause) => [clause, each]))
+  )
+  const first = heard.findIndex((clause) => instructionOf.has(clause))
+  const last = heard.findLastIndex((clause) => instructionOf.has(clause))
+
+  return heard.flatMap((clause, place) => {
+    const instruction = instructionOf.get(clause)
+    const inStep = is(instruction?.verb, 'adds') ? 'added' : 'handled'
+    return clause.mentions
+      .filter((mention) => mention.stance === 'plain' && !standsForOthers(mention))
+      .filter(
+        (mention) =>
+          instruction || isNeeded(mention, clause, place > first - MARGIN && place < last + MARGIN)
+      )
+      .map((mention) => ({
+        ...mention,
+        role: instruction ? inStep : 'named',
+        group: groups[place],
+      }))
+  })
+}

@@ -1,0 +1,46 @@
+import { commaAfter, tidy } from '../speech/clause'
+import { is, type Role, type Term } from '../speech/term'
+import type { Heard } from '../telling'
+import { COOKING_VERBS, KITCHEN_THINGS } from './instruction'
+
+const USEFUL: Role[] = [
+  ...KITCHEN_THINGS,
+  ...COOKING_VERBS,
+  ...(['number', 'measure', 'span', 'until', 'manner', 'state', 'sort', 'part', 'form'] as const),
+  ...(['negation', 'toTaste', 'vague', 'dish', 'condition'] as const),
+]
+
+/** Cuts a tail that says nothing of the cooking: "…in olive oil, your dad's just come in". */
+function withoutChatter(words: Term[]): Term[] {
+  const lastUseful = words.findLastIndex((term) => is(term, ...USEFUL) || term.unit)
+  const tail = words.findIndex((term, index) => {
+    // "And the amchur" may be a food that we do not know.
+    const mayEndList = is(term, 'and') && words.length - index <= 3
+    const opensClause = is(term, 'determiner') && is(words[index - 1], 'food')
+    return index > lastUseful && !mayEndList && (is(term, 'comma', 'and') || opensClause)
+  })
+  return tail > 0 ? tidy(words.slice(0, tail)) : words
+}
+
+/** Puts commas between the foods of a list that the recogniser wrote without any. */
+function withListCommas(words: Term[], { mentions }: Heard): Term[] {
+  const starts = new Set(mentions.map(({ phrase }) => phrase[0]))
+  const ends = new Set(mentions.map(({ phrase, note }) => note.at(-1) ?? phrase.at(-1)))
+  return words.flatMap((term, index) =>
+    ends.has(term) && starts.has(words[index + 1]) ? commaAfter([term]) : term
+  )
+}
+
+/** The steps are numbered, so "first" would only mislead. */
+function withoutFirst(words: Term[]): Term[] {
+  return words.filter(
+    (term, index) =>
+      !(is(term, 'first') && is(term, 'manner')) ||
+      (is(words[index - 1], 'determiner') && !is(words[index - 1], 'pronoun'))
+  )
+}
+
+/** The cook's words for one instruction, made fit to print. */
+export function polish(words: Term[], clause: Heard): Term[] {
+  return withoutFirst(withoutChatter(withListCommas(words, clause)))
+}
