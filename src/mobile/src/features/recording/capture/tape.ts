@@ -29,6 +29,8 @@ type Run = {
   file: RunFile | null
 }
 
+const bytesRead = ({ start, read }: Run): number => start.byteOffset + read.bytes
+
 /**
  * One note's audio on the phone: it follows each run's growing file, and cuts it into chunks.
  * Memory moves on only once the database has, so any call that fails can be made again.
@@ -85,9 +87,11 @@ export class Tape {
     const { run } = this
     if (!run) return false
     run.file ??= await RunFile.open(this.account.services.files, this.pathOf(run))
-    let hasGrown = false
-    while (run.file && (await this.readOn(run, run.file))) hasGrown = true
-    return hasGrown
+    if (!run.file) return false
+    const before = bytesRead(run)
+    let hasMore = true
+    while (hasMore) hasMore = await this.readOn(run, run.file)
+    return bytesRead(run) > before
   }
 
   /** Leaves out what the file gains from here on. */
@@ -134,6 +138,7 @@ export class Tape {
     return `${this.account.noteFolder(this.noteId)}/${run.start.file}`
   }
 
+  /** Gives whether there may be more than what has been written during the read. */
   private async readOn(run: Run, file: RunFile): Promise<boolean> {
     const { chunkSamples, sampleRate, liveFormat, measure } = file.framing
     if (run.read.samples >= chunkSamples) await this.cut({ ...run.start, gap: null })
@@ -142,7 +147,7 @@ export class Tape {
     const { start, read } = run
     const { position, noteId } = this
     const roomSamples = Math.ceil(((MOST_SAMPLES - position) * sampleRate) / SAMPLE_RATE)
-    const bytes = await file.read(start.byteOffset + read.bytes, READ_BYTES)
+    const bytes = await file.read(bytesRead(run), READ_BYTES)
     const whole = measure(bytes, Math.min(chunkSamples - read.samples, roomSamples))
     if (whole.samples === 0) return false
 
@@ -152,7 +157,7 @@ export class Tape {
       const audio = bytes.subarray(0, whole.bytes)
       this.onPiece?.({ noteId, format: liveFormat, position, end: this.position, gap, audio })
     }
-    return true
+    return bytes.length === READ_BYTES || run.read.samples >= chunkSamples
   }
 
   /** Ends the chunk being filled, and says what is to become of the audio after it. */

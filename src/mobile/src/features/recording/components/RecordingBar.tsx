@@ -60,7 +60,7 @@ function Bar({ recorder, onOpen }: Props & { recorder: Recorder }): ReactNode {
     )
   }
   return (
-    <Touchable aria-label={t('recording.barLabel', { state })} onPress={onOpen} style={style}>
+    <Touchable accessibilityHint={t('recording.barHint')} onPress={onOpen} style={style}>
       {summary}
       <Icon icon={ChevronRight} size={20} tone={ink} directional />
     </Touchable>

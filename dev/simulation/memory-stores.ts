@@ -1,0 +1,43 @@
+import initSqlJs, { type Database } from 'sql.js'
+import type { Databases, KeyValueStore, SqlConnection, SqlValue } from '@/services/storage'
+import type { MemoryFiles } from './memory-files'
+
+export function createMemoryStore(): KeyValueStore {
+  const values = new Map<string, string>()
+  return {
+    get: async (key) => values.get(key) ?? null,
+    set: async (key, value) => void values.set(key, value),
+    remove: async (key) => void values.delete(key),
+  }
+}
+
+/** SQLite databases that outlive the app, and take no writes while the disk is full. */
+export class MemoryDatabases implements Databases {
+  private readonly databases = new Map<string, Database>()
+
+  constructor(private readonly disk: MemoryFiles) {}
+
+  get names(): string[] {
+    return [...this.databases.keys()]
+  }
+
+  async open(name: string): Promise<SqlConnection> {
+    const sqlite = await initSqlJs()
+    const database = this.databases.get(name) ?? new sqlite.Database()
+    this.databases.set(name, database)
+    // Undoes the transaction that a killed app left open, and is harmless where there is none.
+    database.run('savepoint reopening; rollback')
+    return {
+      query: async (sql, params) => {
+        if (this.disk.free === 0 && sql === 'commit') throw new Error('database or disk is full')
+        return (database.exec(sql, params)[0]?.values ?? []) as SqlValue[][]
+      },
+      close: async () => {},
+    }
+  }
+
+  async remove(name: string): Promise<void> {
+    this.databases.get(name)?.close()
+    this.databases.delete(name)
+  }
+}

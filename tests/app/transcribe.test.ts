@@ -1,0 +1,219 @@
+import { EntitlementsService } from '@hearleaf/backend/src/features/entitlements/entitlements.service'
+import { expect, test } from 'vitest'
+import { cannedSentence } from '../../dev/server/canned/speech'
+import { expectAccessible, openPage, openPhone, screenshot } from '../support/app'
+import { finalLines, newestNote, say, startRecording, tapRecord } from '../support/recording'
+import { serverForFile } from '../support/server'
+
+const server = await serverForFile()
+
+async function signedIn() {
+  const account = await server.signUp()
+  return { account, phone: await openPhone(server, { account }) }
+}
+
+async function inspect(phone, name) {
+  await expectAccessible(phone.page)
+  await screenshot(phone.page, name)
+}
+
+const finalLine = (phone, n) => finalLines(phone).filter({ hasText: cannedSentence(n) })
+
+test('check 2: a call interrupts the recording, which resumes by itself after a gap marker', async () => {
+  const { account, phone } = await signedIn()
+  const state = async () => (await newestNote(account))?.state
+  await startRecording(phone, [0, 1])
+  await phone.heardAll()
+
+  await phone.set({ call: true })
+  await phone.text('A call has the microphone').waitFor()
+  await expect.poll(state).toBe('interrupted')
+  await inspect(phone, 'transcribe-call')
+
+  await say(phone, [2])
+  await phone.set({ call: false })
+  await expect.poll(state).toBe('recording')
+  await phone.text(/^Phone call · \d+ s not recorded$/).waitFor()
+  await finalLine(phone, 2).waitFor()
+  expect(await finalLines(phone).count()).toBe(3)
+  await inspect(phone, 'transcribe-gap')
+})
+
+test('check 7: Record waits for consent in a medical appointment, whose text has the draft banner', async () => {
+  const { account, phone } = await signedIn()
+  await say(phone, [0])
+  await phone.button('Transcribe').click()
+  await inspect(phone, 'transcribe-ready')
+  await phone.button('Type: Lecture').click()
+  await phone.text('Medical Appointment').click()
+  expect(await phone.button('Continue').isDisabled()).toBe(true)
+  await inspect(phone, 'consent')
+
+  await phone.button('Back').click()
+  expect(await phone.button('Record').isDisabled()).toBe(true)
+  await inspect(phone, 'transcribe-no-consent')
+  await phone.button('Review consent').click()
+  await phone.role('checkbox', 'All present agreed to recording').click()
+  await phone.button('Continue').click()
+  await tapRecord(phone)
+
+  await phone.text(cannedSentence(0)).waitFor()
+  await phone.text('DRAFT — clinician must verify; not medical advice').waitFor()
+  expect((await newestNote(account)).consent.text).toContain('All present agreed to recording')
+})
+
+test('check 8: a laptop follows new segments within 3 s, and sees the session end', async () => {
+  const { phone } = await signedIn()
+  await startRecording(phone, [0])
+  await phone.button('Connect Laptop').click()
+  await phone.button('Copy link').click()
+  await phone.text('Copied').waitFor()
+  const laptop = await openPage()
+  await laptop.goto((await phone.outputs('copied'))[0].text)
+  await laptop.getByText(cannedSentence(0)).waitFor()
+  await phone.text('1 viewer').waitFor()
+  await inspect(phone, 'connect-laptop')
+
+  await phone.button('Back').click()
+  await phone.button('Connect Laptop, 1 viewer').waitFor()
+  await say(phone, [1])
+  await phone.text(cannedSentence(1)).waitFor()
+  await laptop.getByText(cannedSentence(1)).waitFor({ timeout: 3000 })
+  await inspect(phone, 'transcribe-shared')
+
+  await phone.button('Stop').click()
+  await laptop.getByText('Session ended').first().waitFor()
+})
+
+test('check 12: in airplane mode audio keeps saving, and the text catches up afterwards', async () => {
+  const { phone } = await signedIn()
+  await startRecording(phone, [0])
+  await finalLine(phone, 0).waitFor()
+
+  await phone.set({ airplane: true })
+  await phone.text('Saved on this phone. Text will follow.').waitFor()
+  const unheard = Array.from({ length: 30 }, (_, n) => n + 1)
+  await say(phone, unheard, { speed: 20 })
+  await phone.heardAll()
+  await phone.button('Pause').click()
+  await phone.text('Paused · saved on this phone').waitFor()
+  expect(await phone.page.getByRole('timer').textContent()).toMatch(/^[1-9]\d*:\d\d$/)
+  expect(await finalLines(phone).count()).toBe(1)
+  await inspect(phone, 'transcribe-offline')
+
+  await phone.set({ airplane: false })
+  await finalLine(phone, 30).waitFor()
+  await phone.text('Waiting for connection').waitFor({ state: 'hidden' })
+})
+
+test('a recording goes on behind other screens, and is recovered after a kill', async () => {
+  const { phone } = await signedIn()
+  await startRecording(phone, [0])
+  await finalLine(phone, 0).waitFor()
+  await phone.button('Back').click()
+  await inspect(phone, 'recording-bar')
+  await say(phone, [1])
+  await phone.heardAll()
+  await phone.button(/^Recording \d+:\d\d$/).click()
+  await finalLine(phone, 1).waitFor()
+  expect(await finalLines(phone).count()).toBe(2)
+
+  await phone.restart()
+  await phone.text('Recording recovered').waitFor()
+  await inspect(phone, 'recovered')
+  await phone.button('Dismiss').click()
+  await phone.text('Recording recovered').waitFor({ state: 'hidden' })
+})
+
+test('a denied microphone is explained, with a way to the settings', async () => {
+  const { phone } = await signedIn()
+  await phone.set({ microphoneDenied: true })
+  await phone.button('Transcribe').click()
+  await phone.button('Record').click()
+  await phone.button('Start recording').click()
+  await phone.button('Open settings').click()
+  expect(await phone.outputs('opened')).toHaveLength(1)
+  await inspect(phone, 'transcribe-denied')
+
+  await phone.set({ microphoneDenied: false })
+  await phone.button('Record').click()
+  await phone.text('Recording · saved on this phone').waitFor()
+})
+
+test('the last minutes bring a warning, and at zero the audio goes on behind a Plans prompt', async () => {
+  const { account, phone } = await signedIn()
+  await server.app.get(EntitlementsService).spend(account.user.id, 'listenMinutes', 29)
+  await startRecording(phone)
+  await phone.text(/^(1|No) listen minutes? left$/).waitFor()
+  await say(
+    phone,
+    Array.from({ length: 32 }, (_, n) => n),
+    { speed: 20 }
+  )
+  await phone.text('Listen minutes ran out').waitFor()
+  await phone.button('See plans').waitFor()
+  await phone.text('Recording · saved on this phone').waitFor()
+  await inspect(phone, 'transcribe-no-minutes')
+})
+
+test('in a meeting one tap marks a decision, and Clear and Delete work while recording', async () => {
+  const { account, phone } = await signedIn()
+  await startRecording(phone, [0])
+  await phone.button('Type: Lecture').click()
+  await phone.text('Meeting').click()
+  await finalLine(phone, 0).waitFor()
+  await phone.button('Decision').click()
+  await expect
+    .poll(async () => (await newestNote(account)).marks)
+    .toMatchObject([{ kind: 'decision' }])
+  await inspect(phone, 'transcribe-meeting')
+
+  await phone.button('Clear').click()
+  await phone.role('dialog').getByRole('button', { name: 'Clear' }).click()
+  await phone.text('Text cleared').waitFor()
+  await say(phone, [1])
+  await finalLine(phone, 1).waitFor()
+  expect(await finalLines(phone).count()).toBe(1)
+
+  await phone.button('Delete').click()
+  await phone.role('dialog').getByRole('button', { name: 'Delete' }).click()
+  await phone.text('No notes yet').waitFor()
+  await expect.poll(() => newestNote(account)).toBeUndefined()
+})
+
+test('after 5,000 segments, one more redraws no old row and keeps the reader’s place', async () => {
+  const { account, phone } = await signedIn()
+  let socket
+  await phone.page.routeWebSocket(/socket$/, (opened) => (socket = opened).connectToServer())
+  await phone.restart()
+  await startRecording(phone, [0])
+  await finalLine(phone, 0).waitFor()
+  await phone.button('Pause').click()
+  const note = await newestNote(account)
+  function deliver(indexes) {
+    for (const index of indexes) {
+      const times = { startMs: index * 5000, endMs: index * 5000 + 4000 }
+      const words = { kind: 'speech', text: `Line ${index}`, translated: null, final: true }
+      const segment = { id: String(index), noteId: note.id, index, ...times, ...words }
+      socket.send(JSON.stringify({ kind: 'segment', revision: 0, segment }))
+    }
+    socket.send(JSON.stringify({ kind: 'progress', noteId: note.id, note }))
+  }
+  deliver(Array.from({ length: 4999 }, (_, n) => n + 1))
+  await phone.text('Line 4999').hover()
+  await phone.page.mouse.wheel(0, -150)
+  await phone.button('Jump to latest').waitFor()
+
+  // React hands an element new props each time that it draws it.
+  const row = await phone.text('Line 4994').elementHandle()
+  const look = (element) => {
+    const props = element[Object.keys(element).find((key) => key.startsWith('__reactProps'))]
+    element.firstProps ??= props
+    return { top: element.getBoundingClientRect().top, wasRedrawn: props !== element.firstProps }
+  }
+  const before = await row.evaluate(look)
+  deliver([5000])
+  await phone.page.getByText('Line 5000').waitFor({ state: 'attached' })
+  expect(await row.evaluate(look)).toEqual(before)
+  await inspect(phone, 'transcribe-long')
+})

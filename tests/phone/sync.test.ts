@@ -1,0 +1,104 @@
+import { expect, test } from 'vitest'
+import { segmentsOnPhone, untilSettled } from '../../bench/simulation/audit'
+import { SENTENCE_MS } from '../../bench/simulation/lecture'
+import { cannedSentence } from '../../dev/server/canned/speech'
+import { phoneFor, transcriptOf } from '../support/phone'
+import { serverForFile } from '../support/server'
+
+const server = await serverForFile()
+
+async function phoneWithNote() {
+  const account = await server.signUp()
+  const phone = await phoneFor(server, account)
+  const noteId = await phone.record()
+  await phone.pass(3 * SENTENCE_MS)
+  await phone.account.recorder.stop()
+  await untilSettled(phone)
+  return { account, phone, noteId }
+}
+
+test('live audio brings a draft, and then its final text, before any chunk is cut', async () => {
+  const phone = await phoneFor(server, await server.signUp(), 'android')
+  const noteId = await phone.record()
+  await phone.until(() => transcriptOf(phone, noteId)?.note, 0)
+  await phone.pass(SENTENCE_MS)
+  await phone.until(() => transcriptOf(phone, noteId).drafts[0]?.text === cannedSentence(0), 0)
+  await phone.until(() => transcriptOf(phone, noteId).segments.length > 0, 0)
+  expect(transcriptOf(phone, noteId)).toMatchObject({
+    segments: [{ text: cannedSentence(0) }],
+    drafts: [],
+  })
+  expect(phone.account.notes.get(noteId).savedMs).toBe(0)
+})
+
+test('text still arrives where a network blocks sockets', async () => {
+  const phone = await phoneFor(server, await server.signUp())
+  phone.link.blocksSockets = true
+  phone.link.cutConnections()
+  const noteId = await phone.record()
+  await phone.pass(2 * SENTENCE_MS)
+  await phone.account.recorder.current.pause()
+  await phone.until(() => transcriptOf(phone, noteId).segments.length === 2)
+  expect(phone.account.socket.isOpen).toBe(false)
+})
+
+test('a second phone gets everything, and each follows what the other does', async () => {
+  const { account, phone, noteId } = await phoneWithNote()
+  const second = await phoneFor(server, account)
+  await second.until(() => second.account.notes.get(noteId))
+  await untilSettled(second)
+  expect(await segmentsOnPhone(second, noteId)).toEqual(await segmentsOnPhone(phone, noteId))
+
+  phone.setAirplaneMode(true)
+  await phone.account.editor.change(noteId, { docType: 'meeting' })
+  await second.account.editor.change(noteId, { title: 'Лекция 3/4: 熱力学' })
+  await second.account.editor.clear(noteId)
+  await untilSettled(second)
+  phone.setAirplaneMode(false)
+  await untilSettled(phone)
+  await second.until(() => second.account.notes.get(noteId).docType === 'meeting')
+  expect(phone.account.notes.get(noteId).title).toBe('Лекция 3/4: 熱力学')
+  expect(await segmentsOnPhone(phone, noteId)).toEqual([])
+
+  await phone.account.editor.transcribe(noteId, { scope: 'again' })
+  await second.until(async () => (await segmentsOnPhone(second, noteId)).length === 3)
+
+  await second.account.editor.delete(noteId)
+  await phone.until(() => phone.disk.paths.length === 0)
+  expect(phone.account.notes.get(noteId)).toBeUndefined()
+})
+
+test('a start with nothing new makes one request', async () => {
+  const { phone } = await phoneWithNote()
+  phone.process.die()
+  await phone.pass(0)
+  const requestsBefore = phone.link.requests.length
+  await phone.launch()
+  await phone.until(() => phone.link.requests.length > requestsBefore, 0)
+  await phone.pass(5000)
+  expect(phone.link.requests.slice(requestsBefore)).toEqual([
+    expect.stringMatching(/^GET \/sync\?since=\d+$/),
+  ])
+})
+
+test('a note deleted offline stays gone through a restart', async () => {
+  const { account, phone, noteId } = await phoneWithNote()
+  phone.setAirplaneMode(true)
+  await phone.account.editor.delete(noteId)
+  phone.process.die()
+  await account.patch(`/notes/${noteId}`, { title: 'Renamed meanwhile' })
+  await phone.launch()
+  const seen = []
+  phone.account.notes.store.subscribe((notes) => seen.push(...notes))
+  phone.setAirplaneMode(false)
+  await untilSettled(phone)
+  expect([seen, phone.disk.paths]).toEqual([[], []])
+  expect((await account.get(`/notes/${noteId}`)).status).toBe(404)
+})
+
+test('wiping an account removes its database and its audio', async () => {
+  const { account, phone } = await phoneWithNote()
+  await phone.accounts.core.session.signOut()
+  await phone.accounts.wipe(account.user.id)
+  expect([phone.databases.names, phone.disk.paths]).toEqual([[], []])
+})
