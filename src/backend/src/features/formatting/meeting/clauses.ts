@@ -23,6 +23,7 @@ export type Clause = {
 }
 
 const FEWEST_CLAUSE_WORDS = 3
+const OWN_MATTER: Cue[] = ['promise', 'future', 'request', 'plan', 'settled', 'instead']
 
 export class ClauseReader {
   private readonly people: People
@@ -62,15 +63,22 @@ export class ClauseReader {
   }
 
   private split(text: string): string[] {
-    const { clauseBreak, leadIn } = this.language.phrasing
-    const match = clauseBreak.exec(text)
+    const match = this.language.phrasing.clauseBreak.exec(text)
     if (!match) return [text]
-    const before = text.slice(0, match.index)
-    const [next = '', ...rest] = this.split(text.slice(match.index + match[0].length))
-    const said = before.replace(leadIn, '')
-    const standsAlone =
-      this.lexicon.words(said).length >= FEWEST_CLAUSE_WORDS && !this.cuesOf(said).has('condition')
-    return standsAlone ? [before, next, ...rest] : [before + match[0] + next, ...rest]
+    const first = text.slice(0, match.index)
+    const [second = '', ...rest] = this.split(text.slice(match.index + match[0].length))
+    return this.areSeparate(first, second)
+      ? [first, second, ...rest]
+      : [first + match[0] + second, ...rest]
+  }
+
+  /** In "I have the van, I'll take it" the first part only leads up to the promise. */
+  private areSeparate(first: string, second: string): boolean {
+    const said = first.replace(this.language.phrasing.leadIn, '')
+    const cues = this.cuesOf(said)
+    if (this.subjectOf(said).size === 0 || cues.has('condition')) return false
+    if (this.lexicon.words(said).length < FEWEST_CLAUSE_WORDS) return false
+    return !this.cuesOf(second).has('promise') || OWN_MATTER.some((cue) => cues.has(cue))
   }
 
   private read(text: string, sentence: Sentence, id: string): Clause {

@@ -1,6 +1,6 @@
+import type { Talk } from '../lecture/talk'
 import type { Lexicon } from '../text/lexicon'
 import { countBy, sumOf } from '../text/ranking'
-import type { Transcript } from '../transcript'
 import { ClauseReader, shared } from './clauses'
 import type { MeetingLanguage, Phrasing } from './languages/language'
 import { withMarks } from './marks'
@@ -18,8 +18,9 @@ export class Discussion {
   readonly phrasing: Phrasing
   private readonly reader: ClauseReader
   private readonly uses: Map<string, number>
+  private readonly nouns: Set<string>
 
-  constructor({ sentences, lexicon, marks }: Transcript, language: MeetingLanguage) {
+  constructor({ sentences, lexicon, marks, words }: Talk, language: MeetingLanguage) {
     this.lexicon = lexicon
     this.phrasing = language.phrasing
     this.reader = new ClauseReader(lexicon, language)
@@ -33,6 +34,8 @@ export class Discussion {
       clauses.flatMap(({ subject }) => [...subject]),
       (stem) => stem
     )
+    const nouns = words.flat().filter(({ role }) => role === 'noun')
+    this.nouns = new Set(nouns.map(({ stem }) => stem))
   }
 
   /** Up to `count` turns before one, the nearest first. */
@@ -40,15 +43,30 @@ export class Discussion {
     return this.turns.slice(Math.max(0, position - count), position).reverse()
   }
 
+  after({ position }: Turn, count: number): Turn[] {
+    return this.turns.slice(position + 1, position + 1 + count)
+  }
+
   subjectOf(text: string): Set<string> {
     return this.reader.subjectOf(text)
   }
 
+  /** The things that a text names. A day is not one. */
+  nounsIn(text: string): string[] {
+    const days = this.subjectOf(this.lexicon.calendarWords(text).join(' '))
+    return shared(this.subjectOf(text), this.nouns).filter((stem) => !days.has(stem))
+  }
+
+  /** In how many turns a stem comes up. */
+  usesOf(stem: string): number {
+    return this.uses.get(stem) ?? 1
+  }
+
   /** How many words two subjects share. A word that the whole meeting uses counts for little. */
   overlap(first: ReadonlySet<string>, second: ReadonlySet<string>): number {
-    const weightOf = (stem: string): number =>
-      Math.min(1, TURNS_PER_SUBJECT / (this.uses.get(stem) ?? 1))
-    return sumOf(shared(first, second).map(weightOf))
+    return sumOf(
+      shared(first, second).map((stem) => Math.min(1, TURNS_PER_SUBJECT / this.usesOf(stem)))
+    )
   }
 
   /** From 0 to 1: how much of `part` is in `whole`. */

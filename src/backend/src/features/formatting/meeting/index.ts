@@ -1,25 +1,42 @@
 import type { MeetingBody } from '@hearleaf/contracts'
 import type { DocumentType, Found } from '../document-type'
+import { readTalk } from '../lecture/talk'
 import type { Transcript } from '../transcript'
 import { Discussion } from './discussion'
+import { findItems } from './items/findings'
 import { MEETING_LANGUAGES } from './languages'
-import { findItems, listsOf } from './minutes'
+import { listsOf } from './minutes'
+import { overviewOf } from './overview'
+import { passagesFor } from './passages'
 
-const EMPTY: MeetingBody = {
-  kind: 'meeting',
-  summary: [],
-  decisions: [],
-  actions: [],
-  followUps: [],
-  suggestions: [],
+function leaveToModel(transcript: Transcript): Found<MeetingBody> {
+  return {
+    body: {
+      kind: 'meeting',
+      summary: [],
+      decisions: [],
+      actions: [],
+      followUps: [],
+      suggestions: [],
+    },
+    passages: passagesFor({ sure: [], doubtful: [], dropped: [] }, transcript),
+  }
 }
 
-function find(transcript: Transcript): Found<MeetingBody> {
-  const language = MEETING_LANGUAGES.get(transcript.lang)
-  if (!language) return { body: EMPTY, passages: [] }
-  const discussion = new Discussion(transcript, language)
-  const findings = findItems(discussion)
-  return { body: { ...EMPTY, ...listsOf(findings, transcript, language.deadlines) }, passages: [] }
-}
+export const meeting: DocumentType<MeetingBody> = {
+  languages: [...MEETING_LANGUAGES.keys()],
 
-export const meeting: DocumentType<MeetingBody> = { languages: [...MEETING_LANGUAGES.keys()], find }
+  find(transcript) {
+    const language = MEETING_LANGUAGES.get(transcript.lang)
+    if (!language) return leaveToModel(transcript)
+    const talk = readTalk(transcript)
+    const discussion = new Discussion(talk, language)
+    const findings = findItems(discussion)
+    const body: MeetingBody = {
+      kind: 'meeting',
+      ...overviewOf(findings, discussion, talk),
+      ...listsOf(findings, transcript, language.deadlines),
+    }
+    return { body, passages: passagesFor(findings, transcript) }
+  },
+}

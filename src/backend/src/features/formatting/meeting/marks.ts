@@ -32,7 +32,11 @@ export function withMarks(turns: readonly Turn[], marks: readonly Mark[]): Turn[
     )
     if (!meant) continue
     const keepsMove = moves.includes(meant.move) && KEPT_MOVES.includes(meant.move)
-    marked[meant.position] = { ...meant, marked: true, move: keepsMove ? meant.move : becomes }
+    marked[meant.position] = {
+      ...meant,
+      marked: `${kind}s`,
+      move: keepsMove ? meant.move : becomes,
+    }
   }
   return marked
 }

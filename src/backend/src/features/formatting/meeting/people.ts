@@ -60,8 +60,11 @@ export class People {
       lexicon.numbers(word).length > 0
     if (isOtherWord) return false
     const capitalTells = hasCapitals && !text.startsWith(name)
-    if (capitalTells) return true
-    return !lexicon.isStopword(word) && !(lexicon.lang === 'en' && isEverydayEnglish(word))
+    if (capitalTells || phrasing.alsoNames?.has(word)) return true
+    return (
+      !lexicon.isStopword(word) &&
+      !(lexicon.lang === 'en' && word.split('-').every(isEverydayEnglish))
+    )
   }
 
   private capitalised(text: string): string {

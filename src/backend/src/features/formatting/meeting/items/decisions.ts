@@ -1,25 +1,33 @@
 import type { Discussion } from '../discussion'
 import { decisionLine } from '../lines/decision-line'
-import { chanceOf } from '../moves/turn'
+import { chanceOf, type Turn } from '../moves/turn'
 import { either, type Item } from './item'
 import type { Motion } from './motion'
-import { MotionTracker } from './motions'
 
-function confidenceIn({ statements, turns }: Motion): number {
-  const stated = statements.map((turn) => chanceOf(turn, 'decide', 'amend'))
-  const raised = Math.max(...statements.map((turn) => chanceOf(turn, 'propose', 'decide', 'amend')))
-  const assent = either(turns.slice(1).map((turn) => chanceOf(turn, 'agree', 'decide', 'amend')))
-  return either([...stated, Math.sqrt(raised) * assent])
+/** What a "yeah" after a proposal is worth, where it was not taken for an assent. */
+const MURMUR = 0.2
+
+const raises = (turn: Turn): number =>
+  Math.max(chanceOf(turn, 'propose', 'decide', 'amend'), turn.cues.has('poll') ? 0.8 : 0)
+
+function confidenceIn({ statements, turns }: Motion, discussion: Discussion): number {
+  const stated = statements.map((turn) => chanceOf(turn, 'decide', 'amend', 'recap'))
+  const assents = turns.slice(1).map((turn) => chanceOf(turn, 'agree', 'accept', 'decide', 'amend'))
+  const replies = statements.flatMap((turn) => discussion.after(turn, 2))
+  const isMurmured = replies.some(
+    ({ leadInCues, core }) => !core && (leadInCues.has('yes') || leadInCues.has('okay'))
+  )
+  const assent = either([...assents, isMurmured ? MURMUR : 0])
+  return either([...stated, Math.sqrt(Math.max(...statements.map(raises))) * assent])
 }
 
-export function findDecisions(discussion: Discussion): Item[] {
-  const { motions } = new MotionTracker(discussion)
+export function decisionsAmong(motions: readonly Motion[], discussion: Discussion): Item[] {
   return motions
-    .filter(({ state }) => state === 'settled')
+    .filter(({ state }) => state === 'settled' || state === 'open')
     .flatMap((motion) => {
       const line = decisionLine(motion, discussion)
       if (!line) return []
       const support = [...motion.statements, ...motion.turns, ...line.support]
-      return { ...line, list: 'decisions', support, confidence: confidenceIn(motion) }
+      return { ...line, list: 'decisions', support, confidence: confidenceIn(motion, discussion) }
     })
 }

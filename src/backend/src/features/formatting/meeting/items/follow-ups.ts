@@ -1,30 +1,28 @@
 import { bestOf } from '../../text/ranking'
 import type { Discussion } from '../discussion'
 import { followUpLine } from '../lines/follow-up-line'
-import { chanceOf, distance, type Turn } from '../moves/turn'
-import { either, type Item } from './item'
+import { standsAlone } from '../lines/line'
+import { chanceOf, distance, subjectOfAll, type Turn } from '../moves/turn'
+import { either, type Item, turnsOf } from './item'
 
 /** A question, or a subject that was raised, with the turns that left it open. */
 type OpenPoint = { raised: Turn; replies: Turn[] }
 
 const REACH = 4
 
+const raises = (turn: Turn): number =>
+  chanceOf(turn, 'ask') + 0.7 * chanceOf(turn, 'propose', 'need') + (turn.asks ? 0.3 : 0.1)
+
 function raisedBefore(reply: Turn, discussion: Discussion): Turn {
   const earlier = discussion.before(reply, REACH)
-  const closed = earlier.findIndex(({ move }) =>
-    ['decide', 'accept', 'commit', 'defer', 'leaveOpen'].includes(move)
+  const closed = earlier.findIndex(
+    (turn) => chanceOf(turn, 'decide', 'accept', 'commit', 'defer', 'leaveOpen') > 0.6
   )
-  const candidates = earlier
-    .slice(0, closed < 0 ? REACH : closed)
-    .filter(({ subject }) => subject.size > 0)
-  const namesItself = reply.subject.size >= 2 && !discussion.phrasing.pointer.test(reply.core)
+  const candidates = earlier.slice(0, closed < 0 ? REACH : closed)
   const scoreOf = (turn: Turn): number => {
-    if (turn === reply) return namesItself ? 0.3 : 0
-    const raises =
-      chanceOf(turn, 'ask') + 0.7 * chanceOf(turn, 'propose', 'need') + (turn.asks ? 0.3 : 0.1)
-    return (
-      raises * Math.min(1, turn.subject.size / 2) * 0.85 ** (reply.position - turn.position - 1)
-    )
+    if (turn === reply) return standsAlone(reply.core, discussion) ? 0.25 : 0.01
+    const names = Math.min(1, (0.5 + turn.subject.size) / 2.5)
+    return raises(turn) * names * 0.85 ** (reply.position - turn.position - 1)
   }
   return bestOf([...candidates, reply], scoreOf) ?? reply
 }
@@ -35,22 +33,46 @@ function openPoints(discussion: Discussion): OpenPoint[] {
     if (turn.move !== 'leaveOpen' && turn.move !== 'defer') continue
     const raised = raisedBefore(turn, discussion)
     const latest = points.at(-1)
-    const isNew =
-      raised === turn
-        ? turn.subject.size >= 3 && !discussion.phrasing.pointer.test(turn.core)
-        : raised.move !== 'talk'
-    if (latest && !isNew && distance(latest.replies, turn) <= 1) latest.replies.push(turn)
+    const namesAnother =
+      standsAlone(turn.core, discussion) &&
+      discussion.overlap(turn.subject, latest?.raised.subject ?? new Set()) === 0
+    const isNew = raised === turn ? namesAnother : raised !== latest?.raised && raises(raised) > 0.5
+    if (latest && !isNew && distance(latest.replies, turn) <= 2) latest.replies.push(turn)
     else points.push({ raised, replies: [turn] })
   }
   return points
 }
 
+function confidenceIn({ raised, replies }: OpenPoint): number {
+  const saysSo = ({ cues }: Turn): boolean =>
+    cues.has('unknown') || cues.has('postpone') || cues.has('later')
+  const isOpen = either(
+    replies.map((turn) => chanceOf(turn, 'leaveOpen', 'defer') * (saysSo(turn) ? 1 : 0.85))
+  )
+  return raised === replies[0] ? isOpen : isOpen * Math.min(1, 0.6 + raises(raised))
+}
+
 export function findFollowUps(discussion: Discussion): Item[] {
-  return openPoints(discussion)
-    .filter(({ raised }) => raised.subject.size > 0)
-    .map(({ raised, replies }) => {
-      const line = followUpLine(raised, replies, discussion)
-      const confidence = either(replies.map((turn) => chanceOf(turn, 'leaveOpen', 'defer')))
-      return { ...line, list: 'followUps', support: [...replies, ...line.support], confidence }
-    })
+  return openPoints(discussion).map((point) => {
+    const line = followUpLine(point.raised, point.replies, discussion)
+    return {
+      ...line,
+      list: 'followUps',
+      support: [...point.replies, ...line.support],
+      confidence: confidenceIn(point),
+    }
+  })
+}
+
+/** A question that the meeting came back to and settled is no longer open. */
+export function withoutAnswered(items: readonly Item[], discussion: Discussion): Item[] {
+  const decisions = items.filter(({ list }) => list === 'decisions')
+  const isAnswered = ({ anchor }: Item): boolean => {
+    const asked = new Set(discussion.nounsIn(anchor.core))
+    const later = decisions.filter((decision) => decision.anchor.position > anchor.position)
+    return later.some(
+      (decision) => discussion.coverage(asked, subjectOfAll(turnsOf(decision))) > 0.7
+    )
+  }
+  return items.filter((item) => item.list !== 'followUps' || !isAnswered(item))
 }

@@ -16,6 +16,8 @@ export type Item = {
   dueIn?: Turn
 }
 
+export const turnsOf = ({ anchor, support }: Item): Turn[] => [anchor, ...support]
+
 /** The chance that at least one of several independent signs is right. */
 export const either = (chances: number[]): number =>
   1 - chances.reduce((none, chance) => none * (1 - chance), 1)

@@ -2,7 +2,7 @@ import type { Turn } from '../moves/turn'
 
 /** One course that the meeting considered, and what became of it. */
 export type Motion = {
-  state: 'open' | 'settled' | 'rejected' | 'reversed'
+  state: 'open' | 'settled' | 'rejected' | 'deferred' | 'reversed'
   /** All that was said to it, in order. */
   turns: Turn[]
   /** Those of its turns that say what it is. */

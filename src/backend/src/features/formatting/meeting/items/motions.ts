@@ -28,7 +28,10 @@ export class MotionTracker {
       case 'object':
       case 'withdraw':
         return this.object(turn)
+      case 'accept':
+        return turn.cues.has('promise') ? undefined : this.agree(turn)
       case 'defer':
+        return this.defer(turn)
       case 'leaveOpen':
       case 'request':
       case 'commit':
@@ -60,7 +63,16 @@ export class MotionTracker {
   }
 
   private propose(turn: Turn): void {
-    this.open(turn)
+    const rival = this.answeredBy(turn)
+    const [proposal] = rival?.state === 'open' ? rival.statements : []
+    const isArgument = proposal && chanceOf(turn, 'propose') < 0.65 * chanceOf(proposal, 'propose')
+    if (!isArgument) this.open(turn)
+  }
+
+  private defer(turn: Turn): void {
+    const motion = this.answeredBy(turn)
+    if (motion?.state === 'open') motion.state = 'deferred'
+    this.onTable = undefined
   }
 
   private decide(turn: Turn): void {
@@ -82,7 +94,6 @@ export class MotionTracker {
   private turnsDown(turn: Turn, { state, statements }: Motion): boolean {
     const { lexicon } = this.discussion
     return (
-      state !== 'settled' &&
       !turn.marked &&
       lexicon.isNegated(turn.core) &&
       !statements.some(({ core }) => lexicon.isNegated(core)) &&
@@ -95,7 +106,7 @@ export class MotionTracker {
   private closes(turn: Turn, { state, statements }: Motion): boolean {
     const concludes =
       turn.leadInCues.has('okay') || turn.leadInCues.has('so') || turn.cues.has('so')
-    if (state === 'open') return true
+    if (state === 'open') return concludes || chanceOf(turn, 'decide', 'amend') > 0.6
     const isStated = statements.some(({ move }) => move !== 'propose')
     return state === 'settled' && (turn.subject.size === 0 || (concludes && !isStated))
   }
@@ -113,13 +124,12 @@ export class MotionTracker {
 
   /** An assent shows that a remark just before it was meant as a proposal. */
   private implied(assent: Turn): Motion | undefined {
-    const remark = this.discussion
-      .before(assent, 2)
-      .find(
-        (turn) =>
-          ['talk', 'ask', 'need'].includes(turn.move) && chanceOf(turn, 'propose', 'decide') > 0.1
-      )
-    return remark && this.open(remark)
+    const mayPropose = (turn: Turn): boolean =>
+      ['talk', 'ask', 'need'].includes(turn.move) &&
+      turn.subject.size >= 2 &&
+      (turn.cues.has('poll') || chanceOf(turn, 'propose', 'decide') > 0.1)
+    const remark = assent.move === 'agree' && this.discussion.before(assent, 2).find(mayPropose)
+    return remark ? this.open(remark) : undefined
   }
 
   private object(turn: Turn): void {

@@ -1,50 +1,63 @@
 import type { Discussion } from '../discussion'
 import { chanceOf } from '../moves/turn'
-import { either, type Item } from './item'
+import { either, type Item, turnsOf } from './item'
+import { changesBetween } from './values'
 
 type Entry = { item: Item; subject: Set<string> }
 
-const SAME_SUBJECT = 0.65
+const SAME_SUBJECT = 0.7
+
+function differ(first: Item, second: Item, { lexicon }: Discussion): boolean {
+  const haveOwnOwners = first.owner && second.owner && first.owner !== second.owner
+  if (haveOwnOwners) return !second.anchor.cues.has('instead')
+  return changesBetween(first.text, second.text, lexicon).length > 0
+}
+
+/** "Ana does the notes", after Ana took on the release notes. */
+function isShorthand(later: Item, earlier: Item, discussion: Discussion): boolean {
+  const owner = discussion.subjectOf(later.owner ?? '')
+  const things = discussion.nounsIn(later.text).filter((noun) => !owner.has(noun))
+  const said = turnsOf(earlier)
+    .map(({ text }) => text.toLowerCase())
+    .join(' ')
+  return things.length === 1 && things.every((thing) => said.includes(thing))
+}
 
 function repeats(later: Entry, earlier: Entry, discussion: Discussion): boolean {
   const [first, second] = [earlier.item, later.item]
-  const inRecap = chanceOf(second.anchor, 'recap') > 0.15
-  if (first.list !== second.list && !inRecap) return false
-  if (
-    first.owner &&
-    second.owner &&
-    first.owner !== second.owner &&
-    !second.anchor.cues.has('instead')
-  )
-    return false
   const overlap = discussion.overlap(later.subject, earlier.subject)
-  if (
-    overlap >= 1 &&
-    (inRecap || (first.owner && first.owner === second.owner && later.subject.size <= 3))
-  )
+  if (first.owner && first.owner === second.owner && isShorthand(second, first, discussion))
     return true
-  const coverage = Math.max(
-    discussion.coverage(later.subject, earlier.subject),
-    discussion.coverage(earlier.subject, later.subject)
+  if (overlap === 0 || first.list !== second.list || differ(first, second, discussion)) return false
+  const inRecap = [second.anchor, ...discussion.before(second.anchor, 2)].some(
+    (turn) => chanceOf(turn, 'recap') > 0.15
   )
-  return coverage >= SAME_SUBJECT && overlap >= Math.min(1.5, later.subject.size)
+  const covered = discussion.coverage(later.subject, earlier.subject)
+  if (inRecap && covered >= 0.3) return true
+  const coverage = Math.max(covered, discussion.coverage(earlier.subject, later.subject))
+  return coverage >= SAME_SUBJECT && Math.min(later.subject.size, earlier.subject.size) >= 2
 }
 
-function absorb(item: Item, repeat: Item): void {
-  item.support.push(repeat.anchor, ...repeat.support)
-  item.confidence = either([item.confidence, repeat.confidence])
-  if (item.list !== 'actions') return
-  item.owner = repeat.owner ?? item.owner
-  item.dueIn = repeat.dueIn ?? item.dueIn
+/** The surer of the two lends its words. The later has the last word on who and when. */
+function merged(first: Item, second: Item): Item {
+  const [main, other] =
+    second.confidence > first.confidence + 0.2 ? [second, first] : [first, second]
+  return {
+    ...main,
+    support: [other.anchor, ...main.support, ...other.support],
+    confidence: either([first.confidence, second.confidence]),
+    owner: second.owner ?? first.owner,
+    dueIn: second.dueIn ?? first.dueIn,
+  }
 }
 
-/** Lists each thing once. What is said later, such as in a recap, adds to it. */
+/** Lists each thing once, in the order in which they came up. */
 export function withoutRepeats(items: readonly Item[], discussion: Discussion): Item[] {
   const entries: Entry[] = []
   for (const item of [...items].sort((a, b) => a.anchor.position - b.anchor.position)) {
     const entry = { item, subject: discussion.subjectOf(item.text) }
     const earlier = entries.findLast((other) => repeats(entry, other, discussion))
-    if (earlier) absorb(earlier.item, item)
+    if (earlier) earlier.item = merged(earlier.item, item)
     else entries.push(entry)
   }
   return entries.map(({ item }) => item)

@@ -38,6 +38,13 @@ export function overturnedBy(
     const recalled = Math.min(1, discussion.overlap(subjectOfAll(runUp), chosen))
     const said = statements.map(({ core }) => core).join(' ')
     const hasNewValue = changesBetween(said, turn.core, lexicon).length > 0
+    const givesUp =
+      dropped.size > 0 ||
+      turn.move === 'withdraw' ||
+      turn.cues.has('cancel') ||
+      turn.cues.has('instead')
+    const onlyRepeats = !hasNewValue && !givesUp && discussion.coverage(turn.subject, chosen) > 0.6
+    if (onlyRepeats && (lexicon.isNegated(said) || !lexicon.isNegated(turn.core))) return 0
     const isRestated = hasNewValue && discussion.coverage(chosen, turn.subject) >= 0.5
     const plainly =
       2 * discussion.coverage(dropped, chosen) * Math.min(1, named) + Number(isRestated)

@@ -1,5 +1,5 @@
 import type { Discussion } from '../discussion'
-import { distance, subjectOfAll, type Turn } from '../moves/turn'
+import { chanceOf, distance, subjectOfAll, type Turn } from '../moves/turn'
 
 /** One piece of work that came up, and who ended up with it. */
 export type Task = {
@@ -71,8 +71,11 @@ export class TaskTracker {
   }
 
   private request(turn: Turn): void {
+    if (chanceOf(turn, 'request') < 0.5 && !turn.addressed && turn.subject.size < 2) return
     const latest = this.latest(turn)
-    const isPassedOn = latest && latest.state !== 'taken' && this.refersTo(turn, latest)
+    const asksAnother = turn.addressed && (turn.subject.size <= 1 || turn.cues.has('instead'))
+    const isPassedOn =
+      latest && (latest.state !== 'taken' || asksAnother) && this.refersTo(turn, latest)
     const task = isPassedOn ? latest : this.open()
     task.owner = (turn.addressed ?? turn.doer)?.name ?? task.owner
     this.note(turn, task, 'asked')
@@ -108,9 +111,14 @@ export class TaskTracker {
     if (task && (task.state === 'asked' || backsOut)) this.note(turn, task, state)
   }
 
+  /** Where several people answered, thanks show which of them took it. */
   private credit(turn: Turn): void {
     const task = this.latest(turn, 1)
-    if (task?.state === 'taken') task.owner ??= turn.thanked?.name
-    if (task?.owner === turn.thanked?.name) task?.turns.push(turn)
+    if (task?.state !== 'taken') return
+    const answers =
+      task.turns.length - 1 - task.turns.findLastIndex(({ move }) => move === 'request')
+    if (task.owner && (answers < 2 || task.turns.some(({ doer }) => doer))) return
+    task.owner = turn.thanked?.name
+    task.turns.push(turn)
   }
 }

@@ -23,6 +23,7 @@ export type Cue =
   | 'suggest'
   | 'opinion'
   | 'hedge'
+  | 'filler'
   | 'reject'
   | 'drawback'
   | 'instead'
@@ -61,6 +62,10 @@ export type Phrasing = {
   clauseBreak: RegExp
   /** Opening words that put forward or announce what follows. */
   decisionFrame: RegExp
+  /** Opens the part of a sentence that draws its conclusion. */
+  conclusion: RegExp
+  /** The end of a sentence that names what it replaces. */
+  inPlaceOf: RegExp
   /** The words after which a task is named. */
   taskFrame: RegExp
   /** Where a reason or a remark is tacked on. */
@@ -79,10 +84,10 @@ export type Phrasing = {
   thanked: RegExp
   /** Words that stand where a name would. */
   notNames: ReadonlySet<string>
+  /** Everyday words that are names too. */
+  alsoNames?: ReadonlySet<string>
   /** A sentence that says what the meeting is for. */
   purpose: RegExp
-  /** Introduces the list of subjects in the summary. */
-  discussed: string
 }
 
 export type Deadlines = {

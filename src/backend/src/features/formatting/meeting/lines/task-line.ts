@@ -1,50 +1,55 @@
 import { capitalise } from '@hearleaf/contracts'
 import { bestOf } from '../../text/ranking'
 import type { Discussion } from '../discussion'
-import type { Turn } from '../moves/turn'
-import { contextOf, type Line, standsAlone, trimmed, withContext, withoutAside } from './line'
+import { chanceOf, type Turn } from '../moves/turn'
+import { contextOf, withContext } from './context'
+import { lacksSubject, type Line, standsAlone, trimmed, withoutAside } from './line'
 
-/** How far each move can be trusted to name the work. */
-const NAMING_WEIGHT: Partial<Record<Turn['move'], number>> = {
-  request: 3,
-  commit: 3,
-  need: 1,
-  accept: 0,
+/** A turn without who it is said to and when the work is due. */
+function bare({ core, addressed, due, move }: Turn, text = core): string {
+  const isVocative = (part: string): boolean => part.replace(/[\s.?!]+$/, '') === addressed?.words
+  const parts = text.replace(due ?? '', '').split(', ')
+  const rest = parts.filter((part) => !isVocative(part)).join(', ')
+  return move === 'request' && addressed ? rest.replace(addressed.words, '') : rest
 }
 
-/** The work that a turn names, without who does it and when. */
-function workIn({ core, addressed, doer, due, move }: Turn, discussion: Discussion): string {
-  const vocative = move === 'request' ? addressed : undefined
-  const unnamed = vocative ? core.replace(vocative.words, '').replace(/, ?(?=[,.?])/, '') : core
-  const undated = trimmed(due ? unnamed.replace(due, '') : unnamed, discussion)
-  const frame = discussion.phrasing.taskFrame.exec(undated)
-  const afterDoer = doer?.isFramed ? core.slice(doer.end).replace(due ?? '', '') : undefined
-  const work = trimmed(
-    afterDoer ?? (frame ? undated.slice(frame.index + frame[0].length) : undated),
-    discussion
-  )
-  const lead = trimmed(undated.slice(0, frame?.index ?? 0), discussion)
-  const needsLead = !standsAlone(work, discussion) && discussion.subjectOf(lead).size > 0
-  return needsLead ? `${work} (${lead})` : withoutAside(work, discussion)
+/** The work that a turn names, with the words that led up to it where it needs them. */
+function workIn(turn: Turn, discussion: Discussion): string {
+  const { core, doer } = turn
+  if (doer?.isFramed)
+    return withoutAside(trimmed(bare(turn, core.slice(doer.end)), discussion), discussion)
+
+  const text = trimmed(bare(turn), discussion)
+  const frame = discussion.phrasing.taskFrame.exec(text)
+  if (!frame) return withoutAside(text, discussion)
+  const work = trimmed(text.slice(frame.index + frame[0].length), discussion)
+  const leadUp = trimmed(text.slice(0, frame.index), discussion)
+  const needsLeadUp = lacksSubject(work, discussion) && discussion.nounsIn(leadUp).length > 0
+  return needsLeadUp ? `${work} (${leadUp})` : withoutAside(work, discussion)
 }
 
 export function taskLine(turns: readonly Turn[], discussion: Discussion): Line | undefined {
-  const naming = turns.filter(({ move }) => move in NAMING_WEIGHT)
+  const naming = turns.filter(({ move }) => ['need', 'request', 'commit', 'accept'].includes(move))
   const anchor = bestOf(naming, (turn) => {
     const work = workIn(turn, discussion)
-    const size = Math.min(2, discussion.subjectOf(work).size)
-    return (NAMING_WEIGHT[turn.move] ?? 0) + size + 2 * Number(standsAlone(work, discussion))
+    const fullness =
+      Math.min(2, discussion.subjectOf(work).size) + 3 * Number(standsAlone(work, discussion))
+    const isFramed = discussion.phrasing.taskFrame.test(turn.core)
+    return (
+      fullness + Number(isFramed) + 2 * chanceOf(turn, 'request', 'commit') + chanceOf(turn, 'need')
+    )
   })
   if (!anchor) return
   const work = workIn(anchor, discussion)
-  const context =
-    standsAlone(work, discussion) || work.endsWith(')')
-      ? undefined
-      : contextOf(naming[0] ?? anchor, discussion)
-  const text = capitalise(
-    context ? withContext(work, context, discussion) : work,
-    discussion.lexicon.lang
-  )
-  if (discussion.subjectOf(text).size === 0) return
-  return { text, anchor, support: context ? [context] : [] }
+  const needsContext = lacksSubject(work, discussion) && !work.endsWith(')')
+  const context = needsContext
+    ? (contextOf(anchor, discussion) ?? contextOf(naming[0] ?? anchor, discussion))
+    : undefined
+  const text = context ? withContext(work, context, discussion) : work
+  if (!work || discussion.subjectOf(text).size === 0) return
+  return {
+    text: capitalise(text, discussion.lexicon.lang),
+    anchor,
+    support: context ? [context] : [],
+  }
 }

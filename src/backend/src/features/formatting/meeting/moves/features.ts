@@ -9,9 +9,8 @@ export type Features = Map<string, number>
 /** A word, and what stands for it where it belongs to a topic. */
 export type Token = { word: string; mask: string }
 
+const STRENGTH = { pair: 0.4, neighbour: 0.25, word: 0.6, faintest: 0.08 }
 const NEIGHBOURS = [-3, -2, -1, 1, 2, 3]
-const NEIGHBOUR_STRENGTH = 0.25
-const FAINTEST = 0.08
 const MEMORY = { near: 4, far: 30 }
 
 export function tokensOf(text: string, lexicon: Lexicon): Token[] {
@@ -22,14 +21,22 @@ export function tokensOf(text: string, lexicon: Lexicon): Token[] {
   return tokens.filter(({ word }) => !/^[.?!]$/.test(word))
 }
 
-function signsOf(clause: Clause): string[] {
-  const { cues, leadInCues, asks, addressed, doer, thanked, due, core } = clause
-  const shown = { asks, addressed, doer, thanked, due, empty: !core }
+/** Whether a clause says little more than another one did. */
+function repeats(clause?: Clause, other?: Clause): boolean {
+  if (!clause || !other || clause.subject.size === 0) return false
+  return 2 * shared(clause.subject, other.subject).length >= clause.subject.size
+}
+
+function signsOf(clause: Clause, position: number, clauses: readonly Clause[]): string[] {
+  const { cues, leadInCues, asks, addressed, doer, thanked, due, core, subject } = clause
+  const echo = [1, 2].some((step) => repeats(clause, clauses[position - step]))
+  const echoed = [1, 2].some((step) => repeats(clauses[position + step], clause))
+  const shown = { asks, addressed, doer, thanked, due, echo, echoed, empty: !core }
   return [
     ...cues,
     ...[...leadInCues].map((cue) => `^${cue}`),
     ...Object.entries(shown).flatMap(([sign, isShown]) => (isShown ? sign : [])),
-    `subject${Math.min(4, Math.ceil(Math.log2(clause.subject.size + 1)))}`,
+    `subject${Math.min(4, Math.ceil(Math.log2(subject.size + 1)))}`,
   ]
 }
 
@@ -51,6 +58,15 @@ function wordingOf(
   ].map((feature) => `${lexicon.lang}:${feature}`)
 }
 
+/** From 0 to 1: how much of the talk around a clause is "yeah" and "okay", which then mean little. */
+function murmurAround(position: number, clauses: readonly Clause[]): number {
+  const around = clauses.slice(Math.max(0, position - MEMORY.far), position + MEMORY.far)
+  return Math.min(
+    1,
+    (4 * around.filter(({ core }) => !core).length) / Math.max(MEMORY.far, around.length)
+  )
+}
+
 /** What the words of each clause, and of those beside it, show. Topic words are masked. */
 export function wordFeatures(
   clauses: readonly Clause[],
@@ -60,15 +76,21 @@ export function wordFeatures(
   const signs = clauses.map(signsOf)
   return clauses.map((clause, position) => {
     const features: Features = new Map([['bias', 1]])
+    features.set('murmur', murmurAround(position, clauses))
+    if (lexicon.numbers(clause.core).length > 0) features.set('number', 1)
+
     const wording = wordingOf(clause, lexicon, vocabulary)
     // A long clause would otherwise outvote its own cues.
-    const strength = Math.min(0.6, 2.2 / Math.sqrt(wording.length))
+    const strength = Math.min(STRENGTH.word, 2 / Math.sqrt(wording.length))
     for (const feature of wording) features.set(feature, strength)
-    for (const sign of signs[position] ?? []) features.set(sign, 1)
-    if (lexicon.numbers(clause.core).length > 0) features.set('number', 1)
+
+    signs[position]?.forEach((sign, place, own) => {
+      features.set(sign, 1)
+      for (const other of own.slice(place + 1)) features.set(`${sign}+${other}`, STRENGTH.pair)
+    })
     for (const step of [-1, 1]) {
-      for (const sign of signs[position + step] ?? ['edge'])
-        features.set(`${step} ${sign}`, NEIGHBOUR_STRENGTH)
+      for (const sign of signs[position + step] ?? [])
+        features.set(`${step} ${sign}`, STRENGTH.neighbour)
     }
     return features
   })
@@ -83,14 +105,14 @@ export function exchangeFeatures(
   const features: Features = new Map()
   const note = (relation: string, other: number): void => {
     firstReading[other]?.forEach((chance, move) => {
-      if (chance < FAINTEST) return
+      if (chance < STRENGTH.faintest || MOVES[move] === 'talk') return
       const feature = `${relation} ${MOVES[move]}!`
       features.set(feature, Math.max(chance, features.get(feature) ?? 0))
     })
   }
-  const subject = clauses[position]?.subject ?? new Set()
+  const subjectAt = (place: number): Set<string> => clauses[place]?.subject ?? new Set()
   const echoes = (other: number): boolean =>
-    shared(subject, clauses[other]?.subject ?? new Set()).length > 0
+    shared(subjectAt(position), subjectAt(other)).length > 0
 
   for (const step of NEIGHBOURS) note(String(step), position + step)
   for (let distance = 1; distance <= MEMORY.far; distance++) {

@@ -1,9 +1,16 @@
+import type { MeetingList } from '@hearleaf/contracts'
 import { bestOf, sumOf } from '../../text/ranking'
 import type { Clause } from '../clauses'
 import { type Move, MOVES, type PerMove } from './move'
 
 /** A clause with its place in the meeting and the move that it makes. */
-export type Turn = Clause & { position: number; move: Move; chances: PerMove; marked?: boolean }
+export type Turn = Clause & {
+  position: number
+  move: Move
+  chances: PerMove
+  /** The list that the listener tapped for it while recording. */
+  marked?: MeetingList
+}
 
 /** A missed move loses an item, while a false one mostly ends as a suggestion. */
 const TALK_WEIGHT = 0.4
@@ -14,7 +21,10 @@ export const chanceOf = ({ chances }: { chances: PerMove }, ...moves: Move[]): n
 export function toTurn(clause: Clause, position: number, chances: PerMove): Turn {
   const scoreOf = (move: Move): number =>
     chanceOf({ chances }, move) * (move === 'talk' ? TALK_WEIGHT : 1)
-  return { ...clause, position, chances, move: bestOf(MOVES, scoreOf) ?? 'talk' }
+  const move = bestOf(MOVES, scoreOf) ?? 'talk'
+  const asks =
+    clause.asks || (move === 'ask' && !clause.sentence.punctuated && clause.cues.has('question'))
+  return { ...clause, asks, position, chances, move }
 }
 
 export const subjectOfAll = (turns: readonly Turn[]): Set<string> =>

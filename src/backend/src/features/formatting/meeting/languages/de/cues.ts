@@ -47,6 +47,7 @@ export const cues: Cues = {
     'ich (?:finde|denke|glaube|meine|würde|wäre); (?:würde|wäre|finde|denke) ich; meiner meinung'
   ),
   hedge: anywhere('vielleicht; eventuell; irgendwann; womöglich; wahrscheinlich'),
+  filler: anywhere('irgendwie; sozusagen; quasi; oder so; ich meine; weißt du; halt so'),
   reject:
     anywhere(`auf keinen fall; bloß nicht; lieber nicht; nicht in ?frage; vergiss es; (?:lassen wir|wir lassen) das; das lassen wir
     abgelehnt; halte ich nichts; (?:bin|ich) dagegen; (?:blöde|schlechte|nur eine|nur so eine) idee; ohne mich; also nein; lohnt (?:sich )?nicht

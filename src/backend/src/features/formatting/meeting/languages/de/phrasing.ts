@@ -17,6 +17,8 @@ export const phrasing: Phrasing = {
   decisionFrame:
     opening(`(?:ich würde|dann würde ich) sagen; ich (?:finde|denke|glaube|schlage vor)(?=,| wir)
     wir haben (?:beschlossen|entschieden)(?=,? wir)`),
+  conclusion: opening('also; deshalb'),
+  inPlaceOf: pattern(' (?:an)?statt \\S+(?: \\S+)?$'),
   taskFrame: anywhere(
     `(?:(?:kannst|könntest|würdest|magst) du|(?:können|könnten|würden) sie|du (?:müsstest|musst)|ich (?:werde|kann))(?: bitte| mal| vielleicht| noch)*`
   ),
@@ -26,7 +28,7 @@ export const phrasing: Phrasing = {
   ),
   lightWords:
     wordList(`okay klar prima super passt einverstanden beschlossen abgemacht idee danke bitte problem
-    kümmere kümmerst mach mache machst übernehme erledigt bleibt offen nächste nächsten woche monat heute morgen
+    kümmere kümmerst mach mache machst übernehme übernimmst erledigt bleibt offen nächste nächsten woche monat heute morgen
     abend mal sitzung besprechen reden vertagen besser frage ahnung weiß gern gerne nehmen`),
   dropped: [
     pattern(
@@ -56,5 +58,4 @@ export const phrasing: Phrasing = {
   purpose:
     anywhere(`heute geht es (?:\\S+ )?(?:um|darum); ziel (?:der sitzung|des treffens|heute) ist; wir sind (?:heute )?hier,? um
     wir (?:wollen|müssen) heute`),
-  discussed: 'Besprochen:',
 }

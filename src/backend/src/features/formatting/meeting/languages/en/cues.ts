@@ -19,7 +19,9 @@ export const cues: Cues = {
   okay: anywhere(`okay; ok; alright; all right; righto; ^right; ^fine; ^good; ^great; ^cool; ^grand
     ^lovely; ^perfect; ^brilliant; very well`),
   no: anywhere('^no; nope; nah; no$; ^not'),
-  so: anywhere('^so; ^then; then$; so$; in that case; in which case; therefore; that means'),
+  so: anywhere(
+    '^so; (?:okay|right|yeah|and) so; ^then; then$; so$; in that case; in which case; therefore; that means'
+  ),
   but: anywhere('^but; though$; however; except; mind you; trouble is; problem is'),
   wait: anywhere(`wait; hang on; hold on; actually; sorry; oh no; go(?:ing)? back to; earlier
     just (?:heard|checked|seen|had|realised|realized|remembered|got); thinking about it`),
@@ -42,8 +44,9 @@ export const cues: Cues = {
     (?:are we|we're|^) ?all (?:agreed|happy|okay); are we (?:agreed|content|happy)`),
   settled:
     anywhere(`(?:we|we've|we have|we're|it's|it was|that's) (?:\\S+ )?(?:decided|agreed?|settled|resolved|chosen)
-    (?:decision|consensus|verdict|conclusion|plan|answer) (?:is|made); final answer; it is(?: then)?$
-    (?:go|going|goes) (?:with|for|ahead); stick(?:ing)? (?:with|to); approves?; signed off; wins`),
+    (?:decision|consensus|verdict|conclusion|plan|answer) (?:is|made); final answer; (?<!what |how |where |that |so |^)it is(?: then)?$; from now on; starting (?:now|today|tomorrow)
+    we(?:'ve| have)? (?:\\S+ )?(?:worked out|concluded|chose|opted); (?:\\S+'s|is|are) (?:scrapped|dropped|banned|cancell?ed)
+    (?:go|going|goes) (?:with|(?:in )?for|ahead with); stick(?:ing)? (?:with|to); approves?; signed off; wins`),
   plan: anywhere(`we'll; we will; we won't; we shall; we(?:'re| are) (?:not )?(?:going to|\\S+ing)
     let's; ^we (?!\\S+ed |had|have|were|did|could|should|might|can|need|don't|all|used|only|just)\\S+
     (?:it'll|we'll|we) have to; it's going to; it's got to`),
@@ -62,13 +65,14 @@ export const cues: Cues = {
     i was (?:thinking|wondering); surely; i lean`),
   hedge: anywhere(`maybe; perhaps; possibly; might; probably; i guess; or something; some ?time
     at some point; one day; no promises; imagine`),
+  filler: anywhere('i mean; you know; kind of; sort of; or whatever; and stuff; \\S+ yeah'),
   reject:
     anywhere(`no (?:way|chance|thanks); absolutely not; let's not; rather not; maybe not; (?:a|so) no$
     (?:i'm|dead) against; not (?:keen|comfortable|convinced|worth|happening|this year|a chance)
     (?:don't|do not) (?:think|like|want|see|need|fancy); i wouldn't; i'd hate; over my dead body
     forget (?:it|that|i); never mind; take it back; withdrawn?; (?:only|just) (?:a thought|an idea)
     (?:bad|daft|silly|terrible|stupid) idea; (?:scrap|drop|leave) (?:it|that); falls; fails; outvoted
-    point taken; out of the question; that's a no; (?:we're|we are) not; suppose not; rejected; veto`),
+    point taken; out of the question; that's a no; going to fly; down that road; non starter; (?:we're|we are) not; suppose not; rejected; veto`),
   drawback: anywhere(`too \\S+; can't; cannot; couldn't; won't; wouldn't; never; afford; expensive
     no (?:money|budget|room|time|point); last time; we tried; (?:we|they|it|that|you)'d; risky
     costs?; thousand; grand; nobody; hate[sd]?; already; only just`),
@@ -118,14 +122,14 @@ export const cues: Cues = {
     (?:haven't|hasn't) (?:\\S+ )?(?:heard|said|confirmed|decided|replied|answered|told|worked|come back|got back)
     open (?:question|issue|point|item); (?:still|stays|remains|one|it|that) open; in the air; beats me
     still waiting; to be (?:seen|confirmed|decided); guess is; anyone's guess; good question; we'll see
-    question mark; either way; outstanding`),
+    question mark; a maybe; either way; outstanding`),
   postpone:
     anywhere(`(?:come|get|circle) back to; circle back; return to; revisit; park(?:ed|ing it)?; table (?:it|that|this|the)
     defer(?:red)?; postponed?; shelve; hold (?:\\S+ ){0,2}(?:over|off); (?:carry|rolls?) (?:\\S+ ){0,2}(?:over|forward)
     (?:leave|save) (?:\\S+ ){1,3}(?:for|until|till|open); sleep on; offline; a pin in; can wait; have to wait
     pick (?:\\S+ ){1,2}up (?:again|next|at|in|on|when); look (?:at \\S+ )?again; on the (?:\\S+ )?agenda for; on hold
     (?:talk|discuss|decide|settle|think|worry|review)(?: \\S+){0,4} (?:when|once|after|next|later|nearer|again)
-    not (?:\\S+ ){0,2}(?:today|tonight|now); follow up on; back burner; conversation; wait and see`),
+    not (?:\\S+ ){0,2}(?:today|tonight|now); follow up on; ask me again; bring (?:it|that) (?:up|back); back burner; conversation; wait and see`),
   later:
     anywhere(`next (?:time|meeting|week|month|year|term|session|call); another (?:day|time|meeting|night)
     later; until; till; nearer; for now; once we; when we; yet; still`),
@@ -140,7 +144,8 @@ export const cues: Cues = {
     get started; make a start$; (?:let's|shall we) (?:start|begin|see|move on|go round|wrap); agenda
     bear with; hand over; walk you; i'll (?:be|say|admit|tell you|start|stop|keep|show|explain|just)
     let me (?:just|see|think|say); in a (?:minute|moment|second|sec); go (?:first|over|next)
-    presentations?; morning$; welcome; bye; coffee; tea; kettle; the door; talk about`),
+    presentations?; morning$; welcome; bye; coffee; tea; kettle; the door; talk about; (?:have|need) to (?:decide|discuss|think)
+    close the (?:meeting|session); whiteboard; (?:make|take) (?:\\S+ )?decisions?`),
   condition:
     anywhere(`^if; if (?:we|i|it|they|you|he|she|that|the); unless; ^were it; ^had we; would have
     otherwise; i wish`),

@@ -28,9 +28,9 @@ export const deadlines: Deadlines = {
   firm: anywhere(`(?:by|before|no later than|ahead of) (?:first thing )?(?:${CLOCK}(?: (?:on )?${DAY})?|${DAY}|${SPAN}|${MONTH}|the weekend|lunch(?:time)?|christmas|easter|half term)
     within (?:the next |the |an? )?(?:${COUNT} )?(?:working )?(?:hour|day|week|month|fortnight)s?`),
   loose:
-    anywhere(`(?<!last |since |every |about |from |of |to |the )(?:first thing |later )?(?:on )?(?:${DAY}|${SPAN})
-    (?:over|at) the weekend; in the morning; first thing; (?:after|at) lunch; (?:straight|right) (?:away|after this)
-    in (?:a|a couple of|${COUNT}) (?:day|week|fortnight)s?; before (?:the (?:\\p{L}+ )?\\p{L}+|(?:i|we|you) \\p{L}+(?: home)?)(?=[,.?!]|$)`),
+    anywhere(`(?<!last |since |every |about |from |of |to |the |for |not |this |next |than )(?:first thing |later )?(?:on )?(?:${DAY}|${SPAN})
+    (?<=ready |done )for ${DAY}; for (?:the )?next (?:meeting|time); (?:over|at) the weekend; in the morning; first thing; (?:after|at) lunch; (?:straight|right) (?:away|after this)
+    in (?:a|a couple of|${COUNT}) (?:day|week|fortnight)s?; before (?:(?:the )?(?:\\p{L}+ )?\\p{L}+(?<!then|that|ing)|(?:i|we|you) \\p{L}+(?: home)?)(?=[,.?!]|$)`),
   sameDay: anywhere(`today; tonight; this ${PART}; (?:end|close) of (?:the )?(?:day|play|business)$
     (?:straight|right) (?:away|after this)`),
   monthEnd: anywhere('end of (?:the |this )?month'),

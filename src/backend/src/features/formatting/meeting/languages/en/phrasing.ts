@@ -22,7 +22,8 @@ export const phrasing: Phrasing = {
     [word('(you|they)(re|ll|ve|d)'), "$1'$2"],
     [word('(it|that)(ll|d)'), "$1'$2"],
     [word('i(m|ve)'), "I'$1"],
-    [word('(we)ve'), "$1've"],
+    [word('(we)(ve|d)'), "$1'$2"],
+    [/(?<![\p{L}'-]|\d )(?:th|wh|[fhnprswy]) (?=\p{L})/gu, ''],
     [word('(?<!(?:is|was|been|are|am|feel|fell|off|very) )i(ll)(?= \\p{L})'), "I'$1"],
     [word(`i(d)(?= (?:${VERB}|like|love|rather|better|prefer|hate) )`), "I'$1"],
     [word('(?<!(?:he|she|it|that|which) )(let)s'), "$1's"],
@@ -35,15 +36,16 @@ export const phrasing: Phrasing = {
   ],
   leadIn:
     opening(`okay; ok; 'kay; all right; alright; righto; right(?! (?:away|now|after|you)); so(?! much| be| moved)
-    well; and; but; then; now; oh; ah; yeah; yes; yep; aye; sure(?! thing); no(?=,); mm-hmm; mm; look(?=,)
+    well; and; but; then; now; oh; ah; yeah; yes; yep; aye; sure(?! thing); no(?=,); mm-hmm; mm; uh-huh; huh; look(?=,)
     (?:good|great|fine|cool|lovely|perfect|brilliant|grand|agreed|done|sold|true|beauty|excellent|sorry)(?=,)
-    (?:good|great|fine|cool|lovely|perfect)(?= (?:so|then|yeah|we|i|let's|the|that's)\\b); cool; very well; ugh
+    (?:good|great|fine|cool|lovely|perfect)(?= (?:so|then|yeah|we|i|let's|the|that's)\\b); cool; sweet(?=,); very well; ugh
     fair enough; good point; anyway; actually; basically; honestly; also; i mean; you know(?=,); hang on; wait(?=,)
-    in that case; in the meantime; by the way; before i forget; one more thing; on second thoughts?; change of plan`),
+    in that case; in the meantime; by the way; before i forget; one more thing; on second thoughts?; change of plan
+    my god; good catch; (?:next|last|first)(?: thing| item| up)?(?=,); to (?:recap|summari[sz]e|sum up); that means`),
   tail: pattern(
-    `(?:(?:, ${anyOf(`right; okay; yeah; yes; so; good; fine; done; sorted; agreed; though; really; honestly; maybe; i think
+    `(?:(?:, ${anyOf(`right; okay; yeah; yes; mm; so; good; fine; done; sorted; agreed; though; really; honestly; maybe; i think
       i'd say; i guess; i suppose; i'm afraid; you know; love; mate; (?:will|would|can|could) you; (?:is|does|do)(?:n't)? (?:it|we)
-      everyone happy; any objections?; no problem; i think that's settled; does anyone know`)}|,? (?:please|then(?<!(?:by|before|until|it) then)|as well|anyway|myself|or something)))*[\\s.,!?…]*$`
+      everyone happy; any objections?; no problem; i think that's settled; does anyone know`)}|,? (?:please|then(?<!(?:by|before|until|it) then)|as well|anyway|myself|itself|or something|(?<!think |say |do )so|and|but|or|yeah)))*[\\s.,!?…]*$`
   ),
   clauseBreak: pattern(
     `(?:,? and (?:then )?|[,;] (?:so |but )?)(?=(?:I'll|I will|I'm going to|(?!(?:it|that|this|they|we|you|he|she|which|there|who)\\b)\\p{L}+${WILL}|the (?:\\p{L}+ ){1,3}(?:will|is going to)|\\p{L}+,? (?:can|could) you) )| (?=\\p{L}+ will ${ERRANDS} )(?<=day )`
@@ -55,7 +57,11 @@ export const phrasing: Phrasing = {
     (?:my|the|our) (?:final )?(?:decision|plan|proposal|recommendation|suggestion|consensus|answer) is(?: that| to)?
     (?:that's|it's) (?:settled|decided|agreed)(?: then)?; decision made; final answer; just(?= ${VERB})
     (?:what if|how about|why don't|suppose|shall|should|could|can|couldn't) we(?: not)?(?: just)?(?! \\p{L}+ed\\b)
+    (?:i'd|i would)(?! (?:like|love|rather|prefer|hate|be|have|not|feel)\\b)(?: just)?; i(?:'d like| would like| want)(?: us)? to
+    we should(?: just| probably| definitely)?(?! (?:be|have|not|all)\\b); what if(?! we)
     why not; how about; what about; we (?:could|might|may as well)(?: just| always)?; let's(?! not)(?: just)?`),
+  conclusion: opening("so; let's; from now on; we(?:'re| are) \\p{L}+ing; we'll"),
+  inPlaceOf: pattern(' (?:(?:instead of|rather than) [^,]+|instead|after all)(?=,|[.?!]*$)'),
   taskFrame:
     anywhere(`(?:can|could|would|will) (?:you|someone|somebody)(?: two| both| all)?(?: please| also| just| maybe| possibly| be able to| have time to| like to)*
     (?:do you want|are you able|are you (?:okay|happy|all right)|(?:need|like|want|ask) you|don't forget) to
@@ -66,14 +72,14 @@ export const phrasing: Phrasing = {
     `,? (?:because|'?cause|otherwise) |, (?:as|since|so|but|which|if that's|(?:it|that|he|she|they|there|we|you|i)(?:'\\p{L}+| (?:is|was|are|were|have|had|know|think|\\p{L}+e[sd]?))|nobody|everyone) `
   ),
   pointer:
-    anywhere(`(?<!(?:make|call) )it(?! is(?:,? then)?$); them; him; he; she; they; there$; her(?= (?:a|the|to|that|and|if|about|know)\\b|$)
+    anywhere(`(?<!(?:make|call) )it(?! is(?:,? then)?$); them; him; he; she; they; both; there$; her(?= (?:a|the|to|that|and|if|about|know)\\b|$)
     (?:that|this|those|these)(?= (?:is|to|in|on|up|out|off|over|with|for|by|until|when|at|and)\\b|'s|$); (?:a|the|that|this) (?:\\S+ )?ones?; one$`),
   lightWords:
     wordList(`agree agreed decide decided decision settled think thought reckon guess suppose
     say said mean know want need make take put give look see come try use keep leave sort handle pick
     done good great fine cool lovely perfect brilliant grand nice better best fair happy sorry thanks
     thank idea sense sounds seems works problem worries bother question answer point way time people
-    next last first new later today tomorrow tonight week month morning afternoon evening meeting
+    next last first new later today tomorrow tonight morning afternoon evening meeting
     talk discuss aye nope gladly certainly absolutely totally honestly afraid open park revisit
     manage mind able chance list straight`),
   dropped: [
@@ -88,7 +94,11 @@ export const phrasing: Phrasing = {
     pattern(`(?:^|, |\\b(?:so|and) )${NAME},? ${ASKS}\\b`),
     pattern(`(?:^|, (?:so |and )?)${NAME}, `),
     pattern(`, ${NAME}[.?!]*$`),
-    pattern(`\\b${NAME} (?:can|could|would|will) you\\b`),
+    pattern(`(?<!\\b(?:to|with|for|from|at|in|the) )\\b${NAME} (?:can|could|would|will) you\\b`),
+    pattern(`(?:^|\\bso )${NAME} (?=(?:${ERRANDS}|you|the|that|where's|is that|i need)\\b)`),
+    pattern(
+      `\\b(?:please|you|mind|it|them|that|one|\\p{L}+day|tomorrow|tonight|week) ${NAME}[.?!]*$`
+    ),
   ],
   doer: [
     pattern(`(?:^|, )${ROLE}(?: \\p{L}+){0,2}?${WILL} (?!be \\p{L}+(?:ed|t)\\b)`),
@@ -97,7 +107,7 @@ export const phrasing: Phrasing = {
     ),
     pattern(`^${NAME} (?:to|can|should|needs to) (?=${VERB} )`),
     pattern(
-      `(?:^|, |\\band )${NAME}(?=(?:'s| is) (?:\\p{L}+ing|on|in charge|responsible)\\b| (?:takes|does|owns|handles|has|${ERRANDS}s) )`
+      `(?:^|, |\\band )${NAME}(?=(?:'s| is) (?:\\p{L}+ing|on|in charge|responsible)\\b| (?:takes|does|owns|handles|has the|(?:write|send|call|book|order|check|update|draft|set|get|bring|email|sort|ring|chase|prepare|tell)s) )`
     ),
   ],
   thanked: pattern(
@@ -106,10 +116,13 @@ export const phrasing: Phrasing = {
   notNames: wordList(`love mate man guys folks boss chair dear darling darlings lads team people god
     second third finally meanwhile listen wait cheers fortunately unfortunately hopefully ideally
     apparently personally otherwise plus true correct excellent right action item`),
+  alsoNames:
+    wordList(`amber art ash bill carol chip cliff daisy dawn dean dot drew faith frank grace
+    hazel heather holly hope iris ivy jay josh joy lily mark max olive pat pearl penny ray rich rob
+    robin rose ruby sandy sue will`),
   purpose:
     anywhere(`(?:purpose|aim|goal|point) of (?:today|tonight|this|the)(?:'s)?(?: meeting| call)? is
     we(?:'re| are) (?:here|meeting)(?: today)? to; (?:this|today's) (?:meeting|call) is (?:about|to|for)
     today,? we(?:'re| are| need| have|'ll| will| want)(?: going)?(?: to)? (?:discuss|decide|agree|plan|review|talk|look)
     this is (?:our|the) (?:\\S+ ){1,4}meeting`),
-  discussed: 'Discussed:',
 }

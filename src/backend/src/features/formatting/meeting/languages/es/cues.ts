@@ -11,7 +11,7 @@ export const ERRAND =
 export const cues: Cues = {
   yes: anywhere('sí; claro; por supuesto; desde luego; exacto; eso es; totalmente; efectivamente'),
   okay: anywhere(
-    'vale; venga; ^bueno; ^bien; ^muy bien; ^perfecto; ^genial; ok; dale; ^listo; hala'
+    'vale; venga; ^bueno; ^bien; ^muy bien; ^perfecto; ^genial; ok; dale; ^sale; ándale; órale; ^listo; hala'
   ),
   no: anywhere('^no; no$; qué va; ^ni'),
   so: anywhere('^pues; entonces; así que; en ese caso; por tanto; o sea'),
@@ -45,6 +45,7 @@ export const cues: Cues = {
     podemos; \\S+ríamos; lo mejor (?:es|sería); convendría`),
   opinion: anywhere('creo que; yo (?:\\S+ ){0,2}\\S+ría; pienso; para mí; me gustaría; prefiero'),
   hedge: anywhere('quizás?; a lo mejor; tal vez; igual; algún día; puede que'),
+  filler: anywhere('o sea; en plan; digamos; no sé qué; o algo; como que; sabes'),
   reject:
     anywhere(`ni (?:hablar|de broma|loco|loca|pensarlo); mejor no; no lo veo; de ninguna manera; qué va; descart\\S+
     olvídalo; déjalo; no he dicho nada; tontería; en contra; no me (?:convence|gusta|parece); rechaz\\S+; que no$
@@ -59,7 +60,7 @@ export const cues: Cues = {
     'olvid\\S+; nada de; se (?:cancela|anula|cae); ya no; no (?:puede ser|sirve|va a poder); descartad[oa]; marcha atrás'
   ),
   request:
-    anywhere(`puedes; podrías; podéis; puede usted; por favor; te (?:encargas|ocupas|importa|toca); necesito que
+    anywhere(`puedes; podrías; podéis; puede usted; por favor; te (?:encargo|pido|encargas|ocupas|importa|toca); necesito que
     ${ERRAND}[ae]s; tú; encárgate; ocúpate; le pido`),
   need: anywhere(
     '(?:hay|habrá|habría) que; hace falta; necesit\\S+; (?:tenemos|tiene|tienen) que; falta'

@@ -2,7 +2,7 @@ import { wordList } from '@hearleaf/contracts'
 import { anywhere, NAME, opening, pattern, type Phrasing } from '../language'
 import { CLITIC, ERRAND } from './cues'
 
-const ASKS = `¿?(?:tú )?(?:puedes|podrías|te (?:encargas|ocupas|importa)|por favor|necesito que|${CLITIC}*${ERRAND}[ae]s)`
+const ASKS = `¿?(?:tú )?(?:puedes|podrías|te (?:encargo|pido|encargas|ocupas|importa)|por favor|necesito que|${CLITIC}*${ERRAND}[ae]s)`
 const WILL = `(?:van? a|se (?:encarga|ocupa)(?:rá)?n? de)`
 const DOES = `${CLITIC}*(?:\\p{L}+rán?|${ERRAND}[ae]n?)`
 const INFINITIVE = '(?= \\p{L}+[aeií]r(?:l[oae]s?|se)? )'
@@ -10,7 +10,7 @@ const INFINITIVE = '(?= \\p{L}+[aeií]r(?:l[oae]s?|se)? )'
 export const phrasing: Phrasing = {
   respellings: [],
   leadIn:
-    opening(`bueno; pues; vale; venga; entonces; y(?! si); pero; sí; no(?=,); a ver; oye; mira(?=,); ah; ay; uy; hala
+    opening(`bueno; pues; vale; venga; entonces; y(?! si); pero; sí; no(?=,); a ver; oye; oigan; órale; ándale; mira(?=,); ah; ay; uy; hala
     muy bien; bien; perfecto; genial; claro; de acuerdo; dale; listo; o sea; así que; en ese caso; por cierto; además
     nada(?=,); es verdad; ya(?= \\p{L}+ (?:\\p{L}+ )?yo)`),
   tail: pattern(
@@ -22,6 +22,8 @@ export const phrasing: Phrasing = {
   decisionFrame:
     opening(`(?:yo )?(?:creo|pienso|diría) que; (?:hemos|queda) (?:decidido|acordado)(?: que)?; decidido
     (?:decidimos|acordamos|quedamos en) que; la propuesta es; (?:yo )?propongo(?! que); y si; qué tal si; por qué no; podríamos; se podría`),
+  conclusion: opening('así que; entonces; por tanto'),
+  inPlaceOf: pattern(' en (?:vez|lugar) del? [^,]+'),
   taskFrame:
     anywhere(`(?:puedes|podrías|podéis|te importa|puedo|voy a|tengo que|tienes que)(?: tú)?${INFINITIVE}
     (?:me|te) (?:encarg|ocup)(?:o|as)(?: yo| tú)? de${INFINITIVE}`),
@@ -58,5 +60,4 @@ export const phrasing: Phrasing = {
   purpose:
     anywhere(`el objetivo de (?:hoy|esta reunión|la reunión) es; (?:estamos aquí|nos reunimos) para
     hoy (?:vamos a|tenemos que) (?:hablar|decidir|revisar|tratar)`),
-  discussed: 'Temas tratados:',
 }

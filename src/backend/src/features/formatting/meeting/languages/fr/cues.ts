@@ -44,6 +44,7 @@ export const cues: Cues = {
     (?:pourrions|devrions); autant; (?:vaut|vaudrait) mieux; le mieux`),
   opinion: anywhere("je (?:pense|crois|trouve|préfère); (?:je |j')(?:\\S+ )?\\S+rais; à mon avis"),
   hedge: anywhere('peut être; éventuellement; un jour; sans doute; à la limite'),
+  filler: anywhere('enfin; genre; tu vois; je veux dire; quoi$; un truc; disons que; en gros'),
   reject:
     anywhere(`(?:pas|hors de) question; surtout pas; jamais de la vie; laisse tomber; oublie$; rien dit; c'est non; suis contre
     pas (?:pour|d'accord|la peine|convaincue?|une bonne); mauvaise idée; idiot; rejetée?; je retire; (?:donc|alors) non; certainement pas`),
@@ -58,7 +59,7 @@ export const cues: Cues = {
   ),
   request:
     anywhere(`(?:tu peux|peux tu|pourrais tu|tu pourrais|pouvez vous|vous pouvez|pourriez vous|tu veux bien); s'il (?:te|vous) plaît
-    que (?:tu|vous); tu ${CLITIC}*${ERRAND}e?s; ça t'ennuie; je te laisse; à toi`),
+    que (?:tu|vous); tu ${CLITIC}*${ERRAND}(?:e?r?ai|e)?s; ça t'ennuie; je te laisse; à toi`),
   need: anywhere('faut; faudra(?:it)?; besoin; doit; doivent; il manque'),
   someone: anywhere("quelqu'un; volontaires?; qui (?:s'|se |peut|veut)\\S*"),
   promise: anywhere(

@@ -21,6 +21,8 @@ export const phrasing: Phrasing = {
   decisionFrame: pattern(
     "^(?:je (?:pense|crois|trouve|propose|dirais) (?:que |qu'|de |d')|(?:nous avons|on a) (?:décidé|convenu) (?:que |qu'|de |d')|c'est décidé,? |il est proposé (?:de |d')|on (?:pourrait|n'a qu'à) |pourquoi ne pas )"
   ),
+  conclusion: opening('donc; alors; du coup'),
+  inPlaceOf: pattern(" (?:au lieu d[eu']|plutôt qu[e']|à la place d[eu'])[^,]+"),
   taskFrame: pattern(
     "(?<!\\p{L})(?:(?:tu (?:peux|pourrais|veux bien)|vous (?:pouvez|pourriez)|(?:peux|pourrais)[- ]tu|(?:pouvez|pourriez)[- ]vous|je (?:vais|peux|dois)) |(?:je me charge|je m'occupe|tu te charges|tu t'occupes|ça t'ennuie) (?:de |d')(?=\\p{L}+(?:er|ir|re) ))"
   ),
@@ -56,5 +58,4 @@ export const phrasing: Phrasing = {
   purpose:
     anywhere(`(?:le but|l'objectif|l'objet) (?:de (?:la|cette) réunion|aujourd'hui|du jour); (?:on est là|nous sommes réunis|on se réunit) pour
     aujourd'hui,? (?:on va|nous allons|on doit) (?:parler|décider|discuter|voir)`),
-  discussed: 'Sujets abordés :',
 }

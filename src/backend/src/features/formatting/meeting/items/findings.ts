@@ -1,0 +1,78 @@
+import { sumOf } from '../../text/ranking'
+import type { Discussion } from '../discussion'
+import type { Turn } from '../moves/turn'
+import { findActions } from './actions'
+import { decisionsAmong } from './decisions'
+import { findFollowUps, withoutAnswered } from './follow-ups'
+import { type Item, turnsOf } from './item'
+import { MotionTracker } from './motions'
+import { confidenceAmidRambling, ramblingOf } from './rambling'
+import { withRecaps } from './recaps'
+import { findRemarks } from './remarks'
+import { withoutRepeats } from './repeats'
+
+export type Findings = {
+  sure: Item[]
+  doubtful: Item[]
+  /** What was said for the motions that were rejected or reversed. */
+  dropped: Turn[]
+}
+
+/** The least confidence for a list, and for "Also heard". */
+const LEAST = { sure: 0.48, doubtful: 0.22, doubtfulInRambling: 0.04 }
+const SUGGESTIONS = { fewest: 4, most: 25, lettersForEach: 650 }
+
+/** A line that names nothing is of no use in the minutes, however surely it was said. */
+function substanceOf({ text }: Item, discussion: Discussion): number {
+  const words = discussion.subjectOf(text).size + discussion.nounsIn(text).length
+  return Math.min(1, words / 2.2)
+}
+
+function weigh(item: Item, rambling: number, discussion: Discussion): number {
+  if (turnsOf(item).some((turn) => turn.marked === item.list)) return 1
+  const confidence =
+    (1 - rambling) * item.confidence + rambling * confidenceAmidRambling(item, discussion)
+  return confidence * substanceOf(item, discussion)
+}
+
+function likeliest(doubtful: Item[], { turns }: Discussion): Item[] {
+  const { fewest, most, lettersForEach } = SUGGESTIONS
+  const count = Math.min(
+    most,
+    fewest + sumOf(turns.map(({ text }) => text.length)) / lettersForEach
+  )
+  const kept = new Set([...doubtful].sort((a, b) => b.confidence - a.confidence).slice(0, count))
+  return doubtful.filter((item) => kept.has(item))
+}
+
+export function findItems(discussion: Discussion): Findings {
+  const { motions } = new MotionTracker(discussion)
+  const tracked = [
+    ...decisionsAmong(motions, discussion),
+    ...findActions(discussion),
+    ...findFollowUps(discussion),
+  ]
+  const placed = new Set([...tracked.flatMap(turnsOf), ...motions.flatMap(({ turns }) => turns)])
+  const found = [...withRecaps(tracked, discussion), ...findRemarks(discussion, placed)]
+
+  const rambling = ramblingOf(discussion)
+  const least = rambling > 0.5 ? LEAST.doubtfulInRambling : LEAST.doubtful
+  const weighed = found.map((item) => ({ ...item, confidence: weigh(item, rambling, discussion) }))
+  const items = withoutRepeats(
+    weighed.filter(({ confidence }) => confidence >= least),
+    discussion
+  )
+  return {
+    sure: withoutAnswered(
+      items.filter(({ confidence }) => confidence >= LEAST.sure),
+      discussion
+    ),
+    doubtful: likeliest(
+      items.filter(({ confidence }) => confidence < LEAST.sure),
+      discussion
+    ),
+    dropped: motions.flatMap(({ state, turns }) =>
+      state === 'rejected' || state === 'reversed' ? turns : []
+    ),
+  }
+}
