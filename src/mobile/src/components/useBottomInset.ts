@@ -1,12 +1,9 @@
-import { useSyncExternalStore } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useServices } from '@/services/context'
 import { SPACE } from '@/theme/metrics'
+import { useKeyboardOpen } from './useKeyboardOpen'
 
 /** The room to leave at the foot of the window. An open keyboard covers the home bar. */
 export function useBottomInset(): number {
-  const { system } = useServices()
   const { bottom } = useSafeAreaInsets()
-  const keyboard = useSyncExternalStore(system.onAttentionChange, () => system.attention().keyboard)
-  return Math.max(keyboard ? 0 : bottom, SPACE.md)
+  return Math.max(useKeyboardOpen() ? 0 : bottom, SPACE.md)
 }

@@ -9,10 +9,13 @@ import { EntryFields } from '@/features/auth/components/EntryFields'
 import { useEntryForm } from '@/features/auth/hooks/useEntryForm'
 import { useSession } from '@/features/auth/hooks/useSession'
 import { JoinRoomButton } from '@/features/home/components/JoinRoomButton'
+import { useTheme } from '@/theme/theme'
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation()
   const session = useSession()
+  // In large text, the opening words would push the form out of view.
+  const hasRoom = useTheme().scale < 1.5
   const form = useEntryForm()
   return (
     <Screen
@@ -22,7 +25,7 @@ export function SignInScreen(): ReactNode {
       {session.kind === 'expired' ? (
         <Banner message={t('auth.expired')} />
       ) : (
-        <Intro title={t('auth.headline')} message={t('auth.pitch')} />
+        hasRoom && <Intro title={t('auth.headline')} message={t('auth.pitch')} />
       )}
       <EntryFields form={form} />
       <JoinRoomButton />

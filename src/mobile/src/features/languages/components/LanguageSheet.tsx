@@ -10,6 +10,7 @@ import { Stack } from '@/components/Layout'
 import { List } from '@/components/List'
 import { Sheet } from '@/components/overlays/Sheet'
 import { Text } from '@/components/Text'
+import { useKeyboardOpen } from '@/components/useKeyboardOpen'
 import { usePreferences } from '@/features/auth/hooks/usePreferences'
 import { useFormat } from '@/i18n/useFormat'
 import { SPACE } from '@/theme/metrics'
@@ -29,7 +30,7 @@ type Props = LanguageOptions & {
   value: Lang
   onChoose(lang: Lang): void
   onClose(): void
-  /** Goes above the search box. */
+  /** Goes above the search box, and makes way for the keyboard. */
   children?: ReactNode
 }
 
@@ -49,6 +50,7 @@ export function LanguageSheet({
   const capabilities = useCapabilities()
   const [{ nativeLang }] = usePreferences()
   const [picked, remember] = useRecentLanguages()
+  const isTyping = useKeyboardOpen()
   const [query, setQuery] = useState('')
 
   const remarksOf = (lang: Lang): Remark[] => remarksOn(lang, use, capabilities)
@@ -84,11 +86,12 @@ export function LanguageSheet({
   return (
     <Sheet tall title={title} onClose={onClose}>
       <Stack gutter style={styles.top}>
-        {children}
+        {!isTyping && children}
         <Field
           compact
           icon={Search}
           label={t('languages.search')}
+          placeholder={t('common.search')}
           value={query}
           onChangeText={setQuery}
           autoCapitalize="none"
