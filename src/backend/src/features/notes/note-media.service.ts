@@ -1,4 +1,4 @@
-import type { Readable } from 'node:stream'
+import { Readable } from 'node:stream'
 import { idSchema } from '@hearleaf/contracts'
 import { Injectable, type OnModuleInit } from '@nestjs/common'
 import * as z from 'zod'
@@ -44,6 +44,7 @@ export class NoteMediaService implements OnModuleInit {
       await this.media.put(`${mediaPrefixOf(note)}/${file.name}`, file.bytes)
       return await this.records.changeOwned(note.userId, note.id, register)
     } catch (error) {
+      if (file.bytes instanceof Readable) file.bytes.destroy()
       if (await this.records.find(note.id)) throw error
       await this.removeNow(note)
       throw new Refusal('not_found')

@@ -96,12 +96,15 @@ export class TranscriptService {
     const isStored = await this.records.change(noteId, async (record) => {
       const joinsOn = fromMs === record.transcribedMs && toMs <= audioMsOf(record)
       if (!joinsOn || !awaitsText(record, revision)) return false
-      const due = minutesToReach(record, toMs)
-      const paid = await this.entitlements.spendUpTo(record.userId, 'listenMinutes', due)
-      const isPaid = paid === due
-      const cursorMs = isPaid
-        ? toMs
-        : Math.max(fromMs, lastStopWithin(segments, reachOf(record, paid)))
+      const { listenMinutesLeft } = await this.entitlements.get(record.userId)
+      const reachMs = reachOf(record, listenMinutesLeft)
+      const isPaid = toMs <= reachMs
+      const cursorMs = isPaid ? toMs : Math.max(fromMs, lastStopWithin(segments, reachMs))
+      await this.entitlements.spend(
+        record.userId,
+        'listenMinutes',
+        minutesToReach(record, cursorMs)
+      )
       const spoken = isPaid ? segments : segments.filter(({ startMs }) => startMs < cursorMs)
       await this.append(record, [...(await this.markersUpTo(noteId, cursorMs)), ...spoken], {
         transcribedMs: cursorMs,
