@@ -90,6 +90,6 @@ export function findRecipe(transcript: Transcript): Found<RecipeBody> {
   const steps = toSteps(instructions, lang)
   return {
     body: toCard(telling, title, listed, steps),
-    passages: steps.map((step) => rewordStep(step, lang)),
+    passages: steps.map((step) => rewordStep(step, telling)),
   }
 }

@@ -1,15 +1,10 @@
-import {
-  figuresIn,
-  kitchenOf,
-  type Lang,
-  NUMERAL,
-  type RecipeBody,
-  writeAmounts,
-} from '@hearleaf/contracts'
+import { NUMERAL, type RecipeBody } from '@hearleaf/contracts'
 import type { Reading, Rewording, WrittenLine } from '../document-type'
-import { type Transcript, windowsOf } from '../transcript'
-import { is } from './speech/term'
+import { type Sentence, type Transcript, windowsOf } from '../transcript'
+import { is, type Term } from './speech/term'
+import { toUtterances } from './speech/utterances'
 import type { Step } from './steps/steps'
+import type { Telling } from './telling'
 
 const REWORD_STEP = `Rewrite this step of a recipe as a cookbook would print it: plain commands, in the \
 same order, without small talk. Keep every ingredient, amount, time, temperature, tool and sign of \
@@ -21,25 +16,27 @@ cooking order, with every time and temperature. Write numbers in digits. If this
 
 const WINDOW_WORDS = 250
 
-function figuresOf(text: string, lang: Lang): string {
-  return figuresIn(writeAmounts(text, lang), kitchenOf(lang))
-    .filter(({ inDigits }) => inDigits)
-    .map(({ values, noun }) => `${values.join('–')} ${noun?.unit}`)
-    .join()
+/** The foods, numbers and units of a line, in their order. */
+function essentialsOf(terms: readonly Term[]): string {
+  const essentials = terms.flatMap((term, index) => {
+    if (is(term, 'number')) return term.text
+    if (term.unit && is(terms[index - 1], 'number')) return term.unit.unit
+    return is(term, 'food') ? term.name : []
+  })
+  return essentials.join()
 }
 
-/** A worded step must keep each food, and each figure in its order, so that it still scales. */
-export function rewordStep({ line, sentences, words }: Step, lang: Lang): Rewording {
-  const foods = words.filter((term) => is(term, 'food')).map(({ text }) => text.toLowerCase())
+/** A worded step must give the same amount of the same food, so that it cooks and scales alike. */
+export function rewordStep({ line, sentences }: Step, { lang, language }: Telling): Rewording {
+  const read = (text: string): string =>
+    essentialsOf(toUtterances([{ ...(sentences[0] as Sentence), text }], lang, language).flat())
   return {
     kind: 'reword',
     lineId: line.id,
     quote: line.text,
     sentences,
     instructions: REWORD_STEP,
-    accepts: (text) =>
-      figuresOf(text, lang) === figuresOf(line.text, lang) &&
-      foods.every((food) => text.toLowerCase().includes(food)),
+    accepts: (text) => read(text) === read(line.text),
   }
 }
 

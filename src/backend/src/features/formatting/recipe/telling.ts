@@ -31,7 +31,7 @@ export function listenTo(transcript: Transcript, language: RecipeLanguage): Tell
       mentions: mentionsIn(clause, language, transcript.lexicon),
       part: announcedPart(clause),
       isOption: language.cues.option.test(text),
-      isChatter: language.cues.chatter.test(text) && !has(clause.terms, 'measure'),
+      isChatter: language.cues.chatter.test(text) && !has(clause.terms, 'number'),
     }
   })
   applyLaterRemarks(heard)

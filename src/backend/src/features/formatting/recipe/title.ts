@@ -1,13 +1,15 @@
+import type { Action } from './speech/clause'
 import { has, is, type Role, skip, skipBack, type Term, textOf } from './speech/term'
 import type { Heard, Telling } from './telling'
 
 const DESCRIBING: Role[] = ['food', 'sort', 'style', 'dish', 'part', 'form']
 const LONGEST_TITLE = 5
 const OPENING_CLAUSES = 6
-/** A dish that scores no more than this came up once, in passing. */
-const DISH_SCORE = 3
+const POINTS = { dish: 3, named: 3, early: 2, withFood: 1, inStep: -2 }
+/** A dish that came up once, in passing, has fewer. */
+const FEWEST_POINTS = 4
 
-type Candidate = { terms: Term[]; score: number }
+type Candidate = { terms: Term[]; points: number }
 
 /** "Lemon olive oil cake", "tortilla de patatas", "chicken with mushrooms". */
 function nameAround(
@@ -15,68 +17,72 @@ function nameAround(
   index: number,
   { language }: Telling
 ): [number, number] {
+  const isNounFirst = language.nounPlace === 'first'
   const start = Math.max(skipBack(terms, index, ...DESCRIBING), index - LONGEST_TITLE + 2)
-  const end = skip(
-    terms,
-    index + 1,
-    ...(language.nounPlace === 'first' ? (['sort', 'style'] as const) : [])
-  )
-  const links: Role[] = language.nounPlace === 'first' ? ['of', 'with'] : ['with']
-  const hasMore = is(terms[end], ...links) && is(terms[end + 1], 'food')
-  return [
-    start,
-    hasMore ? Math.min(skip(terms, end + 1, ...DESCRIBING), start + LONGEST_TITLE) : end,
-  ]
+  const end = isNounFirst ? skip(terms, index + 1, 'sort', 'style') : index + 1
+  const isLinked = is(terms[end], 'with') || (isNounFirst && is(terms[end], 'of'))
+  if (!isLinked || !is(terms[end + 1], 'food')) return [start, end]
+  return [start, Math.min(skip(terms, end + 1, ...DESCRIBING), start + LONGEST_TITLE)]
 }
 
-function candidatesIn(clause: Heard, place: number, telling: Telling): Candidate[] {
-  const { terms, action } = clause
+/** "We're making a pie" and "I'm cooking a pie" only announce it. */
+const instructs = (action?: Action): boolean =>
+  action !== undefined && !is(action.verb, 'makes', 'ongoing')
+
+function endsName(term: Term, next: Term | undefined): boolean {
+  if (is(next, 'dish', 'tool', 'form')) return false
+  return is(term, 'dish') || (is(term, 'food') && !is(next, 'food'))
+}
+
+function candidatesIn({ terms, action }: Heard, place: number, telling: Telling): Candidate[] {
+  const isEarly = place < OPENING_CLAUSES
+  const isInStep = instructs(action)
+
   return terms.flatMap((term, index) => {
-    if (
-      !is(term, 'dish', 'food') ||
-      is(terms[index + 1], 'dish', 'tool', 'form') ||
-      (!is(term, 'dish') && is(terms[index + 1], 'food'))
-    )
-      return []
+    if (!endsName(term, terms[index + 1]) || term === action?.verb) return []
     const [start, end] = nameAround(terms, index, telling)
     const name = terms.slice(start, end)
+    const before = terms[skipBack(terms, start, 'of', 'article') - 1]
+    if (is(before, 'number', 'measure', 'like', 'with')) return []
+
     const isNamed = telling.language.cues.naming.test(textOf(terms.slice(0, start)))
-    const isEarly = place < OPENING_CLAUSES
-    const isUsed = action !== undefined && !is(action.verb, 'makes', 'general', 'heats', 'bakes')
-    const isMeasured = is(terms[skipBack(terms, start, 'of') - 1], 'number', 'measure')
-    const isCompared = is(terms[skipBack(terms, start, 'article') - 1], 'like', 'with')
-    const isDish = is(term, 'dish') && !(is(term, 'food', 'verb') && !isNamed && !isEarly)
-    if (isMeasured || isCompared || term === action?.verb) return []
-    const isAnnounced = (isNamed && (isEarly || has(name, 'style'))) || place === 0
-    if (!isDish && (isUsed || !isAnnounced)) return []
-    const score =
-      (isDish ? DISH_SCORE : 0) + (isNamed ? 3 : 0) + (isEarly ? 2 : 0) - (isUsed ? 2 : 0)
-    return {
-      terms: name,
-      score: score + (has(name, 'food') && !has(name, 'unsure') && name.length > 1 ? 1 : 0),
-    }
+    const isDish = is(term, 'dish') && (isNamed || isEarly || !is(term, 'food', 'verb'))
+    const isAnnounced =
+      !isInStep && ((isNamed && (isEarly || has(name, 'style'))) || (place === 0 && start <= 1))
+    if (!isDish && !isAnnounced) return []
+    const points =
+      (isDish ? POINTS.dish : 0) +
+      (isNamed || isAnnounced ? POINTS.named : 0) +
+      (isEarly ? POINTS.early : 0) +
+      (name.length > 1 && has(name, 'food') && !has(name, 'unsure') ? POINTS.withFood : 0) +
+      (isInStep ? POINTS.inStep : 0)
+    return { terms: name, points }
   })
 }
 
 /** The dish's name, made of known words only, so that a misheard word never becomes a title. */
 export function findTitle(telling: Telling): Term[] {
   const candidates = telling.heard.flatMap((clause, place) => candidatesIn(clause, place, telling))
-  const counts = new Map<string, number>()
-  for (const { terms } of candidates)
-    counts.set(textOf(terms), (counts.get(textOf(terms)) ?? 0) + 1)
-  const weight = ({ terms, score }: Candidate): number =>
-    score + Math.log2(counts.get(textOf(terms)) ?? 1)
-  const [best] = candidates.sort((a, b) => weight(b) - weight(a))
-  return best && weight(best) !== DISH_SCORE ? best.terms : []
+  const names = candidates.map(({ terms }) => textOf(terms))
+  const [best] = candidates
+    .map(({ terms, points }, place) => {
+      const timesSaid = names.filter((name) => name === names[place]).length
+      return { terms, points: points + Math.log2(timesSaid) }
+    })
+    .sort((a, b) => b.points - a.points)
+  return best && best.points >= FEWEST_POINTS ? best.terms : []
 }
 
 /** The title itself lists nothing, but a food that the dish is named after is surely in it. */
 export function markTitleFoods({ heard }: Telling, title: readonly Term[]): void {
   const names = title.flatMap((term) => (is(term, 'food') ? (term.name ?? []) : []))
   const isOwnDish = title.length === 1 && is(title[0], 'dish')
-  for (const mention of heard.flatMap(({ mentions }) => mentions)) {
-    if (mention.amount || !names.includes(mention.head)) continue
-    if (isOwnDish || mention.terms.some((term) => title.includes(term))) mention.stance = 'aside'
-    else mention.isInTitle = true
+  for (const { mentions, action } of heard) {
+    const isInStep = instructs(action)
+    for (const mention of mentions.filter(({ amount, head }) => !amount && names.includes(head))) {
+      const isTheTitle = isOwnDish || mention.terms.some((term) => title.includes(term))
+      if (isTheTitle && !isInStep) mention.stance = 'aside'
+      else mention.isInTitle = true
+    }
   }
 }

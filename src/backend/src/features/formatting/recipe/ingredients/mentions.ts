@@ -146,13 +146,22 @@ function toMention(clause: Clause, food: FoodPhrase, language: RecipeLanguage): 
   }
 }
 
-export function mentionsIn(clause: Clause, language: RecipeLanguage, lexicon: Lexicon): Mention[] {
+/** "A teaspoon each of salt and cumin" measures every food up to the one after "and". */
+function withSharedAmounts(mentions: Mention[], terms: Term[]): Mention[] {
   let shared: Quantity | undefined
-  return foodPhrasesIn(clause, language, lexicon).map((food) => {
-    const mention = toMention(clause, food, language)
-    // "A teaspoon each of salt and cumin" measures both.
-    if (mention.amount)
-      shared = is(clause.terms[mention.amount.end], 'each') ? mention.amount : undefined
-    return { ...mention, amount: mention.amount ?? shared }
+  return mentions.map((mention) => {
+    const amount = mention.amount ?? shared
+    const endsList =
+      !mention.amount && is(terms[terms.indexOf(mention.phrase[0] as Term) - 1], 'and')
+    shared = amount && is(terms[amount.end], 'each') && !endsList ? amount : undefined
+    return { ...mention, amount }
   })
+}
+
+export function mentionsIn(clause: Clause, language: RecipeLanguage, lexicon: Lexicon): Mention[] {
+  const foods = foodPhrasesIn(clause, language, lexicon)
+  return withSharedAmounts(
+    foods.map((food) => toMention(clause, food, language)),
+    clause.terms
+  )
 }

@@ -63,7 +63,8 @@ function endsLoosely(words: readonly Term[]): boolean {
 export function tidy(terms: readonly Term[]): Term[] {
   const said = terms.filter((term, index) => {
     const isFenced = is(terms[index + 1], 'filler') && is(terms[index + 2], 'comma')
-    return !is(term, 'filler', 'forgot') && !(is(term, 'comma') && isFenced)
+    const followsArticle = is(terms[index - 1], 'article') && is(term, 'size')
+    return (followsArticle || !is(term, 'filler', 'forgot')) && !(is(term, 'comma') && isFenced)
   })
   const words = said
     .slice(skip(said, 0, ...JOINERS))
@@ -80,8 +81,8 @@ export function beginsThought(terms: readonly Term[], index: number, start: numb
     is(terms[index + 2], 'component') &&
     !is(terms[index - 1], 'verb') &&
     !term?.sentence.punctuated
-  const digresses =
-    is(term, 'condition') && !is(term, 'before', 'moment') && is(terms[index + 1], 'teller')
+  const isAside = !is(term, 'before', 'moment') && is(terms[index + 1], 'teller')
+  const digresses = is(term, 'condition') && (isAside || is(terms[index - 1], 'and'))
   const turnsElsewhere =
     is(term, 'meanwhile') && !is(term, 'span') && is(terms[index + 1], 'preposition')
   if (headsGroup || digresses || turnsElsewhere || is(term, 'stop', 'opener', 'then', 'forgot'))

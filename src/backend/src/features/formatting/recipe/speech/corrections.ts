@@ -35,7 +35,7 @@ function offeredAt(terms: readonly Term[], index: number, isSure: boolean): Quan
   if (!isSure) return undefined
   const last = quantitiesIn(terms).at(-1)
   const standsAlone =
-    last?.end === terms.length && last.start > index && is(terms[last.start - 1], 'comma')
+    last?.end === terms.length && last.start > index && last.start - index <= MOST_CANDIDATES
   return (
     bareUnitAt(terms, index) ?? (standsAlone && !has(terms.slice(index), 'food') ? last : undefined)
   )
@@ -74,6 +74,8 @@ class Corrector {
     const cues = terms.slice(cueAt, next).filter((term) => is(term, 'corrects', 'mayCorrect'))
     const isSure = cues.length > 1 || has(cues, 'corrects')
     const quantity = offeredAt(terms, next, isSure)
+    const saysToWait = !isSure && has(cues, 'verb') && quantity?.kind === 'time'
+    if (saysToWait) return cueAt
     if (quantity) this.correctQuantity(this.saidAt(terms, quantity), start, isSure)
     else if (isSure) this.correctFood(terms, start, skip(terms, cueAt, ...CUE, 'determiner'))
     return terms.length < length ? start : cueAt

@@ -103,7 +103,9 @@ export class Dictionary {
           (form) => !this.entries.get(keyOf(form))?.roles.has('command')
         )
         for (const form of [...names, ...plurals]) {
-          this.add(form, role).name ??= names[0]?.toLowerCase().split(/ |(?<=')/)
+          const entry = this.add(form, role)
+          if (!entry.name) entry.spelling = form
+          entry.name ??= names[0]?.toLowerCase().split(/ |(?<=')/)
         }
       }
     }

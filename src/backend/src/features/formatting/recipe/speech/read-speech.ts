@@ -17,8 +17,8 @@ function questionIn(terms: readonly Term[]): [start: number, end: number] | unde
   if (terms[0]?.sentence.punctuated === false) {
     if (opening < 0) return undefined
     const asked = terms.slice(opening + 1, opening + LONGEST_UNMARKED_QUESTION)
-    const answer = asked.findIndex((term) =>
-      is(term, 'yes', 'mayCorrect', 'number', 'about', 'then')
+    const answer = asked.findIndex(
+      (term, place) => place > 0 && is(term, 'yes', 'mayCorrect', 'number', 'about', 'then')
     )
     return [opening, opening + 1 + (answer < 0 ? asked.length : answer)]
   }
@@ -37,8 +37,8 @@ function isConfirmed(question: readonly Term[], answer: readonly Term[]): boolea
 }
 
 /** The speech as clauses: instructions, questions and other remarks, with corrections applied. */
-export function readSpeech(transcript: Transcript, language: RecipeLanguage): Clause[] {
-  const utterances = withCorrections(toUtterances(transcript, language), transcript.lang, language)
+export function readSpeech({ sentences, lang }: Transcript, language: RecipeLanguage): Clause[] {
+  const utterances = withCorrections(toUtterances(sentences, lang, language), lang, language)
 
   return utterances.flatMap((utterance, place): Clause[] => {
     const isAnswer = questionIn(utterances[place - 1] ?? []) !== undefined

@@ -1,6 +1,6 @@
 import { type Lang, writeAmounts } from '@hearleaf/contracts'
 import { phrasePattern } from '../../text/phrases'
-import { type Sentence, sourcesOf, type Transcript } from '../../transcript'
+import { type Sentence, sourcesOf } from '../../transcript'
 import type { RecipeLanguage } from '../languages/types'
 import { Dictionary, type Entry, tokensIn } from './dictionary'
 import { withImpliedAmounts } from './implied-amounts'
@@ -107,7 +107,11 @@ function runsOn(utterance: readonly Term[], next: Term): boolean {
 }
 
 /** The speech as runs of terms, with its amounts written in figures. */
-export function toUtterances({ sentences, lang }: Transcript, language: RecipeLanguage): Term[][] {
+export function toUtterances(
+  sentences: readonly Sentence[],
+  lang: Lang,
+  language: RecipeLanguage
+): Term[][] {
   const dictionary = dictionaryOf(lang, language)
   const meant = new Map(
     Object.entries(language.meant).map(([said, as]) => [said.toLowerCase(), as])

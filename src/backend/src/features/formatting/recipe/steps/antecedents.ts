@@ -56,7 +56,14 @@ export function withAntecedent(
   const [pronoun, next] = [words[place], words[place + 1]]
   const isDeterminer =
     is(pronoun, 'determiner') && next && !is(next, 'particle', 'preposition', 'comma')
-  if (!pronoun || !is(pronoun, 'pronoun') || is(pronoun, 'shape') || isDeterminer) return words
+  if (
+    !pronoun ||
+    !is(pronoun, 'pronoun') ||
+    is(pronoun, 'shape') ||
+    pronoun.text.includes(' ') ||
+    isDeterminer
+  )
+    return words
 
   const verb = words[place - 1]
   const candidates = [

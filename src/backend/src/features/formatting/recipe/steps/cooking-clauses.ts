@@ -36,7 +36,7 @@ export function isCookingAction(clause: Heard, action: Action): boolean {
   if (mentions.length > 0 && mentions.every(({ stance }) => stance === 'refused')) return false
 
   if (isNegated(action)) {
-    const isMemory = has(lead, 'teller') || !is(verb, 'command', 'infinitive')
+    const isMemory = has(lead, 'teller') || (has(lead, 'subject') && is(verb, 'past', 'ongoing'))
     if (isMemory || is(verb, 'fetches', 'makes')) return false
   }
   if (is(verb, 'makes')) return has(rest, 'shape') && !has(rest, 'dish', 'component', 'style')
@@ -47,16 +47,19 @@ export function isCookingAction(clause: Heard, action: Action): boolean {
     return isConcrete(clause) && (movesIt || leadsToCooking || heatsIn(rest).length > 0)
   }
   if (isConcrete(clause)) return true
-  if (!is(verb, 'general'))
-    return isMostlyKnown(rest) || has(rest, 'until') || is(rest[0], 'pronoun')
+  if (!is(verb, 'general')) {
+    const hasObject = is(rest[skip(rest, 0, 'particle')], 'pronoun', 'determiner')
+    return hasObject || isMostlyKnown(rest) || has(rest, 'until')
+  }
   return leadsToCooking || isJustMoved
 }
 
 /** "That goes in the oven for forty minutes" is a step as it stands. */
 export function isCookingStatement(clause: Heard): boolean {
   const { terms } = clause
-  if (has(terms, 'negation') || is(terms[skip(terms, 0, ...JOINERS)], 'stop')) return false
-  if (has(terms, 'goesIn')) return isConcrete(clause) && !has(terms.slice(0, 2), 'condition')
+  if (has(terms, 'negation') || is(terms[skip(terms, 0, ...JOINERS)], 'stop', 'moment'))
+    return false
+  if (has(terms, 'goesIn')) return isConcrete(clause)
   const saysWhere = has(terms, 'tool') && terms.length <= SHORT_STATEMENT
   const settings = new Set(settingsIn(terms).map(({ kind }) => kind))
   if (settings.size === 0) {

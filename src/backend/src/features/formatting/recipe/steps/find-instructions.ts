@@ -67,7 +67,8 @@ class InstructionFinder {
     const followsAmounts = this.between
       .slice(-REACH)
       .some(({ mentions }) => mentions.some(({ amount }) => amount))
-    if (!isConcrete(clause) && words === said && !this.recent && !followsAmounts) return false
+    const isUnderWay = is(action.verb, 'general') ? this.recent : this.instructions.length > 0
+    if (!isConcrete(clause) && words === said && !isUnderWay && !followsAmounts) return false
     this.instructions.push({ clauses: [clause], words, verb: action.verb })
     return true
   }

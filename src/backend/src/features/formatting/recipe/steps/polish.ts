@@ -1,14 +1,11 @@
 import { commaAfter, tidy } from '../speech/clause'
 import { is, type Role, type Term } from '../speech/term'
 import type { Heard } from '../telling'
-import { COOKING_VERBS, KITCHEN_THINGS } from './instruction'
+import { KITCHEN_THINGS } from './instruction'
 
-const USEFUL: Role[] = [
-  ...KITCHEN_THINGS,
-  ...COOKING_VERBS,
-  ...(['number', 'measure', 'span', 'until', 'manner', 'state', 'sort', 'part', 'form'] as const),
-  ...(['negation', 'toTaste', 'vague', 'dish', 'condition'] as const),
-]
+const DETAILS: Role[] = ['manner', 'state', 'sort', 'part', 'form', 'dish', 'negation', 'condition']
+const AMOUNTS: Role[] = ['number', 'vague', 'toTaste', 'span', 'until']
+const USEFUL: Role[] = ['verb', ...KITCHEN_THINGS, ...DETAILS, ...AMOUNTS]
 
 /** Cuts a tail that says nothing of the cooking: "…in olive oil, your dad's just come in". */
 function withoutChatter(words: Term[]): Term[] {

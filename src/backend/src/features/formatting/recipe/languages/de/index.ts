@@ -55,6 +55,6 @@ export const de: RecipeLanguage = {
   inflect: (word, isAdjective) => {
     const nounEndings = /(e|el|er)$/.test(word) ? ['n', 's'] : ['e', 'en', 's']
     const endings = isAdjective ? ['e', 'en', 'er', 'es', 'em'] : nounEndings
-    return word.length > 2 ? endings.map((ending) => word + ending) : []
+    return isAdjective || word.length > 3 ? endings.map((ending) => word + ending) : []
   },
 }

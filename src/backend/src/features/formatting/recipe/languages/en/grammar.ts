@@ -71,7 +71,7 @@ export const grammar: Grammar = {
     'size, sized, colour, color, coloured, colored, shaped, mixture, masher, peeler, press, thermometer, batter',
   asks: `how much, how many, how long, how hot, how do, what about, what do, what should, what temperature,
     what kind, what's next, what is, what else, when do, when does, do I, do we, do you, did you,
-    did she, did I, does it, can I, can we, can you, could I, could you, should I, shall I, is it,
+    did she, did I, did I say, does it, can I, can we, can you, could I, could you, should I, shall I, is it,
     is that, is there, are there, are you, are we`,
   yes: 'yes, yeah, yep, exactly, of course, always, ok, okay, alright',
   corrects: `no wait, wait no, no sorry, sorry no, actually no, no actually, I mean, I meant, make that,
