@@ -11,6 +11,9 @@ import type { StoredDocument } from './documents.table'
 import { findDocument, hasFinder } from './pipeline'
 import { basisOf, RunsService } from './runs.service'
 
+const awaitsText = (note: Note): boolean =>
+  note.state === 'stopped' && note.transcription === 'pending'
+
 /**
  * What a request to format amounts to. It is a `repeat` where a new run would give the same
  * document, so a double tap or a lost answer costs nothing. A `mend` words what an earlier, paid
@@ -25,7 +28,7 @@ function natureOf(
   const { run, status, edited, progress } = earlier
   if (run.basis && !isDeepStrictEqual(run.basis, basisOf(note))) return 'new'
   if (status === 'pending') return 'repeat'
-  if (edited) return 'new'
+  if (edited || awaitsText(note)) return 'new'
   const isWhole = progress.total > 0 && progress.failed === 0
   if (isWhole || !hasModel) return 'repeat'
   return hasFinder(note.docType, note.sourceLang) ? 'mend' : 'new'
@@ -54,8 +57,9 @@ export class FormattingService {
     const charge = nature === 'new' ? 1 : 0
     await this.entitlements.require(userId, 'formatRuns', charge)
 
-    const mustWait = note.state === 'stopped' && note.transcription === 'pending'
-    const transcript = mustWait ? undefined : await this.runs.readTranscript(noteId, basisOf(note))
+    const transcript = awaitsText(note)
+      ? undefined
+      : await this.runs.readTranscript(noteId, basisOf(note))
     const found = transcript && findDocument(transcript, note.docType, hasModel)
 
     // Finding holds no lock, so another request, or Clear, may have come between.

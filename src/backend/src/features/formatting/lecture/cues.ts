@@ -1,6 +1,6 @@
 /**
  * The phrases by which a language shows what a sentence is for. Each field is the source of a
- * regular expression for whole words, in which white space around "|" does not count.
+ * regular expression for whole words, laid out as `cueSource` allows.
  */
 export type CuePhrases = {
   /** Opens a sentence and adds nothing, so a quote drops it. */
@@ -74,6 +74,8 @@ export type CuePhrases = {
 export type LectureLanguage = Partial<CuePhrases> & {
   /** How to tell the words that can name a topic. Without it, any content word can. */
   nouns?: 'tagged' | 'capitalised' | 'afterArticle'
+  /** Heads a last section in which the speaker sums up. */
+  closingHeading?: string
   /** A sentence that lists a talk's topics, in place of the % sign. */
   overview?: string
   /** Whether its cues match anywhere, since it writes no spaces. */

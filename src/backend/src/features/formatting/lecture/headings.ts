@@ -1,3 +1,4 @@
+import { bestOf } from '../text/ranking'
 import type { KeyPhrase, Mention } from './key-phrases'
 import type { Part } from './outline'
 import type { Talk } from './talk'
@@ -25,6 +26,17 @@ function rankFor(part: Part, explained: Set<Mention>, talk: Talk): Topic[] {
     .sort((a, b) => b.score - a.score)
 }
 
+/** "Let's move on to clouds." names its section outright. */
+function namedOutright({ start }: Part, ranked: Topic[], talk: Talk): Topic | undefined {
+  const isOutright = (mention: Mention): boolean => {
+    const { sentence, end } = mention
+    const isBrief = sentence.size <= 12 && end >= sentence.text.length - 1
+    return sentence.position < start + 4 && isBrief && isAnnounced(mention, 'transition', talk)
+  }
+  const named = ranked.filter(({ mentions }) => mentions.some(isOutright))
+  return bestOf(named, ({ phrase }) => phrase.stems.length)
+}
+
 function openingWords({ points: [first] }: Part, { lexicon }: Talk): string {
   const text = first?.text ?? ''
   return text.slice(0, lexicon.spans(text)[FALLBACK_WORDS]?.start).trim()
@@ -35,9 +47,17 @@ export function withHeadings(outline: Part[], terms: Term[], talk: Talk): Headed
   const used = new Set<KeyPhrase>()
   const explained = new Set(terms.map((term) => term.mention))
   return outline.map((part) => {
+    const { cues, sentences } = talk
+    const sumsUp =
+      part.start > 0 &&
+      part === outline.at(-1) &&
+      cues.has('conclusion', sentences[part.start]?.text ?? '')
+    if (sumsUp && cues.closingHeading) return { ...part, topics: [], heading: cues.closingHeading }
+
     const ranked = rankFor(part, explained, talk)
     const fresh = ranked.filter(({ phrase }) => !used.has(phrase))
-    const topics = leading(fresh.length > 0 ? fresh : ranked)
+    const named = namedOutright(part, fresh, talk)
+    const topics = named ? [named] : leading(fresh.length > 0 ? fresh : ranked)
     for (const { phrase } of topics) used.add(phrase)
     return { ...part, topics, heading: labelOf(topics, talk) || openingWords(part, talk) }
   })

@@ -1,6 +1,6 @@
 import { isQuestion, type Sentence } from '../transcript'
 import { sharesSentence } from './points'
-import { pairOf, type Quote, quoteInContext, quoteOf } from './quotes'
+import { pairOf, type Quote, quoteOf } from './quotes'
 import type { Talk } from './talk'
 
 function hintAt(sentence: Sentence, talk: Talk): Quote | undefined {
@@ -17,9 +17,14 @@ function hintAt(sentence: Sentence, talk: Talk): Quote | undefined {
     next && cues.has('sequel', quoteOf(next, talk).text, 'start') && cues.has('deadline', next.text)
   if (givesDeadline) return pairOf(sentence, next, talk)
   if (!setsWork) return
-  return cues.has('sequel', quoteOf(sentence, talk).text, 'start')
-    ? quoteInContext(sentence, talk)
-    : quoteOf(sentence, talk)
+
+  // "It will be on the exam" needs the sentence that says what will.
+  const quote = quoteOf(sentence, talk)
+  const previous = talk.sentences[position - 1]
+  const refersBack =
+    cues.has('sequel', quote.text, 'start') ||
+    (cues.has('pronoun', text) && quote.words.filter(({ kind }) => kind === 'topical').length <= 2)
+  return previous && refersBack ? pairOf(previous, sentence, talk) : quote
 }
 
 /** Homework and exam hints. A word such as "exam" is not enough: work must be set, or a date given. */

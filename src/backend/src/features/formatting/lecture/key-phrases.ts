@@ -9,6 +9,8 @@ export type Mention = { phrase: KeyPhrase; sentence: Sentence; start: number; en
 export type KeyPhrase = {
   /** Those of its words that are no link. */
   stems: string[]
+  /** Whether it is made of nouns alone, as "dew point" is. */
+  isCompound: boolean
   mentions: Mention[]
   /** How well it would name a topic, however often it is said. */
   strength: number
@@ -63,7 +65,13 @@ export function findMentions(
     const candidates = candidatesIn(words[sentence.position] ?? [], sentence.text, cues)
     return Array.from(candidates, (stretch) => {
       const stems = stretch.filter(isContent).map((word) => word.stem)
-      const phrase = phrases.get(stems.join(' ')) ?? { stems, mentions: [], strength: 0 }
+      const isCompound = stretch.every((word) => word.role === 'noun')
+      const phrase = phrases.get(stems.join(' ')) ?? {
+        stems,
+        isCompound,
+        mentions: [],
+        strength: 0,
+      }
       phrases.set(stems.join(' '), phrase)
       const mention = {
         phrase,
@@ -84,7 +92,7 @@ export function findMentions(
 }
 
 function strengthOf(
-  { stems, mentions }: KeyPhrase,
+  { stems, isCompound, mentions }: KeyPhrase,
   all: Mention[][],
   keyness: Map<string, number>,
   uses: Map<string, number>
@@ -104,7 +112,7 @@ function strengthOf(
   // "Second law" is a name because its words keep coming together. "Huge amount" is none.
   const rarest = Math.min(...stems.map((stem) => uses.get(stem) ?? 1))
   const isSetPhrase = mentions.length >= 3 && mentions.length >= rarest / 2
-  if (weights.includes(0)) return isSetPhrase ? 2 * weight * independence : 0
+  if (weights.includes(0) && !isSetPhrase && !isCompound) return 0
   return weight * independence * (isSetPhrase ? 1.9 : mentions.length > 1 ? 1.3 : 0.6)
 }
 

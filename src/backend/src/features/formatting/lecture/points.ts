@@ -10,6 +10,7 @@ import { worthOf } from './worth'
 export type Point = Quote & { worth: number; stems: Set<string> }
 
 const WORDS_PER_POINT = 100
+const MOST_WORDS_PER_POINT = 450
 const POINTS = { usual: 4, most: 8 }
 /** The more points a section has, the more the next must be worth. */
 const [PASSABLE, FAIR, GOOD, VERY_GOOD] = [-1, -0.6, -0.1, 0.7]
@@ -29,11 +30,18 @@ export const toLine = (
 export const inSpokenOrder = <Item extends Quote>(quotes: Item[]): Item[] =>
   quotes.toSorted((a, b) => a.sentences[0].position - b.sentences[0].position)
 
-/** Worth has its scale from English. Elsewhere it only ranks, so the best quarter counts as good. */
-function graded(candidates: Point[], { handicap }: Talk): Point[] {
+/**
+ * Worth has its scale from English. Elsewhere it only ranks, so the best quarter counts as good. An
+ * English talk with hardly any good quotes is graded a little more kindly, or its notes would be bare.
+ */
+function graded(candidates: Point[], { lang, handicap, sentences }: Talk): Point[] {
   const worths = candidates.map(({ worth }) => worth).sort((a, b) => b - a)
-  const par = (worths[Math.floor(worths.length / 4)] ?? 0) - Math.min(handicap, 1.5)
-  return candidates.map((candidate) => ({ ...candidate, worth: candidate.worth - par }))
+  const worthAt = (rank: number): number => worths[Math.floor(rank)] ?? 0
+  const lift =
+    lang === 'en'
+      ? Math.min(0.8, Math.max(0, -worthAt(sizeOf(sentences) / MOST_WORDS_PER_POINT)))
+      : Math.min(handicap, 1.5) - worthAt(worths.length / 4)
+  return candidates.map((candidate) => ({ ...candidate, worth: candidate.worth + lift }))
 }
 
 /** The best way to quote each sentence. One that explains a term is worth more. */
@@ -51,7 +59,7 @@ export function findCandidates(talk: Talk, terms: Term[] = []): Point[] {
     const content = best.words.filter(({ kind }) => kind === 'topical' || kind === 'vague')
     return { ...best, stems: new Set(content.map((word) => word.stem)) }
   })
-  return talk.lang === 'en' ? candidates : graded(candidates, talk)
+  return graded(candidates, talk)
 }
 
 export const sharesSentence = (a: Quote, b: Quote): boolean =>

@@ -94,15 +94,6 @@ export function pairOf(first: Sentence, second: Sentence, talk: Talk): Quote {
   }
 }
 
-/** A sentence's quote, with the sentence before it where it cannot be understood alone. */
-export function quoteInContext(sentence: Sentence, talk: Talk): Quote {
-  const quote = quoteOf(sentence, talk)
-  const previous = talk.sentences[sentence.position - 1]
-  return previous && talk.cues.has('leaning', quote.text, 'start')
-    ? pairOf(previous, sentence, talk)
-    : quote
-}
-
 /** Every way to quote a sentence: whole, in part, or after the one that it leans on or answers. */
 export function quotesOf(sentence: Sentence, talk: Talk): Quote[] {
   const whole = quoteOf(sentence, talk)

@@ -46,7 +46,7 @@ export function findSubject(talk: Talk): Subject {
       const second = recurring.find((topic) => !sharesWord(topic, main))
       const fullName = (topic: Topic): Topic =>
         bestOf(
-          [topic, ...recurring.filter((other) => sharesWord(other, topic))],
+          named.filter((other) => sharesWord(other, topic)),
           ({ phrase }) => phrase.stems.length
         ) ?? topic
       return { sentence, main, topics: (second ? [main, second] : [main]).map(fullName) }

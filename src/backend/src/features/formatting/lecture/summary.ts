@@ -5,7 +5,7 @@ import type { HeadedPart } from './headings'
 import { type Point, toLine } from './points'
 import type { Subject } from './subject'
 import type { Talk } from './talk'
-import { listTopics, type Topic } from './topics'
+import { isAnnounced, listTopics, type Topic } from './topics'
 import { rewordLine } from './wording'
 
 const TOPICS = { fewest: 3, most: 5 }
@@ -20,14 +20,28 @@ function overviewOf(parts: HeadedPart[], talk: Talk): Line | undefined {
     const holds = (a: Topic, b: Topic): boolean =>
       b.phrase.stems.every((stem) => a.phrase.stems.includes(stem))
     const isNew = !topics.some((other) => holds(other, topic) || holds(topic, other))
-    if (isNew && topic.mentions.length > 2 && topics.length < TOPICS.most) topics.push(topic)
+    if (
+      isNew &&
+      (topic.mentions.length > 2 ||
+        topic.mentions.some((mention) => isAnnounced(mention, 'transition', talk))) &&
+      topics.length < TOPICS.most
+    )
+      topics.push(topic)
   }
   if (topics.length < TOPICS.fewest) return
 
-  const firsts = topics.flatMap(
-    ({ mentions }) => bestOf(mentions, ({ sentence }) => -sentence.sources.length) ?? []
+  // A sentence that lies in one segment is sure to have the phrase there.
+  const cited = topics.flatMap(
+    ({ mentions }) =>
+      bestOf(mentions, ({ sentence, start, end }) => end - start - 9 * sentence.sources.length) ??
+      []
   )
-  const sources = new Set(firsts.flatMap(({ sentence }) => sentence.sources.slice(0, 1)))
+  const sources = new Set(
+    cited.flatMap(
+      ({ sentence: { sources, text }, start }) =>
+        sources[Math.floor((sources.length * start) / text.length)] ?? []
+    )
+  )
   const text = talk.cues.overview.replace('%', () => listTopics(topics, talk))
   return {
     id: 'summary-topics',

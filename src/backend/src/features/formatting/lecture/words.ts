@@ -31,9 +31,10 @@ function kindOf(word: string, lexicon: Lexicon, cues: Cues): Word['kind'] {
   return isSymbol || cues.has('vague', word, 'whole') ? 'vague' : 'topical'
 }
 
-/** The tagger calls every participle a verb, also in "content filtering" and "a weighted sum". */
-function participleRole({ text }: Word, previous?: Word, next?: Word): Word['role'] {
+/** The tagger sees verbs in "content filtering", "a weighted sum" and "on to clouds". */
+function roleOfVerb({ text }: Word, previous?: Word, next?: Word): Word['role'] {
   if (previous?.kind === 'article' && /(ing|ed|en)$/.test(text)) return 'modifier'
+  if (previous?.text === 'to' && /[^su]s$/.test(text)) return 'noun'
   const endsName = !next || ['is', 'and', 'can'].includes(next.text)
   const followsName = !previous || (previous.kind === 'topical' && previous.role !== 'verb')
   return text.endsWith('ing') && endsName && followsName ? 'noun' : 'verb'
@@ -44,8 +45,7 @@ function tagSentence(words: Word[], text: string): void {
   words.forEach((word, position) => {
     const isContraction = tagAt.get(word.start + word.text.lastIndexOf("'")) === 'AUX'
     word.role = isContraction ? 'verb' : ROLE_OF_TAG[tagAt.get(word.start) ?? '']
-    if (word.role === 'verb')
-      word.role = participleRole(word, words[position - 1], words[position + 1])
+    if (word.role === 'verb') word.role = roleOfVerb(word, words[position - 1], words[position + 1])
     if (/^-\w/.test(text.slice(word.end))) {
       word.role = 'modifier'
       if (word.kind === 'function') word.kind = 'vague'

@@ -26,10 +26,10 @@ const WEIGHTS = {
   audience: -0.1,
   stagecraft: -2,
   illustration: -0.7,
-  symbols: -0.8,
+  symbols: -0.6,
 
   question: -3,
-  unfinished: -1.5,
+  unfinished: -1,
   hedge: -0.9,
   chatter: -0.3,
   rambling: -0.6,

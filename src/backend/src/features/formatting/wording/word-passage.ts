@@ -1,7 +1,7 @@
 import { type DocumentBody, findEntry, mainFieldOf, withList } from '@hearleaf/contracts'
 import type { Demand } from '@/engines/engine'
-import type { WordingEngine } from '@/engines/wording/wording-engine'
-import type { Passage } from '../document-type'
+import type { WordingEngine, WordingRequest } from '@/engines/wording/wording-engine'
+import type { Passage, Reading, Rewording } from '../document-type'
 import type { Lexicon } from '../text/lexicon'
 import { sourcesOf } from '../transcript'
 import { checkLabel, checkLine, checkRewording } from './check'
@@ -9,21 +9,40 @@ import { checkLabel, checkLine, checkRewording } from './check'
 /** Brings a worded passage into the document as it is by then, which the user may have edited. */
 export type Revision = (body: DocumentBody) => DocumentBody
 
-function replaceQuote(
-  body: DocumentBody,
-  lineId: string,
-  text: string,
-  sources?: number[]
-): DocumentBody {
-  const found = findEntry(body, lineId)
-  if (!found || found.entry.edited) return body
-  return withList(body, found.list, (lines) =>
-    lines.map((line) =>
-      line.id === lineId
-        ? { ...line, [mainFieldOf(found.list)]: text, sources: sources ?? line.sources }
-        : line
-    )
-  )
+type Ask = (form: Pick<WordingRequest, 'lists' | 'quote'>) => Promise<Record<string, string[]>>
+
+const UNCHANGED: Revision = (body) => body
+
+async function reword(passage: Rewording, lexicon: Lexicon, ask: Ask): Promise<Revision> {
+  const { quote, lineId, sentences } = passage
+  const text = (await ask({ quote, lists: { line: 1 } })).line?.[0]
+  if (!text || !checkRewording(text, passage, lexicon)) return UNCHANGED
+
+  // A line that takes words from the sentences around its quote rests on those too.
+  const quoted = lexicon.contentStems(quote)
+  const spoken = sentences.flatMap((sentence) => lexicon.contentStems(sentence.text))
+  const borrows = lexicon
+    .contentStems(text)
+    .some((stem) => spoken.includes(stem) && !quoted.includes(stem))
+
+  return (body) => {
+    const found = findEntry(body, lineId)
+    if (!found || found.entry.edited) return body
+    const { list, entry } = found
+    const sources = borrows ? sourcesOf(sentences) : entry.sources
+    const worded = { ...entry, [mainFieldOf(list)]: text, sources }
+    return withList(body, list, (lines) => lines.map((line) => (line === entry ? worded : line)))
+  }
+}
+
+async function read(passage: Reading<DocumentBody>, lexicon: Lexicon, ask: Ask): Promise<Revision> {
+  const { lists, labels, sentences } = passage
+  const answer = await ask({ lists })
+  const written = Object.keys(lists).map((list) => {
+    const check = labels?.includes(list) ? checkLabel : checkLine
+    return [list, (answer[list] ?? []).flatMap((text) => check(text, sentences, lexicon) ?? [])]
+  })
+  return (body) => passage.apply(body, Object.fromEntries(written))
 }
 
 /** Has the model word one passage, and checks every line. Rejects when the model gives no answer. */
@@ -33,35 +52,14 @@ export async function wordPassage(
   engine: WordingEngine,
   demand: Demand
 ): Promise<Revision> {
-  const sentences = passage.sentences.filter(({ text }) => !lexicon.vocabulary?.command?.test(text))
-  if (sentences.length === 0) return (body) => body
-  const request = {
-    instructions: passage.instructions,
-    speech: sentences.map((sentence) => sentence.text),
-    lang: lexicon.lang,
-  }
+  const isCommand = (text: string): boolean => lexicon.vocabulary?.command?.test(text) ?? false
+  const sentences = passage.sentences.filter(({ text }) => !isCommand(text))
+  if (sentences.length === 0) return UNCHANGED
 
-  if (passage.kind === 'reword') {
-    const { quote, lineId } = passage
-    const answer = await engine.write({ ...request, quote, lists: { line: 1 } }, demand)
-    const text = answer.line?.[0]
-    const passes = text && checkRewording(text, { ...passage, sentences }, lexicon)
-    if (!passes) return (body) => body
-    // A line that takes words from the sentences around its quote rests on those too.
-    const [quoted, spoken] = [
-      lexicon.contentStems(quote),
-      lexicon.contentStems(request.speech.join(' ')),
-    ]
-    const borrows = lexicon
-      .contentStems(text)
-      .some((stem) => spoken.includes(stem) && !quoted.includes(stem))
-    return (body) => replaceQuote(body, lineId, text, borrows ? sourcesOf(sentences) : undefined)
-  }
-
-  const answer = await engine.write({ ...request, lists: passage.lists }, demand)
-  const written = Object.keys(passage.lists).map((list) => {
-    const check = passage.labels?.includes(list) ? checkLabel : checkLine
-    return [list, (answer[list] ?? []).flatMap((text) => check(text, sentences, lexicon) ?? [])]
-  })
-  return (body) => passage.apply(body, Object.fromEntries(written))
+  const { instructions } = passage
+  const speech = sentences.map((sentence) => sentence.text)
+  const ask: Ask = (form) =>
+    engine.write({ ...form, instructions, speech, lang: lexicon.lang }, demand)
+  if (passage.kind === 'read') return read({ ...passage, sentences }, lexicon, ask)
+  return isCommand(passage.quote) ? UNCHANGED : reword({ ...passage, sentences }, lexicon, ask)
 }

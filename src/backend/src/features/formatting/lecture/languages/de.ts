@@ -5,6 +5,7 @@ const DISCUSS = `(sprechen|reden) wir( \\p{L}+){0,2} über | wir (sprechen|reden
 
 export const de: LectureLanguage = {
   nouns: 'capitalised',
+  closingHeading: 'Zusammenfassung',
   overview: 'Themen: %.',
 
   // An adverb without a comma holds the place before the verb, so the sentence needs it.

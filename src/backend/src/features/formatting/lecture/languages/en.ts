@@ -12,6 +12,7 @@ const DAY = '(mon|tues|wednes|thurs|fri|satur|sun)day | tomorrow | tonight | mid
 
 export const en: LectureLanguage = {
   nouns: 'tagged',
+  closingHeading: 'Summing up',
   overview: 'Covers %.',
 
   leadIn: `so(?! (far|long|much|many|that (we|you|it|the))) | and( then)? | then(?= there) | though(?=,) | but | now(?! that) | okay | ok |
@@ -25,7 +26,7 @@ export const en: LectureLanguage = {
     (what )?(this|that) (means|tells us|shows)( is)? that | we (know|see|saw|can see|learned) that(?! (is|was)) | as a (quick )?reminder |
     as you (can see|know)(?=,) | in other words | that is(?=,) | to be (clear|honest|fair) |
     (in|to) (summary|short|conclusion|sum up|summari[sz]e|recap)(?=,) | on the (flip side|other hand) |
-    (you (can|should|might) )?(remember|notice|note|recall|keep in mind)( that(?! (is|was))|(?=,)) |
+    (you (can|should|might) )?(remember|notice|note|recall|keep in mind)( that(?! (is|was) )(?! \\w+([,.]| (for|because|from) ))|(?=,)) |
     here's (a|the|one)( \\w+){1,4}(?=[:,]) | it turns out( that|(?=,)) | (a |as a )?(quick )?side note(?=,) |
     (it's|it is) (important|worth) (to (note|remember)|noting|mentioning) that |
     (the|my|one) (\\w+ )?(point|thing|idea|takeaway|upshot)( here| to remember)? is( that|(?=,))`,
@@ -97,7 +98,7 @@ export const en: LectureLanguage = {
   anotherDay: `(next|last|previous) (time|week|${SESSION}) | tomorrow | yesterday | later`,
   conclusion: `to (sum up|summari[sz]e|conclude|wrap up) | summing up | in (summary|conclusion|short) |
     takeaway | take-home | rule of thumb | (thing|important) to remember | bottom line | upshot | (main|key|whole|central|big) (point|idea|message|lesson) |
-    most important (thing|point|idea)`,
+    (most|is the|here's the) important (thing|point|idea|part)`,
 
   defines: `(is|are)( \\w+ly| just)? defined (as|to be) | refers? to | means(?! that) | stands for |
     (is|are)( \\w+ly| just)?(?= (an?(?! (bit|little|lot|good|great|very|really|nice|big|huge|important) )|the(?! (same|first|last|other|one|only) )|what|when|how|any|one (that|where|in which)) ) |
@@ -121,7 +122,7 @@ export const en: LectureLanguage = {
 
   assignment: `(for|as) (your )?homework | (your|the|today's|this week's) (homework|reading|assignment)( \\w+){0,3} is (to|chapters?|on) |
     (be|is|are|not|appear|come up|comes up|it's|that's|put \\w+) (on|in) (the|your|our)( next)? (${EXAM}|(test|final)(?! \\w)) |
-    examinable | (${EXAM}) (question|material|will|won't|covers?) | for the (${EXAM}) |
+    examinable | (an?|classic|typical) (${EXAM}) question | (${EXAM}) (material|will|won't|covers?) | for the (${EXAM}) |
     (read|review|finish|skim|study|do|solve|complete|prepare|try|work through) (\\w+ ){0,2}(chapters?|pages|sections?|exercises|problems|questions) (\\d+|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve) |
     leave (\\w+ ){1,4}as (an exercise|homework) | (don't|not|won't) (need|have) to memori[sz]e |
     (for|before|by) (the |our )?next (time|week|class|lecture|session),? (please|read|try|do|finish|write|bring|prepare|think|i('d like| want) you|you (should|need|must)) |

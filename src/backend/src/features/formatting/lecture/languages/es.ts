@@ -5,6 +5,7 @@ const DISCUSS = `(vamos|voy|quiero|quería) (a )?(hablar( \\p{L}+)? (de|del|sobr
 
 export const es: LectureLanguage = {
   nouns: 'afterArticle',
+  closingHeading: 'Resumen',
   overview: 'Temas: %.',
 
   leadIn: `y | pero | entonces | bueno | pues( bien)? | vale(?=,) | bien(?=,) | ahora( bien)?(?! que) | así que |

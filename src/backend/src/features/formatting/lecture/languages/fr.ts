@@ -5,6 +5,7 @@ const DISCUSS = `(on va|nous allons|je vais|je voudrais|j'aimerais)( \\p{L}+)? (
 
 export const fr: LectureLanguage = {
   nouns: 'afterArticle',
+  closingHeading: 'En résumé',
   overview: 'Sujets : %.',
 
   leadIn: `et( puis)? | mais | alors(?! qu) | donc | bon(?=,) | eh bien | voilà(?=,) | maintenant(?! qu) | en fait | du coup |

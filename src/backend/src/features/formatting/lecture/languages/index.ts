@@ -46,6 +46,10 @@ export class Cues {
     return this.language.nouns
   }
 
+  get closingHeading(): string | undefined {
+    return this.language.closingHeading
+  }
+
   get overview(): string {
     return this.language.overview ?? '%.'
   }
