@@ -8,14 +8,14 @@ export type Exchange = { asked: Sentence[]; said: Sentence[] }
 const isOnly = (text: string, ...patterns: RegExp[]): boolean =>
   !/[\p{L}\p{N}]/u.test(patterns.reduce((rest, pattern) => rest.split(pattern).join(' '), text))
 
-/** A listener says an answer back, to confirm it. */
-function isEcho({ text }: Sentence, said: Sentence[], lexicon: Lexicon): boolean {
-  const stems = lexicon.contentStems(text)
-  return said.some((earlier) => {
-    const known = lexicon.contentStems(earlier.text)
-    const sameSense = lexicon.isNegated(earlier.text) === lexicon.isNegated(text)
-    return sameSense && stems.length > 0 && stems.every((stem) => known.includes(stem))
-  })
+/** A listener says an answer back, to confirm it. One new word, however small, makes it no echo. */
+function isEcho(text: string, said: Sentence[], lexicon: Lexicon): boolean {
+  const spaced = (spoken: string): string => ` ${lexicon.words(spoken).join(' ')} `
+  return said.some(
+    (earlier) =>
+      spaced(earlier.text).includes(spaced(text)) &&
+      lexicon.isNegated(earlier.text) === lexicon.isNegated(text)
+  )
 }
 
 export function toExchanges({ sentences, lexicon }: Transcript, cues: MedicalCues): Exchange[] {
@@ -33,7 +33,7 @@ export function toExchanges({ sentences, lexicon }: Transcript, cues: MedicalCue
         exchanges.push(open)
       }
       open.asked.push(sentence)
-    } else if (!isEcho(sentence, open.said, lexicon)) {
+    } else if (!isEcho(text.split(cues.courtesy).join(' '), open.said.slice(-3), lexicon)) {
       open.said.push(sentence)
     }
   }

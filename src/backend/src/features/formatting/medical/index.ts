@@ -45,15 +45,17 @@ function toLines(asked: Sentence[], said: Sentence[], lang: Lang): Line[] {
 function sortExchanges(transcript: Transcript, cues: MedicalCues): MedicalBody {
   const { lang, lexicon } = transcript
   const draft = emptyDraft()
-  const isMatter = ({ text }: Sentence): boolean =>
-    !cues.formality.test(text) || cues.plan.test(text) || cues.reason.test(text)
+  const isClinical = ({ text }: Sentence): boolean => cues.plan.test(text) || cues.reason.test(text)
+  const isMatter = (sentence: Sentence): boolean =>
+    !cues.formality.test(sentence.text) || isClinical(sentence)
 
   for (const exchange of toExchanges(transcript, cues)) {
     const asked = exchange.asked.filter(isMatter)
-    const answersFormality = exchange.asked.length > 0 && asked.at(-1) !== exchange.asked.at(-1)
-    const said = exchange.said.filter(
-      (sentence) => isMatter(sentence) && !(answersFormality && sentence.size < 7)
-    )
+    const said = exchange.said.filter(isMatter)
+    // The answer to a formality goes with it, or it would seem to answer the question before.
+    const answersFormality = asked.at(-1) !== exchange.asked.at(-1)
+    if (answersFormality && said[0] && said[0].size < 7 && !isClinical(said[0])) said.shift()
+
     // The answer itself stays with its question, whatever it sounds like.
     const answerEnd = asked.length === 0 ? 0 : 1
     const planAt = said.findIndex(({ text }, at) => at >= answerEnd && cues.plan.test(text))

@@ -48,6 +48,16 @@ test('without punctuation, a denial still stays with what it denies', () => {
   expect(draft.plan.join()).toContain("don't need antibiotics")
 })
 
+test('a correction that differs by one small word is kept', () => {
+  const said = [
+    'Does that make sense?',
+    'Yes.',
+    'Take two before meals.',
+    'Sorry, take one after meals.',
+  ]
+  expect(draftOf(said).plan).toEqual([said.slice(2).join(' ')])
+})
+
 test.each([
   [
     'es',

@@ -9,8 +9,8 @@ export const en: MedicalCues = {
   assent: cuePattern(`yes | yeah | yep | sure | right | fine | good | mm-hmm | uh-huh | mm`),
   formality:
     cuePattern(`date of birth | (your|my)( full)? name | (your|my) address | private place |
-    confidential | (hear|see) me | i'm (doctor|dr) | nice to (see|meet) | how are you(?=\\W*$) | sorry to hear | happy to help |
-    any (\\w+ )?questions | (that|this) sound | make sense | take care | have a (good|nice) | all the best`),
+    confidential | can you (hear|see) me | i'm (doctor|dr) | nice to (see|meet) | how are you(?=\\W*$) | sorry to hear | happy to help |
+    any (\\w+ )?questions | (that|this) sound | make sense(?=\\?) | take care(?=\\W*$) | have a (good|nice) (day|evening|weekend) | all the best`),
   reason: cuePattern(`(can|may) i (help|do for) | what brings | brought you | seems to be the |
     what's (the matter|wrong|been going on) | i('ve| have)( just)? (been|had|got|an?) | i'm having |
     pain(s|ful)? | hurts? | \\w*aches? | sore | cough | fever | rash | dizzy | unwell`),
