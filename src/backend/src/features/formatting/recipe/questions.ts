@@ -86,7 +86,10 @@ export function questionsOnSteps(steps: readonly Step[]): CookQuestion[] {
 
   const cooking = steps.filter(({ instructions }) =>
     instructions.some(
-      (each) => !heatsOven(each) && (is(each.verb, 'heats', 'bakes') || has(each.words, 'oven'))
+      (each) =>
+        !heatsOven(each) &&
+        !has(each.words, 'negation') &&
+        (is(each.verb, 'heats', 'bakes') || has(each.words, 'oven'))
     )
   )
   const main = cooking.findLast((step) => inOven.includes(step)) ?? cooking.at(-1)

@@ -57,6 +57,7 @@ export type KitchenWords = {
   units: Partial<Record<UnitName, string>>
   /** Foods that are counted, so that "1 egg" doubles to "2 eggs". */
   countables: string
+  /** The two that a list writes come first. */
   articles: string
   /** The word for 1, where it differs from the article. */
   ones: string

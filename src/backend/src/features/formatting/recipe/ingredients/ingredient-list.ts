@@ -1,8 +1,8 @@
-import { capitalise, type Ingredient, type Lang } from '@hearleaf/contracts'
+import { capitalise, commaList, type Ingredient, kitchenOf, type Lang } from '@hearleaf/contracts'
 import { sourcesOf } from '../../transcript'
 import { mayBeSame, mayReferTo } from '../speech/foods'
 import { valueOf } from '../speech/quantities'
-import { has, is, sentencesOf, textOf } from '../speech/term'
+import { has, is, sentencesOf, type Term, textOf } from '../speech/term'
 import type { Instruction } from '../steps/instruction'
 import type { Telling } from '../telling'
 import type { Mention } from './mentions'
@@ -78,6 +78,14 @@ export function listIngredients(telling: Telling, instructions: readonly Instruc
 export const isListed = (mention: Mention, lines: readonly Listed[]): boolean =>
   lines.some(({ named }) => mayBeSame(mention, named))
 
+/** A list has no cases, so the article of "mit einem Bund" is written as 1. */
+function writeQty(amount: Term[], lang: Lang): string {
+  const plainArticles = commaList(kitchenOf(lang).words.articles).slice(0, 2)
+  const isDeclined = (term: Term): boolean =>
+    is(term, 'article') && !plainArticles.includes(term.text)
+  return textOf(amount.map((term) => (isDeclined(term) ? { ...term, text: '1' } : term)))
+}
+
 export function toIngredient(
   { named, measured, noted, group }: Listed,
   id: string,
@@ -86,7 +94,7 @@ export function toIngredient(
   const amount = measured?.amount?.terms.filter((term) => !is(term, 'again', 'filler')) ?? []
   return {
     id,
-    ...(amount.length > 0 && { qty: textOf(amount) }),
+    ...(amount.length > 0 && { qty: writeQty(amount, lang) }),
     item: noted ? `${textOf(named.terms)}, ${textOf(noted.note)}` : textOf(named.terms),
     ...(group && { group: capitalise(group, lang) }),
     sources: sourcesOf(sentencesOf([...amount, ...(measured?.terms ?? []), ...named.terms])),

@@ -9,6 +9,8 @@ export type Action = {
   words: Term[]
   /** The subject, helpers and joining words that `words` leaves out. */
   lead: Term[]
+  /** Where in `words` an object pronoun was left out, as recipes outside English do. */
+  objectAt?: number
 }
 
 export type Clause = {

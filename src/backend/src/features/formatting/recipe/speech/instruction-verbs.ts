@@ -27,6 +27,7 @@ function hasInstructingForm({ verb, lead, next, previous }: VerbPlace): boolean 
 
   if (is(verb, 'command')) return true
   if (is(verb, 'infinitive')) return lead.length === 0 || has(lead, 'helper', 'may', ...JOINERS)
+  if (is(verb, 'participle')) return false
   if (is(verb, 'third')) return has(lead, 'teller') || continues('third')
   if (is(verb, 'ongoing')) return hasPerson || has(lead, 'helper', 'then') || continues('ongoing')
   if (hasPerson || has(lead, 'clitic') || continues('past')) return true
@@ -50,7 +51,7 @@ function instructsInRunOn({ verb, before, next, previous }: VerbPlace): boolean 
   const isInPhrase =
     is(before, 'determiner', 'preposition', 'thing') && !is(before, 'particle', 'pronoun')
   const isPartOfFood =
-    is(before, 'food') && is(verb, 'part', 'form', 'measure') && !is(next, 'pronoun')
+    is(before, 'food') && is(verb, 'part', 'form', 'measure', 'state') && !is(next, 'pronoun')
   const isLetBe =
     is(previous, 'general') &&
     is(verb, 'heats', 'rests', 'bakes') &&
@@ -66,7 +67,7 @@ function instructsInRunOn({ verb, before, next, previous }: VerbPlace): boolean 
 /** Whether the verb says what the cook does, and is no noun or part of a description. */
 export function isInstruction(place: VerbPlace): boolean {
   const { verb, lead, before, next } = place
-  if (!hasInstructingForm(place)) return false
+  if (is(verb, 'meanwhile') || !hasInstructingForm(place)) return false
 
   const opensClause = !before || has(lead, 'and', 'then', 'opener', 'comma', 'forgot')
   if (!opensClause && is(before, 'condition', 'until', 'stop', 'like')) return false

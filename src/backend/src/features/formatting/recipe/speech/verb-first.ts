@@ -1,4 +1,5 @@
 import {
+  type Action,
   asCommand,
   beginsThought,
   type ClausePart,
@@ -98,13 +99,15 @@ function instructionEnd(terms: readonly Term[], verb: number, limit: number): nu
 }
 
 /** "The potatoes, about a kilo, I parboil" names its object first. */
-function frontedObject(before: Term[], lead: Term[], verb: Term, rest: Term[]): Term[] {
-  const object = tidy(before)
+function frontedObject(terms: Term[], head: Head, rest: Term[]): Term[] {
+  const object = tidy(terms.slice(0, head.preface))
+  const [lead, verb] = [terms.slice(head.lead, head.verb), terms[head.verb]]
   const isNounPhrase =
     is(object[0], ...OBJECT, 'food') &&
-    has(object, 'food') &&
+    has(object, 'food', 'tool', 'component') &&
     !has(object, 'copula', 'subject', 'supply')
-  const followsAtOnce = has(lead, 'subject', 'teller') && !has(lead, 'and', 'then', 'opener')
+  const followsAtOnce =
+    has(lead, 'subject', 'teller', 'clitic') && !has(lead, 'and', 'then', 'opener')
   const objectAt = skip(
     rest,
     0,
@@ -120,9 +123,28 @@ function frontedObject(before: Term[], lead: Term[], verb: Term, rest: Term[]): 
 
 /** What follows the verb, with the second verb of "peeled and sliced" as a command too. */
 function complementOf(terms: readonly Term[], verb: number, end: number): Term[] {
-  const rest = terms.slice(skip(terms, verb + 1, 'comma'), end)
+  const hasEnclitic = terms[verb + 1]?.gap === '-' && is(terms[verb + 1], 'clitic')
+  const rest = terms.slice(
+    skip(terms, skip(terms, verb + (hasEnclitic ? 2 : 1), 'negation'), 'comma'),
+    end
+  )
   const [first, second] = rest
   return is(first, 'and') && second && is(second, 'verb') ? rest.with(1, asCommand(second)) : rest
+}
+
+function toAction(terms: Term[], head: Head, object: Term[], rest: Term[]): Action {
+  const verb = terms[head.verb] as Term
+  const lead = terms.slice(head.lead, head.verb)
+  const opening = [
+    ...commaAfter(tidy(terms.slice(head.preface, head.lead))),
+    ...lead.filter((term) => is(term, 'manner', 'negation')),
+    // "Ne mets pas" is written "ne pas mettre".
+    ...terms.slice(head.verb + 1, skip(terms, head.verb + 1, 'negation')),
+  ]
+  const words = [...opening, ...tidy([asCommand(verb), ...object, ...rest])]
+  const objectAt = opening.length + 1
+  const dropsObject = has(lead, 'clitic') && !is(words[objectAt], ...OBJECT, 'food', 'verb')
+  return { verb, words, lead, objectAt: dropsObject ? objectAt : undefined }
 }
 
 /** Reads a language whose instructions begin with their verb. */
@@ -131,20 +153,12 @@ export function readVerbFirst(terms: Term[]): ClausePart[] {
   const clauses: ClausePart[] = []
   let position = 0
   heads.forEach((head, place) => {
-    const verb = terms[head.verb] as Term
     const end = instructionEnd(terms, head.verb, heads[place + 1]?.preface ?? terms.length)
-    const before = terms.slice(position, head.preface)
-    const lead = terms.slice(head.lead, head.verb)
     const rest = complementOf(terms, head.verb, end)
-    const object = position === 0 ? frontedObject(before, lead, verb, rest) : []
-    const words = [
-      ...commaAfter(tidy(terms.slice(head.preface, head.lead))),
-      ...lead.filter((term) => is(term, 'manner', 'negation')),
-      ...tidy([asCommand(verb), ...object, ...rest]),
-    ]
-    if (object.length === 0) clauses.push(...toRemarks(before))
+    const object = place === 0 ? frontedObject(terms, head, rest) : []
     const start = object.length > 0 ? position : head.preface
-    clauses.push({ terms: terms.slice(start, end), action: { verb, words, lead } })
+    clauses.push(...toRemarks(terms.slice(position, start)))
+    clauses.push({ terms: terms.slice(start, end), action: toAction(terms, head, object, rest) })
     position = end
   })
   return [...clauses, ...toRemarks(terms.slice(position))]

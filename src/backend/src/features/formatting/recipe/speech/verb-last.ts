@@ -1,4 +1,5 @@
 import { type Action, asCommand, type ClausePart, commaAfter, JOINERS, tidy } from './clause'
+import { quantityAt } from './quantities'
 import { has, is, type Role, skip, skipBack, type Term } from './term'
 
 const LEAD: Role[] = ['subject', 'teller', 'helper', 'may', 'then', 'opener', 'forgot']
@@ -25,7 +26,7 @@ function closesClause(clause: readonly Term[], progress: Progress): boolean {
 
 /** Where the clause of a finite verb begins: at "dann", "du" or "den Teig". */
 function clauseStart(terms: readonly Term[], verb: number): number {
-  const start = skipBack(terms, verb, 'subject', 'first', 'meanwhile', ...JOINERS)
+  const start = skipBack(terms, verb, 'subject', 'determiner', 'first', 'meanwhile', ...JOINERS)
   const hasObjectFirst =
     start === verb && is(terms[verb + 1], 'subject') && is(terms[verb - 2], 'determiner')
   return hasObjectFirst ? verb - 2 : start
@@ -51,7 +52,11 @@ function splitByVerbs(terms: readonly Term[]): Term[][] {
       cutAt(joinStart)
     else if (progress === 'subordinate') {
       if (is(term, 'comma', 'copula')) progress = 'closed'
-    } else if (isFinite(terms, index) || is(term, 'copula')) {
+    } else if (
+      isFinite(terms, index) ||
+      is(term, 'copula') ||
+      (is(term, 'supply') && !is(term, 'shape'))
+    ) {
       if (progress !== 'open') cutAt(clauseStart(terms, index))
       progress = 'hasVerb'
     } else if (closesClause(terms.slice(start, index + 1), progress)) progress = 'closed'
@@ -93,10 +98,15 @@ function actionOf(piece: Term[], isPerfect: boolean, put: string): Action | unde
           .filter((term) => !is(term, ...LEAD))
           .map((term) => (term === closing ? asCommand(term) : term))
   )
-  const words = [...instruction.slice(skip(instruction, 0, 'clitic')), ...piece.slice(main.length)]
+  const opensWithPronoun =
+    is(instruction[0], 'clitic') ||
+    (is(instruction[0], 'determiner') &&
+      !is(instruction[1], 'food', 'tool') &&
+      (is(instruction[1], 'preposition', 'verb') || quantityAt(instruction, 1)?.kind === 'time'))
+  const words = [...instruction.slice(opensWithPronoun ? 1 : 0), ...piece.slice(main.length)]
   const joiners = main.slice(0, skip(main, 0, ...JOINERS))
   const lead = [...joiners, ...main.filter((term) => is(term, ...LEAD, 'negation'))]
-  return { verb, words: tidy(words), lead }
+  return { verb, words: tidy(words), lead, objectAt: opensWithPronoun ? 0 : undefined }
 }
 
 /** Reads a language whose written instructions end with their verb. */
@@ -108,7 +118,10 @@ export function readVerbLast(terms: Term[], put: string): ClausePart[] {
     const preface = clauses.at(-1)?.terms ?? []
     if (action && is(preface[skip(preface, 0, ...JOINERS)], 'condition')) {
       const words = [...commaAfter(tidy(preface)), ...action.words]
-      clauses.splice(-1, 1, { terms: [...preface, ...piece], action: { ...action, words } })
+      clauses.splice(-1, 1, {
+        terms: [...preface, ...piece],
+        action: { ...action, words, objectAt: undefined },
+      })
     } else clauses.push({ terms: piece, action })
   }
   return clauses

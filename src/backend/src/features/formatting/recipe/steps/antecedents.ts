@@ -4,10 +4,14 @@ import { type Heard, isListOfFoods } from '../telling'
 import { KITCHEN_THINGS } from './instruction'
 
 const MOST_MIXED_FOODS = 6
+const REACH_IN_CLAUSES = 3
+
+const lastOfKitchen = (between: readonly Heard[]): Heard | undefined =>
+  between.slice(-REACH_IN_CLAUSES).findLast(({ terms }) => has(terms, ...KITCHEN_THINGS))
 
 /** What was just taken in hand: "take two lemons, and zest them". */
 function fetchedThing(between: readonly Heard[]): Term[] {
-  const fetch = between.slice(-3).findLast(({ terms }) => has(terms, ...KITCHEN_THINGS))
+  const fetch = lastOfKitchen(between)
   if (!fetch?.action || !is(fetch.action.verb, 'fetches') || fetch.isOption) return []
   const { words, verb, lead } = fetch.action
   const object = words.slice(words.findIndex(({ command }) => command === verb.command) + 1)
@@ -20,14 +24,18 @@ function fetchedThing(between: readonly Heard[]): Term[] {
     : thing
 }
 
-/** "Two onions. Slice them." */
-function foodJustNamed(between: readonly Heard[]): Term[] {
-  const last = between.at(-1)
-  return last?.mentions.length === 1 && isListOfFoods(last) ? (last.mentions[0]?.phrase ?? []) : []
+/** "You need two onions. Slice them." */
+function foodJustNamed(between: readonly Heard[], verb: Term): Term[] {
+  const clause = lastOfKitchen(between)
+  const [food, another] = clause?.mentions ?? []
+  if (!clause || !food?.amount || another || food.stance !== 'plain') return []
+  if (food.isAnswered) return food.amount.unit ? [] : [...food.amount.terms, ...food.terms]
+  const isSetOut = isListOfFoods(clause) || has(clause.terms, 'supply')
+  return isSetOut && is(verb, 'works', 'rests') && !is(verb, 'mixes') ? food.phrase : []
 }
 
 /** "For the glaze you need sugar and lemon juice. Stir that together." */
-function foodsOfNewPart(between: readonly Heard[], pronoun: Term, lang: Lang): Term[] {
+function foodsOfNewPart(between: readonly Heard[], { sentence }: Term, lang: Lang): Term[] {
   const start = between.findLastIndex(({ part }) => part !== undefined)
   const measured = between
     .slice(start)
@@ -38,8 +46,24 @@ function foodsOfNewPart(between: readonly Heard[], pronoun: Term, lang: Lang): T
   const { the, and } = kitchenOf(lang).words
   const list = `${names.slice(0, -1).join(', ')} ${and} ${names.at(-1)}`
   return [
-    { ...pronoun, text: `${commaList(the)[0] ?? ''} ${list}`.trim(), roles: new Set(['food']) },
+    {
+      sentence,
+      gap: ' ',
+      text: `${commaList(the)[0] ?? ''} ${list}`.trim(),
+      roles: new Set(['food']),
+    },
   ]
+}
+
+/** The place of the first "it" or "that", and not the "that" of "that onion". */
+function pronounIn(words: Term[]): number | undefined {
+  const place = words.findIndex((term) => is(term, 'pronoun', 'until', 'condition'))
+  const [pronoun, next] = [words[place], words[place + 1]]
+  if (!is(pronoun, 'pronoun') || is(pronoun, 'shape') || pronoun?.text.includes(' '))
+    return undefined
+  const isDeterminer =
+    is(pronoun, 'determiner') && next && !is(next, 'particle', 'preposition', 'comma')
+  return isDeterminer ? undefined : place
 }
 
 /**
@@ -47,30 +71,18 @@ function foodsOfNewPart(between: readonly Heard[], pronoun: Term, lang: Lang): T
  * A wrong guess is worse than a pronoun, so it tries only three plain cases.
  */
 export function withAntecedent(
-  words: Term[],
-  clause: Heard,
+  { verb, words, objectAt }: Action,
   between: readonly Heard[],
   lang: Lang
 ): Term[] {
-  const place = words.findIndex((term) => is(term, 'pronoun', 'until', 'condition'))
-  const [pronoun, next] = [words[place], words[place + 1]]
-  const isDeterminer =
-    is(pronoun, 'determiner') && next && !is(next, 'particle', 'preposition', 'comma')
-  if (
-    !pronoun ||
-    !is(pronoun, 'pronoun') ||
-    is(pronoun, 'shape') ||
-    pronoun.text.includes(' ') ||
-    isDeterminer
-  )
-    return words
-
-  const verb = words[place - 1]
-  const candidates = [
+  const place = objectAt ?? pronounIn(words)
+  if (place === undefined) return words
+  const isObject = objectAt !== undefined || is(words[place - 1], 'verb')
+  const mixesAll = isObject && is(verb, 'mixes') && !has(words, 'food')
+  const antecedent = [
     fetchedThing(between),
-    is(verb, 'works') ? foodJustNamed(between) : [],
-    is(verb, 'mixes') && clause.mentions.length === 0 ? foodsOfNewPart(between, pronoun, lang) : [],
-  ]
-  const antecedent = candidates.find((terms) => terms.length > 0)
-  return antecedent ? words.toSpliced(place, 1, ...antecedent) : words
+    isObject ? foodJustNamed(between, verb) : [],
+    mixesAll ? foodsOfNewPart(between, verb, lang) : [],
+  ].find((terms) => terms.length > 0)
+  return antecedent ? words.toSpliced(place, objectAt === undefined ? 1 : 0, ...antecedent) : words
 }

@@ -39,7 +39,10 @@ export function isCookingAction(clause: Heard, action: Action): boolean {
     const isMemory = has(lead, 'teller') || (has(lead, 'subject') && is(verb, 'past', 'ongoing'))
     if (isMemory || is(verb, 'fetches', 'makes')) return false
   }
-  if (is(verb, 'makes')) return has(rest, 'shape') && !has(rest, 'dish', 'component', 'style')
+  if (is(verb, 'makes')) {
+    const changesFood = mentions.some(({ amount, note }) => amount && note.length > 0)
+    return changesFood || (has(rest, 'shape') && !has(rest, 'dish', 'component', 'style'))
+  }
   const isJustMoved = has(rest, 'particle') && rest.every((term) => term.roles.size > 0)
   if (is(verb, 'fetches')) {
     if (isJustMoved && is(rest[0], 'pronoun')) return true
@@ -49,7 +52,7 @@ export function isCookingAction(clause: Heard, action: Action): boolean {
   if (isConcrete(clause)) return true
   if (!is(verb, 'general')) {
     const hasObject = is(rest[skip(rest, 0, 'particle')], 'pronoun', 'determiner')
-    return hasObject || isMostlyKnown(rest) || has(rest, 'until')
+    return hasObject || isMostlyKnown(rest) || has(rest, 'until', 'number')
   }
   return leadsToCooking || isJustMoved
 }

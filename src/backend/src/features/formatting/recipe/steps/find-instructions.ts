@@ -62,13 +62,13 @@ class InstructionFinder {
   private takeAction(clause: Heard): boolean {
     const { action } = clause
     if (!action || !isCookingAction(clause, action)) return false
-    const said = polish(action.words, clause)
-    const words = withAntecedent(said, clause, this.between, this.telling.lang)
+    const words = polish(withAntecedent(action, this.between, this.telling.lang), clause)
     const followsAmounts = this.between
       .slice(-REACH)
       .some(({ mentions }) => mentions.some(({ amount }) => amount))
     const isUnderWay = is(action.verb, 'general') ? this.recent : this.instructions.length > 0
-    if (!isConcrete(clause) && words === said && !isUnderWay && !followsAmounts) return false
+    if (!isConcrete(clause) && !has(words, 'food', 'tool') && !isUnderWay && !followsAmounts)
+      return false
     this.instructions.push({ clauses: [clause], words, verb: action.verb })
     return true
   }

@@ -16,7 +16,7 @@ export const grammar: Grammar = {
     para terminar, ahorita`,
   opener: 'bueno, vale, pero, venga, sí',
   stop: `porque, que, aunque, ya que, ya está, listo, el truco, el secreto, lo importante, gracias, hay,
-    si no, cuidado`,
+    sino, cuidado`,
   thing: 'esto, eso',
   copula: 'es, son, era, eran, está, están, queda, quedan, tiene que, debe, dura, sale, salen',
   condition: 'si, mientras, antes de, después de, pasados',

@@ -28,7 +28,9 @@ const cues: Cues = {
   recall: phrasePattern(['dije|dicho']),
   chatter: phrasePattern(['suscr\\p{L}+|canal|v[ií]deos?|comentarios|receta|instrucciones']),
   naming: phrasePattern(
-    ['(?:hacer|hacemos|hacía|preparar|preparamos|explicar|enseñar|receta de|llama)(?: \\S+){0,2}'],
+    [
+      '(?:hacer|haces?|hacemos|hacía|preparar|preparamos|explicar|enseñar|receta de|llama)(?: \\S+){0,2}',
+    ],
     'end'
   ),
   assembly: phrasePattern(['para (?:montar|armar|servir)']),
@@ -56,7 +58,13 @@ export const es: RecipeLanguage = {
     pinta, prueba, reserva, lámina, muela, saco, uso, sale, sala, horneo, adorno, espeso, espesa`,
   add: 'añadir',
   put: 'poner',
-  meant: { hechas: 'echas', hechamos: 'echamos', hechar: 'echar', coser: 'cocer' },
+  meant: {
+    hechas: 'echas',
+    hechamos: 'echamos',
+    hechar: 'echar',
+    coser: 'cocer',
+    'y que se': 'y se',
+  },
   verbPlace: 'first',
   nounPlace: 'first',
   compounds: false,

@@ -5,9 +5,9 @@ export const verbs: Verbs = {
   adds: `añadir, agregar, echar, incorporar, verter, espolvorear, rociar, regar, sazonar, salar,
     salpimentar, condimentar, aliñar, mezclar, integrar, poner, meter, colocar`,
   mixes: 'mezclar, batir',
-  heats: `cocer, cocinar, hervir, freír, sofreír, rehogar, pochar, saltear, dorar, sellar, tostar, guisar,
+  heats: `asar, cocer, cocinar, hervir, freír, sofreír, rehogar, pochar, saltear, dorar, sellar, tostar, guisar,
     estofar, calentar, derretir, fundir, reducir, cuajar, escaldar, espesar, caramelizar, acitronar`,
-  bakes: 'hornear, asar, gratinar',
+  bakes: 'hornear, gratinar',
   rests:
     'reposar, remojar, marinar, macerar, adobar, enfriar, refrigerar, congelar, levar, fermentar',
   works: `precalentar, picar, cortar, trocear, laminar, rebanar, partir, rallar, pelar, exprimir, machacar,
@@ -41,7 +41,11 @@ export const conjugate: RecipeLanguage['conjugate'] = (verb) => {
   const [stressed = stem, ...others] = IRREGULAR.get(verb) ?? []
   const isAr = verb.endsWith('ar')
   const [vowel, formal, past] = isAr ? ['a', 'e', 'aba'] : ['e', 'a', 'ía']
-  const present = [`${vowel}s`, `${vowel}n`, ...(stem.length > 1 ? ['o', formal] : [])]
+  const present = [
+    `${vowel}s`,
+    `${vowel}n`,
+    ...(stem.length > 1 ? ['o', formal, `${formal}s`] : []),
+  ]
   return {
     command: [
       ...withClitics([stressed + vowel, ...others]),

@@ -13,7 +13,7 @@ export const verbs: Verbs = {
   works: `préchauffer, couper, découper, tailler, trancher, hacher, émincer, ciseler, râper, éplucher, peler,
     épépiner, dénoyauter, presser, écraser, piler, mixer, battre, fouetter, monter, remuer, touiller,
     tamiser, filtrer, égoutter, laver, rincer, nettoyer, sécher, essuyer, pétrir, malaxer, étaler,
-    abaisser, former, façonner, diviser, séparer, casser, piquer, beurrer, huiler, fariner, paner,
+    abaisser, former, façonner, diviser, séparer, casser, piquer, beurrer, huiler, graisser, fariner, paner,
     badigeonner, frotter, foncer, garnir, farcir, remplir, rouler, plier, envelopper, filmer, couvrir,
     recouvrir, napper, retourner, retirer, enlever, réserver, délayer, diluer, déglacer, écumer,
     démouler, répartir, émietter, rectifier`,
@@ -48,6 +48,7 @@ export const conjugate: RecipeLanguage['conjugate'] = (verb) => {
   return {
     command: [...singulars, `${stem}ez`, `${soft}ons`],
     infinitive: [verb],
+    participle: [`${soft}ant`],
     past: [`${soft}ais`, `${soft}ait`, `${soft}aient`],
   }
 }
