@@ -7,6 +7,7 @@ import { LiveNote } from '@/features/recording/components/LiveNote'
 import { NextRecording } from '@/features/recording/components/NextRecording'
 import { RecordingControls } from '@/features/recording/components/RecordingControls'
 import { TranscribeActions } from '@/features/recording/components/TranscribeActions'
+import { useIsCramped } from '@/features/recording/hooks/useIsCramped'
 import { useRecordedNote } from '@/features/recording/hooks/useRecording'
 import { useStart } from '@/features/recording/hooks/useStart'
 import { useTranscribeVisit } from '@/features/recording/hooks/useTranscribeVisit'
@@ -15,6 +16,7 @@ import type { ScreenProps } from '@/navigation/stack'
 export function TranscribeScreen({ navigation }: ScreenProps<'Transcribe'>): ReactNode {
   const { t } = useTranslation()
   const note = useRecordedNote()
+  const isCramped = useIsCramped()
   const { start, isStarting, refusal } = useStart()
   useTranscribeVisit((noteId) => navigation.replace('NoteDetail', { noteId }))
 
@@ -30,7 +32,7 @@ export function TranscribeScreen({ navigation }: ScreenProps<'Transcribe'>): Rea
   )
   return (
     <Screen
-      title={t('recording.title')}
+      title={note && isCramped ? undefined : t('recording.title')}
       scroll={false}
       actions={<TranscribeActions note={note} />}
       footer={note ? <RecordingControls note={note} /> : recordButton}

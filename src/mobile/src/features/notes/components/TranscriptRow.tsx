@@ -35,7 +35,7 @@ export const TranscriptRow = memo(function TranscriptRow({
   return (
     <View testID={line.final ? 'segment' : 'draft'} style={styles.row}>
       <Inline>
-        <Text variant="small" tone="muted">
+        <Text variant="small" tone="muted" lang={lang} style={styles.time}>
           {clockTime(line.startMs)}
         </Text>
         {badge}
@@ -61,4 +61,7 @@ export const TranscriptRow = memo(function TranscriptRow({
   )
 })
 
-const styles = StyleSheet.create({ row: { gap: 2, paddingVertical: SPACE.sm - 2 } })
+const styles = StyleSheet.create({
+  row: { gap: 2, paddingVertical: SPACE.sm - 2 },
+  time: { flexGrow: 1 },
+})

@@ -10,16 +10,18 @@ import { useNoteStatus } from '@/features/notes/hooks/useNoteStatus'
 import { keyOfLine, useTranscript } from '@/features/notes/hooks/useTranscript'
 import type { LocalNote } from '@/features/notes/store/local-note'
 import { SPACE } from '@/theme/metrics'
+import { useIsCramped } from '../hooks/useIsCramped'
 import { useLiveTranslation } from '../hooks/useLiveTranslation'
 import { RecordingBanners } from './RecordingBanners'
 import { SetupControls } from './SetupControls'
 
 /** The body of Transcribe while a note is being recorded. */
 export function LiveNote({ note }: { note: LocalNote }): ReactNode {
+  const isCramped = useIsCramped()
   return (
     <>
       <Scroll style={styles.controls} contentContainerStyle={styles.controlsContent}>
-        <SetupControls />
+        {!isCramped && <SetupControls />}
         <RecordingBanners note={note} />
       </Scroll>
       <LiveText note={note} />
@@ -65,7 +67,7 @@ function LiveText({ note }: { note: LocalNote }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // With large text the controls scroll by themselves, and leave the transcript its share.
-  controls: { flexGrow: 0, maxHeight: '60%' },
+  // Many banners scroll by themselves, and leave the transcript its share.
+  controls: { flexGrow: 0, maxHeight: '55%' },
   controlsContent: { gap: SPACE.sm, paddingTop: 0, paddingBottom: SPACE.xs },
 })

@@ -15,8 +15,9 @@ export function useRecordingAnnouncements(accounts: Accounts): void {
       account?.recorder.store.subscribe((view, before) => {
         const phase = view?.phase
         if (phase === before?.phase || phase === 'waiting' || phase === 'saving') return
-        if (phase === undefined) announce(t('recording.stopped'), 'success')
-        else announce(t(`recording.phase.${phase}`), phase === 'interrupted' ? 'warning' : 'tap')
+        const vibration = phase === 'interrupted' ? 'warning' : 'tap'
+        if (phase) announce(t(`recording.phase.${phase}`), vibration)
+        else if (before?.positionMs) announce(t('recording.stopped'), 'success')
       }),
     [account, announce, t]
   )

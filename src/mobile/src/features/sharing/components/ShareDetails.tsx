@@ -79,10 +79,12 @@ function Ways({ share: { url, code } }: { share: ShareSession }): ReactNode {
       <Stack gap="sm">
         <Text variant="heading">{t('sharing.link.title')}</Text>
         <Card>
-          <Inline justify="space-between">
-            <Text variant="caption" lang="en" selectable>
-              {url}
-            </Text>
+          <Inline>
+            <Stack fill>
+              <Text variant="caption" lang="en" selectable>
+                {url}
+              </Text>
+            </Stack>
             <IconButton icon={Copy} kind="plain" label={t('sharing.link.copy')} onPress={copy} />
           </Inline>
         </Card>
