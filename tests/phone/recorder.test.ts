@@ -182,6 +182,23 @@ test('10 s of zeros bring a warning, which goes when sound is back', async () =>
   expect(viewOf(phone).hearsOnlySilence).toBe(false)
 })
 
+test('a stop that a full disk prevents does not outlive its account, and is made up for', async () => {
+  const { account, phone, noteId } = await recording('ios')
+  await phone.pass(3000)
+  phone.disk.free = 0
+  await phone.accounts.core.session.signOut()
+  await phone.until(() => !phone.audio.isSessionOpen)
+  phone.crashes.length = 0
+
+  phone.disk.free = 1024 ** 3
+  await phone.signIn(await server.signUp())
+  await phone.record()
+  await phone.pass(3000)
+  expect(viewOf(phone).phase).toBe('recording')
+  await phone.signIn(account)
+  await phone.until(() => phone.account.notes.get(noteId).savedMs > 2900)
+})
+
 test('a start that is refused leaves no note, file or session behind', async () => {
   const phone = await phoneFor(server, await server.signUp())
   const { recorder, notes } = phone.account

@@ -104,6 +104,7 @@ export class Account {
 
   async close(): Promise<void> {
     await this.recorder.stop()
+    await this.recorder.current?.abandon()
     for (const unsubscribe of this.subscriptions) unsubscribe()
     this.socket.disconnect()
     for (const worker of [this.outbox, this.sync, this.recovery]) worker.stop()

@@ -2,14 +2,15 @@ import NotebookText from 'lucide-react-native/icons/notebook-text'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { EmptyState } from '@/components/EmptyState'
+import { EmptyState, LoadingState } from '@/components/EmptyState'
 import { List } from '@/components/List'
 import { Text } from '@/components/Text'
-import { useNoteList } from '@/features/notes/hooks/useNotes'
+import { useIsFirstSyncPending, useNoteList } from '@/features/notes/hooks/useNotes'
 import { NoteRow } from './NoteRow'
 
 export function NoteList({ header }: { header: ReactNode }): ReactNode {
   const { t } = useTranslation()
+  const isSyncing = useIsFirstSyncPending()
   return (
     <List
       data={useNoteList()}
@@ -25,7 +26,15 @@ export function NoteList({ header }: { header: ReactNode }): ReactNode {
         </View>
       }
       ListEmptyComponent={
-        <EmptyState icon={NotebookText} title={t('home.noNotes')} message={t('home.noNotesHint')} />
+        isSyncing ? (
+          <LoadingState />
+        ) : (
+          <EmptyState
+            icon={NotebookText}
+            title={t('home.noNotes')}
+            message={t('home.noNotesHint')}
+          />
+        )
       }
     />
   )

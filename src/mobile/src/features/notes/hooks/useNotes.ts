@@ -9,6 +9,10 @@ export function useNoteList(): readonly LocalNote[] {
   return useStore(useAccount().notes.store)
 }
 
+export function useIsFirstSyncPending(): boolean {
+  return useStore(useAccount().sync.store, ({ hasAsked }) => !hasAsked)
+}
+
 /** Undefined once the note has been deleted. */
 export function useNote(noteId: string | undefined): LocalNote | undefined {
   const { notes } = useAccount()

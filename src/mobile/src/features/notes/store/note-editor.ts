@@ -1,10 +1,18 @@
-import { type Lang, type NoteState, noteSchema, type TranscribeRequest } from '@hearleaf/contracts'
+import {
+  type Lang,
+  noteInputSchema,
+  type NoteState,
+  noteSchema,
+  type TranscribeRequest,
+} from '@hearleaf/contracts'
 import * as z from 'zod'
 import type { Transaction } from '@/db/database'
 import type { Account } from '@/features/account/account'
 import { clearNote, deleteNote, eraseNoteFiles, saveNote } from '../api/operations'
 import { blankNote, type NoteSetup } from './local-note'
 import { deletedNotes, type NoteChanges } from './notes.table'
+
+const noteChangesSchema = noteInputSchema.partial()
 
 /** What a user does to notes. Each change shows at once, and reaches the server when it can. */
 export class NoteEditor {
@@ -33,7 +41,9 @@ export class NoteEditor {
     const { database, notes, outbox } = this.account
     return database.write(async (transaction) => {
       const exists = await notes.update(transaction, noteId, ({ base, changes, ownState }) => {
-        const added = typeof change === 'function' ? change({ ...base, ...changes }) : change
+        const wanted = typeof change === 'function' ? change({ ...base, ...changes }) : change
+        // One change that the server refuses would hold up all later ones.
+        const added = noteChangesSchema.parse(wanted)
         return { changes: { ...changes, ...added }, ownState: added.state ?? ownState }
       })
       if (exists) await outbox.add(transaction, noteId, saveNote, { noteId })

@@ -1,5 +1,6 @@
 import { type SyncPage, syncPageSchema } from '@hearleaf/contracts'
 import { inArray } from 'drizzle-orm'
+import { createStore } from 'zustand/vanilla'
 import { readFact, writeFact } from '@/db/facts'
 import type { Account } from '@/features/account/account'
 import { isCutOff } from '@/features/sync/retry'
@@ -12,6 +13,8 @@ const CURSOR = 'notes.cursor'
 
 /** Brings the server's changes to the phone: first the notes, then each part that is behind. */
 export class NoteSync {
+  /** Until the server has been asked once, an empty list may only be a new phone. */
+  readonly store = createStore(() => ({ hasAsked: false }))
   private readonly notesTask: RetryingTask
   private readonly partsTask: RetryingTask
 
@@ -19,7 +22,9 @@ export class NoteSync {
     private readonly account: Account,
     private readonly parts: readonly NotePart[]
   ) {
-    this.notesTask = new RetryingTask(account, () => this.pullNotes())
+    this.notesTask = new RetryingTask(account, () =>
+      this.pullNotes().finally(() => this.store.setState({ hasAsked: true }))
+    )
     this.partsTask = new RetryingTask(account, () => this.pullParts())
     account.notes.store.subscribe(() => this.partsTask.request())
   }
@@ -42,11 +47,11 @@ export class NoteSync {
     const { api, database } = this.account
     const since = await database.read((sql) => readFact(sql, CURSOR))
     const page = await api.get('/sync', syncPageSchema, { params: { since } })
-    if (page.notes.length > 0 || page.deletedIds.length > 0) await this.store(page)
+    if (page.notes.length > 0 || page.deletedIds.length > 0) await this.accept(page)
     if (page.more) this.request()
   }
 
-  private store(page: SyncPage): Promise<void> {
+  private accept(page: SyncPage): Promise<void> {
     const { database, notes, editor } = this.account
     return database.write(async (transaction) => {
       for (const note of page.notes) await notes.accept(transaction, note)

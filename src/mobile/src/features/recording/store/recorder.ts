@@ -84,18 +84,11 @@ export class Recorder {
     const noteId = await database.write((transaction) =>
       editor.create(transaction, { ...setup, title: '', state: 'recording' })
     )
-    const recording = new Recording(this.account, noteId, {
+    this.current = new Recording(this.account, noteId, {
       onChange: (view) => this.store.setState(view, true),
       onEnd: (earlyEnd) => this.onEnd(earlyEnd),
     })
-    this.current = recording
-    const isOpen = await services.audioSession.begin(this.notice('ongoing')).then(
-      () => recording.start(),
-      () => false
-    )
-    if (isOpen) return null
-    await recording.stop()
-    return 'microphone_busy'
+    return (await this.current.start(this.notice('ongoing'))) ? null : 'microphone_busy'
   }
 
   private async onEnd(earlyEnd: EarlyEnd | null): Promise<void> {

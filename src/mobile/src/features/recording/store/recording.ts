@@ -2,7 +2,7 @@ import { type Gap, type NoteAction, type NoteState, nextNoteState } from '@hearl
 import pLimit from 'p-limit'
 import type { Account } from '@/features/account/account'
 import type { EarlyEnd } from '@/features/notes/store/notes.table'
-import type { AudioSessionEvent } from '@/services/audio'
+import type { AudioSessionEvent, Notice } from '@/services/audio'
 import { Alarm } from '@/services/clock'
 import { Capture } from '../capture/capture'
 import { LiveAudio } from '../capture/live-audio'
@@ -78,10 +78,16 @@ export class Recording {
     return this.tape.positionMs
   }
 
-  /** Gives whether the microphone opened. */
-  async start(): Promise<boolean> {
-    await this.inTurn(() => this.capture.start(null))
-    return !this.capture.isOff
+  /** Gives whether the microphone opened. If it did not, the recording is over. */
+  async start(ongoing: Notice): Promise<boolean> {
+    await this.inTurn(async () => {
+      const isOpen = await this.account.services.audioSession
+        .begin(ongoing)
+        .then(() => this.capture.start(null))
+        .catch(() => false)
+      if (!isOpen) await this.finish(null)
+    })
+    return this.state !== 'stopped'
   }
 
   pause(): Promise<void> {
@@ -102,6 +108,11 @@ export class Recording {
     return this.inTurn(() => this.finish(null))
   }
 
+  /** Gives up on a stop that cannot be stored. The note is recovered when its account next opens. */
+  abandon(): Promise<void> {
+    return this.inTurn(() => this.end())
+  }
+
   private inTurn(work: () => Promise<unknown>): Promise<void> {
     return this.turns(async () => {
       if (this.isOver) return
@@ -115,7 +126,8 @@ export class Recording {
       }
       if (this.isOver) return
       this.listener.onChange(this.view())
-      this.ticker.set(TICK_MS, () => this.requestTick())
+      const isAtRest = this.state === 'paused' && !this.isSaveFailing
+      if (!isAtRest) this.ticker.set(TICK_MS, () => this.requestTick())
     })
   }
 
@@ -191,6 +203,10 @@ export class Recording {
     this.listener.onChange(this.view())
     await this.capture.stop()
     await this.tape.finish(this.earlyEnd)
+    await this.end()
+  }
+
+  private async end(): Promise<void> {
     this.isOver = true
     this.ticker.clear()
     for (const unsubscribe of this.subscriptions) unsubscribe()
