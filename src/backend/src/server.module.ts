@@ -15,6 +15,7 @@ import { StatusModule } from '@/features/status/status.module'
 import { TranscriptionModule } from '@/features/transcription/transcription.module'
 import { TranslationModule } from '@/features/translation/translation.module'
 import { UsersModule } from '@/features/users/users.module'
+import { VoicesModule } from '@/features/voices/voices.module'
 import { AccessGuard } from '@/http/access.guard'
 import { JobRunner } from '@/jobs/job-runner'
 import { Jobs } from '@/jobs/jobs'
@@ -36,6 +37,7 @@ import { UserEvents } from '@/realtime/user-events'
     TranscriptionModule,
     TranslationModule,
     UsersModule,
+    VoicesModule,
   ],
 })
 export class ServerModule {

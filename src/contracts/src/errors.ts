@@ -4,6 +4,7 @@ import { DOCUMENT_ERRORS } from './documents'
 import { NOTE_ERRORS } from './notes'
 import { PLAN_ERRORS } from './plans'
 import { TRANSLATION_ERRORS } from './translation'
+import { VOICE_ERRORS } from './voice'
 
 /** Every stable error code, with its HTTP status and its English sentence for outside clients. */
 export const ERRORS = {
@@ -20,6 +21,7 @@ export const ERRORS = {
   ...NOTE_ERRORS,
   ...PLAN_ERRORS,
   ...TRANSLATION_ERRORS,
+  ...VOICE_ERRORS,
 } as const satisfies Record<string, readonly [status: number, message: string]>
 export type ErrorCode = keyof typeof ERRORS
 
