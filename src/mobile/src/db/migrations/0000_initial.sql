@@ -3,6 +3,13 @@ CREATE TABLE `facts` (
 	`value` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `documents` (
+	`note_id` text PRIMARY KEY NOT NULL,
+	`document` text,
+	`refusal` text,
+	FOREIGN KEY (`note_id`) REFERENCES `notes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `deleted_notes` (
 	`id` text PRIMARY KEY NOT NULL
 );
@@ -39,6 +46,7 @@ CREATE TABLE `note_translations` (
 	`lang` text NOT NULL,
 	`status` text NOT NULL,
 	`quality` text,
+	`failed` text NOT NULL,
 	`document` text NOT NULL,
 	FOREIGN KEY (`note_id`) REFERENCES `notes`(`id`) ON UPDATE no action ON DELETE cascade
 );
@@ -67,6 +75,13 @@ CREATE TABLE `open_runs` (
 	FOREIGN KEY (`note_id`) REFERENCES `notes`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `search_rows` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`note_id` text NOT NULL,
+	FOREIGN KEY (`note_id`) REFERENCES `notes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `search_rows_noteId_unique` ON `search_rows` (`note_id`);--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`lane` text NOT NULL,
