@@ -1,6 +1,8 @@
-import initSqlJs, { type Database } from 'sql.js'
+import loadSqlite, { type Database } from '@sqlite.org/sqlite-wasm'
 import type { Databases, KeyValueStore, SqlConnection, SqlValue } from '@/services/storage'
 import type { MemoryFiles } from './memory-files'
+
+const sqlite = await loadSqlite()
 
 export function createMemoryStore(): KeyValueStore {
   const values = new Map<string, string>()
@@ -22,15 +24,14 @@ export class MemoryDatabases implements Databases {
   }
 
   async open(name: string): Promise<SqlConnection> {
-    const sqlite = await initSqlJs()
-    const database = this.databases.get(name) ?? new sqlite.Database()
+    const database = this.databases.get(name) ?? new sqlite.oo1.DB(':memory:')
     this.databases.set(name, database)
     // Undoes the transaction that a killed app left open, and is harmless where there is none.
-    database.run('savepoint reopening; rollback')
+    database.exec('savepoint reopening; rollback')
     return {
       query: async (sql, params) => {
         if (this.disk.free === 0 && sql === 'commit') throw new Error('database or disk is full')
-        return (database.exec(sql, params)[0]?.values ?? []) as SqlValue[][]
+        return database.selectArrays(sql, params.length > 0 ? params : undefined) as SqlValue[][]
       },
       close: async () => {},
     }
