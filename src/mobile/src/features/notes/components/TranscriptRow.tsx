@@ -13,8 +13,8 @@ type Props = {
   lang: Lang
   /** Shows the line's translation, where it has one. */
   translationLang?: Lang
-  /** Keeps a place for a translation that is still to come. */
-  isTranslating?: boolean
+  /** What to say in the place of a translation that is missing. */
+  untranslated?: 'pending' | 'failed'
   /** Goes beside the time. */
   badge?: ReactNode
   /** Takes the place of the plain text, as for one with highlights. */
@@ -25,7 +25,7 @@ export const TranscriptRow = memo(function TranscriptRow({
   line,
   lang,
   translationLang,
-  isTranslating,
+  untranslated,
   badge,
   children = line.text,
 }: Props): ReactNode {
@@ -54,8 +54,8 @@ export const TranscriptRow = memo(function TranscriptRow({
           {line.translated}
         </Text>
       ) : null}
-      {isTranslating && isSpeech && line.final && !line.translated && (
-        <Text tone="muted">{t('notes.translating')}</Text>
+      {untranslated && isSpeech && line.final && !line.translated && (
+        <Text tone="muted">{t(`notes.untranslated.${untranslated}`)}</Text>
       )}
     </View>
   )

@@ -25,6 +25,15 @@ function storeTexts(
     .where(and(eq(segments.noteId, noteId), eq(segments.index, statement`value ->> 'index'`)))
 }
 
+function failuresAfter(before: number[], texts: NoteTranslation['segments']): number[] {
+  const failed = new Set(before)
+  for (const { index, text } of texts) {
+    if (text === null) failed.add(index)
+    else failed.delete(index)
+  }
+  return [...failed]
+}
+
 export const translationPart: NotePart = {
   name: 'translation',
   latest: (note) => note.translationVersion,
@@ -35,7 +44,8 @@ export const translationPart: NotePart = {
     const news = await fetchSince(heldVersion)
     const isWhole = held?.lang !== news.lang || held.quality !== news.quality
     const answer = isWhole && heldVersion > 0 ? await fetchSince(0) : news
-    const { revision, version, segments: texts, ...fields } = answer
+    const { revision, version, segments: texts, ...rest } = answer
+    const fields = { ...rest, failed: failuresAfter(isWhole ? [] : held.failed, texts) }
     return {
       revision,
       version,

@@ -1,5 +1,5 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines'
-import { type ReactNode, useMemo } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { EmptyState } from '@/components/EmptyState'
@@ -7,7 +7,8 @@ import { LiveList } from '@/components/LiveList'
 import { Scroll } from '@/components/Scroll'
 import { TranscriptRow } from '@/features/notes/components/TranscriptRow'
 import { useNoteStatus } from '@/features/notes/hooks/useNoteStatus'
-import { keyOfLine, useTranscript } from '@/features/notes/hooks/useTranscript'
+import { useNoteTranslation } from '@/features/notes/hooks/useNoteTranslation'
+import { keyOfLine, type TranscriptLine, useTranscript } from '@/features/notes/hooks/useTranscript'
 import type { LocalNote } from '@/features/notes/store/local-note'
 import { SPACE } from '@/theme/metrics'
 import { useIsCramped } from '../hooks/useIsCramped'
@@ -34,15 +35,14 @@ function LiveText({ note }: { note: LocalNote }): ReactNode {
   const transcript = useTranscript(note)
   const translation = useLiveTranslation(note)
   const isKeepingUp = useNoteStatus(note).kind === 'live'
+  const failed = useNoteTranslation(note)?.failed ?? []
   const { sourceLang, targetLang } = note
-  const look = useMemo(
-    () => ({
-      lang: sourceLang,
-      translationLang: translation === 'off' ? undefined : targetLang,
-      isTranslating: translation === 'running',
-    }),
-    [sourceLang, targetLang, translation]
-  )
+
+  function untranslated(line: TranscriptLine): 'pending' | 'failed' | undefined {
+    if (translation === 'off' || !line.final) return undefined
+    if (failed.includes(line.index)) return 'failed'
+    return translation === 'running' ? 'pending' : undefined
+  }
 
   if (!transcript?.lines.length) {
     return (
@@ -58,10 +58,17 @@ function LiveText({ note }: { note: LocalNote }): ReactNode {
   return (
     <LiveList
       data={transcript.lines}
-      extraData={look}
+      extraData={[sourceLang, targetLang, translation, ...failed].join()}
       keyExtractor={keyOfLine}
       estimatedItemSize={84}
-      renderItem={({ item }) => <TranscriptRow line={item} {...look} />}
+      renderItem={({ item }) => (
+        <TranscriptRow
+          line={item}
+          lang={sourceLang}
+          translationLang={translation === 'off' ? undefined : targetLang}
+          untranslated={untranslated(item)}
+        />
+      )}
     />
   )
 }
