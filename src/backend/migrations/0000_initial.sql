@@ -147,6 +147,26 @@ CREATE TABLE "segments" (
 	CONSTRAINT "segments_note_id_index_pk" PRIMARY KEY("note_id","index")
 );
 --> statement-breakpoint
+CREATE TABLE "note_translations" (
+	"note_id" uuid PRIMARY KEY NOT NULL,
+	"source_lang" text NOT NULL,
+	"target_lang" text NOT NULL,
+	"status" text NOT NULL,
+	"quality" text,
+	"round" integer NOT NULL,
+	"settled_index" integer NOT NULL,
+	"tally" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "translated_texts" (
+	"note_id" uuid NOT NULL,
+	"lang" text NOT NULL,
+	"key" text NOT NULL,
+	"text" text,
+	"quality" text NOT NULL,
+	CONSTRAINT "translated_texts_note_id_lang_key_pk" PRIMARY KEY("note_id","lang","key")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -161,6 +181,20 @@ CREATE TABLE "users" (
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
 	CONSTRAINT "users_username_unique" UNIQUE("username")
+);
+--> statement-breakpoint
+CREATE TABLE "my_voices" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"consent" jsonb NOT NULL,
+	"reading" "bytea" NOT NULL,
+	"recorded_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "voice_prompts" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"check_words" text[] NOT NULL,
+	"consent" jsonb NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "workers" (
@@ -181,6 +215,10 @@ ALTER TABLE "notes" ADD CONSTRAINT "notes_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "shares" ADD CONSTRAINT "shares_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gaps" ADD CONSTRAINT "gaps_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "segments" ADD CONSTRAINT "segments_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "note_translations" ADD CONSTRAINT "note_translations_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "translated_texts" ADD CONSTRAINT "translated_texts_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "my_voices" ADD CONSTRAINT "my_voices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "voice_prompts" ADD CONSTRAINT "voice_prompts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "chunks_note_id_start_index" ON "chunks" USING btree ("note_id","start");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "watchers_note_id_index" ON "watchers" USING btree ("note_id");--> statement-breakpoint
