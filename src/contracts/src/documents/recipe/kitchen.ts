@@ -67,7 +67,7 @@ export class Kitchen {
   }
 
   /** The singular or the plural of a noun, as the number asks. */
-  agree(form: string, value: Fraction): string {
+  agree(form: string, value: Fraction | number): string {
     const noun = this.noun(form)
     if (!noun || noun.singular === noun.plural) return form
     return this.words.isPlural(value.valueOf()) ? noun.plural : noun.singular

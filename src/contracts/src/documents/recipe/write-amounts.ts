@@ -112,7 +112,7 @@ const RANGES: Rule[] = [
   // a minute or two
   [
     '(?:(?<![\\d.,/–])1|<articles>) (<noun>) <to> 2(?![\\d¼-¾–]| (?:<sizes> )?<noun>)',
-    ([noun = ''], kitchen) => `1–2 ${kitchen.agree(noun, new Fraction(2))}`,
+    ([noun = ''], kitchen) => `1–2 ${kitchen.agree(noun, 2)}`,
   ],
 ]
 

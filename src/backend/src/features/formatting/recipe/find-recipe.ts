@@ -4,22 +4,18 @@ import type { Transcript } from '../transcript'
 import { findUnplaced } from './also-heard'
 import { findFacts } from './facts'
 import { type Listed, listIngredients, toIngredient } from './ingredients/ingredient-list'
+import { isRecipe } from './is-recipe'
 import { RECIPE_LANGUAGES } from './languages'
 import { readRecipe, rewordStep } from './passages'
 import { questionsOnIngredient, questionsOnSteps } from './questions'
-import { has, is, type Term, textOf } from './speech/term'
+import { type Term, textOf } from './speech/term'
 import { inCookingOrder } from './steps/afterthoughts'
 import { findInstructions } from './steps/find-instructions'
-import { COOKING_VERBS, foodsOf, type Instruction } from './steps/instruction'
 import { withoutRepeats } from './steps/repeats'
 import { type Step, toSteps } from './steps/steps'
 import { listenTo, type Telling } from './telling'
 import { findTips } from './tips'
 import { findTitle, markTitleFoods } from './title'
-
-const FEWEST_FOODS = 2
-/** Foods, and instructions that only a cook would give, for each clause of the speech. */
-const LEAST_DENSITY = 0.05
 
 const EMPTY_CARD: RecipeBody = {
   kind: 'recipe',
@@ -29,24 +25,6 @@ const EMPTY_CARD: RecipeBody = {
   tips: [],
   suggestions: [],
   questions: [],
-}
-
-/** Lectures and meetings name foods too, but seldom say what to do with them. */
-function isRecipe(
-  { heard }: Telling,
-  listed: readonly Listed[],
-  instructions: readonly Instruction[]
-): boolean {
-  const foods = listed.filter(({ named }) => has(named.terms, 'food')).length
-  const cooking = instructions.filter(({ words }) =>
-    words.some((term) => is(term, ...COOKING_VERBS) && !is(term, 'general', 'food'))
-  )
-  const withFood = instructions.filter((instruction) => foodsOf(instruction).length > 0)
-  return (
-    foods >= FEWEST_FOODS &&
-    Math.min(cooking.length, withFood.length) >= Math.max(1, (LEAST_DENSITY * heard.length) / 2) &&
-    foods + withFood.length >= LEAST_DENSITY * heard.length
-  )
 }
 
 function toCard(telling: Telling, title: Term[], listed: Listed[], steps: Step[]): RecipeBody {

@@ -5,14 +5,12 @@ import { toTranscript } from '../transcript'
 import { recipe } from '.'
 
 function find(speech, lang = 'en') {
-  const segments = speech
-    .split('\n')
-    .map((text, index) => ({
-      index,
-      text: text.trim(),
-      startMs: index * 4000,
-      endMs: index * 4000 + 3900,
-    }))
+  const segments = speech.split('\n').map((text, index) => ({
+    index,
+    text: text.trim(),
+    startMs: index * 4000,
+    endMs: index * 4000 + 3900,
+  }))
   return recipe.find(toTranscript({ lang, segments }))
 }
 
@@ -203,6 +201,10 @@ describe('steps', () => {
   test('a negation is never lost', () => {
     const { steps } = cook("Add the rice to the water. Don't stir it.")
     expect(steps).toEqual(["Add the rice to the water. Don't stir it."])
+    const doubted = cook(
+      "Boil the rice in water. Don't over mix it. I don't think you should add oil."
+    )
+    expect(doubted.steps).toEqual(['Boil the rice in water.'])
   })
 
   test.each([

@@ -2,11 +2,10 @@ import type { Lexicon } from '../../text/lexicon'
 import type { RecipeLanguage } from '../languages/types'
 import { type Clause, isNegated } from '../speech/clause'
 import type { FoodName, FoodPhrase } from '../speech/foods'
-import { quantitiesIn, type Quantity, quantityAt } from '../speech/quantities'
-import { has, is, type Role, skip, skipBack, type Term, termsBefore } from '../speech/term'
+import type { Quantity } from '../speech/quantities'
+import { has, is, skip, skipBack, type Term, termsBefore } from '../speech/term'
+import { amountAfter, amountBefore } from './amounts'
 import { foodPhrasesIn } from './food-phrases'
-
-const LINKS: Role[] = ['of', 'determiner', 'again', 'filler', 'remaining']
 
 /** One naming of a food. */
 export type Mention = FoodName & {
@@ -45,46 +44,6 @@ function descriptionStart({ terms, action }: Clause, food: FoodPhrase): number {
     'meanwhile',
     'comma'
   )
-}
-
-/** "In a bowl of water" and "a piece of the cabbage" measure nothing. */
-function isMeasuring(terms: Term[], { terms: said, start, end, unit }: Quantity): boolean {
-  if (is(said[0], 'number')) return true
-  const isPlace = is(terms[start - 1], 'preposition') && !is(terms[start - 1], 'with', 'particle')
-  if (isPlace && is(said.at(-1), 'tool')) return false
-  return unit?.kind !== 'cut' || !is(terms[end + 1], 'determiner')
-}
-
-function amountBefore(terms: Term[], food: FoodPhrase, start: number): Quantity | undefined {
-  // In "3 cloves", the cloves are the food and no unit.
-  const counted = quantityAt(terms.slice(0, food.start), food.start - 1)
-  if (counted?.kind === 'count' && is(terms[food.start], 'measure')) return counted
-  // A comma may follow the amount, unless that measures a food before it: "flour, 2 cups, sugar".
-  const links: Role[] = has(terms.slice(0, start), 'food') ? LINKS : [...LINKS, 'comma']
-  const linkStart = skipBack(terms, start, ...links)
-  const amount = quantitiesIn(terms).findLast(({ end }) => end >= linkStart && end <= food.start)
-  if (amount?.kind === 'amount') return isMeasuring(terms, amount) ? amount : undefined
-  const isUncountable = is(terms[food.end - 1], 'staple') && !is(terms[food.end - 1], 'countable')
-  if (amount?.kind !== 'count' || isUncountable || is(terms[amount.end], 'comma')) return undefined
-  const [first] = amount.terms
-  if (!first || !is(first, 'article')) return amount
-  const isCounted =
-    has(terms.slice(food.start, food.end), 'countable') && !is(terms[food.end - 1], 'form')
-  return isCounted ? { ...amount, terms: [{ ...first, text: '1' }] } : undefined
-}
-
-/** "The tomato paste, about three tablespoons". */
-function amountAfter(terms: Term[], end: number): Quantity | undefined {
-  const at = skip(terms, end, 'comma', 'about', 'filler', 'particle')
-  const amount = quantitiesIn(terms).find(({ start }) => start >= end && start <= at)
-  if (amount?.kind !== 'amount' || !amount.unit || amount.unit.kind === 'cut') return undefined
-  const measuresAnother = is(
-    terms[skip(terms, amount.end, 'state', 'sort', 'size')],
-    'of',
-    'food',
-    'likeness'
-  )
-  return measuresAnother || is(amount.terms.at(-1), 'tool') ? undefined : amount
 }
 
 export function noteAt(terms: Term[], index: number): Term[] {

@@ -129,6 +129,8 @@ export type Cues = {
   recall: RegExp
   /** Speaks of the telling, and not of the food. */
   chatter: RegExp
+  /** Belongs in a classroom or a laboratory. */
+  lesson: RegExp
   /** Ends just before the name of the dish. */
   naming: RegExp
   /** Ends the last group of ingredients. */
@@ -151,6 +153,8 @@ export type RecipeLanguage = {
   add: string
   /** The verb for foods that "go in". */
   put: string
+  /** Written for any negation before a verb, where not all of them fit a command. */
+  dont?: string
   /** Words that a recogniser mishears, and turns of phrase, each with what the cook meant. */
   meant: Record<string, string>
   /** Where an instruction has its verb. */

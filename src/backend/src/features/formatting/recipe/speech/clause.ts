@@ -75,22 +75,27 @@ export function tidy(terms: readonly Term[]): Term[] {
   return words
 }
 
+/** Turns that only the next words give away: "for the filling", "and when…", "while she…". */
+function turnsAway([previous, term, next, third]: (Term | undefined)[]): boolean {
+  if (is(term, 'groupLead') && is(third, 'component')) {
+    return !is(previous, 'verb') && !term?.sentence.punctuated
+  }
+  if (is(term, 'meanwhile')) return !is(term, 'span') && is(next, 'preposition')
+  const isAside = is(next, 'teller') && !is(next, 'thing') && !is(term, 'before', 'moment')
+  return is(term, 'condition') && (isAside || is(previous, 'and'))
+}
+
 /** Whether a new thought begins here, after the words from `start` on. */
 export function beginsThought(terms: readonly Term[], index: number, start: number): boolean {
-  const term = terms[index]
-  const headsGroup =
-    is(term, 'groupLead') &&
-    is(terms[index + 2], 'component') &&
-    !is(terms[index - 1], 'verb') &&
-    !term?.sentence.punctuated
-  const isAside = !is(term, 'before', 'moment') && is(terms[index + 1], 'teller')
-  const digresses = is(term, 'condition') && (isAside || is(terms[index - 1], 'and'))
-  const turnsElsewhere =
-    is(term, 'meanwhile') && !is(term, 'span') && is(terms[index + 1], 'preposition')
-  if (headsGroup || digresses || turnsElsewhere || is(term, 'stop', 'opener', 'then', 'forgot'))
-    return true
-  const previous = terms[skipBack(terms, index, 'filler') - 1]
-  const isSubordinate = is(previous, 'condition', 'until', 'stop', 'like', 'preposition')
+  const around = [-1, 0, 1, 2].map((offset) => terms[index + offset])
+  const [previous, term, next] = around
+  // These go on: "but not too much", "half the sugar now and the rest later".
+  if (is(term, 'opener')) return !is(next, 'negation')
+  if (is(term, 'then')) return !(is(previous, 'food') && is(next, 'and', 'with'))
+  if (is(term, 'stop', 'forgot') || turnsAway(around)) return true
+
+  const governor = terms[skipBack(terms, index, 'filler') - 1]
+  const isSubordinate = is(governor, 'condition', 'until', 'stop', 'like', 'preposition')
   return index > start && is(term, 'subject', 'teller') && !isSubordinate
 }
 

@@ -1,4 +1,4 @@
-import { kitchenOf, type Lang, readNumeral } from '@hearleaf/contracts'
+import { kitchenOf, type Lang } from '@hearleaf/contracts'
 import type { RecipeLanguage } from '../languages/types'
 import { type FoodPhrase, foodsIn, mayBeSame } from './foods'
 import { quantitiesIn, type Quantity, quantityAt, valueOf } from './quantities'
@@ -163,7 +163,7 @@ class Corrector {
     if (!right.unit) terms.push(...unit)
     utterance.splice(wrong.start, wrong.terms.length, ...terms)
 
-    const value = readNumeral(String(valueOf({ terms }) ?? 1))
+    const value = valueOf({ terms }) ?? 1
     const nounAt = skip(utterance, wrong.start + 1, 'size')
     const noun = utterance[nounAt]
     if (noun) utterance[nounAt] = { ...noun, text: kitchenOf(this.lang).agree(noun.text, value) }

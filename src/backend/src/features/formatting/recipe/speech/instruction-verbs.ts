@@ -71,6 +71,8 @@ export function isInstruction(place: VerbPlace): boolean {
 
   const opensClause = !before || has(lead, 'and', 'then', 'opener', 'comma', 'forgot')
   if (!opensClause && is(before, 'condition', 'until', 'stop', 'like')) return false
+  // "They chopped the greens" are cooks, and "they simmer" are foods.
+  if (has(lead, 'thing')) return is(verb, 'past') && is(next, ...OBJECT)
   if (has(lead, 'subject', 'teller')) return true
   if (has(lead, 'helper', 'may', 'negation')) {
     const isAboutThing = is(before, 'thing', 'copula') || is(lead[0], 'copula', 'may')

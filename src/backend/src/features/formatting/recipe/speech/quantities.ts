@@ -49,8 +49,17 @@ function endOfUnit(terms: readonly Term[], unitAt: number): number {
   return (kind === 'metric' || kind === 'exact') && nextKind === 'pack' ? unitAt + 2 : unitAt + 1
 }
 
+/** "Pinch of salt", but not "the bowl of water" or "slices of ham". */
+function isBareMeasure(terms: readonly Term[], index: number): boolean {
+  const term = terms[index]
+  const isVessel = is(term, 'tool') && is(terms[index - 1], 'determiner')
+  const isOne = term?.unit?.singular === term?.text && term?.unit?.kind !== 'cut'
+  return isOne && !isVessel && is(terms[index + 1], 'of')
+}
+
 export function quantityAt(terms: readonly Term[], start: number): Quantity | undefined {
   const first = terms[start]
+  if (!is(first, 'number', 'article', 'pair', 'vague', 'span', 'measure')) return undefined
   const found = (kind: Quantity['kind'], end: number, unit?: CountedNoun): Quantity => ({
     kind,
     start,
@@ -59,15 +68,9 @@ export function quantityAt(terms: readonly Term[], start: number): Quantity | un
     unit,
   })
   if (is(first, 'span')) return found('time', start + 1)
-  if (
-    is(first, 'measure') &&
-    is(terms[start + 1], 'of') &&
-    !(is(terms[start - 1], 'determiner') && is(first, 'tool'))
-  ) {
-    const isOne = first?.unit?.singular === first?.text && first?.unit?.kind !== 'cut'
-    return isOne ? found('amount', start + 1, first?.unit) : undefined
+  if (is(first, 'measure')) {
+    return isBareMeasure(terms, start) ? found('amount', start + 1, first?.unit) : undefined
   }
-  if (!is(first, 'number', 'article', 'pair', 'vague')) return undefined
 
   const numberEnd = terms[start + 1]?.text === '×' ? start + 3 : start + 1
   const unitAt = skip(terms, numberEnd, 'size')

@@ -39,14 +39,17 @@ function isConfirmed(question: readonly Term[], answer: readonly Term[]): boolea
 /** The speech as clauses: instructions, questions and other remarks, with corrections applied. */
 export function readSpeech({ sentences, lang }: Transcript, language: RecipeLanguage): Clause[] {
   const utterances = withCorrections(toUtterances(sentences, lang, language), lang, language)
+  const readClauses = language.verbPlace === 'first' ? readVerbFirst : readVerbLast
 
   return utterances.flatMap((utterance, place): Clause[] => {
     const isAnswer = questionIn(utterances[place - 1] ?? []) !== undefined
-    const read = (terms: Term[]): Clause[] => {
-      const parts =
-        language.verbPlace === 'first' ? readVerbFirst(terms) : readVerbLast(terms, language.put)
-      return parts.map((part) => ({ ...part, utterance, isQuestion: false, isAnswer }))
-    }
+    const read = (terms: Term[]): Clause[] =>
+      readClauses(terms, language).map((part) => ({
+        ...part,
+        utterance,
+        isQuestion: false,
+        isAnswer,
+      }))
     const [start, end] = questionIn(utterance) ?? [0, 0]
     const [question, rest] = [utterance.slice(start, end), utterance.slice(end)]
     const answer = rest.length > 0 ? rest : (utterances[place + 1] ?? [])

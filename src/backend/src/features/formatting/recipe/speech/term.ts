@@ -39,12 +39,17 @@ export type Term = Meaning & {
   sentence: Sentence
 }
 
+function hasAnyRole(term: Term, roles: Role[]): boolean {
+  for (const role of roles) if (term.roles.has(role)) return true
+  return false
+}
+
 export function is(term: Term | undefined, ...roles: Role[]): boolean {
-  return term !== undefined && roles.some((role) => term.roles.has(role))
+  return term !== undefined && hasAnyRole(term, roles)
 }
 
 export function has(terms: readonly Term[], ...roles: Role[]): boolean {
-  return terms.some((term) => is(term, ...roles))
+  return terms.some((term) => hasAnyRole(term, roles))
 }
 
 /** The first place from `index` on whose term has none of these roles. */

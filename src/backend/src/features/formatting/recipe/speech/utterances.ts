@@ -1,4 +1,4 @@
-import { type Lang, writeAmounts } from '@hearleaf/contracts'
+import { type Lang, NUMERAL, writeAmounts } from '@hearleaf/contracts'
 import { phrasePattern } from '../../text/phrases'
 import { type Sentence, sourcesOf } from '../../transcript'
 import type { RecipeLanguage } from '../languages/types'
@@ -6,6 +6,7 @@ import { Dictionary, type Entry, tokensIn } from './dictionary'
 import { withImpliedAmounts } from './implied-amounts'
 import { is, type Role, type Term } from './term'
 
+const NUMBER = new RegExp(`^${NUMERAL}`)
 const LONGEST_UTTERANCE = 150
 const OPENING: Role[] = [
   'then',
@@ -59,7 +60,7 @@ function mendCutAmounts(sentences: readonly Sentence[], lang: Lang): Sentence[] 
 }
 
 function rolesOfUnknown(text: string): Set<Role> {
-  if (/^[\d¼-¾⅓-⅞]/.test(text)) return new Set(['number'])
+  if (NUMBER.test(text)) return new Set(['number'])
   return new Set(/^[,;:.!…–—]$/.test(text) ? ['comma'] : [])
 }
 
@@ -83,7 +84,8 @@ function termsOf(text: string, sentence: Sentence, dictionary: Dictionary): Term
     const last = tokens[index + length - 1]
     end = last ? last.index + last[0].length : start
     const said = spell(text.slice(start, end), entry, index === 0)
-    terms.push({ ...(entry ?? { roles: rolesOfUnknown(said) }), text: said, gap, sentence })
+    const { roles = rolesOfUnknown(said), name, command, unit } = entry ?? {}
+    terms.push({ roles, name, command, unit, text: said, gap, sentence })
     index += length
   }
   return terms

@@ -1,3 +1,4 @@
+import type { RecipeLanguage } from '../languages/types'
 import {
   type Action,
   asCommand,
@@ -10,7 +11,7 @@ import {
 } from './clause'
 import { isInstruction, OBJECT } from './instruction-verbs'
 import { timesIn } from './quantities'
-import { has, is, type Role, skip, skipBack, type Term } from './term'
+import { has, is, type Role, skip, skipBack, type Term, termsBefore } from './term'
 
 const LEAD: Role[] = [
   'subject',
@@ -24,6 +25,7 @@ const LEAD: Role[] = [
 ]
 const LONGEST_PREFACE = 14
 const LONGEST_PHRASE = 6
+const NEGATION_REACH = 2
 
 /** Where an instruction's parts begin: "once it boils" · "you're going to" · "add". */
 type Head = { preface: number; lead: number; verb: number }
@@ -54,6 +56,16 @@ function prefaceStart(terms: readonly Term[], lead: number, verb: number, floor:
   return lead
 }
 
+/** "I don't think you should add it" and "don't over mix it" must never become commands. */
+function isUnderNegation(terms: readonly Term[], lead: number, verb: number): boolean {
+  const words = terms.slice(lead, verb)
+  if (has(words, 'and', 'then', 'opener', 'comma', 'negation')) return false
+  if (has(words, 'subject') && !terms[verb]?.sentence.punctuated) return false
+  const before = termsBefore(terms, lead, NEGATION_REACH)
+  const negation = before.findLastIndex((term) => is(term, 'negation'))
+  return negation >= 0 && !has(before.slice(negation), 'verb', 'food', 'comma')
+}
+
 function headsIn(terms: readonly Term[]): Head[] {
   const heads: Head[] = []
   terms.forEach((term, verb) => {
@@ -70,6 +82,7 @@ function headsIn(terms: readonly Term[]): Head[] {
       previous: terms[floor - 1],
     }
     if (onlyHelps || isSecondOfPair || !isInstruction(place)) return
+    if (isUnderNegation(terms, lead, verb)) return
     heads.push({ preface: prefaceStart(terms, lead, verb, floor), lead, verb })
   })
   return heads
@@ -132,12 +145,14 @@ function complementOf(terms: readonly Term[], verb: number, end: number): Term[]
   return is(first, 'and') && second && is(second, 'verb') ? rest.with(1, asCommand(second)) : rest
 }
 
-function toAction(terms: Term[], head: Head, object: Term[], rest: Term[]): Action {
+function toAction(terms: Term[], head: Head, object: Term[], rest: Term[], dont?: string): Action {
   const verb = terms[head.verb] as Term
   const lead = terms.slice(head.lead, head.verb)
   const opening = [
     ...commaAfter(tidy(terms.slice(head.preface, head.lead))),
-    ...lead.filter((term) => is(term, 'manner', 'negation')),
+    ...lead
+      .filter((term) => is(term, 'manner', 'negation'))
+      .map((term) => (dont && is(term, 'negation') ? { ...term, text: dont } : term)),
     // "Ne mets pas" is written "ne pas mettre".
     ...terms.slice(head.verb + 1, skip(terms, head.verb + 1, 'negation')),
   ]
@@ -148,7 +163,7 @@ function toAction(terms: Term[], head: Head, object: Term[], rest: Term[]): Acti
 }
 
 /** Reads a language whose instructions begin with their verb. */
-export function readVerbFirst(terms: Term[]): ClausePart[] {
+export function readVerbFirst(terms: Term[], { dont }: RecipeLanguage): ClausePart[] {
   const heads = headsIn(terms)
   const clauses: ClausePart[] = []
   let position = 0
@@ -158,7 +173,10 @@ export function readVerbFirst(terms: Term[]): ClausePart[] {
     const object = place === 0 ? frontedObject(terms, head, rest) : []
     const start = object.length > 0 ? position : head.preface
     clauses.push(...toRemarks(terms.slice(position, start)))
-    clauses.push({ terms: terms.slice(start, end), action: toAction(terms, head, object, rest) })
+    clauses.push({
+      terms: terms.slice(start, end),
+      action: toAction(terms, head, object, rest, dont),
+    })
     position = end
   })
   return [...clauses, ...toRemarks(terms.slice(position))]

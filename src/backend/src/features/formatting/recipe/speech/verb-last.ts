@@ -1,3 +1,4 @@
+import type { RecipeLanguage } from '../languages/types'
 import { type Action, asCommand, type ClausePart, commaAfter, JOINERS, tidy } from './clause'
 import { quantityAt } from './quantities'
 import { has, is, type Role, skip, skipBack, type Term } from './term'
@@ -110,7 +111,7 @@ function actionOf(piece: Term[], isPerfect: boolean, put: string): Action | unde
 }
 
 /** Reads a language whose written instructions end with their verb. */
-export function readVerbLast(terms: Term[], put: string): ClausePart[] {
+export function readVerbLast(terms: Term[], { put }: RecipeLanguage): ClausePart[] {
   const isPerfect = has(terms, 'helper')
   const clauses: ClausePart[] = []
   for (const piece of splitByVerbs(terms)) {

@@ -30,6 +30,10 @@ function foodJustNamed(between: readonly Heard[], verb: Term): Term[] {
   const [food, another] = clause?.mentions ?? []
   if (!clause || !food?.amount || another || food.stance !== 'plain') return []
   if (food.isAnswered) return food.amount.unit ? [] : [...food.amount.terms, ...food.terms]
+  const endsLongerList = between
+    .slice(-REACH_IN_CLAUSES - 1)
+    .some((other) => other !== clause && other.mentions.some(({ amount }) => amount))
+  if (endsLongerList && food.amount.unit) return []
   const isSetOut = isListOfFoods(clause) || has(clause.terms, 'supply')
   return isSetOut && is(verb, 'works', 'rests') && !is(verb, 'mixes') ? food.phrase : []
 }
@@ -38,11 +42,11 @@ function foodJustNamed(between: readonly Heard[], verb: Term): Term[] {
 function foodsOfNewPart(between: readonly Heard[], { sentence }: Term, lang: Lang): Term[] {
   const start = between.findLastIndex(({ part }) => part !== undefined)
   const measured = between
-    .slice(start)
+    .slice(start < 0 ? -MOST_MIXED_FOODS - 1 : start)
     .flatMap(({ mentions, isOption }) => (isOption ? [] : mentions))
     .filter(({ stance, amount }) => stance === 'plain' && amount)
   const names = measured.map(({ terms }) => textOf(terms))
-  if (start < 0 || names.length < 2 || names.length > MOST_MIXED_FOODS) return []
+  if (names.length < 2 || names.length > MOST_MIXED_FOODS) return []
   const { the, and } = kitchenOf(lang).words
   const list = `${names.slice(0, -1).join(', ')} ${and} ${names.at(-1)}`
   return [

@@ -27,55 +27,59 @@ const isCookingVerb = (term: Term): boolean =>
 const isMostlyKnown = (terms: Term[]): boolean =>
   terms.filter((term) => term.roles.size === 0 && !term.unit).length <= terms.length / 3
 
+/** "Turn it over", "set aside". */
+const onlyMoves = (rest: Term[]): boolean =>
+  has(rest, 'particle') && rest.every((term) => term.roles.size > 0)
+
+/** "Take the pan off the heat" is a step. "Take two eggs" only leads to one. */
+function fetchIsStep(clause: Heard, rest: Term[]): boolean {
+  if (onlyMoves(rest) && is(rest[0], 'pronoun')) return true
+  if (has(rest, 'particle') && has(rest, 'tool', 'oven', 'shape')) return true
+  const isMeasured = clause.mentions.some(({ amount }) => is(amount?.terms[0], 'number'))
+  if (isMeasured && rest.some((term) => is(term, 'preposition') && !is(term, 'of'))) return true
+  return isConcrete(clause) && (rest.some(isCookingVerb) || heatsIn(rest).length > 0)
+}
+
+/** "Make a well" and "make the milk warm" are steps. "Make a pie" is the whole recipe. */
+function makingIsStep({ mentions }: Heard, rest: Term[]): boolean {
+  const changesFood = mentions.some(({ amount, note }) => amount && note.length > 0)
+  return changesFood || (has(rest, 'shape') && !has(rest, 'dish', 'component', 'style'))
+}
+
 /** Whether an action is done to the food, unlike "let me get my glasses". */
 export function isCookingAction(clause: Heard, action: Action): boolean {
   const { verb, words, lead } = action
-  const rest = words.filter((term) => term.command !== verb.command)
-  const leadsToCooking = rest.some(isCookingVerb)
   const { mentions } = clause
   if (mentions.length > 0 && mentions.every(({ stance }) => stance === 'refused')) return false
+  const isMemory = has(lead, 'teller') || (has(lead, 'subject') && is(verb, 'past', 'ongoing'))
+  if (isNegated(action) && (isMemory || is(verb, 'fetches', 'makes'))) return false
 
-  if (isNegated(action)) {
-    const isMemory = has(lead, 'teller') || (has(lead, 'subject') && is(verb, 'past', 'ongoing'))
-    if (isMemory || is(verb, 'fetches', 'makes')) return false
-  }
-  if (is(verb, 'makes')) {
-    const changesFood = mentions.some(({ amount, note }) => amount && note.length > 0)
-    return changesFood || (has(rest, 'shape') && !has(rest, 'dish', 'component', 'style'))
-  }
-  const isJustMoved = has(rest, 'particle') && rest.every((term) => term.roles.size > 0)
-  if (is(verb, 'fetches')) {
-    if (isJustMoved && is(rest[0], 'pronoun')) return true
-    const movesIt = has(rest, 'particle') && has(rest, 'tool', 'oven', 'shape')
-    return isConcrete(clause) && (movesIt || leadsToCooking || heatsIn(rest).length > 0)
-  }
+  const rest = words.filter((term) => term.command !== verb.command)
+  if (is(verb, 'makes')) return makingIsStep(clause, rest)
+  if (is(verb, 'fetches')) return fetchIsStep(clause, rest)
   if (isConcrete(clause)) return true
-  if (!is(verb, 'general')) {
-    const hasObject = is(rest[skip(rest, 0, 'particle')], 'pronoun', 'determiner')
-    return hasObject || isMostlyKnown(rest) || has(rest, 'until', 'number')
-  }
-  return leadsToCooking || isJustMoved
+  if (is(verb, 'general')) return rest.some(isCookingVerb) || onlyMoves(rest)
+  const hasObject = is(rest[skip(rest, 0, 'particle')], 'pronoun', 'determiner')
+  return hasObject || isMostlyKnown(rest) || has(rest, 'until', 'number')
 }
 
-/** "That goes in the oven for forty minutes" is a step as it stands. */
+/** "That soaks in a cup of milk", "it simmers until it's thick". */
+function tellsOfCooking(clause: Heard): boolean {
+  const { terms, mentions } = clause
+  const verbs = terms.filter((term) => is(term, 'heats', 'rests', 'bakes') && !is(term, 'state'))
+  if (has(verbs, 'third', 'past') && mentions.some(({ amount }) => amount?.unit)) return true
+  return has(verbs, 'heats') && has(terms, 'until') && isConcrete(clause)
+}
+
+/** "It needs to chill for an hour" is a step as it stands. */
 export function isCookingStatement(clause: Heard): boolean {
   const { terms } = clause
-  if (has(terms, 'negation') || is(terms[skip(terms, 0, ...JOINERS)], 'stop', 'moment'))
-    return false
+  const opening = terms[skip(terms, 0, ...JOINERS)]
+  if (has(terms, 'negation') || is(opening, 'stop', 'moment')) return false
   if (has(terms, 'goesIn')) return isConcrete(clause)
-  const saysWhere = has(terms, 'tool') && terms.length <= SHORT_STATEMENT
+
   const settings = new Set(settingsIn(terms).map(({ kind }) => kind))
-  if (settings.size === 0) {
-    const isMeasured = clause.mentions.some(({ amount }) => amount?.unit)
-    const happens = terms.some(
-      (term) =>
-        is(term, 'heats', 'rests', 'bakes') &&
-        is(term, 'third', 'past') &&
-        !is(term, 'state', 'food')
-    )
-    return (
-      (happens && isMeasured) || (has(terms, 'until') && has(terms, 'heats') && isConcrete(clause))
-    )
-  }
+  if (settings.size === 0) return tellsOfCooking(clause)
+  const saysWhere = has(terms, 'tool') && terms.length <= SHORT_STATEMENT
   return settings.size > 1 || saysWhere || has(terms, 'heats', 'bakes', 'rests', 'oven')
 }

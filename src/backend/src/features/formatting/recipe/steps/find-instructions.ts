@@ -1,11 +1,11 @@
 import { BEFORE_AMOUNT } from '../ingredients/later-remarks'
-import { asCommand, commaAfter, tidy } from '../speech/clause'
+import { type Action, commaAfter, tidy } from '../speech/clause'
 import { heatsIn, timesIn } from '../speech/quantities'
 import { has, is, skip, type Term } from '../speech/term'
 import { type Heard, isListOfFoods, type Telling } from '../telling'
 import { withAntecedent } from './antecedents'
 import { isConcrete, isCookingAction, isCookingStatement } from './cooking-clauses'
-import { foodsOf, type Instruction } from './instruction'
+import { addingVerb, foodsOf, type Instruction } from './instruction'
 import { polish } from './polish'
 import { asInstruction } from './statements'
 
@@ -27,15 +27,19 @@ function measures({ terms }: Heard, { clauses: [{ mentions }] }: Instruction): b
   return terms.some((term) => term === mentions.at(-1)?.amount?.terms[0])
 }
 
-/** Walks through the telling, and keeps what the cook says to do. */
+const namesAmount = ({ mentions }: Heard): boolean => mentions.some(({ amount }) => amount)
+
+/** "For the filling you need…" begins a list of foods that no step has reached yet. */
+const setsFoodsOut = (clause: Heard): boolean =>
+  clause.part !== undefined || (has(clause.terms, 'supply') && namesAmount(clause))
+
+/** Walks through the telling, and keeps what the cook says to do. Each `take` tells whether it did. */
 class InstructionFinder {
   private readonly instructions: Instruction[] = []
+  /** For each food, the place of the last clause that does something with it. */
+  private readonly lastUses = new Map<string, number>()
   /** What was said since the last instruction. */
   private between: Heard[] = []
-
-  private place = 0
-  /** For each food, the last clause that does something with it. */
-  private readonly lastUses = new Map<string, number>()
 
   constructor(private readonly telling: Telling) {
     telling.heard.forEach(({ action, terms, mentions }, place) => {
@@ -45,13 +49,10 @@ class InstructionFinder {
   }
 
   find(): Instruction[] {
-    for (const [place, clause] of this.telling.heard.entries()) {
-      this.place = place
-      const mayInstruct = !clause.isQuestion && !clause.isOption && !clause.isChatter
-      const isKept = mayInstruct && (this.takeAction(clause) || this.takeRemark(clause))
-      if (isKept) this.between = []
+    this.telling.heard.forEach((clause, place) => {
+      if (this.take(clause, place)) this.between = []
       else this.between.push(clause)
-    }
+    })
     return this.instructions
   }
 
@@ -59,78 +60,72 @@ class InstructionFinder {
     return this.between.length < REACH ? this.instructions.at(-1) : undefined
   }
 
-  private takeAction(clause: Heard): boolean {
-    const { action } = clause
-    if (!action || !isCookingAction(clause, action)) return false
-    const words = polish(withAntecedent(action, this.between, this.telling.lang), clause)
-    const followsAmounts = this.between
-      .slice(-REACH)
-      .some(({ mentions }) => mentions.some(({ amount }) => amount))
-    const isUnderWay = is(action.verb, 'general') ? this.recent : this.instructions.length > 0
-    if (!isConcrete(clause) && !has(words, 'food', 'tool') && !isUnderWay && !followsAmounts)
-      return false
-    this.instructions.push({ clauses: [clause], words, verb: action.verb })
-    return true
-  }
-
-  private takeRemark(clause: Heard): boolean {
+  private take(clause: Heard, place: number): boolean {
     const { cues } = this.telling.language
-    if (clause.action || cues.total.test(clause.text) || cues.prep.test(clause.text)) return false
-    const timing = this.recent ? timingIn(clause, this.recent) : []
-    if (timing.length > 0) return this.extend(clause, polish(timing, clause))
+    if (clause.isQuestion || clause.isOption || clause.isChatter) return false
+    if (clause.action) return this.takeAction(clause, clause.action)
+    if (cues.total.test(clause.text) || cues.prep.test(clause.text)) return false
+    if (this.takeDetail(clause)) return true
     if (cues.tip.test(clause.text)) return false
-    if (this.between.length === 0 && this.recent && measures(clause, this.recent)) {
-      return this.extend(
-        clause,
-        polish(tidy(clause.terms.slice(skip(clause.terms, 0, ...BEFORE_AMOUNT))), clause)
-      )
-    }
-    const words = asInstruction(tidy(clause.terms), this.telling.language)
-    if (words) {
-      const verb = words.find((term) => is(term, 'verb'))
-      this.instructions.push({ clauses: [clause], words: polish(words, clause), verb })
-      return true
-    }
-    return isCookingStatement(clause) ? this.takeAsSaid(clause) : this.takeFoods(clause)
+    return this.takeStatement(clause) || this.takeFoods(clause, place)
   }
 
-  private takeAsSaid(clause: Heard): boolean {
-    this.instructions.push({ clauses: [clause], words: polish(tidy(clause.terms), clause) })
-    return true
+  private takeAction(clause: Heard, action: Action): boolean {
+    if (!isCookingAction(clause, action)) return false
+    const words = withAntecedent(action, this.between, this.telling.lang)
+    const standsAlone = isConcrete(clause) || has(words, 'food', 'tool')
+    const isUnderWay = is(action.verb, 'general') ? this.recent : this.instructions.length > 0
+    if (!standsAlone && !isUnderWay && !this.between.slice(-REACH).some(namesAmount)) return false
+    return this.add(clause, words, action.verb)
   }
 
-  /** Whether a clause names a food that no instruction has used, and that none will. */
-  private namesStrayFood({ mentions }: Heard): boolean {
-    const used = this.instructions.slice(-REACH).flatMap(foodsOf)
-    return mentions.some(
-      ({ head, stance }) =>
-        stance === 'plain' && !used.includes(head) && (this.lastUses.get(head) ?? -1) < this.place
-    )
+  /** A time, a heat or an amount that completes the last instruction. */
+  private takeDetail(clause: Heard): boolean {
+    if (!this.recent) return false
+    const timing = timingIn(clause, this.recent)
+    if (timing.length > 0) return this.extend(clause, timing)
+    if (this.between.length > 0 || !measures(clause, this.recent)) return false
+    return this.extend(clause, tidy(clause.terms.slice(skip(clause.terms, 0, ...BEFORE_AMOUNT))))
+  }
+
+  private takeStatement(clause: Heard): boolean {
+    const said = tidy(clause.terms)
+    const command = asInstruction(said, this.telling.language)
+    if (!command) return isCookingStatement(clause) && this.add(clause, said)
+    const verb = command.find((term) => is(term, 'verb'))
+    return this.add(clause, command, verb)
   }
 
   /** Foods named without a verb, once cooking has begun: "Then the eggs, one at a time." */
-  private takeFoods(clause: Heard): boolean {
-    const isSettingOut = [...this.between.slice(-2 * REACH), clause].some(
-      ({ part, terms, mentions }) =>
-        part || (has(terms, 'supply') && mentions.some(({ amount }) => amount))
-    )
-    const isNext = has(clause.terms, 'then') && this.between.length === 0
-    const isUnderWay =
-      this.instructions.length > 0 && (this.recent || has(clause.terms, 'then', 'forgot'))
-    if (!isUnderWay || isSettingOut || !(isNext || this.namesStrayFood(clause))) return false
-    if (!isListOfFoods(clause)) {
-      const isMeasured = clause.mentions.some(({ amount }) => is(amount?.terms[0], 'number'))
-      return isMeasured && !has(clause.terms, 'copula', 'teller') && this.takeAsSaid(clause)
-    }
+  private takeFoods(clause: Heard, place: number): boolean {
+    const { terms, mentions } = clause
+    const isNext = has(terms, 'then') && this.between.length === 0
+    const isUnderWay = this.recent || (this.instructions.length > 0 && has(terms, 'then', 'forgot'))
+    if (!isUnderWay || [...this.between.slice(-2 * REACH), clause].some(setsFoodsOut)) return false
+    if (!isNext && !this.namesStrayFood(clause, place)) return false
 
-    const foods = polish(tidy(clause.terms), clause)
+    const foods = tidy(terms)
+    if (!isListOfFoods(clause)) {
+      const isMeasured = mentions.some(({ amount }) => is(amount?.terms[0], 'number'))
+      return isMeasured && !has(terms, 'copula', 'teller') && this.add(clause, foods)
+    }
+    const wasAdding = is(this.recent?.verb, 'adds') && is(this.recent?.words.at(-1), 'food')
+    if (wasAdding && !isNext) return this.extend(clause, foods)
     const { add, verbPlace } = this.telling.language
-    const listGoesOn =
-      !isNext && is(this.recent?.verb, 'adds') && is(this.recent?.words.at(-1), 'food')
-    if (listGoesOn) return this.extend(clause, foods)
-    const verb: Term = { ...asCommand(foods[0] as Term, add), roles: new Set(['verb', 'adds']) }
-    const words = verbPlace === 'first' ? [verb, ...foods] : [...foods, verb]
-    this.instructions.push({ clauses: [clause], words, verb })
+    const verb = addingVerb(add, terms[0] as Term)
+    return this.add(clause, verbPlace === 'first' ? [verb, ...foods] : [...foods, verb], verb)
+  }
+
+  /** Whether a clause names a food that no instruction has just used, and that none will. */
+  private namesStrayFood({ mentions }: Heard, place: number): boolean {
+    const used = this.instructions.slice(-REACH).flatMap(foodsOf)
+    return mentions
+      .filter(({ stance }) => stance === 'plain')
+      .some(({ head }) => !used.includes(head) && (this.lastUses.get(head) ?? -1) < place)
+  }
+
+  private add(clause: Heard, words: Term[], verb?: Term): boolean {
+    this.instructions.push({ clauses: [clause], words: polish(words, clause), verb })
     return true
   }
 
@@ -138,7 +133,7 @@ class InstructionFinder {
     const last = this.recent
     if (!last || last.clauses.length >= REACH) return false
     const needsComma = !is(more[0], 'and', 'preposition')
-    last.words = [...(needsComma ? commaAfter(last.words) : last.words), ...more]
+    last.words = [...(needsComma ? commaAfter(last.words) : last.words), ...polish(more, clause)]
     last.clauses.push(clause)
     return true
   }

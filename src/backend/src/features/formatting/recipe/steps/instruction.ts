@@ -16,3 +16,8 @@ export const KITCHEN_THINGS: Role[] = ['food', 'tool', 'oven', 'component', 'sha
 
 export const foodsOf = ({ clauses }: Instruction): string[] =>
   clauses.flatMap(({ mentions }) => mentions.map(({ head }) => head))
+
+/** "Add" or "put", where the cook let a food go in without saying either. */
+export function addingVerb(command: string, { sentence }: Term): Term {
+  return { roles: new Set(['verb', 'adds']), text: command, command, gap: ' ', sentence }
+}

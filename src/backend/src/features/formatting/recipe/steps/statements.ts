@@ -1,7 +1,7 @@
 import type { RecipeLanguage } from '../languages/types'
 import { asCommand, tidy } from '../speech/clause'
 import { has, is, skip, skipBack, type Term } from '../speech/term'
-import { COOKING_VERBS, KITCHEN_THINGS } from './instruction'
+import { addingVerb, COOKING_VERBS, KITCHEN_THINGS } from './instruction'
 
 const isPlainSubject = (terms: Term[]): boolean =>
   has(terms, ...KITCHEN_THINGS, 'dish', 'pronoun') &&
@@ -15,14 +15,10 @@ function fromGoesIn(words: Term[], { add, put }: RecipeLanguage): Term[] | undef
   if (!goesIn || !isPlainSubject(subject)) return undefined
 
   const rest = words.slice(place + 1)
-  const verb = (command: string): Term => ({
-    ...asCommand(goesIn, command),
-    roles: new Set(['verb', 'adds']),
-  })
   const direction = goesIn.text.split(' ').slice(1)
   const saysWhere = direction.length > 1 || is(rest[0], 'determiner', 'article', 'shape', 'nounish')
-  if (!saysWhere) return [verb(add), ...subject, ...rest]
-  return [verb(put), ...subject, { ...goesIn, text: direction.join(' ') }, ...rest]
+  if (!saysWhere) return [addingVerb(add, goesIn), ...subject, ...rest]
+  return [addingVerb(put, goesIn), ...subject, { ...goesIn, text: direction.join(' ') }, ...rest]
 }
 
 /** "The meat was browned in lard". A bare "the meat is browned" only reports how things stand. */

@@ -24,6 +24,9 @@ const cues: Cues = {
   ]),
   warning: phrasePattern(['zu (?:lange|viel|heiß)|öffnen']),
   recall: phrasePattern(['gesagt|sagte']),
+  lesson: phrasePattern([
+    'Vorlesung|Experiment|Becherglas|Reagenzglas|Moleküle?|Gleichung|Reaktion',
+  ]),
   chatter: phrasePattern(['abonn\\p{L}+|Kanal|Videos?|Kommentare?n?|Rezept|Anweisungen']),
   naming: phrasePattern(
     ['(?:machen|mache|kochen|backen|Rezept für|das ist|zeige)(?: \\S+){0,3}', 'Omas|Mamas'],

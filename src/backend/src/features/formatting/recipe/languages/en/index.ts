@@ -10,6 +10,7 @@ const ABOUT = '(?:(?:about|around|roughly|maybe|like|up to|a good|you|a family o
 const OPTIONS = [
   'instead',
   'substitute',
+  'last time|by (?:mistake|accident)',
   'is optional|optionally',
   'alternatively',
   '(?:some|many|lot of|other) (?:people|folks|cooks)',
@@ -39,8 +40,11 @@ const cues: Cues = {
     "you(?:'ll)? know (?:it's|they're|when)",
     '(?:it|they) should (?:still )?(?:look|feel|sound|smell|wobble|come|spring|fall)',
   ]),
-  warning: phrasePattern(['over\\p{L}+|skip|rush|crowd|open|touch|peek|too (?:much|long|hot)']),
+  warning: phrasePattern(['over ?\\p{L}+|skip|rush|crowd|open|touch|peek|too (?:much|long|hot)']),
   recall: phrasePattern(['said|say']),
+  lesson: phrasePattern([
+    'lecture|experiments?|flask|beaker|test tubes?|pipette|molecules?|equation|reactions?|enzymes?|agenda',
+  ]),
   chatter: phrasePattern([
     'subscribe|channel|videos?|website|blog|comments?|dot com|camera|recording|cookbook',
     'show you|tell you|let (?:me|us) know|a (?:try|look|peek|bite)|(?:this|the|a|my) recipes?',
@@ -82,6 +86,7 @@ export const en: RecipeLanguage = {
     microwave, purée, crumble, scoop, close, separate, lower, pile, roll, wrap, coat, ground, left`,
   add: 'add',
   put: 'put',
+  dont: "don't",
   meant: {
     flower: 'flour',
     'like a flower': 'like a flower',

@@ -4,7 +4,7 @@ import type { RecipeLanguage, Verbs } from '../types'
 export const verbs: Verbs = {
   adds: `add, pour, sprinkle, scatter, drizzle, season, dump, tip, toss, stir, mix, combine, fold, whisk,
     incorporate, crumble, ladle, spoon, dust, dot, top, put, throw, chuck, drop, pop, place`,
-  mixes: 'mix, combine, stir, whisk, beat, blend, sift, cream',
+  mixes: 'mix, combine, stir, whisk, beat, blend, sift, cream, knead',
   heats: `cook, boil, parboil, simmer, fry, stir-fry, deep-fry, pan-fry, sauté, sear, brown, braise,
     stew, steam, poach, blanch, grill, broil, toast, char, caramelise, caramelize, sweat, soften,
     heat, reheat, warm, melt, reduce, scald, scramble, microwave, bubble, wilt, thicken, render`,

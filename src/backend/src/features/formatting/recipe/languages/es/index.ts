@@ -26,6 +26,9 @@ const cues: Cues = {
   ]),
   warning: phrasePattern(['pases|abras|dejes|toques|remuevas|tapes']),
   recall: phrasePattern(['dije|dicho']),
+  lesson: phrasePattern([
+    'experimentos?|matraz|probeta|tubos? de ensayo|moléculas?|ecuación|reacción',
+  ]),
   chatter: phrasePattern(['suscr\\p{L}+|canal|v[ií]deos?|comentarios|receta|instrucciones']),
   naming: phrasePattern(
     [

@@ -24,6 +24,7 @@ const cues: Cues = {
   ]),
   warning: phrasePattern(['ouvre\\p{L}*|touche\\p{L}*|trop']),
   recall: phrasePattern(['dit']),
+  lesson: phrasePattern(['bécher|éprouvette|tubes? à essai|molécules?|équation|réactions?']),
   chatter: phrasePattern(['abonne\\p{L}*|chaîne|vidéos?|commentaires|recette|instructions']),
   naming: phrasePattern(
     [
