@@ -31,7 +31,7 @@ const instructs = (action?: Action): boolean =>
 
 function endsName(term: Term, next: Term | undefined): boolean {
   if (is(next, 'dish', 'tool', 'form')) return false
-  return is(term, 'dish') || (is(term, 'food') && !is(next, 'food'))
+  return is(term, 'dish') || (is(term, 'food') && !is(term, 'generic') && !is(next, 'food'))
 }
 
 function candidatesIn({ terms, action }: Heard, place: number, telling: Telling): Candidate[] {

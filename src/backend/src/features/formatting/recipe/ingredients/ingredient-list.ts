@@ -44,7 +44,8 @@ function isSecondUse(use: Use, { measured: first, group }: Listed): boolean {
   if (use.isRest) return !wasTotal
   if (use.isShare) return false
   if (use.isMore || (group !== undefined && use.group !== group)) return true
-  if (use.role === 'named' && !is(use.amount.terms[0], 'number')) return false
+  const isOffhand = use.role === 'named' || use.amount.unit?.kind === 'cut'
+  if (isOffhand && !is(use.amount.terms[0], 'number')) return false
 
   if (first.amount.unit?.unit !== use.amount.unit?.unit) return true
   const [had, now] = [valueOf(first.amount) ?? 0, valueOf(use.amount) ?? 0]

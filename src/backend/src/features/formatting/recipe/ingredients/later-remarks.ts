@@ -24,7 +24,8 @@ function loneAmount({ terms, mentions }: Mentioning): Quantity | undefined {
   const amount = quantityAt(terms, start)
   if (!amount || mentions.some((mention) => mention.amount?.start === start)) return undefined
   const next = terms[amount.end]
-  if (amount.kind === 'amount') return amount.unit && !is(next, 'of') ? amount : undefined
+  if (amount.kind === 'amount')
+    return amount.unit && !is(next, 'of', 'likeness', 'tool') ? amount : undefined
   const isBare = !next || is(next, 'size', 'filler', 'comma')
   return amount.kind === 'count' && is(terms[start], 'number') && isBare ? amount : undefined
 }
@@ -59,7 +60,9 @@ export function applyLaterRemarks(clauses: readonly Mentioning[]): void {
     const mention = mentionsBetween(place - REACH_IN_CLAUSES, place).at(-1)
     if (clause.action || mention?.stance !== 'plain') return
     const amount = loneAmount(clause)
-    if (amount && (!mention.amount || is(mention.amount.terms[0], 'vague'))) {
+    const isCounted = !has(mention.terms, 'staple', 'potent')
+    const fits = amount?.kind === 'amount' || isCounted
+    if (amount && fits && (!mention.amount || is(mention.amount.terms[0], 'vague'))) {
       mention.amount = amount
       mention.isAnswered = true
     }

@@ -62,7 +62,10 @@ function stanceOf(
   amount?: Quantity
 ): Mention['stance'] {
   const isMeasured = amount?.unit !== undefined || is(amount?.terms[0], 'number')
-  const isCompared = has(termsBefore(terms, start, 2), 'like') && !isMeasured
+  // In "like two cups of flour", "like" means "about".
+  const isCompared = termsBefore(terms, start, 2).some(
+    (term) => is(term, 'like') && !(isMeasured && is(term, 'about'))
+  )
   const next = terms[skip(terms, end, 'style')]
   const namesDish = is(next, 'dish', 'component') && !is(next, 'food', 'verb') && !isMeasured
   if (isCompared || namesDish || is(terms[end], 'likeness')) return 'aside'

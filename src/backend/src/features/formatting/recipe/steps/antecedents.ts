@@ -1,4 +1,5 @@
 import { commaList, kitchenOf, type Lang } from '@hearleaf/contracts'
+import type { Action } from '../speech/clause'
 import { has, is, type Term, textOf } from '../speech/term'
 import { type Heard, isListOfFoods } from '../telling'
 import { KITCHEN_THINGS } from './instruction'

@@ -54,11 +54,12 @@ export const grammar: Grammar = {
   particle:
     'in, up, down, off, out, over, aside, together, away, back, through, on top, alone, inside, around',
   manner: `slowly, gently, gradually, carefully, quickly, lightly, finely, thinly, roughly, coarsely,
-    freshly, thoroughly, generously, evenly, immediately, very, only, first, straight away, one at a time, a little at a time, bit by bit, all over, in all`,
+    freshly, thoroughly, generously, evenly, immediately, very, only, first, straight away, one at a time, a little at a time, bit by bit, all over, in all,
+    now and then, every now and then, now and again, once in a while`,
   meanwhile: `meanwhile, in the meantime, last time, in the morning,
     at the end, the next day, the next morning, the night before, the day before`,
   about:
-    'about, around, roughly, approximately, maybe, like, say, probably, at least, another, anywhere',
+    'about, around, roughly, approximately, maybe, like, say, probably, at least, another, anywhere, more than, less than',
   vague: `a little, a little bit, a bit, little bit, bit, a tiny bit, a touch, a hint, a few, several,
     a lot, lots, loads, plenty, a good amount`,
   toTaste: 'to taste, to your taste, according to taste, as needed, optional',

@@ -104,6 +104,7 @@ export const en: RecipeLanguage = {
     'sprig of time': 'sprig of thyme',
     'sprigs of time': 'sprigs of thyme',
     'teaspoon of time': 'teaspoon of thyme',
+    'serves for people': 'serves four people',
     'clothes of': 'cloves of',
     'need the dough for': 'knead the dough for',
     'need the dough on': 'knead the dough on',
