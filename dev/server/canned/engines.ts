@@ -1,6 +1,8 @@
 import type { Engines } from '@hearleaf/backend/src/engines/engines'
+import { LANGUAGES } from '@hearleaf/contracts'
 import { createCannedSpeech } from './speech'
 import { createCannedTranslation } from './translation'
+import { createCannedVoice } from './voice'
 import { createCannedWording } from './wording'
 
 export function createCannedEngines(): Engines {
@@ -8,5 +10,7 @@ export function createCannedEngines(): Engines {
     speech: createCannedSpeech(),
     translation: createCannedTranslation(),
     wording: createCannedWording(),
+    premiumVoice: createCannedVoice(LANGUAGES),
+    myVoice: createCannedVoice(['en']),
   }
 }

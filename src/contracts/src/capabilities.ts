@@ -1,6 +1,7 @@
 import * as z from 'zod'
 import { langSchema } from './languages'
 import { translationPairsSchema } from './translation'
+import { voiceLanguagesSchema } from './voice'
 
 export const engineStatusSchema = z.object({
   state: z.enum(['ready', 'preparing', 'unavailable']),
@@ -20,5 +21,6 @@ export const capabilitiesSchema = z.object({
   speech: z.array(z.object({ lang: langSchema, weak: z.boolean() })),
   translation: z.array(translationPairsSchema),
   wording: z.boolean(),
+  voices: voiceLanguagesSchema,
 })
 export type Capabilities = z.infer<typeof capabilitiesSchema>

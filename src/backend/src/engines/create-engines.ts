@@ -4,6 +4,8 @@ import { createEngineContext } from './engine-context'
 import type { Engines } from './engines'
 import { unavailable } from './preparation'
 import { createSpeechEngine } from './speech/create-speech-engine'
+import { createMyVoice } from './voice/create-my-voice'
+import { createPremiumVoice } from './voice/create-premium-voice'
 import { createWordingEngine } from './wording/create-wording-engine'
 
 /** The real engines. Nothing is fetched or started until they are prepared. */
@@ -17,5 +19,7 @@ export function createEngines(environment: Environment, log: Log): Engines {
       translate: () => Promise.reject(new Error('This server has no translator')),
     },
     wording: createWordingEngine(context),
+    premiumVoice: createPremiumVoice(context),
+    myVoice: createMyVoice(context),
   }
 }

@@ -1,11 +1,20 @@
 import type { Lang, TranslationPairs, TranslationQuality } from '@hearleaf/contracts'
 import type { Demand, Engine } from '../engine'
 
-export type TranslationRequest = { text: string; from: Lang; to: Lang; quality: TranslationQuality }
+export type Direction = { from: Lang; to: Lang }
+
+export type TranslationRequest = Direction & {
+  text: string
+  quality: TranslationQuality
+  /** Names in the text, which are to arrive unchanged. */
+  names: readonly string[]
+  /** The caller's own checks. An engine tries again where they fail. */
+  accepts(translation: string): boolean
+}
 
 export type TranslationEngine = Engine & {
   /** What it can translate now, best quality first. */
   pairs(): TranslationPairs[]
-  /** Translates one sentence. Rejects when it fails, or when the result cannot be trusted. */
-  translate(request: TranslationRequest, demand: Demand): Promise<string>
+  /** Translates one sentence. Null where no attempt could be trusted. Rejects when the engine fails. */
+  translate(request: TranslationRequest, demand: Demand): Promise<string | null>
 }

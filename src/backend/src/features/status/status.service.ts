@@ -23,11 +23,12 @@ export class StatusService {
   }
 
   capabilities(): Capabilities {
-    const { speech, translation, wording } = this.engines
+    const { speech, translation, wording, premiumVoice, myVoice } = this.engines
     return {
       speech: speech.languages(),
       translation: translation.pairs(),
       wording: wording.status().state === 'ready',
+      voices: { premium: premiumVoice.languages(), myvoice: myVoice.languages() },
     }
   }
 }
