@@ -2,6 +2,7 @@ import type { Lexicon } from '../text/lexicon'
 import type { Sentence } from '../transcript'
 import type { Cue, MeetingLanguage } from './languages/language'
 import { People, type Person } from './people'
+import { type Value, valuesIn } from './values'
 
 /** A sentence, or a part of one that is a matter of its own, with all that its words show. */
 export type Clause = {
@@ -14,6 +15,9 @@ export type Clause = {
   cues: Set<Cue>
   /** The stems that say what it is about. */
   subject: Set<string>
+  /** The subjects that it gives up in so many words: "not Tuesday", "the garden is out". */
+  dropped: Set<string>[]
+  values: Value[]
   asks: boolean
   addressed?: Person
   doer?: Person
@@ -27,6 +31,7 @@ const OWN_MATTER: Cue[] = ['promise', 'future', 'request', 'plan', 'settled', 'i
 
 export class ClauseReader {
   private readonly people: People
+  private readonly lightStems: Set<string>
   private readonly knownCues = new Map<string, Set<Cue>>()
 
   constructor(
@@ -34,6 +39,7 @@ export class ClauseReader {
     readonly language: MeetingLanguage
   ) {
     this.people = new People(lexicon, language.phrasing)
+    this.lightStems = new Set([...language.phrasing.lightWords].map((word) => lexicon.stem(word)))
   }
 
   clausesOf(sentence: Sentence): Clause[] {
@@ -47,11 +53,12 @@ export class ClauseReader {
   }
 
   subjectOf(text: string): Set<string> {
-    const { lexicon } = this
-    const { lightWords } = this.language.phrasing
-    const words = lexicon.words(text).map((word) => word.replace(/'s$/, ''))
-    const telling = words.filter((word) => !lexicon.isStopword(word) && !lightWords.has(word))
-    return new Set(telling.map((word) => lexicon.stem(word)))
+    const stems = this.lexicon.contentStems(text.replace(/'s(?!\p{L})/gu, ''))
+    return new Set(stems.filter((stem) => !this.lightStems.has(stem)))
+  }
+
+  valuesIn(text: string): Value[] {
+    return valuesIn(text, this.lexicon, this.language.deadlines)
   }
 
   private respelled(text: string): string {
@@ -67,7 +74,9 @@ export class ClauseReader {
     if (!match) return [text]
     const first = text.slice(0, match.index)
     const [second = '', ...rest] = this.split(text.slice(match.index + match[0].length))
-    return this.areSeparate(first, second)
+    const isMarked =
+      match[0].trim() !== '' || this.people.find(second, this.language.phrasing.doer, false)
+    return isMarked && this.areSeparate(first, second)
       ? [first, second, ...rest]
       : [first + match[0] + second, ...rest]
   }
@@ -94,12 +103,22 @@ export class ClauseReader {
       leadInCues: this.cuesOf(text.slice(0, text.length - core.length)),
       cues: this.cuesOf(core),
       subject: this.subjectOf(core),
+      dropped: this.droppedIn(core),
+      values: this.valuesIn(core),
       asks: text.endsWith('?'),
       addressed: named(phrasing.addressed),
       doer: named(phrasing.doer),
       thanked: named([phrasing.thanked]),
       due: (deadlines.firm.exec(core) ?? deadlines.loose.exec(core))?.[0],
     }
+  }
+
+  private droppedIn(text: string): Set<string>[] {
+    const { dropped } = this.language.phrasing
+    const named = text
+      .split(', ')
+      .flatMap((part) => dropped.flatMap((form) => form.exec(part)?.groups?.dropped ?? []))
+    return named.map((words) => this.subjectOf(words)).filter(({ size }) => size > 0)
   }
 
   private cuesOf(text: string): Set<Cue> {

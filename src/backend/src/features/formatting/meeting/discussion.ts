@@ -2,11 +2,12 @@ import type { Talk } from '../lecture/talk'
 import type { Lexicon } from '../text/lexicon'
 import { countBy, sumOf } from '../text/ranking'
 import { ClauseReader, shared } from './clauses'
-import type { MeetingLanguage, Phrasing } from './languages/language'
+import type { Cues, MeetingLanguage, Phrasing } from './languages/language'
 import { withMarks } from './marks'
 import { moveModel } from './moves/model'
 import { tagMoves } from './moves/tagger'
-import { toTurn, type Turn } from './moves/turn'
+import { toTurn, type Turn, withNewDeadlines } from './moves/turn'
+import type { Value } from './values'
 
 /** A word in more turns than this tells less and less about which subject is meant. */
 const TURNS_PER_SUBJECT = 6
@@ -15,6 +16,7 @@ const TURNS_PER_SUBJECT = 6
 export class Discussion {
   readonly turns: readonly Turn[]
   readonly lexicon: Lexicon
+  readonly cues: Cues
   readonly phrasing: Phrasing
   private readonly reader: ClauseReader
   private readonly uses: Map<string, number>
@@ -22,20 +24,24 @@ export class Discussion {
 
   constructor({ sentences, lexicon, marks, words }: Talk, language: MeetingLanguage) {
     this.lexicon = lexicon
+    this.cues = language.cues
     this.phrasing = language.phrasing
     this.reader = new ClauseReader(lexicon, language)
-    const clauses = sentences.flatMap((sentence) => this.reader.clausesOf(sentence))
+    const spoken = sentences.filter(({ text }) => !lexicon.vocabulary?.command?.test(text))
+    const clauses = spoken.flatMap((sentence) => this.reader.clausesOf(sentence))
     const chances = tagMoves(clauses, lexicon, moveModel())
     const turns = clauses.map((clause, position) =>
       toTurn(clause, position, chances[position] ?? [])
     )
-    this.turns = withMarks(turns, marks)
+    this.turns = withMarks(withNewDeadlines(turns), marks)
     this.uses = countBy(
       clauses.flatMap(({ subject }) => [...subject]),
       (stem) => stem
     )
     const nouns = words.flat().filter(({ role }) => role === 'noun')
-    this.nouns = new Set(nouns.map(({ stem }) => stem))
+    const values = clauses.flatMap((clause) => clause.values.map((value) => value.words))
+    const measures = this.subjectOf([language.phrasing.units, ...values].join(' '))
+    this.nouns = new Set(nouns.map(({ stem }) => stem).filter((stem) => !measures.has(stem)))
   }
 
   /** Up to `count` turns before one, the nearest first. */
@@ -51,10 +57,13 @@ export class Discussion {
     return this.reader.subjectOf(text)
   }
 
-  /** The things that a text names. A day is not one. */
+  valuesIn(text: string): Value[] {
+    return this.reader.valuesIn(text)
+  }
+
+  /** The things that a text names. A day or a number is none. */
   nounsIn(text: string): string[] {
-    const days = this.subjectOf(this.lexicon.calendarWords(text).join(' '))
-    return shared(this.subjectOf(text), this.nouns).filter((stem) => !days.has(stem))
+    return shared(this.subjectOf(text), this.nouns)
   }
 
   /** In how many turns a stem comes up. */

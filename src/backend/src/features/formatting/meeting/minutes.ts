@@ -4,6 +4,7 @@ import { dueDateOf } from './due-date'
 import type { Findings } from './items/findings'
 import { type Item, turnsOf } from './items/item'
 import type { Deadlines } from './languages/language'
+import type { Turn } from './moves/turn'
 
 export const idOf = ({ list, anchor }: Item): string => `${list}-${anchor.id}`
 
@@ -11,13 +12,19 @@ export const sentencesOf = (item: Item): Sentence[] => [
   ...new Set(turnsOf(item).map((turn) => turn.sentence)),
 ]
 
+/** A deadline that opened its sentence loses that capital, unless it is a day's or a month's own. */
+function deadlineOf({ due, text, values }: Turn): string | undefined {
+  const hasSentenceCapital = due && text.startsWith(due) && !values.some(({ start }) => start === 0)
+  return hasSentenceCapital ? due.charAt(0).toLowerCase() + due.slice(1) : due
+}
+
 export function listsOf(
   { sure, doubtful }: Findings,
   transcript: Transcript,
   deadlines: Deadlines
 ): Pick<MeetingBody, MeetingList | 'suggestions'> {
   function assignmentOf({ owner, dueIn }: Item): Assignment {
-    const due = dueIn?.due
+    const due = dueIn && deadlineOf(dueIn)
     const dueDate = due && dueDateOf(due, dueIn.sentence.startMs, transcript, deadlines)
     return { ...(owner && { owner }), ...(due && { due }), ...(dueDate && { dueDate }) }
   }

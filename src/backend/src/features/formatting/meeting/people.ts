@@ -26,22 +26,27 @@ function isEverydayEnglish(word: string): boolean {
 
 /** Finds the people in a clause by where they stand in it, since capitals may be missing. */
 export class People {
+  private readonly list: Intl.ListFormat
+
   constructor(
     private readonly lexicon: Lexicon,
     private readonly phrasing: Phrasing
-  ) {}
+  ) {
+    this.list = new Intl.ListFormat(lexicon.lang)
+  }
 
   find(text: string, patterns: RegExp[], hasCapitals: boolean): Person | undefined {
     for (const pattern of patterns) {
       const match = pattern.exec(text)
       if (!match?.groups) continue
-      const { name, partner, role } = match.groups
+      const { name, partner, surname, role } = match.groups
       const names = [name, partner].filter((word) => word !== undefined)
       const isName = (word: string): boolean => this.isName(word, text, hasCapitals)
-      if (!names.every(isName)) continue
-      const shown = role
-        ? this.capitalised(role)
-        : names.map((word) => this.titled(word)).join(', ')
+      if (!names.every(isName) || (surname && !isName(surname))) continue
+      const listed = this.list.format(
+        names.map((word) => this.titled(surname ? `${word} ${surname}` : word))
+      )
+      const shown = role ? this.capitalised(role) : listed
       const words = role ?? name ?? ''
       const isFramed = !match[0].endsWith(partner ?? words)
       return { name: shown, words, isFramed, end: match.index + match[0].length }

@@ -5,9 +5,16 @@ import { either, type Item } from './item'
 import { type Task, TaskTracker } from './tasks'
 
 function confidenceIn({ state, turns, owner, dueIn }: Task): number {
-  const raised = either(turns.map((turn) => chanceOf(turn, 'request', 'commit', 'need', 'accept')))
+  const raised = either(
+    turns.map(
+      (turn) =>
+        chanceOf(turn, 'request', 'commit', 'need', 'accept') +
+        (turn.doer ? chanceOf(turn, 'decide', 'amend') : 0)
+    )
+  )
+  if (turns.every(({ cues }) => cues.has('proviso'))) return raised * 0.4
   if (state === 'taken') return raised
-  if (state === 'asked') return raised * (owner || dueIn ? 0.8 : 0.45)
+  if (state === 'asked') return raised * (owner || dueIn ? 0.8 : 0.5)
   return raised * 0.4
 }
 
@@ -15,9 +22,9 @@ export function findActions(discussion: Discussion): Item[] {
   const { tasks } = new TaskTracker(discussion)
   return tasks.flatMap((task) => {
     const { turns, owner, dueIn } = task
-    const line = taskLine(turns, discussion)
+    const line = task.state !== 'cancelled' && taskLine(turns, discussion)
     if (!line) return []
-    const support = [...turns.filter(({ move }) => move !== 'decline').reverse(), ...line.support]
+    const support = turns.filter(({ move }) => move !== 'decline').reverse()
     return { ...line, list: 'actions', support, owner, dueIn, confidence: confidenceIn(task) }
   })
 }

@@ -1,4 +1,5 @@
 import type { Discussion } from '../discussion'
+import type { Cue } from '../languages/language'
 import { decisionLine } from '../lines/decision-line'
 import { chanceOf, type Turn } from '../moves/turn'
 import { either, type Item } from './item'
@@ -10,15 +11,33 @@ const MURMUR = 0.2
 const raises = (turn: Turn): number =>
   Math.max(chanceOf(turn, 'propose', 'decide', 'amend'), turn.cues.has('poll') ? 0.8 : 0)
 
-function confidenceIn({ statements, turns }: Motion, discussion: Discussion): number {
-  const stated = statements.map((turn) => chanceOf(turn, 'decide', 'amend', 'recap'))
+const FINAL_CUES: Cue[] = [
+  'settled',
+  'declared',
+  'plan',
+  'rule',
+  'change',
+  'instead',
+  'cancel',
+  'future',
+  'so',
+]
+
+const soundsFinal = ({ cues, leadInCues }: Turn): boolean =>
+  leadInCues.size > 0 || FINAL_CUES.some((cue) => cues.has(cue))
+
+function confidenceIn({ statements, turns, replaces }: Motion, discussion: Discussion): number {
+  const stated = statements.map(
+    (turn) => chanceOf(turn, 'decide', 'amend', 'recap') * (soundsFinal(turn) ? 1 : 0.65)
+  )
   const assents = turns.slice(1).map((turn) => chanceOf(turn, 'agree', 'accept', 'decide', 'amend'))
   const replies = statements.flatMap((turn) => discussion.after(turn, 2))
   const isMurmured = replies.some(
     ({ leadInCues, core }) => !core && (leadInCues.has('yes') || leadInCues.has('okay'))
   )
   const assent = either([...assents, isMurmured ? MURMUR : 0])
-  return either([...stated, Math.sqrt(Math.max(...statements.map(raises))) * assent])
+  const inherited = replaces ? confidenceIn(replaces, discussion) / 2 : 0
+  return either([...stated, inherited, Math.sqrt(Math.max(...statements.map(raises))) * assent])
 }
 
 export function decisionsAmong(motions: readonly Motion[], discussion: Discussion): Item[] {
@@ -27,7 +46,7 @@ export function decisionsAmong(motions: readonly Motion[], discussion: Discussio
     .flatMap((motion) => {
       const line = decisionLine(motion, discussion)
       if (!line) return []
-      const support = [...motion.statements, ...motion.turns, ...line.support]
+      const support = [...line.amends, ...motion.statements, ...motion.turns]
       return { ...line, list: 'decisions', support, confidence: confidenceIn(motion, discussion) }
     })
 }

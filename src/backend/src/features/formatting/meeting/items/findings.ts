@@ -1,10 +1,12 @@
 import { sumOf } from '../../text/ranking'
 import type { Discussion } from '../discussion'
+import { withContext } from '../lines/context'
 import type { Turn } from '../moves/turn'
 import { findActions } from './actions'
 import { decisionsAmong } from './decisions'
 import { findFollowUps, withoutAnswered } from './follow-ups'
 import { type Item, turnsOf } from './item'
+import { isDropped } from './motion'
 import { MotionTracker } from './motions'
 import { confidenceAmidRambling, ramblingOf } from './rambling'
 import { withRecaps } from './recaps'
@@ -19,13 +21,14 @@ export type Findings = {
 }
 
 /** The least confidence for a list, and for "Also heard". */
-const LEAST = { sure: 0.48, doubtful: 0.22, doubtfulInRambling: 0.04 }
-const SUGGESTIONS = { fewest: 4, most: 25, lettersForEach: 650 }
+const LEAST = { sure: 0.48, doubtful: 0.22, doubtfulInRambling: 0.025 }
+const SUGGESTIONS = { fewest: 5, most: 25, lettersForEach: 600 }
 
 /** A line that names nothing is of no use in the minutes, however surely it was said. */
-function substanceOf({ text }: Item, discussion: Discussion): number {
+function substanceOf({ text, context, owner, dueIn }: Item, discussion: Discussion): number {
   const words = discussion.subjectOf(text).size + discussion.nounsIn(text).length
-  return Math.min(1, words / 2.2)
+  const details = [context, owner, dueIn, discussion.valuesIn(text)[0]].filter(Boolean).length
+  return Math.min(1, (words + details) / 1.8)
 }
 
 function weigh(item: Item, rambling: number, discussion: Discussion): number {
@@ -58,9 +61,12 @@ export function findItems(discussion: Discussion): Findings {
   const rambling = ramblingOf(discussion)
   const least = rambling > 0.5 ? LEAST.doubtfulInRambling : LEAST.doubtful
   const weighed = found.map((item) => ({ ...item, confidence: weigh(item, rambling, discussion) }))
+  const dropped = new Set(motions.filter(isDropped).flatMap(({ turns }) => turns))
   const items = withoutRepeats(
     weighed.filter(({ confidence }) => confidence >= least),
     discussion
+  ).map((item) =>
+    item.context && dropped.has(item.context) ? item : withContext(item, discussion)
   )
   return {
     sure: withoutAnswered(
@@ -71,8 +77,6 @@ export function findItems(discussion: Discussion): Findings {
       items.filter(({ confidence }) => confidence < LEAST.sure),
       discussion
     ),
-    dropped: motions.flatMap(({ state, turns }) =>
-      state === 'rejected' || state === 'reversed' ? turns : []
-    ),
+    dropped: [...dropped],
   }
 }

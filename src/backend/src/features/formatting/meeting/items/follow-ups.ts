@@ -20,7 +20,8 @@ function raisedBefore(reply: Turn, discussion: Discussion): Turn {
   )
   const candidates = earlier.slice(0, closed < 0 ? REACH : closed)
   const scoreOf = (turn: Turn): number => {
-    if (turn === reply) return standsAlone(reply.core, discussion) ? 0.25 : 0.01
+    if (turn === reply)
+      return standsAlone(reply.core.replace(discussion.cues.postpone, ''), discussion) ? 0.45 : 0.01
     const names = Math.min(1, (0.5 + turn.subject.size) / 2.5)
     return raises(turn) * names * 0.85 ** (reply.position - turn.position - 1)
   }
@@ -36,7 +37,13 @@ function openPoints(discussion: Discussion): OpenPoint[] {
     const namesAnother =
       standsAlone(turn.core, discussion) &&
       discussion.overlap(turn.subject, latest?.raised.subject ?? new Set()) === 0
-    const isNew = raised === turn ? namesAnother : raised !== latest?.raised && raises(raised) > 0.5
+    const putsOffLatest =
+      turn.move === 'defer' && latest?.raised.asks && latest.replies.at(-1)?.move === 'leaveOpen'
+    const isNew =
+      raised === turn
+        ? namesAnother && !putsOffLatest
+        : raised !== latest?.raised &&
+          (raises(raised) > 0.5 || (turn.move === 'defer' && raised.text !== raised.core))
     if (latest && !isNew && distance(latest.replies, turn) <= 2) latest.replies.push(turn)
     else points.push({ raised, replies: [turn] })
   }
@@ -47,8 +54,14 @@ function confidenceIn({ raised, replies }: OpenPoint): number {
   const saysSo = ({ cues }: Turn): boolean =>
     cues.has('unknown') || cues.has('postpone') || cues.has('later')
   const isOpen = either(
-    replies.map((turn) => chanceOf(turn, 'leaveOpen', 'defer') * (saysSo(turn) ? 1 : 0.85))
+    replies.map(
+      (turn) =>
+        chanceOf(turn, 'leaveOpen', 'defer') *
+        (saysSo(turn) ? 1 : Math.min(0.9, turn.sentence.size / 11))
+    )
   )
+  const admitsIt = raised.move === 'ask' && replies.some(({ cues }) => cues.has('unknown'))
+  if (admitsIt) return either([isOpen, 0.35])
   return raised === replies[0] ? isOpen : isOpen * Math.min(1, 0.6 + raises(raised))
 }
 
@@ -58,7 +71,7 @@ export function findFollowUps(discussion: Discussion): Item[] {
     return {
       ...line,
       list: 'followUps',
-      support: [...point.replies, ...line.support],
+      support: point.replies,
       confidence: confidenceIn(point),
     }
   })

@@ -9,6 +9,8 @@ export type Item = {
   /** The other turns that it rests on, the weightiest first. */
   support: Turn[]
   text: string
+  /** The turn that names its subject, where its own words do not. */
+  context?: Turn
   /** From 0 to 1. */
   confidence: number
   owner?: string

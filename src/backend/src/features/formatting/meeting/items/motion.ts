@@ -10,3 +10,10 @@ export type Motion = {
   /** The earlier decision that it took the place of. */
   replaces?: Motion
 }
+
+export const isDropped = ({ state }: Motion): boolean =>
+  state === 'rejected' || state === 'reversed'
+
+/** Whether a proposal is worded as one. */
+export const isOutright = ({ cues }: Turn): boolean =>
+  cues.has('suggest') || cues.has('opinion') || cues.has('plan')

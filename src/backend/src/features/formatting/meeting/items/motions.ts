@@ -1,10 +1,13 @@
 import type { Discussion } from '../discussion'
 import { chanceOf, distance, subjectOfAll, type Turn } from '../moves/turn'
-import type { Motion } from './motion'
+import { isDropped, isOutright, type Motion } from './motion'
 import { overturnedBy } from './reversals'
 
 /** For how many turns a motion can still be answered, or be taken up again by name. */
 const REACH = { open: 4, settled: 2, named: 10 }
+
+const isStated = ({ statements }: Motion): boolean =>
+  statements.some(({ move }) => move === 'decide' || move === 'amend')
 
 /** Follows each subject from its proposal, through objections, to its settlement or reversal. */
 export class MotionTracker {
@@ -32,6 +35,10 @@ export class MotionTracker {
         return turn.cues.has('promise') ? undefined : this.agree(turn)
       case 'defer':
         return this.defer(turn)
+      case 'talk':
+        if (turn.cues.has('cancel') && chanceOf(turn, 'withdraw', 'amend', 'decide') > 0.1)
+          this.overturn(turn)
+        return
       case 'leaveOpen':
       case 'request':
       case 'commit':
@@ -47,12 +54,18 @@ export class MotionTracker {
   }
 
   private namedBy(turn: Turn): Motion | undefined {
-    return this.motions.findLast(
-      ({ turns, statements, state }) =>
-        (state === 'open' || state === 'settled') &&
-        distance(turns, turn) <= (state === 'open' ? REACH.named : REACH.open) &&
-        this.discussion.overlap(turn.subject, subjectOfAll(statements)) >= 0.8
-    )
+    const { discussion } = this
+    return this.motions.findLast((motion) => {
+      const reach = motion.state === 'open' ? REACH.named : REACH.open
+      if (isDropped(motion) || distance(motion.turns, turn) > reach) return false
+      const subject = subjectOfAll(motion.statements)
+      // "The party is on Friday" and "the party costs ten pounds" are two decisions.
+      const saysMore =
+        isStated(motion) &&
+        turn.move !== 'agree' &&
+        discussion.coverage(turn.subject, subject) < 0.6
+      return discussion.overlap(turn.subject, subject) >= 0.8 && !saysMore
+    })
   }
 
   private open(turn: Turn): Motion {
@@ -63,10 +76,14 @@ export class MotionTracker {
   }
 
   private propose(turn: Turn): void {
-    const rival = this.answeredBy(turn)
-    const [proposal] = rival?.state === 'open' ? rival.statements : []
-    const isArgument = proposal && chanceOf(turn, 'propose') < 0.65 * chanceOf(proposal, 'propose')
-    if (!isArgument) this.open(turn)
+    const [proposal] = this.answeredBy(turn)?.statements ?? []
+    const isFaint = !isOutright(turn) && chanceOf(turn, 'propose') < 0.75
+    const isArgument =
+      proposal &&
+      isFaint &&
+      this.onTable?.state === 'open' &&
+      chanceOf(turn, 'propose') < chanceOf(proposal, 'propose')
+    if (!isArgument && turn.subject.size > 0) this.open(turn)
   }
 
   private defer(turn: Turn): void {
@@ -76,6 +93,7 @@ export class MotionTracker {
   }
 
   private decide(turn: Turn): void {
+    if (!turn.marked && this.discussion.phrasing.purpose.test(turn.core)) return
     const answered = this.answeredBy(turn)
     if (answered && this.turnsDown(turn, answered)) return this.object(turn)
 
@@ -103,17 +121,22 @@ export class MotionTracker {
   }
 
   /** Whether a decision in other words is the outcome of the motion on the table. */
-  private closes(turn: Turn, { state, statements }: Motion): boolean {
+  private closes(turn: Turn, motion: Motion): boolean {
+    if (turn.cues.has('declared') && turn.subject.size >= 2) return false
     const concludes =
       turn.leadInCues.has('okay') || turn.leadInCues.has('so') || turn.cues.has('so')
-    if (state === 'open') return concludes || chanceOf(turn, 'decide', 'amend') > 0.6
-    const isStated = statements.some(({ move }) => move !== 'propose')
-    return state === 'settled' && (turn.subject.size === 0 || (concludes && !isStated))
+    if (motion.state === 'open') return concludes || chanceOf(turn, 'decide', 'amend') > 0.6
+    return (
+      motion.state === 'settled' && (turn.subject.size === 0 || (concludes && !isStated(motion)))
+    )
   }
 
   private agree(turn: Turn): void {
     const motion = this.namedBy(turn) ?? this.answeredBy(turn) ?? this.implied(turn)
-    if (!motion || motion.state === 'rejected' || motion.state === 'reversed') return
+    // "Okay, the 26th then" has nothing to agree with, and is the decision itself.
+    if (!motion && turn.move === 'agree' && turn.values.length > 0 && turn.cues.has('so'))
+      return this.decide(turn)
+    if (!motion || isDropped(motion)) return
     const [proposal] = motion.statements
     if (proposal && motion.state === 'open') {
       motion.replaces = this.overturn(proposal) ?? this.justWithdrawn(proposal)
@@ -126,8 +149,8 @@ export class MotionTracker {
   private implied(assent: Turn): Motion | undefined {
     const mayPropose = (turn: Turn): boolean =>
       ['talk', 'ask', 'need'].includes(turn.move) &&
-      turn.subject.size >= 2 &&
-      (turn.cues.has('poll') || chanceOf(turn, 'propose', 'decide') > 0.1)
+      turn.subject.size + turn.values.length >= 2 &&
+      (turn.cues.has('poll') || chanceOf(turn, 'propose', 'decide', 'amend') > 0.1)
     const remark = assent.move === 'agree' && this.discussion.before(assent, 2).find(mayPropose)
     return remark ? this.open(remark) : undefined
   }

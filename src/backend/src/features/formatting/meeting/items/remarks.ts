@@ -7,7 +7,21 @@ import type { Item } from './item'
 
 const FORWARD_CUES: Cue[] = ['settled', 'plan', 'suggest', 'future', 'request', 'promise']
 
+const DOUBT = 0.1
+
+const isDoubt = ({ move, cues }: Turn): boolean =>
+  move === 'ask' || (cues.has('but') && !cues.has('settled'))
+
 function toItem(anchor: Turn, discussion: Discussion): Item | undefined {
+  if (isDoubt(anchor)) {
+    return {
+      list: 'followUps',
+      anchor,
+      support: [],
+      text: quoteOf(anchor, discussion),
+      confidence: DOUBT,
+    }
+  }
   const asTask = chanceOf(anchor, 'commit', 'request')
   const asDecision = chanceOf(anchor, 'decide', 'propose', 'recap')
   if (asDecision >= asTask) {
@@ -20,13 +34,24 @@ function toItem(anchor: Turn, discussion: Discussion): Item | undefined {
     }
   }
   const line = taskLine([{ ...anchor, move: 'commit' }], discussion)
-  return line && { ...line, list: 'actions', owner: anchor.doer?.name, confidence: asTask / 2 }
+  return (
+    line && {
+      ...line,
+      list: 'actions',
+      support: [],
+      owner: anchor.doer?.name,
+      confidence: asTask / 2,
+    }
+  )
 }
 
-/** Remarks that look ahead but made no move. They are faint, and seldom more than suggestions. */
+/** Doubts, and remarks that look ahead, which led to nothing. They are faint, and seldom more than suggestions. */
 export function findRemarks(discussion: Discussion, placed: ReadonlySet<Turn>): Item[] {
   return discussion.turns
-    .filter((turn) => turn.move === 'talk' && turn.subject.size >= 3 && !placed.has(turn))
-    .filter(({ cues }) => FORWARD_CUES.some((cue) => cues.has(cue)))
+    .filter(
+      (turn) => ['talk', 'ask'].includes(turn.move) && turn.subject.size >= 3 && !placed.has(turn)
+    )
+    .filter((turn) => isDoubt(turn) || FORWARD_CUES.some((cue) => turn.cues.has(cue)))
+    .filter(({ cues }) => !cues.has('recalled'))
     .flatMap((turn) => toItem(turn, discussion) ?? [])
 }

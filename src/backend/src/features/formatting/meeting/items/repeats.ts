@@ -1,16 +1,29 @@
 import type { Discussion } from '../discussion'
 import { chanceOf } from '../moves/turn'
 import { either, type Item, turnsOf } from './item'
-import { changesBetween } from './values'
+import { changesBetween } from '../values'
 
 type Entry = { item: Item; subject: Set<string> }
 
 const SAME_SUBJECT = 0.7
 
-function differ(first: Item, second: Item, { lexicon }: Discussion): boolean {
+function handsOver({ anchor }: Item, discussion: Discussion): boolean {
+  const hasChanged = anchor.cues.has('instead') || anchor.leadInCues.has('wait')
+  return hasChanged || discussion.before(anchor, 3).some(({ cues }) => cues.has('unable'))
+}
+
+function differ(first: Item, second: Item, discussion: Discussion): boolean {
   const haveOwnOwners = first.owner && second.owner && first.owner !== second.owner
-  if (haveOwnOwners) return !second.anchor.cues.has('instead')
-  return changesBetween(first.text, second.text, lexicon).length > 0
+  if (haveOwnOwners) return !handsOver(second, discussion)
+  const { lexicon } = discussion
+  if (
+    first.list === 'decisions' &&
+    lexicon.isNegated(first.text) !== lexicon.isNegated(second.text)
+  )
+    return true
+  return (
+    changesBetween(discussion.valuesIn(first.text), discussion.valuesIn(second.text)).length > 0
+  )
 }
 
 /** "Ana does the notes", after Ana took on the release notes. */
@@ -34,6 +47,7 @@ function repeats(later: Entry, earlier: Entry, discussion: Discussion): boolean 
   )
   const covered = discussion.coverage(later.subject, earlier.subject)
   if (inRecap && covered >= 0.3) return true
+  if (second.owner && handsOver(second, discussion) && covered >= SAME_SUBJECT) return true
   const coverage = Math.max(covered, discussion.coverage(earlier.subject, later.subject))
   return coverage >= SAME_SUBJECT && Math.min(later.subject.size, earlier.subject.size) >= 2
 }

@@ -1,17 +1,79 @@
 import { bestOf } from '../../text/ranking'
 import type { Discussion } from '../discussion'
 import { chanceOf, distance, subjectOfAll, type Turn } from '../moves/turn'
+import { changesBetween } from '../values'
 import type { Motion } from './motion'
-import { changesBetween } from './values'
 
 /** How many turns before a change of mind may hold the news that caused it. */
 const RUN_UP = 5
+/** How many turns before a motion may have named its subject. */
+const LEAD_UP = 3
 const ENOUGH_EVIDENCE = 1
 
-/** The subject that a turn gives up in so many words: "not Tuesday", "the garden is out". */
-export function droppedIn({ core }: Turn, discussion: Discussion): Set<string> {
-  const parts = discussion.phrasing.dropped.map((pattern) => pattern.exec(core)?.groups?.dropped)
-  return discussion.subjectOf(parts.join(' '))
+/** What a motion stands for, without what it turned down. */
+function choiceOf({ turns, statements }: Motion): Set<string> {
+  const isRefused = (stem: string): boolean =>
+    statements.some(({ dropped }) => dropped.some((subject) => subject.has(stem)))
+  return new Set([...subjectOfAll(turns)].filter((stem) => !isRefused(stem)))
+}
+
+/** From 0 to 1: whether a turn has another day or number than the motion. Numbers are common. */
+function newValueIn(turn: Turn, { statements }: Motion): number {
+  const changes = changesBetween(
+    statements.flatMap(({ values }) => values),
+    turn.values
+  )
+  return Math.max(0, ...changes.map(({ to }) => (to.kind === 'number' ? 0.7 : 1)))
+}
+
+const wordsBesideValues = ({ core, values }: Turn, discussion: Discussion): Set<string> =>
+  discussion.subjectOf(values.reduce((text, { words }) => text.replace(words, ''), core))
+
+function onlyRepeats(turn: Turn, motion: Motion, discussion: Discussion): boolean {
+  const isNegated = ({ core }: Turn): boolean => discussion.lexicon.isNegated(core)
+  const givesUp =
+    turn.dropped.length > 0 ||
+    turn.move === 'withdraw' ||
+    turn.cues.has('cancel') ||
+    turn.cues.has('instead')
+  if (givesUp || newValueIn(turn, motion) > 0) return false
+  const isCovered = discussion.coverage(turn.subject, choiceOf(motion)) > 0.6
+  return isCovered && (!isNegated(turn) || motion.statements.some(isNegated))
+}
+
+/** "Not Tuesday", or the same decision again with another day in it. */
+function contradicts(turn: Turn, motion: Motion, discussion: Discussion): boolean {
+  const choice = choiceOf(motion)
+  const isChoice = (subject: Set<string>): boolean =>
+    discussion.coverage(subject, choice) > 0.6 && discussion.overlap(subject, choice) > 0.5
+  if (turn.dropped.some(isChoice)) return true
+  if (newValueIn(turn, motion) === 0) return false
+  const words = wordsBesideValues(turn, discussion)
+  const restates = ({ subject }: Turn): boolean => discussion.coverage(subject, words) >= 0.4
+  return discussion.coverage(words, choice) > 0.7 && motion.statements.some(restates)
+}
+
+/** How much speaks for this motion being the one that a change of mind is about. */
+function fitOf(turn: Turn, motion: Motion, discussion: Discussion): number {
+  const choice = choiceOf(motion)
+  const since = distance(motion.turns, turn)
+  const runUp = subjectOfAll(discussion.before(turn, Math.min(RUN_UP, since - 1)))
+  const leadUp = subjectOfAll(
+    motion.turns.slice(0, 1).flatMap((first) => discussion.before(first, LEAD_UP))
+  )
+  return (
+    1.3 * discussion.overlap(turn.subject, choice) +
+    Math.min(1.2, 1.2 * discussion.overlap(runUp, choice)) +
+    Math.min(0.8, 0.4 * discussion.overlap(new Set([...runUp, ...turn.subject]), leadUp)) +
+    newValueIn(turn, motion) +
+    Math.min(1, RUN_UP / since)
+  )
+}
+
+/** "Thirty-nine, then", where no question asked for a number. */
+function isBareValue(turn: Turn, discussion: Discussion): boolean {
+  const isAsked = discussion.before(turn, 2).some(({ move }) => move === 'ask')
+  return turn.values.length > 0 && !isAsked && wordsBesideValues(turn, discussion).size === 0
 }
 
 /** Which standing decision, if any, a turn takes back. */
@@ -21,35 +83,17 @@ export function overturnedBy(
   discussion: Discussion,
   isExplained: boolean
 ): Motion | undefined {
-  const { lexicon } = discussion
-  const dropped = droppedIn(turn, discussion)
-  const changesMind = isExplained ? 0 : Math.min(1, 2 * chanceOf(turn, 'amend', 'withdraw'))
+  const saysInstead = turn.cues.has('instead') || isBareValue(turn, discussion) ? 0.25 : 0
+  const changesMind = isExplained
+    ? 0
+    : Math.min(1, 2 * (chanceOf(turn, 'amend', 'withdraw') + saysInstead))
 
-  function evidenceAgainst({ statements, turns }: Motion): number {
-    const refused = new Set(
-      statements.flatMap((statement) => [...droppedIn(statement, discussion)])
-    )
-    const chosen = new Set([...subjectOfAll(turns)].filter((stem) => !refused.has(stem)))
-    const since = distance(turns, turn)
-    if (since <= 1 && changesMind < 1) return 0
-
-    const runUp = discussion.before(turn, Math.min(RUN_UP, since - 1))
-    const named = discussion.overlap(turn.subject, chosen)
-    const recalled = Math.min(1, discussion.overlap(subjectOfAll(runUp), chosen))
-    const said = statements.map(({ core }) => core).join(' ')
-    const hasNewValue = changesBetween(said, turn.core, lexicon).length > 0
-    const givesUp =
-      dropped.size > 0 ||
-      turn.move === 'withdraw' ||
-      turn.cues.has('cancel') ||
-      turn.cues.has('instead')
-    const onlyRepeats = !hasNewValue && !givesUp && discussion.coverage(turn.subject, chosen) > 0.6
-    if (onlyRepeats && (lexicon.isNegated(said) || !lexicon.isNegated(turn.core))) return 0
-    const isRestated = hasNewValue && discussion.coverage(chosen, turn.subject) >= 0.5
-    const plainly =
-      2 * discussion.coverage(dropped, chosen) * Math.min(1, named) + Number(isRestated)
-    const hinted = named + 0.8 * recalled + Number(hasNewValue) + Math.min(1, RUN_UP / since)
-    return plainly + changesMind * hinted
+  function evidenceAgainst(motion: Motion): number {
+    const since = distance(motion.turns, turn)
+    if ((since <= 1 && changesMind < 1) || onlyRepeats(turn, motion, discussion)) return 0
+    const isStrayObjection = turn.move === 'object' && since > RUN_UP
+    const outright = !isStrayObjection && contradicts(turn, motion, discussion) ? 2 : 0
+    return outright + changesMind * fitOf(turn, motion, discussion)
   }
 
   const likeliest = bestOf([...standing].reverse(), evidenceAgainst)

@@ -1,9 +1,10 @@
 import type { Discussion } from '../discussion'
+import { pointsBack } from '../lines/line'
 import { chanceOf, distance, subjectOfAll, type Turn } from '../moves/turn'
 
 /** One piece of work that came up, and who ended up with it. */
 export type Task = {
-  state: 'wanted' | 'asked' | 'declined' | 'taken'
+  state: 'wanted' | 'asked' | 'declined' | 'taken' | 'cancelled'
   /** All that was said to it, in order. */
   turns: Turn[]
   owner?: string
@@ -20,7 +21,7 @@ export class TaskTracker {
   constructor(private readonly discussion: Discussion) {
     for (const turn of discussion.turns) {
       if (turn.thanked) this.credit(turn)
-      this.hear(turn)
+      if (!this.cancels(turn)) this.hear(turn)
     }
   }
 
@@ -28,6 +29,8 @@ export class TaskTracker {
     switch (turn.move) {
       case 'need':
         return this.note(turn, this.open(), 'wanted')
+      case 'ask':
+        return turn.cues.has('someone') ? this.seekTaker(turn) : undefined
       case 'request':
         return this.request(turn)
       case 'commit':
@@ -39,6 +42,20 @@ export class TaskTracker {
       case 'object':
         return this.answer(turn, 'declined')
     }
+  }
+
+  /** "Don't bother with the quote." */
+  private cancels(turn: Turn): boolean {
+    const { discussion } = this
+    const release = discussion.phrasing.release.exec(turn.core)
+    if (!release) return false
+    const [named = ''] = turn.core.slice(release.index + release[0].length).split(',')
+    const spared = discussion.subjectOf(named)
+    const isMeant = ({ turns }: Task): boolean =>
+      discussion.coverage(spared, subjectOfAll(turns)) > 0.6
+    const task = spared.size === 0 ? this.latest(turn, 2) : this.tasks.findLast(isMeant)
+    if (task) this.note(turn, task, 'cancelled')
+    return task !== undefined
   }
 
   private latest(turn: Turn, reach = REACH): Task | undefined {
@@ -64,10 +81,18 @@ export class TaskTracker {
     const { discussion } = this
     const names = discussion.subjectOf((turn.addressed ?? turn.doer)?.name ?? '')
     const ownWords = turn.subject.size - names.size - discussion.subjectOf(turn.due ?? '').size
-    const points = discussion.phrasing.pointer.test(turn.core) && ownWords <= 3
+    const points =
+      pointsBack(turn.core.replace((turn.addressed ?? turn.doer)?.words ?? '', ''), discussion) &&
+      ownWords <= 3
     return (
       ownWords <= 0 || points || discussion.overlap(turn.subject, subjectOfAll(task.turns)) >= 0.8
     )
+  }
+
+  private seekTaker(turn: Turn): void {
+    const latest = this.latest(turn)
+    const isSame = latest && latest.state !== 'taken' && this.refersTo(turn, latest)
+    this.note(turn, isSame ? latest : this.open(), 'wanted')
   }
 
   private request(turn: Turn): void {
@@ -92,7 +117,8 @@ export class TaskTracker {
 
   private repliesTo(turn: Turn, task: Task): boolean {
     const isNext = distance(task.turns, turn) === 1
-    if (task.state === 'taken') return turn.move === 'accept' && isNext
+    if (task.state === 'taken')
+      return isNext && (turn.move === 'accept' || (!turn.doer && turn.subject.size <= 1))
     if (turn.move === 'accept') return true
     return this.refersTo(turn, task)
   }
@@ -101,8 +127,8 @@ export class TaskTracker {
   private spokenTo(turn: Turn): string | undefined {
     if (!turn.cues.has('promise'))
       return turn.cues.has('request') ? turn.addressed?.name : undefined
-    const [previous] = this.discussion.before(turn, 1)
-    return previous?.asks ? previous.addressed?.name : undefined
+    const previous = this.discussion.before(turn, 2).find(({ move }) => move !== 'talk')
+    return previous?.move === 'ask' ? previous.addressed?.name : undefined
   }
 
   private answer(turn: Turn, state: Task['state']): void {

@@ -16,6 +16,8 @@ export type Cue =
   | 'praise'
   | 'ratify'
   | 'poll'
+  | 'declared'
+  | 'recalled'
   | 'settled'
   | 'plan'
   | 'rule'
@@ -44,6 +46,7 @@ export type Cue =
   | 'topic'
   | 'chairing'
   | 'condition'
+  | 'proviso'
   | 'hearsay'
   | 'past'
 
@@ -68,12 +71,16 @@ export type Phrasing = {
   inPlaceOf: RegExp
   /** The words after which a task is named. */
   taskFrame: RegExp
+  /** Lets someone off a task. */
+  release: RegExp
   /** Where a reason or a remark is tacked on. */
   aside: RegExp
   /** A word that stands for something said before. */
   pointer: RegExp
   /** Words that say nothing of a subject, besides the stopwords. */
   lightWords: ReadonlySet<string>
+  /** Nouns that measure, and name no subject. */
+  units: string
   /** The group `dropped` is what the speaker gives up. */
   dropped: RegExp[]
   /** The group `name` is who is spoken to. */
@@ -92,6 +99,7 @@ export type Phrasing = {
 
 export type Deadlines = {
   calendar: Chrono
+  dateParts: Record<'weekday' | 'month' | 'ordinal', RegExp>
   /** A deadline that says so, such as "by Friday". */
   firm: RegExp
   /** Any other time at which something could be done. */
@@ -110,6 +118,8 @@ const listed = (phrases: string): string[] => phrases.trim().split(/\s*[;\n][;\s
 export const anyOf = (phrases: string): string => `(?:${listed(phrases).join('|')})`
 
 export const anywhere = (phrases: string): RegExp => phrasePattern(listed(phrases))
+
+export const everywhere = (phrases: string): RegExp => new RegExp(anywhere(phrases), 'giu')
 
 /** Any run of the phrases at the start of a text, with the marks and spaces after it. */
 export const opening = (phrases: string): RegExp =>

@@ -1,17 +1,21 @@
 import type { Discussion } from '../discussion'
+import type { Item } from '../items/item'
 import { chanceOf, type Turn } from '../moves/turn'
 import { asSentence, pointsBack, trimmed, withoutAside } from './line'
 
 const REACH = 3
 
 const endsMatter = (turn: Turn): boolean =>
-  chanceOf(turn, 'accept', 'commit', 'defer', 'leaveOpen', 'object', 'withdraw') > 0.6
+  chanceOf(turn, 'accept', 'commit', 'defer', 'leaveOpen', 'object', 'withdraw') > 0.6 ||
+  turn.cues.has('thanks') ||
+  turn.cues.has('chairing')
 
 /** The turn that most likely named what a later one calls "it". */
 export function contextOf(turn: Turn, discussion: Discussion): Turn | undefined {
   for (const earlier of discussion.before(turn, REACH)) {
-    if (endsMatter(earlier) || earlier.cues.has('chairing')) return
-    const namesThing = discussion.nounsIn(earlier.core).length > 0
+    if (endsMatter(earlier)) return
+    const namesThing =
+      discussion.nounsIn(earlier.core.replace(earlier.addressed?.words ?? '', '')).length > 0
     if (namesThing && earlier.move !== 'agree' && !pointsBack(earlier.core, discussion))
       return earlier
   }
@@ -21,7 +25,12 @@ export function quoteOf({ core, asks }: Turn, discussion: Discussion): string {
   return asSentence(withoutAside(trimmed(core, discussion), discussion), asks, discussion)
 }
 
-/** Quotes, after a line that names no subject, the words that did. Putting them in could invent. */
-export function withContext(text: string, context: Turn, discussion: Discussion): string {
-  return `${text} (${quoteOf(context, discussion).replace(/\.$/, '')})`
+/** Quotes, beside a line that names no subject, the words that did. Working them in could invent. */
+export function withContext(item: Item, discussion: Discussion): Item {
+  const { text, context, list, support } = item
+  if (!context) return item
+  const quote = quoteOf(context, discussion)
+  const isAnswer = list === 'decisions' && context.move === 'ask' && context.asks
+  const glossed = text.replace(/\.?$/, (mark) => ` (${quote.replace(/\.$/, '')})${mark}`)
+  return { ...item, text: isAnswer ? `${quote} ${text}` : glossed, support: [context, ...support] }
 }

@@ -1,9 +1,10 @@
+import { capitalise } from '@hearleaf/contracts'
 import { bestOf } from '../../text/ranking'
 import type { Discussion } from '../discussion'
-import type { Motion } from '../items/motion'
-import { changesBetween } from '../items/values'
+import { isOutright, type Motion } from '../items/motion'
+import { changesBetween } from '../values'
 import { chanceOf, type Turn } from '../moves/turn'
-import { contextOf, quoteOf, withContext } from './context'
+import { contextOf } from './context'
 import {
   asSentence,
   lacksSubject,
@@ -26,7 +27,10 @@ function withoutDropped(text: string, discussion: Discussion): string {
     )
   const kept = text.split(', ').filter((part) => !onlyDrops(part))
   const rest = kept.join(', ').replace(inPlaceOf, '')
-  return discussion.subjectOf(rest).size > 0 ? rest : text
+  return discussion.nounsIn(rest).length + discussion.valuesIn(rest).length > 0 ||
+    discussion.subjectOf(rest).size === 1
+    ? rest
+    : text
 }
 
 /** What a turn proposes or decides, without the words that lead up to it or put it forward. */
@@ -45,12 +49,19 @@ function courseOf({ core }: Turn, { replaces }: Motion, discussion: Discussion):
 
 /** "We ship Monday" and "make it Wednesday" give "We ship Wednesday". */
 function amended(earlier: string, later: string, discussion: Discussion): string | undefined {
-  const [change, ...others] = changesBetween(earlier, later, discussion.lexicon)
+  const [change, ...others] = changesBetween(
+    discussion.valuesIn(earlier),
+    discussion.valuesIn(later)
+  )
   if (!change || others.length > 0 || discussion.lexicon.isNegated(later)) return
-  const namesMore = discussion
-    .nounsIn(later.replace(change.to.words, ''))
-    .some((noun) => !discussion.subjectOf(earlier).has(noun))
-  return namesMore ? undefined : earlier.replace(change.from.words, () => change.to.words)
+  const known = discussion.subjectOf(earlier)
+  const saysMore = [...discussion.subjectOf(later.replace(change.to.words, ''))].some(
+    (stem) => !known.has(stem)
+  )
+  if (saysMore) return
+  const revised =
+    earlier.slice(0, change.from.start) + change.to.words + earlier.slice(change.from.end)
+  return capitalise(revised, discussion.lexicon.lang)
 }
 
 /** The last word on a motion, unless a fuller statement says the same. */
@@ -59,8 +70,8 @@ function bestStatement(motion: Motion, discussion: Discussion): Turn | undefined
   if (!last) return
   const isAgreed = motion.turns.some(({ move }) => move === 'agree')
   const same = motion.statements.filter(
-    ({ core, subject }) =>
-      changesBetween(core, last.core, discussion.lexicon).length === 0 &&
+    ({ core, subject, values }) =>
+      changesBetween(values, last.values).length === 0 &&
       (isAgreed || discussion.coverage(last.subject, subject) >= 0.5) &&
       (discussion.lexicon.isNegated(core) || !discussion.lexicon.isNegated(last.core))
   )
@@ -68,41 +79,53 @@ function bestStatement(motion: Motion, discussion: Discussion): Turn | undefined
     const course = courseOf(turn, motion, discussion)
     const fullness =
       Math.min(4, discussion.subjectOf(course).size) + 2 * Number(standsAlone(course, discussion))
-    const isOutright = turn.cues.has('suggest') || turn.cues.has('opinion') || turn.cues.has('plan')
+    const isAnnounced =
+      (turn.cues.has('settled') || turn.cues.has('plan') || !same.some(isOutright)) &&
+      !lacksSubject(course, discussion)
     return (
       fullness +
-      (isOutright ? chanceOf(turn, 'propose') : 0) +
-      2.2 * chanceOf(turn, 'decide', 'amend')
+      (isOutright(turn) ? chanceOf(turn, 'propose') : 0) +
+      (isAnnounced ? 5 : 2.2) * chanceOf(turn, 'decide', 'amend')
     )
   })
 }
 
-export function decisionLine(motion: Motion, discussion: Discussion): Line | undefined {
+function contextFor(course: string, motion: Motion, discussion: Discussion): Turn | undefined {
+  const [opener] = (motion.replaces ?? motion).statements
+  if (!opener) return
+  const [previous] = discussion.before(opener, 1)
+  const { size } = discussion.subjectOf(course)
+  if (previous?.move === 'ask' && previous.asks && size <= SHORT_ANSWER) return previous
+  const needsContext =
+    pointsBack(course, discussion) || (lacksSubject(course, discussion) && size < 2)
+  // What came before a decision that named its own subject was another matter.
+  const openerNamedIt = motion.replaces && !lacksSubject(opener.core, discussion)
+  return needsContext && !openerNamedIt ? contextOf(opener, discussion) : undefined
+}
+
+/** `amends` holds the turn of the earlier decision, where the line is made of its words. */
+export function decisionLine(
+  motion: Motion,
+  discussion: Discussion
+): (Line & { amends: Turn[] }) | undefined {
   const anchor = bestStatement(motion, discussion)
   if (!anchor) return
   const course = courseOf(anchor, motion, discussion)
-  const sentence = (text: string): string => asSentence(text, false, discussion)
-
   const earlier = motion.replaces && decisionLine(motion.replaces, discussion)
-  const revised = earlier && amended(earlier.text, course, discussion)
-  if (revised) return { text: revised, anchor, support: [earlier.anchor] }
-
-  const opener = (motion.replaces ?? motion).statements[0] ?? anchor
-  const [previous] = discussion.before(opener, 1)
-  if (
-    previous?.move === 'ask' &&
-    previous.asks &&
-    discussion.subjectOf(course).size <= SHORT_ANSWER
-  ) {
+  const revised =
+    earlier &&
+    amended(
+      earlier.text,
+      course.split(', ').find((part) => discussion.cues.instead.test(part)) ?? course,
+      discussion
+    )
+  if (revised)
     return {
-      text: `${quoteOf(previous, discussion)} ${sentence(course)}`,
+      text: revised,
       anchor,
-      support: [previous],
+      context: earlier.context,
+      amends: [earlier.anchor, ...earlier.amends],
     }
-  }
-  const needsContext =
-    pointsBack(course, discussion) || (lacksSubject(course, discussion) && anchor.subject.size < 2)
-  const context = needsContext ? contextOf(opener, discussion) : undefined
-  if (!context) return { text: sentence(course), anchor, support: [] }
-  return { text: sentence(withContext(course, context, discussion)), anchor, support: [context] }
+  const context = contextFor(course, motion, discussion)
+  return { text: asSentence(course, false, discussion), anchor, context, amends: [] }
 }

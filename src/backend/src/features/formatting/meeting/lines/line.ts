@@ -2,8 +2,8 @@ import { capitalise } from '@hearleaf/contracts'
 import type { Discussion } from '../discussion'
 import type { Turn } from '../moves/turn'
 
-/** The words of an item, the turn that they come from, and any turn that lent them a subject. */
-export type Line = { text: string; anchor: Turn; support: Turn[] }
+/** The words of an item, the turn that they come from, and the turn that names their subject if they do not. */
+export type Line = { text: string; anchor: Turn; context?: Turn }
 
 /** Without lead-in, closing words or final mark. */
 export function trimmed(text: string, { phrasing }: Discussion): string {
@@ -30,7 +30,9 @@ export const standsAlone = (text: string, discussion: Discussion): boolean =>
 /** Cuts a reason or a remark from the end, where what is left is enough. */
 export function withoutAside(text: string, discussion: Discussion): string {
   const head = text.slice(0, discussion.phrasing.aside.exec(text)?.index)
-  return standsAlone(head, discussion) ? trimmed(head, discussion) : text
+  return standsAlone(head, discussion) && !discussion.cues.proviso.test(head)
+    ? trimmed(head, discussion)
+    : text
 }
 
 export function asSentence(text: string, asks: boolean, { lexicon: { lang } }: Discussion): string {

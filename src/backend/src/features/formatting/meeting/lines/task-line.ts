@@ -29,14 +29,19 @@ function workIn(turn: Turn, discussion: Discussion): string {
 }
 
 export function taskLine(turns: readonly Turn[], discussion: Discussion): Line | undefined {
-  const naming = turns.filter(({ move }) => ['need', 'request', 'commit', 'accept'].includes(move))
+  const naming = turns.filter(({ move }) =>
+    ['ask', 'need', 'request', 'commit', 'accept'].includes(move)
+  )
   const anchor = bestOf(naming, (turn) => {
     const work = workIn(turn, discussion)
     const fullness =
-      Math.min(2, discussion.subjectOf(work).size) + 3 * Number(standsAlone(work, discussion))
+      Math.min(2, discussion.subjectOf(work).size) + 2 * Number(standsAlone(work, discussion))
     const isFramed = discussion.phrasing.taskFrame.test(turn.core)
     return (
-      fullness + Number(isFramed) + 2 * chanceOf(turn, 'request', 'commit') + chanceOf(turn, 'need')
+      fullness +
+      Number(isFramed) +
+      3 * chanceOf(turn, 'request', 'commit') +
+      2.5 * chanceOf(turn, 'need', 'ask')
     )
   })
   if (!anchor) return
@@ -45,11 +50,6 @@ export function taskLine(turns: readonly Turn[], discussion: Discussion): Line |
   const context = needsContext
     ? (contextOf(anchor, discussion) ?? contextOf(naming[0] ?? anchor, discussion))
     : undefined
-  const text = context ? withContext(work, context, discussion) : work
-  if (!work || discussion.subjectOf(text).size === 0) return
-  return {
-    text: capitalise(text, discussion.lexicon.lang),
-    anchor,
-    support: context ? [context] : [],
-  }
+  if (!work || (!context && discussion.subjectOf(work).size === 0)) return
+  return { text: capitalise(work, discussion.lexicon.lang), anchor, context }
 }

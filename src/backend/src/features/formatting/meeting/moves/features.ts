@@ -9,7 +9,7 @@ export type Features = Map<string, number>
 /** A word, and what stands for it where it belongs to a topic. */
 export type Token = { word: string; mask: string }
 
-const STRENGTH = { pair: 0.4, neighbour: 0.25, word: 0.6, faintest: 0.08 }
+const STRENGTH = { pair: 0.4, neighbour: 0.5, word: 0.6, faintest: 0.08 }
 const NEIGHBOURS = [-3, -2, -1, 1, 2, 3]
 const MEMORY = { near: 4, far: 30 }
 
@@ -77,7 +77,7 @@ export function wordFeatures(
   return clauses.map((clause, position) => {
     const features: Features = new Map([['bias', 1]])
     features.set('murmur', murmurAround(position, clauses))
-    if (lexicon.numbers(clause.core).length > 0) features.set('number', 1)
+    if (clause.values.length > 0) features.set('value', 1)
 
     const wording = wordingOf(clause, lexicon, vocabulary)
     // A long clause would otherwise outvote its own cues.

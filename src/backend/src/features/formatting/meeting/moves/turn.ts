@@ -1,6 +1,7 @@
 import type { MeetingList } from '@hearleaf/contracts'
 import { bestOf, sumOf } from '../../text/ranking'
 import type { Clause } from '../clauses'
+import { withinGrammar } from './grammar'
 import { type Move, MOVES, type PerMove } from './move'
 
 /** A clause with its place in the meeting and the move that it makes. */
@@ -18,7 +19,8 @@ const TALK_WEIGHT = 0.4
 export const chanceOf = ({ chances }: { chances: PerMove }, ...moves: Move[]): number =>
   sumOf(moves.map((move) => chances[MOVES.indexOf(move)] ?? 0))
 
-export function toTurn(clause: Clause, position: number, chances: PerMove): Turn {
+export function toTurn(clause: Clause, position: number, tagged: PerMove): Turn {
+  const chances = withinGrammar(clause, tagged)
   const scoreOf = (move: Move): number =>
     chanceOf({ chances }, move) * (move === 'talk' ? TALK_WEIGHT : 1)
   const move = bestOf(MOVES, scoreOf) ?? 'talk'
@@ -33,3 +35,15 @@ export const subjectOfAll = (turns: readonly Turn[]): Set<string> =>
 /** How many turns have passed since the last of `earlier`. */
 export const distance = (earlier: readonly Turn[], turn: Turn): number =>
   turn.position - (earlier.at(-1)?.position ?? -Infinity)
+
+/** Right after a task with a deadline, "make it Friday" moves that deadline and decides nothing. */
+export function withNewDeadlines(turns: readonly Turn[]): Turn[] {
+  const isTask = ({ move }: Turn): boolean => ['request', 'commit', 'accept'].includes(move)
+  return turns.map((turn, position) => {
+    if (turn.move !== 'amend' || !turn.due || turn.subject.size > turn.values.length) return turn
+    const justBefore = turns.slice(Math.max(0, position - 2), position)
+    return justBefore.some((other) => isTask(other) && other.due)
+      ? { ...turn, move: 'accept' }
+      : turn
+  })
+}

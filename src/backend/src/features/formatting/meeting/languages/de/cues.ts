@@ -32,6 +32,10 @@ export const cues: Cues = {
   settled:
     anywhere(`haben (?:\\S+ ){0,2}(?:beschlossen|entschieden|geeinigt|vereinbart); (?:bleibt es|es bleibt|bleiben wir|wir bleiben) bei\\S*
     wir nehmen; nehmen wir; die entscheidung; steht fest; halten wir fest`),
+  declared: anywhere(
+    '(?:wir haben|haben wir)(?!.* noch nicht) .*(?:beschlossen|entschieden|geeinigt|vereinbart)'
+  ),
+  recalled: anywhere('letzte[nsr]? .*(?:beschlossen|entschieden|vereinbart)(?!.* aber )'),
   plan: anywhere(`wir (?!haben|hatten|könnten|sollten|waren|müssen|können)\\S+en; (?!haben|hatten|könnten|sollten|waren|können)\\S+en wir
     lasst? uns; (?:wird|werden) (?:\\S+ ){0,5}\\S*ge\\S+`),
   rule: anywhere(
@@ -95,6 +99,7 @@ export const cues: Cues = {
     '(?:hört|seht) ihr; mich hören; bildschirm; folie; fangen wir an; guten (?:morgen|abend|tag); die sitzung; tschüss; kaffee; die tür; ich erzähle'
   ),
   condition: anywhere('^wenn; ^falls; hätten?; wären?; sonst'),
+  proviso: anywhere('^wenn; ^falls'),
   hearsay: anywhere('gesagt; sagt; meinte?; laut; angeblich'),
   past: anywhere(
     'letzte[nsm]?; gestern; schon; war(?:en)?; hatten?; (?:habe?|hat|haben|ist) (?:\\S+ ){0,6}\\S*ge\\S+(?:t|en)'

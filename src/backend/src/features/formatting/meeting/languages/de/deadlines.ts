@@ -1,5 +1,5 @@
 import { de } from 'chrono-node'
-import { anyOf, anywhere, type Deadlines } from '../language'
+import { anyOf, anywhere, type Deadlines, everywhere } from '../language'
 
 const WEEKDAY = '(?:montag|dienstag|mittwoch|donnerstag|freitag|samstag|sonntag)'
 const MONTH = anyOf(`januar; februar; märz; april; mai; juni; juli; august; september; oktober
@@ -13,6 +13,11 @@ const TIME = anyOf(`(?:nächsten |kommenden |diesen )?${WEEKDAY}(?: ?${PART})?; 
 
 export const deadlines: Deadlines = {
   calendar: de.casual,
+  dateParts: {
+    weekday: everywhere(WEEKDAY),
+    month: everywhere(MONTH),
+    ordinal: everywhere(`(?<=(?:am|den|zum) )${ORDINAL}`),
+  },
   firm: anywhere(`(?:bis|vor|spätestens)(?: spätestens)?(?: zum| zur| dem| am)? (?:${TIME}|${ORDINAL}|mittag|${MONTH})
     innerhalb von [\\p{L}\\d]+ (?:tagen|wochen)`),
   loose: anywhere(

@@ -8,7 +8,7 @@ const NOT_A_PERSON = '(?!(?:das|es|der|die|er|sie|man|dann|da|was|wer) )'
 export const phrasing: Phrasing = {
   respellings: [],
   leadIn:
-    opening(`also(?=,| \\p{L}+ (?!wir|ich|es))(?! \\p{L}+ (?:wir|ich|es)\\b); gut; na gut; na; okay; ok; ja; nein(?=,); und; aber; ach; oh; so(?=,)
+    opening(`also(?=,| \\p{L}+ (?!wir|ich|es))(?! \\p{L}+ (?:wir|ich|es)\\b); gut; na gut; na; okay; ok; ja; nein(?=,); und; aber; sondern; ach; oh; so(?=,)
     alles klar; klar; prima; super; schön; genau; stimmt; übrigens(?=,); moment; abgemacht(?=,); in ordnung`),
   tail: pattern('(?:, (?:oder|ja|ne|okay|gell|einverstanden)|,? bitte)*[\\s.,!?…]*$'),
   clauseBreak: pattern(
@@ -22,6 +22,7 @@ export const phrasing: Phrasing = {
   taskFrame: anywhere(
     `(?:(?:kannst|könntest|würdest|magst) du|(?:können|könnten|würden) sie|du (?:müsstest|musst)|ich (?:werde|kann))(?: bitte| mal| vielleicht| noch)*`
   ),
+  release: anywhere('du (?:brauchst|musst) (?:doch )?nicht mehr; hat sich erledigt'),
   aside: pattern(',? (?:weil|denn|sonst) |, (?:aber|das ist|da) '),
   pointer: anywhere(
     '^das(?= \\p{L}+ (?:wir|ich)); das$; (?:ich|du|wir) (?:das|es|da)(?! \\p{L}{5}); ihn; ihm; ihnen; da(?:rum|rüber|von|mit|für)'
@@ -29,7 +30,8 @@ export const phrasing: Phrasing = {
   lightWords:
     wordList(`okay klar prima super passt einverstanden beschlossen abgemacht idee danke bitte problem
     kümmere kümmerst mach mache machst übernehme übernimmst erledigt bleibt offen nächste nächsten woche monat heute morgen
-    abend mal sitzung besprechen reden vertagen besser frage ahnung weiß gern gerne nehmen`),
+    abend mal sitzung besprechen reden vertagen besser frage ahnung weiß gern gerne nehmen verschieben lieber`),
+  units: 'minute stunde tag woche monat jahr hälfte prozent euro punkt uhr',
   dropped: [
     pattern(
       '(?<!\\p{L})(?:statt|anstatt|(?:doch|also|dann) (?:nicht|keine?n?)|(?:^|, )nicht|vergesst|vergiss|vergessen wir|streichen wir) (?<dropped>[^,.;?]+?)(?=[,.;?]|$| (?:sondern|wir|dann) )'
@@ -48,7 +50,7 @@ export const phrasing: Phrasing = {
       `(?:^|, | und )${NAME}(?: und (?<partner>\\p{L}+))? (?:wird|werden) (?!.*ge\\p{L}+t[.,])`
     ),
     pattern(
-      `(?:^|, | und )${NAME}(?: und (?<partner>\\p{L}+))?(?= \\p{L}*${ERRAND}(?:t|e?n) (?!wir))`
+      `(?:^|, | und )${NAME}(?: und (?<partner>\\p{L}+))?(?= \\p{L}*${ERRAND}(?:t|e?n) (?!wir|es ))`
     ),
   ],
   thanked: pattern(`(?:danke(?: dir| schön)?|vielen dank|ein schatz),? ${NAME}(?=[,.!]|$)`),

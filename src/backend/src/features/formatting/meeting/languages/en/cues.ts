@@ -1,6 +1,7 @@
 import { anyOf, anywhere, type Cues } from '../language'
 
 const IT = '(?:it|that|this|them|those|that one|this one)'
+const BEFORE = '(?:last|previous) (?:time|week|month|quarter|year|meeting)'
 const IS = "(?:'s|'re| is| are)"
 const GOOD = anyOf(`good; great; fine; perfect; sensible; reasonable; fair; right; better; best;
   ideal; lovely; doable; easier; easiest; simpler; safer; nicer; plenty; a plan; okay`)
@@ -15,7 +16,7 @@ export const ERRANDS = anyOf(`send; e ?mail; mail; call; ring; phone; text; mess
 
 export const cues: Cues = {
   yes: anywhere(`yes; yeah; yep; yup; aye; sure; absolutely; definitely; certainly; exactly; totally
-    of course; indeed; uh huh`),
+    of course; indeed; uh huh; mm hmm`),
   okay: anywhere(`okay; ok; alright; all right; righto; ^right; ^fine; ^good; ^great; ^cool; ^grand
     ^lovely; ^perfect; ^brilliant; very well`),
   no: anywhere('^no; nope; nah; no$; ^not'),
@@ -44,9 +45,15 @@ export const cues: Cues = {
     (?:are we|we're|^) ?all (?:agreed|happy|okay); are we (?:agreed|content|happy)`),
   settled:
     anywhere(`(?:we|we've|we have|we're|it's|it was|that's) (?:\\S+ )?(?:decided|agreed?|settled|resolved|chosen)
-    (?:decision|consensus|verdict|conclusion|plan|answer) (?:is|made); final answer; (?<!what |how |where |that |so |^)it is(?: then)?$; from now on; starting (?:now|today|tomorrow)
+    (?:decision|consensus|verdict|conclusion|plan|answer) (?:is|made); final answer; (?<!what |how |where |that |so |^)it is(?: then)?$; from now on; starting (?:now|today|tomorrow); effective immediately
     we(?:'ve| have)? (?:\\S+ )?(?:worked out|concluded|chose|opted); (?:\\S+'s|is|are) (?:scrapped|dropped|banned|cancell?ed)
     (?:go|going|goes) (?:with|(?:in )?for|ahead with); stick(?:ing)? (?:with|to); approves?; signed off; wins`),
+  declared:
+    anywhere(`(?:we|we've|we have|we're|it's been|it was|team has) (?:(?!haven't|not)\\S+ )?(?:decided|agreed|settled on|resolved|chosen) \\S+
+    (?:is|are) (?:now |hereby )?(?:approved|capped at)`),
+  recalled:
+    anywhere(`(?:${BEFORE}|remember|recall) .*we(?: had|'d)? (?:decided|agreed|said)(?!.* but )
+    we (?:decided|agreed) ${BEFORE}(?!.* but )`),
   plan: anywhere(`we'll; we will; we won't; we shall; we(?:'re| are) (?:not )?(?:going to|\\S+ing)
     let's; ^we (?!\\S+ed |had|have|were|did|could|should|might|can|need|don't|all|used|only|just)\\S+
     (?:it'll|we'll|we) have to; it's going to; it's got to`),
@@ -54,7 +61,7 @@ export const cues: Cues = {
     in future; starting; effective; no more; no longer; no exceptions; the rule; mandatory; max
     maximum; only$; every(?:one|body)? \\S+s; nobody \\S+s; for now`),
   change: anywhere(`stays?; remains?; keep(?:s|ing)?; mov(?:e|es|ing); switch(?:es|ing)?; goes; cut
-    drop(?:s|ped|ping)?; stop(?:s|ping)?; push(?:ed)?; rais(?:e|ing); cap; close; bin; ditch; skip
+    drop(?:s|ped|ping)?; stop(?:s|ping)?; push(?:ed)?; rais(?:e|ing); cap(?:ped)?; (?:set|fixed) at; limited to; close; bin; ditch; skip
     get rid; charge; extend(?:ing)?; swap; split; use; go (?:up|down|to|back)`),
   suggest:
     anywhere(`(?:we|you) (?:could|should|might|ought to|may as well|can just); what if; suppose we
@@ -78,7 +85,7 @@ export const cues: Cues = {
     costs?; thousand; grand; nobody; hate[sd]?; already; only just`),
   instead: anywhere(`instead; rather than; after all; (?:make|call) (?:it|that); change of plan
     changed? (?:my mind|that|it|the); second thoughts?; (?:move|push|bring|switch|shift) ${IT}
-    ^not \\S+; (?:then|it's \\S+|\\S+ty|\\S+day) not \\S+; new plan; revised?; back to`),
+    ^not \\S+; (?:then|it's \\S+|\\S+ty|\\S+day) not \\S+; new plan; switch to; revised?; back to`),
   cancel:
     anywhere(`scrap; scratch; forget; cancel (?:that|the); ignore what; strike; so much for; undo
     ${IS} (?:off|out|dead|cut|gone|cancell?ed|no good); \\S+'s (?:off|out|dead|cut|no good); the end of
@@ -86,7 +93,7 @@ export const cues: Cues = {
     we can't (?:do|use|have|put|go); take (?:\\S+ )?back; cross (?:\\S+ ){0,2}out`),
   request:
     anywhere(`(?:can|could|would|will) you; (?:do you want|are you able|would you like) to; please
-    (?:need|like|want|ask) you to; you (?:could|can); you'll; you'd; you're (?:going to|doing|on)
+    (?:need|like|want|ask) you to; you (?:could|can(?!')); you'll; you'd; you're (?:going to|doing|on)
     you (?:will|have to|need to); any chance; mind \\S+ing; (?:\\S+'s|is|are) yours; with you$
     don't forget; make sure; are you (?:okay|happy|up for|all right)`),
   need: anywhere(`needs?; needed; wants? \\S+ing; (?:has|have|got) to; must; could do with; will want
@@ -94,7 +101,7 @@ export const cues: Cues = {
   someone: anywhere(`some(?:one|body); volunteers?; who(?:'s| is) (?:going to|doing|taking)
     who (?:can|will|wants); who'll; can any(?:one|body)`),
   promise:
-    anywhere(`i'll; i will; i shall; i(?:'m| am) (?:\\S+ )?going to; i can; i could; let me; myself
+    anywhere(`i'll; i will; i shall; i(?:'m| am) (?:\\S+ )?going to; i can(?!'); i could; let me; myself
     i'd better; (?:with|to|on) me; i (?:need|have) to; i'm \\S+ing; i'm happy to`),
   future:
     anywhere(`(?<!i |we |you |it |that |they )will; (?:is|are|(?<!it|that)'s) going to; (?:s?he)'ll
@@ -119,7 +126,7 @@ export const cues: Cues = {
     not (?:\\S+ )?(?:sure|clear|certain|known|yet|confirmed|decided|heard); un(?:clear|known|resolved|decided|sure)
     (?:nobody|no one|none of us|who|god)(?:'s)? (?:\\S+ ){0,2}(?:knows?|tell|say|sure); faintest; foggiest; a clue
     (?:couldn't|can't|hard to|too early to|no way to) (?:\\S+ )?(?:say|tell|answer); depends; mystery
-    (?:haven't|hasn't) (?:\\S+ )?(?:heard|said|confirmed|decided|replied|answered|told|worked|come back|got back)
+    (?:haven't|hasn't) (?:\\S+ )?(?:heard|said|confirmed|decided|replied|answered|told|worked|figured|resolved|come back|got back)
     open (?:question|issue|point|item); (?:still|stays|remains|one|it|that) open; in the air; beats me
     still waiting; to be (?:seen|confirmed|decided); guess is; anyone's guess; good question; we'll see
     question mark; a maybe; either way; outstanding`),
@@ -149,8 +156,9 @@ export const cues: Cues = {
   condition:
     anywhere(`^if; if (?:we|i|it|they|you|he|she|that|the); unless; ^were it; ^had we; would have
     otherwise; i wish`),
+  proviso: anywhere('^if; ^unless'),
   hearsay: anywhere(`said; says; told; apparently; according to; reckons; they (?:say|want); they'll
     they(?:'ve| have) decided`),
   past: anywhere(`last (?:year|week|month|time|meeting|night); yesterday; ago; already; used to; was; were
-    did; had; i've \\S+ed; been`),
+    did; had; i've \\S+ed; been; (?:i|we|he|she|they) (?:(?!need|agreed|decided|settled)\\S+ed|found|saw|went|got|sent|paid|came|wrote|lost|spent|took|made)`),
 }

@@ -1,5 +1,5 @@
 import { en } from 'chrono-node'
-import { anyOf, anywhere, type Deadlines } from '../language'
+import { anyOf, anywhere, type Deadlines, everywhere } from '../language'
 
 const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day'
 const MONTH = anyOf(`january; february; march; april; may; june; july; august; september; october
@@ -25,14 +25,21 @@ const SPAN =
 
 export const deadlines: Deadlines = {
   calendar: en.casual,
+  dateParts: {
+    weekday: everywhere(WEEKDAY),
+    month: everywhere(`(?!may (?:be|not|have|need|want|as)\\b)${MONTH}`),
+    ordinal: everywhere(`(?<=(?:the|${MONTH}) )${ORDINAL}(?:${ENDS_PHRASE}|(?= of ))`),
+  },
   firm: anywhere(`(?:by|before|no later than|ahead of) (?:first thing )?(?:${CLOCK}(?: (?:on )?${DAY})?|${DAY}|${SPAN}|${MONTH}|the weekend|lunch(?:time)?|christmas|easter|half term)
     within (?:the next |the |an? )?(?:${COUNT} )?(?:working )?(?:hour|day|week|month|fortnight)s?`),
   loose:
     anywhere(`(?<!last |since |every |about |from |of |to |the |for |not |this |next |than )(?:first thing |later )?(?:on )?(?:${DAY}|${SPAN})
-    (?<=ready |done )for ${DAY}; for (?:the )?next (?:meeting|time); (?:over|at) the weekend; in the morning; first thing; (?:after|at) lunch; (?:straight|right) (?:away|after this)
+    (?<=ready |done )for ${DAY}; for (?:the )?next (?:meeting|time); (?:over|at) the weekend; in the morning; first thing; (?:after|at) lunch; (?:straight|right) (?:away|after this(?: call| meeting)?); after th(?:is|e) (?:call|meeting)
     in (?:a|a couple of|${COUNT}) (?:day|week|fortnight)s?; before (?:(?:the )?(?:\\p{L}+ )?\\p{L}+(?<!then|that|ing)|(?:i|we|you) \\p{L}+(?: home)?)(?=[,.?!]|$)`),
   sameDay: anywhere(`today; tonight; this ${PART}; (?:end|close) of (?:the )?(?:day|play|business)$
     (?:straight|right) (?:away|after this)`),
   monthEnd: anywhere('end of (?:the |this )?month'),
-  vague: anywhere('next; week; weekend; month; end of; start of; middle of; within'),
+  vague: anywhere(
+    'next; week; weekend; month; end of(?! (?:the )?day); start of; middle of; within'
+  ),
 }

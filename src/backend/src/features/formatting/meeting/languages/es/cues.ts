@@ -31,6 +31,8 @@ export const cues: Cues = {
   settled:
     anywhere(`(?:hemos|queda|está) (?:decidido|acordado); decidimos; acordamos; quedamos en; nos quedamos con
     vamos con; la decisión; optamos por; tiramos`),
+  declared: anywhere('(?<!no )(?:hemos (?:decidido|acordado)|decidimos|acordamos) (?!cuando)\\S+'),
+  recalled: anywhere('(?:pasad[oa]|última|anterior) .*(?:decidimos|acordamos)(?!.* pero )'),
   plan: anywhere(
     `vamos a; (?!ten|est|hem|pod|som|sab)\\S+(?<!í|áb)(?:amos|emos|imos); ^se \\S+[ae]n?; será`
   ),
@@ -96,8 +98,9 @@ export const cues: Cues = {
     anywhere(`me (?:oís|oyen|escuchan|veis); pantalla; diapositiva; empez(?:amos|ando); buenos días; buenas; orden del día
     la sesión; hasta luego; adiós; café; la puerta; os cuento`),
   condition: anywhere(
-    '^si; \\S+(?:ara|iera|áramos|iéramos)n? ; a menos que; ojalá; habr(?:ía|íamos) \\S+do'
+    '^si; \\S+(?:ara|iera|áramos|iéramos)n?(?<!para|cara); a menos que; ojalá; habr(?:ía|íamos) \\S+do'
   ),
+  proviso: anywhere('^si'),
   hearsay: anywhere('dijo; dijeron; dicen?; según; ha dicho; por lo visto'),
   past: anywhere(
     'pasad[oa]; ayer; hace \\S+ (?:días|meses|años); ya (?:está|he); (?:he|ha|han) \\S+do; \\S+(?:ó|aron|ieron|aba); fue; era'

@@ -1,5 +1,5 @@
 import { es } from 'chrono-node'
-import { anyOf, anywhere, type Deadlines } from '../language'
+import { anyOf, anywhere, type Deadlines, everywhere } from '../language'
 
 const WEEKDAY = '(?:lunes|martes|miércoles|jueves|viernes|sábado|domingo)'
 const MONTH = anyOf(`enero; febrero; marzo; abril; mayo; junio; julio; agosto; septiembre; octubre
@@ -14,6 +14,11 @@ const RELATIVE = anyOf(`(?<!la |esta )(?:pasado )?mañana(?: mismo)?${PART}; hoy
 
 export const deadlines: Deadlines = {
   calendar: es.casual,
+  dateParts: {
+    weekday: everywhere(WEEKDAY),
+    month: everywhere(MONTH),
+    ordinal: everywhere('(?<=día )[\\p{L}\\d]+(?<!de|del)'),
+  },
   firm: anywhere(`(?:para el|antes del|a más tardar el) ${NAMED}; (?:para|antes de) ${RELATIVE}
     antes del? (?:mediodía|comer|${MONTH}|las [\\p{L}\\d]+)`),
   loose:

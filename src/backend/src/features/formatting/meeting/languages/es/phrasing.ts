@@ -12,7 +12,7 @@ export const phrasing: Phrasing = {
   leadIn:
     opening(`bueno; pues; vale; venga; entonces; y(?! si); pero; sí; no(?=,); a ver; oye; oigan; órale; ándale; mira(?=,); ah; ay; uy; hala
     muy bien; bien; perfecto; genial; claro; de acuerdo; dale; listo; o sea; así que; en ese caso; por cierto; además
-    nada(?=,); es verdad; ya(?= \\p{L}+ (?:\\p{L}+ )?yo)`),
+    nada(?=,); es verdad; decidido(?=,); ya(?= \\p{L}+ (?:\\p{L}+ )?yo)`),
   tail: pattern(
     '(?:, ¿?(?:no|vale|eh|verdad|de acuerdo|os parece)|,? (?:por favor|entonces))*[\\s.,!?…]*$'
   ),
@@ -27,6 +27,7 @@ export const phrasing: Phrasing = {
   taskFrame:
     anywhere(`(?:puedes|podrías|podéis|te importa|puedo|voy a|tengo que|tienes que)(?: tú)?${INFINITIVE}
     (?:me|te) (?:encarg|ocup)(?:o|as)(?: yo| tú)? de${INFINITIVE}`),
+  release: anywhere('no hace falta que; ya no hace falta; no te molestes(?: en)?'),
   aside: pattern(',? (?:porque|ya que) |, (?:que|así|pero|es que) '),
   pointer: anywhere(
     'eso; esto; ello; ^(?:yo |ya |se )?(?:lo|le|les); \\p{L}+[aei]rl[oae]s?; (?:la|las|los) \\p{L}+o yo'
@@ -34,7 +35,8 @@ export const phrasing: Phrasing = {
   lightWords:
     wordList(`vale venga bueno perfecto genial claro acuerdo decidido idea gracias favor problema
     encargo encargas ocupo ocupas hago hacerlo dejamos queda quedamos pendiente próxima próximo semana mes hoy
-    mañana tarde noche reunión vemos hablamos parece mejor falta pregunta`),
+    mañana tarde noche reunión vemos hablamos parece mejor falta pregunta cambiamos pasamos sean final`),
+  units: 'minuto hora día semana mes año mitad ciento euro peso punto',
   dropped: [
     pattern(
       '(?:en (?:vez|lugar) del?|nada del?|olvid\\p{L}+ (?:del?|el|la|lo de)|(?:,| y) no|descartamos) (?<dropped>[^,.;?]+)'

@@ -30,6 +30,8 @@ export const cues: Cues = {
   settled:
     anywhere(`(?:avons|on a|c'est) (?:décidé|convenu); on (?:part|reste) sur; on (?:retient|valide|garde|prend); va pour
     la décision; ce sera`),
+  declared: anywhere('(?:avons|on a) (?:décidé|convenu|choisi) \\S+'),
+  recalled: anywhere('derni(?:er|ère) .*(?:décidé|convenu)(?!.* mais )'),
   plan: anywhere(
     `on va; nous allons; on (?:ne |n')?${CLITIC}*(?!a |est |avait|était|peut|pourrait|devrait|sait)\\S+; nous \\S+ons; sera`
   ),
@@ -96,6 +98,7 @@ export const cues: Cues = {
     "m'entendez; écran; diapo\\S*; on commence$; bonjour; bonsoir; la séance; au revoir; café; la porte; je vous raconte"
   ),
   condition: anywhere("^si; ^s'ils?; à moins qu\\S+; sinon; aurait; serait"),
+  proviso: anywhere("^si; ^s'ils?"),
   hearsay: anywhere("(?:a|ont) dit; (?:il|elle) dit; disent; paraît; d'après; selon; annoncent"),
   past: anywhere(
     "derni(?:er|ère); hier; il y a \\S+ (?:jours|mois|ans); déjà; (?:j'ai|a|ai|ont) \\S+(?:é|ées?|is|it|u); était; avait"

@@ -1,5 +1,5 @@
 import { fr } from 'chrono-node'
-import { anyOf, anywhere, type Deadlines } from '../language'
+import { anyOf, anywhere, type Deadlines, everywhere } from '../language'
 
 const WEEKDAY = '(?:lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche)'
 const MONTH = anyOf(`janvier; février; mars; avril; mai; juin; juillet; août; septembre; octobre
@@ -12,6 +12,11 @@ const TIME = anyOf(`${WEEKDAY}(?! dernier)(?: prochain| ${PART})?; le [\\p{L}\\d
 
 export const deadlines: Deadlines = {
   calendar: fr.casual,
+  dateParts: {
+    weekday: everywhere(WEEKDAY),
+    month: everywhere(MONTH),
+    ordinal: everywhere(`[\\p{L}\\d-]+(?<!en|de|fin|pour)(?= ${MONTH})`),
+  },
   firm: anywhere(`(?:pour|avant|d'ici(?: à)?|au plus tard|dès) (?:${TIME}|midi|${MONTH}|les vacances)
     (?:d'ici|sous) [\\p{L}\\d]+ (?:jours|semaines?)`),
   loose: anywhere(

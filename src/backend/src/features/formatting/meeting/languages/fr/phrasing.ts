@@ -26,6 +26,7 @@ export const phrasing: Phrasing = {
   taskFrame: pattern(
     "(?<!\\p{L})(?:(?:tu (?:peux|pourrais|veux bien)|vous (?:pouvez|pourriez)|(?:peux|pourrais)[- ]tu|(?:pouvez|pourriez)[- ]vous|je (?:vais|peux|dois)) |(?:je me charge|je m'occupe|tu te charges|tu t'occupes|ça t'ennuie) (?:de |d')(?=\\p{L}+(?:er|ir|re) ))"
   ),
+  release: anywhere('(?:plus|pas) la peine; plus besoin'),
   aside: pattern(",? (?:parce qu|puisqu|car )|, (?:comme ça|mais|sinon|c'est|ça) "),
   pointer: anywhere(
     "ça; cela; (?:je|tu|on) (?:le|la|les|lui|leur|en|y); (?:je|tu|on) l'\\p{L}+; [jmt]'en; ^(?:le|la|les|lui|leur) \\p{L}+(?:er|ir|re)"
@@ -33,7 +34,8 @@ export const phrasing: Phrasing = {
   lightWords:
     wordList(`accord parfait super entendu décidé idée merci plaît problème souci occupe occupes charge
     charges fais faire laisse reste prochaine prochain semaine mois aujourd'hui demain matin soir réunion verra
-    reparle marche mieux faut question noté fois sais`),
+    reparle marche mieux faut question noté fois sais décale passe disons finalement plutôt`),
+  units: 'minute heure jour semaine mois an année moitié euro point',
   dropped: [
     pattern(
       "(?:au lieu d[eu']|plutôt qu[e']|à la place d[eu']|(?:^|, |et |donc |alors )pas |oublie[sz]? |on (?:annule|abandonne|laisse tomber) |tant pis pour )(?<dropped>[^,.;?]+)"

@@ -1,0 +1,113 @@
+import type { Clause } from '../clauses'
+import type { Cue } from '../languages/language'
+import { type Move, MOVES, type PerMove } from './move'
+
+/** Hands a share of the chance of some moves to another, where a clause's form calls for it. */
+type Correction = { from: Move[]; to: Move; share: number; applies(clause: Clause): unknown }
+
+const has = ({ cues }: Clause, ...wanted: Cue[]): boolean => wanted.some((cue) => cues.has(cue))
+
+const namesNoDoer = (clause: Clause): boolean =>
+  !clause.doer && !has(clause, 'promise', 'plan', 'request')
+
+const isInEarnest = (clause: Clause): boolean =>
+  !has(clause, 'chairing', 'hedge', 'condition', 'hearsay', 'filler')
+
+const CORRECTIONS: Correction[] = [
+  {
+    from: ['talk'],
+    to: 'decide',
+    share: 0.7,
+    applies: (clause) => has(clause, 'declared') && !clause.asks,
+  },
+  // "Then the duck's gone."
+  {
+    from: ['talk'],
+    to: 'decide',
+    share: 0.3,
+    applies: (clause) =>
+      clause.leadInCues.has('so') &&
+      has(clause, 'cancel', 'rule', 'settled') &&
+      isInEarnest(clause),
+  },
+  {
+    from: ['talk'],
+    to: 'commit',
+    share: 0.4,
+    applies: (clause) => clause.doer?.isFramed && has(clause, 'future') && isInEarnest(clause),
+  },
+  {
+    from: ['talk'],
+    to: 'request',
+    share: 0.5,
+    applies: (clause) =>
+      has(clause, 'request') && (clause.addressed ?? clause.due) && isInEarnest(clause),
+  },
+  // "I'm not sure" and "mm" agree to nothing.
+  {
+    from: ['agree'],
+    to: 'talk',
+    share: 0.8,
+    applies: (clause) => has(clause, 'unknown') || (!clause.core && clause.leadInCues.size === 0),
+  },
+  // "No, I finish at eight."
+  {
+    from: ['accept'],
+    to: 'decline',
+    share: 1,
+    applies: (clause) =>
+      clause.leadInCues.has('no') && !has(clause, 'willing', 'promise', 'praise'),
+  },
+  // "If they sign, we hire" settles nothing by itself.
+  {
+    from: ['decide', 'amend'],
+    to: 'propose',
+    share: 1,
+    applies: (clause) => has(clause, 'proviso'),
+  },
+  // "Ana will do it instead."
+  {
+    from: ['decide', 'amend', 'propose'],
+    to: 'commit',
+    share: 1,
+    applies: (clause) => clause.doer?.isFramed && has(clause, 'future'),
+  },
+  // "The launch is going to be in June."
+  {
+    from: ['commit'],
+    to: 'decide',
+    share: 1,
+    applies: (clause) => namesNoDoer(clause) && has(clause, 'future') && !has(clause, 'errand'),
+  },
+  { from: ['commit'], to: 'talk', share: 0.4, applies: namesNoDoer },
+  // "Yesterday I closed two tickets."
+  {
+    from: ['decide', 'propose'],
+    to: 'talk',
+    share: 0.6,
+    applies: (clause) =>
+      has(clause, 'past') && !has(clause, 'declared', 'plan', 'suggest', 'opinion', 'rule'),
+  },
+  // "At the last meeting we agreed to repaint."
+  {
+    from: ['decide', 'amend', 'propose'],
+    to: 'talk',
+    share: 1,
+    applies: (clause) => has(clause, 'recalled'),
+  },
+]
+
+/** The tagger weighs many faint signs, and now and then they outvote the grammar. */
+export function withinGrammar(clause: Clause, chances: PerMove): PerMove {
+  const corrected = new Map(MOVES.map((move, place) => [move, chances[place] ?? 0]))
+  const add = (move: Move, chance: number): unknown =>
+    corrected.set(move, (corrected.get(move) ?? 0) + chance)
+  for (const { from, to, share } of CORRECTIONS.filter(({ applies }) => applies(clause))) {
+    for (const move of from) {
+      const moved = share * (corrected.get(move) ?? 0)
+      add(move, -moved)
+      add(to, moved)
+    }
+  }
+  return [...corrected.values()]
+}
