@@ -30,7 +30,7 @@ export function ChoiceList<Value>({ label, choices, value, onChoose }: Props<Val
     <View role={isMenu ? 'group' : 'radiogroup'} aria-label={label}>
       {choices.map(({ value: own, ...look }, index) => (
         <ChoiceRow
-          key={look.label}
+          key={index}
           {...look}
           chosen={isMenu ? undefined : own === value}
           divided={index < choices.length - 1}

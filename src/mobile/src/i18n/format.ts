@@ -8,6 +8,10 @@ export type Format = {
   percent(fraction: number): string
   /** "3 Jan", with the year where it is not this one. */
   date(moment: Moment): string
+  /** "3 January 2027", for text that is read on another day. */
+  fullDate(moment: Moment): string
+  month(moment: Moment): string
+  weekdayLetter(moment: Moment): string
   /** "Fri 8 Jan", for a date without a time, given as YYYY-MM-DD. */
   calendarDay(isoDate: string): string
   /** "Today", "Yesterday" or the date. */
@@ -43,6 +47,9 @@ export function createFormat(locale: string, t: TFunction, now: () => Date): For
     return day.toDateString() === new Date(moment).toDateString()
   }
 
+  const dateAs = (options: Intl.DateTimeFormatOptions) => (moment: Moment) =>
+    new Date(moment).toLocaleDateString(locale, options)
+
   const format: Format = {
     number: (value) => numbers.format(value),
     percent: (fraction) => percents.format(fraction),
@@ -50,6 +57,9 @@ export function createFormat(locale: string, t: TFunction, now: () => Date): For
       const date = new Date(moment)
       return (date.getFullYear() === now().getFullYear() ? dates : datesWithYear).format(date)
     },
+    fullDate: dateAs({ day: 'numeric', month: 'long', year: 'numeric' }),
+    month: dateAs({ month: 'long', year: 'numeric' }),
+    weekdayLetter: dateAs({ weekday: 'narrow' }),
     calendarDay: (isoDate) => weekdays.format(new Date(isoDate)),
     day(moment) {
       if (isDaysAgo(moment, 0)) return t('common.today')

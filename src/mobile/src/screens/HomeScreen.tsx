@@ -10,6 +10,7 @@ import { Logo } from '@/components/Logo'
 import { Screen } from '@/components/Screen'
 import { Dashboard } from '@/features/home/components/Dashboard'
 import { NoteList } from '@/features/home/components/NoteList'
+import { ImportButton } from '@/features/import/components/ImportButton'
 import { useRecording } from '@/features/recording/hooks/useRecording'
 import type { ScreenProps } from '@/navigation/stack'
 
@@ -43,6 +44,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
             label={t(isRecording ? 'home.backToRecording' : 'home.newRecording')}
             onPress={() => navigation.navigate('Transcribe')}
           />
+          <ImportButton />
         </Inline>
       }
     >

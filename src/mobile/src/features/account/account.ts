@@ -4,12 +4,15 @@ import type { ApiClient } from '@/api/api-client'
 import { ApiError } from '@/api/api-error'
 import type { Core } from '@/core/core'
 import { Database, DatabaseClosed } from '@/db/database'
+import { DocumentEditor } from '@/features/documents/store/document-editor'
+import { Imports } from '@/features/import/store/imports'
 import { NoteEditor } from '@/features/notes/store/note-editor'
 import { NoteStore } from '@/features/notes/store/note-store'
 import { NoteSync } from '@/features/notes/store/note-sync'
 import { Transcripts } from '@/features/notes/store/transcripts'
 import type { AudioArbiter } from '@/features/recording/store/audio-arbiter'
 import { Recorder } from '@/features/recording/store/recorder'
+import { createSearchIndex } from '@/features/search/store/search-index'
 import { Shares } from '@/features/sharing/store/shares'
 import { Outbox } from '@/features/sync/outbox'
 import { RetryingTask } from '@/features/sync/retrying-task'
@@ -34,6 +37,8 @@ export class Account {
   readonly outbox: Outbox
   readonly notes: NoteStore
   readonly editor: NoteEditor
+  readonly documents: DocumentEditor
+  readonly imports: Imports
   readonly sync: NoteSync
   readonly transcripts: Transcripts
   readonly shares: Shares
@@ -56,6 +61,8 @@ export class Account {
     this.outbox = new Outbox(this, OPERATIONS)
     this.notes = new NoteStore(database, NOTE_PARTS)
     this.editor = new NoteEditor(this)
+    this.documents = new DocumentEditor(this)
+    this.imports = new Imports(this)
     this.sync = new NoteSync(this, NOTE_PARTS)
     this.transcripts = new Transcripts(this)
     this.shares = new Shares(this.api, this.socket)
@@ -67,6 +74,7 @@ export class Account {
     const connection = await surroundings.core.services.databases.open(databaseNameOf(userId))
     try {
       const account = new Account(surroundings, userId, await Database.open(connection))
+      await account.database.write(createSearchIndex)
       await account.notes.load()
       await account.outbox.start()
       account.recovery.request()

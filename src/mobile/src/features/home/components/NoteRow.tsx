@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { IconTile } from '@/components/IconTile'
 import { Row } from '@/components/Row'
+import { useImportStatus } from '@/features/import/hooks/useImportStatus'
 import { usePairName } from '@/features/languages/hooks/usePairName'
+import { useOpenActions } from '@/features/minutes/hooks/useOpenActions'
 import { useNoteTitle } from '@/features/notes/hooks/useNotes'
 import { useNoteStatus, useNoteStatusLine } from '@/features/notes/hooks/useNoteStatus'
 import type { LocalNote } from '@/features/notes/store/local-note'
@@ -13,11 +16,14 @@ import { useFormat } from '@/i18n/useFormat'
 import { TINTS } from '@/theme/palettes'
 
 export function NoteRow({ note }: { note: LocalNote }): ReactNode {
+  const { t } = useTranslation()
   const { navigate } = useNavigation()
   const format = useFormat()
   const pairName = usePairName()
   const title = useNoteTitle(note)
-  const status = useNoteStatusLine(note)
+  const ownStatus = useNoteStatusLine(note)
+  const status = useImportStatus(note.id) ?? ownStatus
+  const openActions = useOpenActions(note)
   const isBeingRecorded = useRecording('noteId') === note.id
   const isWaiting = useNoteStatus(note).kind === 'offline' && !isBeingRecorded
 
@@ -26,7 +32,11 @@ export function NoteRow({ note }: { note: LocalNote }): ReactNode {
   const isTranslated = note.translate && note.sourceLang !== note.targetLang
   const facts = status
     ? [status.text]
-    : [format.day(note.createdAt), isTranslated && pairName(note.sourceLang, note.targetLang)]
+    : [
+        format.day(note.createdAt),
+        openActions > 0 && t('meeting.openActions', { count: openActions }),
+        isTranslated && pairName(note.sourceLang, note.targetLang),
+      ]
 
   return (
     <Row

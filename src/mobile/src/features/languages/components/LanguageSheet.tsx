@@ -76,8 +76,8 @@ export function LanguageSheet({
         chosen={lang === value}
         onPress={() => {
           remember(lang)
-          onClose()
           onChoose(lang)
+          onClose()
         }}
       />
     )

@@ -1,0 +1,91 @@
+import Pencil from 'lucide-react-native/icons/pencil'
+import Quote from 'lucide-react-native/icons/quote'
+import Sparkles from 'lucide-react-native/icons/sparkles'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { PlanBadge } from '@/components/Badge'
+import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { Chip } from '@/components/Chip'
+import { Icon } from '@/components/Icon'
+import { Inline } from '@/components/Layout'
+import { Text } from '@/components/Text'
+import { useEntitlement } from '@/features/plans/api/entitlement'
+import { useReading } from '@/features/reading/hooks/useReading'
+import { SPACE, TARGET } from '@/theme/metrics'
+import { useFormatting } from '../hooks/useFormatting'
+import { FormatProblem, FormatProgress } from './FormatStatus'
+
+/** The head of the Formatted tab: the offer to format, or how the document stands. */
+export function FormatPanel(): ReactNode {
+  const { note, document, passages } = useReading()
+  const isRunning = document?.isRequested || document?.confirmed?.status === 'pending'
+  const isCleared = note.rawCleared && passages.length === 0
+  return (
+    <>
+      {isRunning ? <FormatProgress /> : <FormatProblem />}
+      {document?.body ? <Byline /> : !isRunning && !isCleared && <FormatOffer />}
+    </>
+  )
+}
+
+function FormatOffer(): ReactNode {
+  const { t } = useTranslation()
+  const { note } = useReading()
+  const { needsPlan, format } = useFormatting()
+  const runsLeft = useEntitlement()?.formatRunsLeft
+  return (
+    <Card style={styles.offer}>
+      <Text variant="caption">{t(`documents.format.offer.${note.docType}`)}</Text>
+      <Button
+        icon={Sparkles}
+        label={t('documents.format.action')}
+        badge={needsPlan && <PlanBadge />}
+        onPress={format}
+      />
+      {runsLeft && !needsPlan ? (
+        <Text variant="small" weight="regular" tone="muted" centered>
+          {t('documents.format.runsLeft', { count: runsLeft })}
+        </Text>
+      ) : null}
+    </Card>
+  )
+}
+
+function Byline(): ReactNode {
+  const { t } = useTranslation()
+  const { document, source, choose } = useReading()
+  const isWorded = document?.confirmed?.worded
+  if (source.isEditing) {
+    return (
+      <Inline style={styles.byline}>
+        <Text variant="caption" tone="muted">
+          {t('documents.editingHint')}
+        </Text>
+      </Inline>
+    )
+  }
+  return (
+    <Inline style={styles.byline}>
+      <Inline fill>
+        <Icon icon={isWorded ? Sparkles : Quote} size={14} tone="muted" />
+        <Text variant="caption" tone="muted">
+          {t(isWorded ? 'documents.worded' : 'documents.ownWords')}
+        </Text>
+      </Inline>
+      <Chip
+        kind="tag"
+        tone="accent"
+        icon={Pencil}
+        label={t('common.edit')}
+        onPress={() => choose({ isEditing: true })}
+      />
+    </Inline>
+  )
+}
+
+const styles = StyleSheet.create({
+  offer: { gap: SPACE.sm, marginVertical: SPACE.xs },
+  byline: { minHeight: TARGET, marginVertical: -SPACE.xs },
+})

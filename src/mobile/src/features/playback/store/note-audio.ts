@@ -1,0 +1,65 @@
+import { createStore } from 'zustand/vanilla'
+import { ApiError } from '@/api/api-error'
+import type { Account } from '@/features/account/account'
+import { type AudioSpan, readAudioSpans } from '@/features/recording/capture/local-audio'
+
+/** Finds a note's audio on this phone, and fetches it where the note was made elsewhere. */
+export class NoteAudio {
+  /** How far the download has got, from 0 to 1. Null while there is none. */
+  readonly progress = createStore<number | null>(() => null)
+  private download?: { file: Promise<string>; transfer: AbortController }
+
+  constructor(
+    private readonly account: Account,
+    private readonly noteId: string
+  ) {}
+
+  get durationMs(): number {
+    return this.account.notes.get(this.noteId)?.durationMs ?? 0
+  }
+
+  async spans(): Promise<AudioSpan[]> {
+    const own = await readAudioSpans(this.account, this.noteId)
+    if (own.length > 0) return own
+    const endMs = this.durationMs
+    return [{ path: await this.serverFile(), fileStartMs: 0, startMs: 0, endMs }]
+  }
+
+  /** The path of one M4A file with all the audio that the server holds. It is fetched once. */
+  serverFile(): Promise<string> {
+    if (!this.download) {
+      const transfer = new AbortController()
+      const file = this.fetch(transfer.signal).finally(() => {
+        this.download = undefined
+        this.progress.setState(null, true)
+      })
+      this.download = { file, transfer }
+    }
+    return this.download.file
+  }
+
+  cancelDownload(): void {
+    this.download?.transfer.abort()
+  }
+
+  private async fetch(signal: AbortSignal): Promise<string> {
+    const { api, notes, services } = this.account
+    const audioMs = notes.get(this.noteId)?.audioMs
+    if (!audioMs) throw new ApiError('no_audio')
+    const folder = `${this.account.noteFolder(this.noteId)}/download`
+    // The length is in the name, since a note that is still being recorded elsewhere grows.
+    const path = `${folder}/${audioMs}.m4a`
+    if (await services.files.size(path)) return path
+
+    const onProgress = (fraction: number): void => {
+      if (this.download) this.progress.setState(fraction, true)
+    }
+    onProgress(0)
+    const partial = `${folder}/partial`
+    await services.files.remove(folder)
+    await services.files.makeFolder(folder)
+    await api.download(`/notes/${this.noteId}/audio`, { path: partial, signal, onProgress })
+    await services.files.move(partial, path)
+    return path
+  }
+}

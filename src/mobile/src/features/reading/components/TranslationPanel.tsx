@@ -1,0 +1,157 @@
+import { ownNameOf } from '@hearleaf/contracts'
+import CloudOff from 'lucide-react-native/icons/cloud-off'
+import Hourglass from 'lucide-react-native/icons/hourglass'
+import Languages from 'lucide-react-native/icons/languages'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Badge } from '@/components/Badge'
+import { Banner } from '@/components/Banner'
+import { Button } from '@/components/Button'
+import { Chip } from '@/components/Chip'
+import { EmptyState } from '@/components/EmptyState'
+import { Inline, Stack } from '@/components/Layout'
+import { useOnline } from '@/core/context'
+import { usePreferences } from '@/features/auth/hooks/usePreferences'
+import { useNoteTranslation } from '@/features/notes/hooks/useNoteTranslation'
+import { useTranslationOffer } from '@/features/recording/hooks/useLiveTranslation'
+import { useFormat } from '@/i18n/useFormat'
+import { useReading } from '../hooks/useReading'
+import { useTranslating } from '../hooks/useTranslating'
+
+const TEXTS = ['notes', 'transcript'] as const
+
+/** The Translated tab of a note that has no translation yet. */
+export function TranslationOffer(): ReactNode {
+  const { t } = useTranslation()
+  const { note } = useReading()
+  const [{ nativeLang }] = usePreferences()
+  const { isBusy, translateInto, chooseLanguage } = useTranslating()
+  const lang = [note.targetLang, nativeLang].find((other) => other !== note.sourceLang)
+  const choose = { label: t('detail.translation.choose'), onPress: chooseLanguage }
+  const suggested = lang && {
+    label: t('detail.translation.into', { language: ownNameOf(lang) }),
+    onPress: () => translateInto(lang),
+  }
+
+  return (
+    <Stack fill justify="center">
+      <Stack gap="none">
+        <EmptyState
+          icon={Languages}
+          title={t('detail.translation.offer.title')}
+          message={t('detail.translation.offer.message')}
+          action={{ ...(suggested ?? choose), kind: 'primary', busy: isBusy }}
+        />
+        {suggested && <Button kind="plain" {...choose} style={styles.other} />}
+      </Stack>
+    </Stack>
+  )
+}
+
+export function TranslationPanel(): ReactNode {
+  const { t } = useTranslation()
+  const { note, source, choices, choose, speaker } = useReading()
+  const { chooseLanguage } = useTranslating()
+  const { showsOriginal } = choices
+  const language = ownNameOf(note.targetLang)
+
+  function show(translatedText: (typeof TEXTS)[number]): void {
+    void speaker.stop()
+    choose({ translatedText })
+  }
+
+  return (
+    <Stack gap="none">
+      <Inline wrap justify="space-between" style={styles.chips}>
+        <Chip
+          opens
+          icon={Languages}
+          label={language}
+          aria-label={t('common.labelled', { label: t('languages.to'), value: language })}
+          onPress={chooseLanguage}
+        />
+        {source.body && (
+          <Inline
+            wrap
+            role="radiogroup"
+            aria-label={t('detail.tabs.translated')}
+            style={styles.chips}
+          >
+            {TEXTS.map((text) => (
+              <Chip
+                key={text}
+                role="radio"
+                aria-checked={text === source.view.text}
+                kind={text === source.view.text ? 'soft' : 'outlined'}
+                label={t(`detail.translation.${text}`)}
+                onPress={() => show(text)}
+              />
+            ))}
+          </Inline>
+        )}
+        <Button
+          kind="plain"
+          label={t(`detail.translation.${showsOriginal ? 'hideOriginal' : 'showOriginal'}`)}
+          onPress={() => choose({ showsOriginal: !showsOriginal })}
+          style={styles.flush}
+        />
+        {note.translationQuality === 'basic' && (
+          <Badge tint="waiting" label={t('languages.remarks.basic')} />
+        )}
+      </Inline>
+      <TranslationStatus />
+    </Stack>
+  )
+}
+
+function TranslationStatus(): ReactNode {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const isOnline = useOnline()
+  const { note, document, passages } = useReading()
+  const { translateInto } = useTranslating()
+  const offer = useTranslationOffer(note)
+  const held = useNoteTranslation(note)?.status
+  const status = held ?? (offer === 'none' ? 'unsupported' : 'pending')
+  const missing = passages.filter(({ isUntranslated }) => isUntranslated).length
+  const meanwhile = t('detail.translation.meanwhile')
+
+  if (status === 'unsupported') {
+    const reason =
+      note.docType === 'medical' ? 'detail.translation.notMedical' : 'errors.pair_unsupported'
+    return <Banner icon={TriangleAlert} message={t(reason)} />
+  }
+  const isSettled = status === 'done' && !document?.hasUnsentEdits
+  if (isSettled || (held && missing === 0)) return null
+  if (!isOnline) {
+    return <Banner icon={CloudOff} title={t('common.waitingForConnection')} message={meanwhile} />
+  }
+  if (status === 'failed') {
+    const retry = { label: t('common.retry'), onPress: () => translateInto(note.targetLang) }
+    return (
+      <Banner
+        tint="danger"
+        icon={TriangleAlert}
+        message={t('errors.translation_failed')}
+        action={retry}
+      />
+    )
+  }
+  const percent = format.percent(held ? 1 - missing / passages.length : 0)
+  return (
+    <Banner
+      tint="neutral"
+      icon={Hourglass}
+      title={t('detail.translation.pending', { percent })}
+      message={meanwhile}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0, maxWidth: '100%' },
+  flush: { paddingHorizontal: 0 },
+  other: { alignSelf: 'center', marginTop: -20 },
+})

@@ -1,0 +1,73 @@
+import type { RecipeScale } from '@hearleaf/contracts'
+import { useMemo } from 'react'
+import { useDocument } from '@/features/documents/hooks/useDocument'
+import type { LocalDocument } from '@/features/documents/store/local-document'
+import { useNoteTranslation } from '@/features/notes/hooks/useNoteTranslation'
+import { type Transcript, useTranscript } from '@/features/notes/hooks/useTranscript'
+import type { LocalNote } from '@/features/notes/store/local-note'
+import { type Scaling, scalingOf } from '@/features/recipe/utils/scale-steps'
+import { isTranslated } from '@/features/recording/hooks/useLiveTranslation'
+import { type PagePassage, type PageSource, writePage } from '../utils/page'
+import { useWording } from './useWording'
+
+const NO_TEXT: Transcript = { segments: [], lines: [] }
+
+export const TABS = ['raw', 'formatted', 'translated'] as const
+
+/** What the reader has chosen to see of a note. */
+export type Choices = {
+  tab: (typeof TABS)[number]
+  translatedText: 'notes' | 'transcript'
+  showsOriginal: boolean
+  isEditing: boolean
+  scale: RecipeScale | null
+}
+
+export type Page = {
+  isLoading: boolean
+  document: LocalDocument | undefined
+  scaling: Scaling | null
+  source: PageSource
+  passages: readonly PagePassage[]
+}
+
+export function usePage(note: LocalNote, choices: Choices): Page {
+  const wording = useWording()
+  const transcript = useTranscript(note)
+  const document = useDocument(note)
+  const translatedTexts = useNoteTranslation(note)?.document
+  const { sourceLang: lang, title } = note
+  const { tab, translatedText, scale } = choices
+  const body = tab === 'raw' ? null : (document?.body ?? null)
+  const isEditing = choices.isEditing && tab === 'formatted' && body !== null
+  const isLoading = !transcript || (tab !== 'raw' && !document)
+  const targetLang = isTranslated(note) ? note.targetLang : null
+
+  const scaling = useMemo(
+    () => (body?.kind === 'recipe' ? scalingOf({ body, lang }, scale) : null),
+    [body, lang, scale]
+  )
+
+  const source = useMemo((): PageSource => {
+    const showsNotes = tab === 'formatted' || (body !== null && translatedText === 'notes')
+    return {
+      view: { text: showsNotes ? 'notes' : 'transcript', isTranslated: tab === 'translated' },
+      lang,
+      transcript: transcript ?? NO_TEXT,
+      body,
+      translation:
+        targetLang && translatedTexts ? { lang: targetLang, document: translatedTexts } : null,
+      scale: scaling?.scale ?? null,
+      isEditing,
+    }
+  }, [tab, translatedText, lang, transcript, body, targetLang, translatedTexts, scaling, isEditing])
+
+  const passages = useMemo(() => {
+    if (isLoading || (source.view.isTranslated && !targetLang)) return []
+    const repeatsTitle = ({ key, text }: PagePassage): boolean =>
+      key === 'title' && text === title && !source.isEditing
+    return writePage(source, wording).filter((passage) => !repeatsTitle(passage))
+  }, [isLoading, source, targetLang, title, wording])
+
+  return { isLoading, document, scaling, source, passages }
+}

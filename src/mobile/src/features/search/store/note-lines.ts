@@ -1,0 +1,70 @@
+import { type DocumentBody, type Lang, listsOf, translatedBody } from '@hearleaf/contracts'
+import { eq, sql as statement } from 'drizzle-orm'
+import type { Sql } from '@/db/database'
+import type { Account } from '@/features/account/account'
+import { readDocument } from '@/features/documents/store/held-document'
+import { toLocalDocument } from '@/features/documents/store/local-document'
+import type { LocalNote } from '@/features/notes/store/local-note'
+import { segments } from '@/features/notes/store/notes.table'
+import { readTranslation } from '@/features/notes/store/translation-part'
+import type { View } from '@/features/reading/utils/page'
+import { segmentKey } from '@/features/reading/utils/spoken-passages'
+
+/** The fields of a document's line that hold what a reader sees, in reading order. */
+const SHOWN_FIELDS = ['heading', 'term', 'qty', 'text', 'task', 'item', 'owner', 'due']
+
+/** A line that can be found, with all that it takes to open its note there. */
+export type NoteLine = { view: View; key: string; text: string; lang: Lang; atMs?: number }
+
+type SpokenRow = [index: number, startMs: number, text: string, translated: string | null]
+
+/** As one JSON value, which crosses from SQLite far quicker than a row for each segment. */
+async function readSpoken(sql: Sql, noteId: string): Promise<SpokenRow[]> {
+  const { index, startMs, text, translated } = segments
+  const row = statement`json_array(${index}, ${startMs}, ${text}, ${translated})`
+  const [all] = await sql
+    .select({ json: statement<string>`json_group_array(${row} order by ${index})` })
+    .from(segments)
+    .where(eq(segments.noteId, noteId))
+  return JSON.parse(all?.json ?? '[]')
+}
+
+function documentLines(body: DocumentBody, spoken: SpokenRow[]): Omit<NoteLine, 'view' | 'lang'>[] {
+  const starts = new Map<unknown, number>(spoken.map(([index, startMs]) => [index, startMs]))
+  return [...listsOf(body).values()].flat().map((entry) => ({
+    key: entry.id,
+    text: SHOWN_FIELDS.flatMap((field) => entry[field] ?? []).join(' · '),
+    atMs: starts.get(Array.isArray(entry.sources) ? entry.sources[0] : entry.startIndex),
+  }))
+}
+
+/** All the text that the phone holds of a note: its transcript, its notes and their translations. */
+export async function readNoteLines(account: Account, note: LocalNote): Promise<NoteLine[]> {
+  const [spoken, held, translation] = await account.database.read((sql) =>
+    Promise.all([
+      readSpoken(sql, note.id),
+      readDocument(sql, note.id),
+      readTranslation(sql, note.id),
+    ])
+  )
+  const { body } = toLocalDocument(note, held, account.outbox.store.getState()[note.id])
+
+  const linesIn = (lang: Lang, isTranslated: boolean, notes: DocumentBody | null): NoteLine[] => [
+    ...spoken.map(([index, atMs, text, translated]) => ({
+      view: { text: 'transcript', isTranslated } as const,
+      key: segmentKey(index),
+      text: isTranslated ? (translated ?? '') : text,
+      lang,
+      atMs,
+    })),
+    ...(notes ? documentLines(notes, spoken) : []).map((line) => ({
+      ...line,
+      view: { text: 'notes', isTranslated } as const,
+      lang,
+    })),
+  ]
+  const originals = linesIn(note.sourceLang, false, body)
+  if (!translation) return originals
+  const translated = body && translatedBody(body, translation.document)
+  return [...originals, ...linesIn(translation.lang, true, translated)]
+}
