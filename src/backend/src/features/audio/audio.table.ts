@@ -10,7 +10,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core'
 import type { AudioFormat } from '../../media/encoded-audio'
-import { notes } from '../notes/notes.table'
+import { noteReference } from '../notes/notes.table'
 
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' })
 
@@ -18,9 +18,7 @@ const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' })
 export const chunks = pgTable(
   'chunks',
   {
-    noteId: uuid()
-      .notNull()
-      .references(() => notes.id, { onDelete: 'cascade' }),
+    noteId: noteReference(),
     n: integer().notNull(),
     /** Of the bytes that were uploaded. */
     sha256: text().notNull(),
@@ -43,9 +41,7 @@ export type Chunk = typeof chunks.$inferSelect
 export const livePieces = pgTable(
   'live_pieces',
   {
-    noteId: uuid()
-      .notNull()
-      .references(() => notes.id, { onDelete: 'cascade' }),
+    noteId: noteReference(),
     start: integer().notNull(),
     samples: integer().notNull(),
     format: jsonb().$type<AudioFormat>().notNull(),
@@ -56,9 +52,7 @@ export const livePieces = pgTable(
 
 /** The file that players get. It is made from the chunks, and again when they have grown. */
 export const playbackFiles = pgTable('playback_files', {
-  noteId: uuid()
-    .primaryKey()
-    .references(() => notes.id, { onDelete: 'cascade' }),
+  noteId: noteReference().primaryKey(),
   id: uuid().notNull(),
   samples: integer().notNull(),
   size: integer().notNull(),

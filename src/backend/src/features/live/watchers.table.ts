@@ -1,5 +1,5 @@
 import { index, pgTable, timestamp, uuid } from 'drizzle-orm/pg-core'
-import { notes } from '../notes/notes.table'
+import { noteReference } from '../notes/notes.table'
 import { shares } from '../sharing/shares.table'
 
 /** One row for each socket that follows a note. Its server keeps `seenAt` fresh while it lives. */
@@ -7,9 +7,7 @@ export const watchers = pgTable(
   'watchers',
   {
     id: uuid().primaryKey().defaultRandom(),
-    noteId: uuid()
-      .notNull()
-      .references(() => notes.id, { onDelete: 'cascade' }),
+    noteId: noteReference(),
     /** Null for one of the owner's phones. */
     shareId: uuid().references(() => shares.id, { onDelete: 'cascade' }),
     seenAt: timestamp({ withTimezone: true }).notNull().defaultNow(),

@@ -6,7 +6,7 @@ import type {
   NoteState,
   TranslationQuality,
 } from '@hearleaf/contracts'
-import { sql } from 'drizzle-orm'
+import { type NotNull, sql } from 'drizzle-orm'
 import {
   bigint,
   boolean,
@@ -15,6 +15,7 @@ import {
   jsonb,
   pgSequence,
   pgTable,
+  type PgUUIDBuilderInitial,
   primaryKey,
   text,
   timestamp,
@@ -79,6 +80,12 @@ export const notes = pgTable(
   },
   (table) => [index().on(table.userId, table.change)]
 )
+
+/** The column of a row that belongs to a note, and goes with it. */
+export const noteReference = (): NotNull<PgUUIDBuilderInitial<''>> =>
+  uuid()
+    .notNull()
+    .references(() => notes.id, { onDelete: 'cascade' })
 
 /** Tells other phones of a Delete, and keeps a late upload from bringing the note back. */
 export const deletedNotes = pgTable(

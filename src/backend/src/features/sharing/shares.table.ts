@@ -1,13 +1,10 @@
 import { pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core'
-import { notes } from '../notes/notes.table'
+import { noteReference } from '../notes/notes.table'
 
 /** A note has at most one share. "Stop sharing" deletes it. */
 export const shares = pgTable('shares', {
   id: uuid().primaryKey().defaultRandom(),
-  noteId: uuid()
-    .notNull()
-    .unique('shares_note_id_unique')
-    .references(() => notes.id, { onDelete: 'cascade' }),
+  noteId: noteReference().unique('shares_note_id_unique'),
   token: text().notNull().unique(),
   code: text().notNull().unique(),
   /** Known only to pages that were let in, which tells them from new visitors after Stop. */

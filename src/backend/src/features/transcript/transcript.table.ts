@@ -1,22 +1,11 @@
 import type { Gap, Segment } from '@hearleaf/contracts'
-import {
-  boolean,
-  index,
-  integer,
-  jsonb,
-  pgTable,
-  primaryKey,
-  text,
-  uuid,
-} from 'drizzle-orm/pg-core'
-import { notes } from '../notes/notes.table'
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core'
+import { noteReference } from '../notes/notes.table'
 
 export const segments = pgTable(
   'segments',
   {
-    noteId: uuid()
-      .notNull()
-      .references(() => notes.id, { onDelete: 'cascade' }),
+    noteId: noteReference(),
     index: integer().notNull(),
     kind: text().$type<Segment['kind']>().notNull(),
     startMs: integer().notNull(),
@@ -38,9 +27,7 @@ export const segments = pgTable(
 export const gaps = pgTable(
   'gaps',
   {
-    noteId: uuid()
-      .notNull()
-      .references(() => notes.id, { onDelete: 'cascade' }),
+    noteId: noteReference(),
     atMs: integer().notNull(),
     cause: text().$type<Gap['cause']>().notNull(),
     lengthMs: integer().notNull(),
