@@ -5,12 +5,11 @@ import { LEVELS_SHOWN } from '../store/recording'
 
 const HEIGHT = 32
 const BAR = 3
-const QUIETEST_DECIBELS = -55
-const LOUDEST_DECIBELS = -10
+const QUIETEST_DECIBELS = -50
 
 function heightOf(decibels = QUIETEST_DECIBELS): number {
-  const loudness = (decibels - QUIETEST_DECIBELS) / (LOUDEST_DECIBELS - QUIETEST_DECIBELS)
-  return Math.max(BAR, Math.min(loudness, 1) * HEIGHT)
+  const loudness = 1 - Math.min(decibels, 0) / QUIETEST_DECIBELS
+  return Math.max(BAR, loudness * HEIGHT)
 }
 
 type Props = { levels: readonly number[]; isLive: boolean }

@@ -14,7 +14,7 @@ import { SPACE } from '@/theme/metrics'
 import { useIsCramped } from '../hooks/useIsCramped'
 import { useLiveTranslation } from '../hooks/useLiveTranslation'
 import { RecordingBanners } from './RecordingBanners'
-import { SetupControls } from './SetupControls'
+import { NoteSetupControls } from './SetupControls'
 
 /** The body of Transcribe while a note is being recorded. */
 export function LiveNote({ note }: { note: LocalNote }): ReactNode {
@@ -22,7 +22,7 @@ export function LiveNote({ note }: { note: LocalNote }): ReactNode {
   return (
     <>
       <Scroll style={styles.controls} contentContainerStyle={styles.controlsContent}>
-        {!isCramped && <SetupControls />}
+        {!isCramped && <NoteSetupControls note={note} />}
         <RecordingBanners note={note} />
       </Scroll>
       <LiveText note={note} />

@@ -13,7 +13,7 @@ import { Scroll } from '@/components/Scroll'
 import { MedicalBanner } from '@/features/notes/components/MedicalBanner'
 import { useServices } from '@/services/context'
 import { SPACE } from '@/theme/metrics'
-import { useNextSetup } from '../hooks/useSetup'
+import { useNextSetupForm } from '../hooks/useSetup'
 import type { StartRefusal } from '../store/recorder'
 import { MinutesBanner } from './RecordingBanners'
 import { SetupControls } from './SetupControls'
@@ -28,12 +28,12 @@ const ICONS: Record<StartRefusal, LucideIcon> = {
 /** The body of Transcribe before recording starts. */
 export function NextRecording({ refusal }: { refusal: StartRefusal | null }): ReactNode {
   const { t } = useTranslation()
-  const { docType } = useNextSetup()
+  const form = useNextSetupForm()
   return (
     <Scroll contentContainerStyle={styles.content}>
-      <SetupControls />
+      <SetupControls form={form} />
       <MinutesBanner />
-      {docType === 'medical' && <MedicalBanner />}
+      {form.setup.docType === 'medical' && <MedicalBanner />}
       {refusal ? (
         <Refusal refusal={refusal} />
       ) : (

@@ -7,11 +7,10 @@ import MicOff from 'lucide-react-native/icons/mic-off'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/Banner'
-import { useToast } from '@/components/overlays/useToast'
-import { useAccount } from '@/features/account/hooks/useAccount'
 import { GAP_ICONS } from '@/features/notes/components/GapMarker'
 import { MedicalBanner } from '@/features/notes/components/MedicalBanner'
 import { NoteStatusBanner } from '@/features/notes/components/NoteStatusBanner'
+import { useTranslateInto } from '@/features/notes/hooks/useTranslateInto'
 import type { LocalNote } from '@/features/notes/store/local-note'
 import { useEntitlement } from '@/features/plans/api/entitlement'
 import { useLiveTranslation } from '../hooks/useLiveTranslation'
@@ -73,15 +72,13 @@ function CaptureBanner(): ReactNode {
 
 function TranslationBanner({ note }: { note: LocalNote }): ReactNode {
   const { t } = useTranslation()
-  const toast = useToast()
-  const { editor } = useAccount()
+  const { translateInto } = useTranslateInto(note.id)
   if (useLiveTranslation(note) !== 'failed') return null
-  const retry = (): void => void editor.translate(note.id, note.targetLang).catch(toast.error)
   return (
     <Banner
       icon={Languages}
       message={t('errors.translation_failed')}
-      action={{ label: t('common.retry'), onPress: retry }}
+      action={{ label: t('common.retry'), onPress: () => translateInto(note.targetLang) }}
     />
   )
 }

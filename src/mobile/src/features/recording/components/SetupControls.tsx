@@ -6,14 +6,19 @@ import { Switch } from '@/components/Switch'
 import { useOnline } from '@/core/context'
 import { LanguagePairChip } from '@/features/languages/components/LanguagePairChip'
 import { LanguageSheet } from '@/features/languages/components/LanguageSheet'
+import type { LocalNote } from '@/features/notes/store/local-note'
 import { DOC_TYPE_ICONS } from '@/features/notes/utils/doc-types'
 import { isTranslated, useTranslationOffer } from '../hooks/useLiveTranslation'
-import { useSetup, useSetupChanges } from '../hooks/useSetup'
+import { type SetupForm, useNoteSetupForm } from '../hooks/useSetup'
 
-export function SetupControls(): ReactNode {
+export function NoteSetupControls({ note }: { note: LocalNote }): ReactNode {
+  return <SetupControls form={useNoteSetupForm(note)} />
+}
+
+export function SetupControls({ form }: { form: SetupForm }): ReactNode {
   const { t } = useTranslation()
-  const { docType, sourceLang, targetLang } = useSetup()
-  const { changeType, changeLanguages } = useSetupChanges()
+  const { docType, sourceLang, targetLang } = form.setup
+  const { changeType, changeLanguages } = form
   const type = t(`notes.type.${docType}`)
   return (
     <Stack gap="none">
@@ -32,15 +37,13 @@ export function SetupControls(): ReactNode {
           onChange={changeLanguages}
         />
       </Inline>
-      <TranslationSwitch />
+      <TranslationSwitch {...form} />
     </Stack>
   )
 }
 
-function TranslationSwitch(): ReactNode {
+function TranslationSwitch({ setup, changeLanguages }: SetupForm): ReactNode {
   const { t } = useTranslation()
-  const setup = useSetup()
-  const { changeLanguages } = useSetupChanges()
   const offer = useTranslationOffer(setup)
   const isOnline = useOnline()
   const [isChoosing, setChoosing] = useState(false)

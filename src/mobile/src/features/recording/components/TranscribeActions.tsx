@@ -10,7 +10,7 @@ import { useNoteActions } from '@/features/notes/hooks/useNoteActions'
 import type { LocalNote } from '@/features/notes/store/local-note'
 import { LaptopButton } from '@/features/sharing/components/LaptopButton'
 import { useIsCramped } from '../hooks/useIsCramped'
-import { SetupControls } from './SetupControls'
+import { NoteSetupControls } from './SetupControls'
 
 /** The header's buttons. Clear and Delete wait for a note to act on. */
 export function TranscribeActions({ note }: { note: LocalNote | undefined }): ReactNode {
@@ -25,7 +25,7 @@ export function TranscribeActions({ note }: { note: LocalNote | undefined }): Re
 
   return (
     <>
-      {note && isCramped && <SetupButton />}
+      {note && isCramped && <SetupButton note={note} />}
       <LaptopButton noteId={note?.id} />
       <IconButton
         icon={Eraser}
@@ -43,7 +43,7 @@ export function TranscribeActions({ note }: { note: LocalNote | undefined }): Re
   )
 }
 
-function SetupButton(): ReactNode {
+function SetupButton({ note }: { note: LocalNote }): ReactNode {
   const { t } = useTranslation()
   const [isOpen, setOpen] = useState(false)
   // A sheet would cover the Consent screen that one of its choices opens.
@@ -54,7 +54,7 @@ function SetupButton(): ReactNode {
       <IconButton icon={SlidersHorizontal} label={title} onPress={() => setOpen(true)} />
       {isOpen && isFocused && (
         <Sheet title={title} onClose={() => setOpen(false)}>
-          <SetupControls />
+          <NoteSetupControls note={note} />
         </Sheet>
       )}
     </>

@@ -4,12 +4,16 @@ import { useToast } from '@/components/overlays/useToast'
 import { useAccount } from '@/features/account/hooks/useAccount'
 import { usePreferences } from '@/features/auth/hooks/usePreferences'
 import { useDocTypeMenu, useNoteActions } from '@/features/notes/hooks/useNoteActions'
-import type { NoteSetup } from '@/features/notes/store/local-note'
-import { useRecordedNote } from './useRecording'
+import { useTranslateInto } from '@/features/notes/hooks/useTranslateInto'
+import type { LocalNote, NoteSetup } from '@/features/notes/store/local-note'
 
-export type LanguageChanges = Partial<Pick<NoteSetup, 'sourceLang' | 'targetLang' | 'translate'>>
-
-type SetupChanges = { changeType(): Promise<void>; changeLanguages(changes: LanguageChanges): void }
+export type SetupForm = {
+  setup: NoteSetup
+  changeType(): Promise<unknown>
+  changeLanguages(
+    changes: Partial<Pick<NoteSetup, 'sourceLang' | 'targetLang' | 'translate'>>
+  ): void
+}
 
 /** What the next recording or import starts with: the last note's choices, unless others were made. */
 export function useNextSetup(): NoteSetup {
@@ -26,33 +30,35 @@ export function useNextSetup(): NoteSetup {
   }
 }
 
-/** The choices of the recording in progress, or else of the next one. */
-export function useSetup(): NoteSetup {
-  const next = useNextSetup()
-  return useRecordedNote() ?? next
-}
-
-export function useSetupChanges(): SetupChanges {
+export function useNextSetupForm(): SetupForm {
   const navigation = useNavigation()
-  const toast = useToast()
-  const actions = useNoteActions()
   const chooseType = useDocTypeMenu()
-  const { editor, recorder } = useAccount()
-  const note = useRecordedNote()
-  const next = useNextSetup()
-
-  if (note) {
-    return {
-      changeType: async () => void (await actions.changeType(note)),
-      changeLanguages: (changes) => void editor.change(note.id, changes).catch(toast.error),
-    }
-  }
+  const { choices } = useAccount().recorder
+  const setup = useNextSetup()
   return {
+    setup,
     async changeType() {
-      const docType = await chooseType(next.docType)
-      if (docType) recorder.choices.setState({ docType, consent: null })
+      const docType = await chooseType(setup.docType)
+      if (docType) choices.setState({ docType, consent: null })
       if (docType === 'medical') navigation.navigate('Consent')
     },
-    changeLanguages: (changes) => recorder.choices.setState(changes),
+    changeLanguages: (changes) => choices.setState(changes),
+  }
+}
+
+export function useNoteSetupForm(note: LocalNote): SetupForm {
+  const toast = useToast()
+  const actions = useNoteActions()
+  const { editor } = useAccount()
+  const { translateInto } = useTranslateInto(note.id)
+  return {
+    setup: note,
+    changeType: () => actions.changeType(note),
+    changeLanguages({ targetLang = note.targetLang, ...others }) {
+      // A second language has a cost, which the user sees first.
+      const isSecond = targetLang !== note.targetLang && note.translationQuality !== null
+      editor.change(note.id, isSecond ? others : { ...others, targetLang }).catch(toast.error)
+      if (isSecond) translateInto(targetLang)
+    },
   }
 }
