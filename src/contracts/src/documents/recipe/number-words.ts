@@ -3,7 +3,7 @@ import type { Kitchen } from './kitchen'
 const LONGEST_IN_WORDS = 7
 const tables = new WeakMap<Kitchen, Map<string, number>>()
 
-const keyOf = (words: string): string => words.toLowerCase().replace(/[ -]/g, '')
+const keyOf = (words: string): string => words.toLowerCase().replace(/-/g, ' ')
 
 /**
  * The library spells numbers, and this table reads them back. It starts at two, since "one" is
@@ -30,7 +30,7 @@ export function writeWholeNumbers(text: string, kitchen: Kitchen): string {
     let key = ''
     let longest: { last: number; value: number } | undefined
     for (let last = first; last < first + 2 * LONGEST_IN_WORDS; last += 2) {
-      key += pieces[last]?.toLowerCase()
+      key += keyOf(`${last > first ? ' ' : ''}${pieces[last]}`)
       const value = table.get(key)
       if (value) longest = { last, value }
       if (pieces[last + 1] !== ' ' && pieces[last + 1] !== '-') break

@@ -32,6 +32,7 @@ test.each([
   ['1 cup (240 ml)', 2, '2 cups (480 ml)'],
   ['125 g', 0.5, '62.5 g'],
   ['a handful', 2, '2 handfuls'],
+  ['pinch', 2, '2 pinches'],
   ['a big pinch', 3, '3 big pinches'],
   ['a cup and a half', 2, '3 cups'],
   ['1 1/2 tsp', 2, '3 tsp'],

@@ -45,6 +45,7 @@ function scaleQty(qty: string, factor: Fraction, kitchen: Kitchen): string {
   const counted = qty
     .replace(kitchen.pattern('^<articles>$'), '1')
     .replace(kitchen.pattern('^<pairs>$'), '2')
+    .replace(kitchen.pattern('^<measure>$'), '1 $&')
   const scaled = scaleText(counted, factor, kitchen, (figure) => !isFixed(figure, kitchen))
   const isOnlyASize = scaled === qty && /[1-9]/.test(qty)
   return isOnlyASize ? agreePacks(`${writeFraction(factor)} × ${qty}`, kitchen) : scaled

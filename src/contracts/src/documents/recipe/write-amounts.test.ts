@@ -55,6 +55,7 @@ const CASES = {
   de: [
     ['1,5 kg und 1.000 g', '1,5 kg und 1000 g'],
     ['zweihundertfünfzig Gramm', '250 g'],
+    ['zwei hundert fünfzig Gramm', '250 g'],
     ['anderthalb Tassen', '1½ Tassen'],
     ['einen halben TL und einen EL', '½ TL und 1 EL'],
     ['eine Dreiviertelstunde', '¾ Stunde'],
@@ -74,6 +75,7 @@ test.each([
   'a handful of almonds',
   'cut it in half and add half the sugar',
   'add a third egg',
+  "it's even better",
   'this one goes in a bowl, one at a time',
   'turn it down from 200 to 180',
 ])('"%s" stays as it was said', (said) => {

@@ -198,6 +198,11 @@ describe('steps', () => {
     expect(ingredients).toEqual(['eggs', 'milk', 'butter'])
   })
 
+  test('an answer about time becomes the step that was asked about', () => {
+    const { steps } = cook('Mix the flour and the eggs.\nHow long do I bake it?\nForty minutes.')
+    expect(steps).toEqual(['Mix the flour and the eggs.', 'Bake 40 minutes.'])
+  })
+
   test('a negation is never lost', () => {
     const { steps } = cook("Add the rice to the water. Don't stir it.")
     expect(steps).toEqual(["Add the rice to the water. Don't stir it."])

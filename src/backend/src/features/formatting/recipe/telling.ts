@@ -41,8 +41,13 @@ export function listenTo(transcript: Transcript, language: RecipeLanguage): Tell
 /** A remark that names foods and says nothing about them: "Some salt, a little pepper." */
 export function isListOfFoods({ terms, mentions, action }: Heard): boolean {
   const [first] = mentions
-  if (action || first?.stance !== 'plain' || has(terms, 'copula', 'teller', 'stop')) return false
-  const opening = skip(terms, 0, ...JOINERS, 'about', 'determiner', 'manner')
+  if (action || first?.stance !== 'plain') return false
+  // With amounts, "then it's two eggs and the sugar" is a list too.
+  const lead = mentions.some(({ amount }) => is(amount?.terms[0], 'number'))
+    ? skip(terms, 0, ...JOINERS, 'copula')
+    : 0
+  if (has(terms.slice(lead), 'copula', 'teller', 'stop')) return false
+  const opening = skip(terms, lead, ...JOINERS, 'about', 'determiner', 'manner')
   const start = terms.findIndex((term) => term === first.phrase[0])
   return start <= skip(terms, opening, 'part', 'of')
 }

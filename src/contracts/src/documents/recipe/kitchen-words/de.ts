@@ -4,7 +4,12 @@ import type { KitchenWords } from './types'
 export const de: KitchenWords = {
   spell(value) {
     const word = toCardinal(value)
-    return [word, word.replace(/^ein(?=hundert|tausend)/, ''), word.replace('ß', 'ss')]
+    const forms = [word, word.replace(/^ein(?=hundert|tausend)/, ''), word.replace('ß', 'ss')]
+    return forms.flatMap((form) => [
+      form,
+      form.replace(/(hundert|tausend)\B/g, '$1 '),
+      form.replace(/hundert|tausend/g, ' $& ').trim(),
+    ])
   },
   isPlural: (value) => value > 1,
   units: {

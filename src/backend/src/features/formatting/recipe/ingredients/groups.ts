@@ -6,7 +6,7 @@ import { is, skip, skipBack, textOf } from '../speech/term'
 export function announcedPart({ terms, isQuestion }: Clause): string | undefined {
   if (isQuestion) return undefined
   return terms.find((term, index) => {
-    if (!is(term, 'component')) return false
+    if (!is(term, 'component') || is(terms[index + 1], 'goesIn', 'passive')) return false
     const lead = skipBack(terms, index, 'determiner') - 1
     const opening = skip(terms, 0, ...JOINERS, 'subject', 'helper', 'preposition', 'manner')
     return is(terms[lead], 'groupLead') && lead < index - 1 && lead <= opening

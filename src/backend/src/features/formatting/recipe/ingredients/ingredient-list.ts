@@ -50,6 +50,8 @@ function isSecondUse(use: Use, { measured: first, group }: Listed): boolean {
   if (first.amount.unit?.unit !== use.amount.unit?.unit) return true
   const [had, now] = [valueOf(first.amount) ?? 0, valueOf(use.amount) ?? 0]
   if (had === now) return first.role === 'added' && use.role === 'added'
+  if (use.role === 'named' && !['exact', 'metric'].includes(use.amount.unit?.kind ?? ''))
+    return false
   return !(now < had && wasTotal && use.role !== 'named')
 }
 

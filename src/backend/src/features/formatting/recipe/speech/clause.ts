@@ -56,7 +56,8 @@ export function commaAfter(terms: readonly Term[]): Term[] {
 /** Whether the last word leads to something that was cut off. */
 function endsLoosely(words: readonly Term[]): boolean {
   const [before, last] = [words.at(-2), words.at(-1)]
-  if (is(last, 'verb', 'particle', 'shape') || (is(last, 'before') && before?.unit)) return false
+  if (is(last, 'verb', 'particle', 'shape') || (is(last, 'before', 'again') && before?.unit))
+    return false
   if (is(last, 'pronoun')) return is(before, 'food', 'tool', 'shape')
   return is(last, ...JOINERS, ...LEADING_ON) || last?.text === '?'
 }

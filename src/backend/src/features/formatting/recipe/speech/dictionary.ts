@@ -126,12 +126,17 @@ export class Dictionary {
 
   private addKitchen(lang: Lang): void {
     const { nouns, words } = kitchenOf(lang)
+    const countables = new Set<string>()
     for (const noun of nouns) {
       for (const form of [noun.singular, noun.plural]) {
-        if (noun.kind === 'food') this.entries.get(keyOf(form))?.roles.add('countable')
+        if (noun.kind === 'food') countables.add(keyOf(form))
         else if (isMeasure(noun)) this.add(form, 'measure').unit = noun
         else this.add(form).unit = noun
       }
+    }
+    for (const [key, { roles }] of this.entries) {
+      const isCounted = countables.has(key) || countables.has(key.replace(/.* /, ''))
+      if (isCounted && roles.has('food')) roles.add('countable')
     }
     this.addList(words.articles, 'article')
     this.addList(words.ones, 'one')

@@ -58,6 +58,7 @@ function instructsInRunOn({ verb, before, next, previous }: VerbPlace): boolean 
     !is(next, 'pronoun', 'determiner')
   if (isGoverned || isInPhrase || isPartOfFood || isLetBe || is(verb, 'infinitive')) return false
 
+  if (is(verb, 'makes') && is(next, 'shape')) return true
   if (is(next, ...OBJECT, 'infinitive')) return !is(verb, 'food') || is(next, 'pronoun')
   if (is(verb, ...OTHER_MEANINGS))
     return is(next, 'particle') && is(before, 'food', 'tool') && !is(verb, 'food')

@@ -1,5 +1,5 @@
 import { BEFORE_AMOUNT } from '../ingredients/later-remarks'
-import { type Action, commaAfter, tidy } from '../speech/clause'
+import { type Action, asCommand, commaAfter, JOINERS, tidy } from '../speech/clause'
 import { heatsIn, timesIn } from '../speech/quantities'
 import { has, is, skip, type Term } from '../speech/term'
 import { type Heard, isListOfFoods, type Telling } from '../telling'
@@ -11,14 +11,20 @@ import { asInstruction } from './statements'
 
 /** How many clauses later a remark can still belong to an instruction. */
 const REACH = 5
+const LONGEST_INSTRUCTION = 60
+
+/** "Ten minutes passed" says more than a time, and so adds none. */
+const saysMore = (term?: Term): boolean =>
+  term?.roles.size === 0 || (is(term, 'past') && !is(term, 'command'))
 
 /** What a remark adds to the instruction before it: "That'll take about ten minutes". */
-function timingIn({ terms }: Heard, last: Instruction): Term[] {
+function timingIn({ terms }: Heard, instructed: Term[]): Term[] {
   const timing = tidy(terms.slice(terms.findIndex((term) => is(term, 'takes')) + 1))
   const opening = skip(timing, 0, 'about', 'preposition', 'manner')
   const supplies = (find: typeof timesIn): boolean =>
-    find(timing).some(({ start }) => start <= opening) && find(last.words).length === 0
-  const endsIt = is(timing[0], 'until') && !is(timing[0], 'stop') && !has(last.words, 'until')
+    find(timing).some(({ start, end }) => start <= opening && !saysMore(timing[end])) &&
+    find(instructed).length === 0
+  const endsIt = is(timing[0], 'until') && !is(timing[0], 'stop') && !has(instructed, 'until')
   return supplies(timesIn) || supplies(heatsIn) || endsIt ? timing : []
 }
 
@@ -65,7 +71,7 @@ class InstructionFinder {
     if (clause.isQuestion || clause.isOption || clause.isChatter) return false
     if (clause.action) return this.takeAction(clause, clause.action)
     if (cues.total.test(clause.text) || cues.prep.test(clause.text)) return false
-    if (this.takeDetail(clause)) return true
+    if (this.takeAnswer(clause) || this.takeDetail(clause)) return true
     if (cues.tip.test(clause.text)) return false
     return this.takeStatement(clause) || this.takeFoods(clause, place)
   }
@@ -74,15 +80,27 @@ class InstructionFinder {
     if (!isCookingAction(clause, action)) return false
     const words = withAntecedent(action, this.between, this.telling.lang)
     const standsAlone = isConcrete(clause) || has(words, 'food', 'tool')
-    const isUnderWay = is(action.verb, 'general') ? this.recent : this.instructions.length > 0
-    if (!standsAlone && !isUnderWay && !this.between.slice(-REACH).some(namesAmount)) return false
-    return this.add(clause, words, action.verb)
+    const hasBegun = this.instructions.length > 0 || this.between.slice(-REACH).some(namesAmount)
+    const isUnderWay = is(action.verb, 'general') ? this.recent !== undefined : hasBegun
+    return (standsAlone || isUnderWay) && this.add(clause, words, action.verb)
+  }
+
+  /** "How long do I bake it?" "Forty minutes." */
+  private takeAnswer(clause: Heard): boolean {
+    const question = this.between.at(-1)
+    const asked = question?.terms.find(
+      (term) => is(term, 'heats', 'bakes', 'rests') && !is(term, 'tool')
+    )
+    if (!question?.isQuestion || !asked) return false
+    const wasSaid = this.recent?.words.some((term) => is(term, 'heats', 'bakes', 'rests', 'oven'))
+    const timing = timingIn(clause, [])
+    return !wasSaid && timing.length > 0 && this.addWithVerb(clause, asCommand(asked), timing)
   }
 
   /** A time, a heat or an amount that completes the last instruction. */
   private takeDetail(clause: Heard): boolean {
     if (!this.recent) return false
-    const timing = timingIn(clause, this.recent)
+    const timing = timingIn(clause, this.recent.words)
     if (timing.length > 0) return this.extend(clause, timing)
     if (this.between.length > 0 || !measures(clause, this.recent)) return false
     return this.extend(clause, tidy(clause.terms.slice(skip(clause.terms, 0, ...BEFORE_AMOUNT))))
@@ -104,16 +122,14 @@ class InstructionFinder {
     if (!isUnderWay || [...this.between.slice(-2 * REACH), clause].some(setsFoodsOut)) return false
     if (!isNext && !this.namesStrayFood(clause, place)) return false
 
-    const foods = tidy(terms)
     if (!isListOfFoods(clause)) {
       const isMeasured = mentions.some(({ amount }) => is(amount?.terms[0], 'number'))
-      return isMeasured && !has(terms, 'copula', 'teller') && this.add(clause, foods)
+      return isMeasured && !has(terms, 'copula', 'teller') && this.add(clause, tidy(terms))
     }
+    const foods = tidy(terms.slice(skip(terms, 0, ...JOINERS, 'copula')))
     const wasAdding = is(this.recent?.verb, 'adds') && is(this.recent?.words.at(-1), 'food')
     if (wasAdding && !isNext) return this.extend(clause, foods)
-    const { add, verbPlace } = this.telling.language
-    const verb = addingVerb(add, terms[0] as Term)
-    return this.add(clause, verbPlace === 'first' ? [verb, ...foods] : [...foods, verb], verb)
+    return this.addWithVerb(clause, addingVerb(this.telling.language.add, terms[0] as Term), foods)
   }
 
   /** Whether a clause names a food that no instruction has just used, and that none will. */
@@ -129,9 +145,14 @@ class InstructionFinder {
     return true
   }
 
+  private addWithVerb(clause: Heard, verb: Term, rest: Term[]): boolean {
+    const isFirst = this.telling.language.verbPlace === 'first'
+    return this.add(clause, isFirst ? [verb, ...rest] : [...rest, verb], verb)
+  }
+
   private extend(clause: Heard, more: Term[]): boolean {
     const last = this.recent
-    if (!last || last.clauses.length >= REACH) return false
+    if (!last || last.words.length + more.length > LONGEST_INSTRUCTION) return false
     const needsComma = !is(more[0], 'and', 'preposition')
     last.words = [...(needsComma ? commaAfter(last.words) : last.words), ...polish(more, clause)]
     last.clauses.push(clause)

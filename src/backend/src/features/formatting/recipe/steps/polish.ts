@@ -1,5 +1,5 @@
 import { commaAfter, tidy } from '../speech/clause'
-import { is, type Role, type Term } from '../speech/term'
+import { is, type Role, skipBack, type Term } from '../speech/term'
 import type { Heard } from '../telling'
 import { KITCHEN_THINGS } from './instruction'
 
@@ -39,5 +39,6 @@ function withoutFirst(words: Term[]): Term[] {
 
 /** The cook's words for one instruction, made fit to print. */
 export function polish(words: Term[], clause: Heard): Term[] {
-  return withoutFirst(withoutChatter(withListCommas(words, clause)))
+  const polished = withoutFirst(withoutChatter(withListCommas(words, clause)))
+  return polished.slice(0, skipBack(polished, polished.length, 'comma'))
 }

@@ -1,5 +1,6 @@
-import { has, is, textOf } from '../speech/term'
 import { settingsIn } from '../speech/quantities'
+import { has, is, textOf } from '../speech/term'
+import { heatsOven } from './afterthoughts'
 import { foodsOf, type Instruction } from './instruction'
 
 /** How many instructions back a repeat is looked for: in other words, and word for word. */
@@ -34,26 +35,26 @@ function saysNoMoreThan(instruction: Instruction, other: Instruction): boolean {
   return usesVerbOf(other, instruction) && addsNoFact(instruction, [other]) && !addsDetail
 }
 
-/** "Okay, I've added the milk" and "it's been ten minutes" tell of a step that was already given. */
+/** "It's been ten minutes" and "the oven is at 170" say how far things are. */
+function describes(instruction: Instruction, recent: readonly Instruction[]): boolean {
+  const [{ terms, utterance }] = instruction.clauses
+  if (!has(terms, 'copula') || has(terms, 'goesIn')) return false
+  if (instruction.verb && !is(utterance[0], 'yes')) return false
+  const isOvenOn = recent.some(heatsOven) && heatsOven(instruction) && has(terms, 'passive')
+  return isOvenOn || (factsOf(instruction).length > 0 && addsNoFact(instruction, recent))
+}
+
+/** "Okay, I've added the milk" tells of a step that was already given. */
 function isReportOf(instruction: Instruction, recent: readonly Instruction[]): boolean {
-  const [{ action, utterance, terms }] = instruction.clauses
-  if (!action)
-    return (
-      has(terms, 'copula') &&
-      !has(terms, 'goesIn') &&
-      (!instruction.verb || is(utterance[0], 'yes')) &&
-      addsNoFact(instruction, recent) &&
-      factsOf(instruction).length > 0
-    )
-  const isOwnDoing = has(action.lead, 'subject') && !is(action.verb, 'command', 'infinitive')
-  if (!isOwnDoing) return false
+  const [{ action, utterance }] = instruction.clauses
+  if (!action) return describes(instruction, recent)
+  if (!has(action.lead, 'subject') || is(action.verb, 'command', 'infinitive')) return false
   if (utterance.at(-1)?.text === '?' && has(utterance, 'asks')) return true
-  const isEcho =
-    is(utterance[0], 'yes') ||
-    recent.some(
-      (earlier) =>
-        usesVerbOf(earlier, instruction) || (is(earlier.verb, 'adds') && is(action.verb, 'adds'))
-    )
+
+  const told = recent.filter((earlier) => usesVerbOf(earlier, instruction))
+  if (told.some(({ verb }) => is(verb, 'command')) && foodsOf(instruction).length === 0) return true
+  const addsAgain = is(action.verb, 'adds') && recent.some(({ verb }) => is(verb, 'adds'))
+  const isEcho = told.length > 0 || addsAgain || is(utterance[0], 'yes')
   return isEcho && addsNoFact(instruction, recent)
 }
 
@@ -62,7 +63,6 @@ function isRepeat(instruction: Instruction, kept: readonly Instruction[]): boole
   const recent = kept.slice(-REACH.reworded)
   if (isReportOf(instruction, recent)) return true
   if (has(words, 'again', 'remaining')) return false
-  // The other side of a pancake cooks for two minutes too, so only a food makes a distant repeat.
   const isAsked = instruction.clauses[0].isAnswer
   if (
     isAsked &&
@@ -71,6 +71,7 @@ function isRepeat(instruction: Instruction, kept: readonly Instruction[]): boole
   ) {
     return true
   }
+  // The other side of a pancake cooks for two minutes too, so only a food makes a distant repeat.
   const candidates = foodsOf(instruction).length > 0 ? recent : recent.slice(-1)
   return candidates.some((earlier) => saysNoMoreThan(instruction, earlier))
 }

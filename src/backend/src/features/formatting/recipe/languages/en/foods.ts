@@ -3,7 +3,7 @@ import { each } from '../lists'
 const VEGETABLES = `artichoke, arugula/rocket, asparagus, aubergine/eggplant/brinjal, avocado,
   bamboo shoot, beansprout/bean sprout, sprout, brussels sprout, beet/beetroot, bitter melon,
   bok choy/pak choi/bok choi, broccoli, broccolini, cabbage, carrot, cassava/yuca, cauliflower,
-  celeriac, celery, chard, chayote, chicory, collard greens/collards, corn/sweetcorn/sweet corn,
+  celeriac, celery, chard, chayote, chicory, collard greens/collards, corn/sweetcorn/sweet corn/kernel corn,
   courgette/zucchini, cucumber, daikon, edamame, endive, escarole, fennel, galangal, garlic, ginger,
   horseradish, jicama, kale, kohlrabi, leek, lemongrass/lemon grass, lettuce, lotus root, mushroom,
   okra, olive, onion, parsnip, pea, plantain, potato/spud, sweet-potato, pumpkin, radicchio, radish,
@@ -84,11 +84,11 @@ const HERBS_AND_SPICES = `salt, pepper, peppercorn, ajwain, allspice, anise/anis
   ${each('# salt', 'sea, kosher, table, celery, garlic, rock, seasoned')},
   ${each('# seasoning', 'Italian, Cajun, Creole, taco, poultry, jerk')}`
 
-const STORE_CUPBOARD = `water/ice water, ice/ice cube, oil, cooking spray, vinegar, balsamic vinegar/balsamic,
+const STORE_CUPBOARD = `water/ice water/pasta water/cooking water, ice/ice cube, oil, cooking spray, vinegar, balsamic vinegar/balsamic,
   stock, broth, bouillon, stock-cube/bouillon cube, dashi, sugar, honey, jaggery, molasses, treacle,
   syrup, agave, stevia, sweetener, jam, jelly, marmalade, chocolate, cocoa/cacao, caramel, marzipan,
   marshmallow, sprinkles, dulce de leche, Nutella, peanut-butter, almond-butter, applesauce, yeast,
-  baking-powder, baking-soda/bicarbonate of soda/bicarb/bicarbonate, cream-of-tartar,
+  baking-powder, baking-soda/bicarbonate of soda/bicarb/bicarbonate/bread soda, cream-of-tartar,
   gelatin/gelatine, agar, pectin, sourdough starter, food colouring/food coloring, rosewater/rose water,
   orange blossom water, coffee, espresso, tea, matcha, ketchup, mayonnaise/mayo, mustard,
   Dijon mustard/Dijon, relish, pickle/gherkin/cornichon, caper, sauerkraut, kimchi, chutney, salsa,
@@ -101,6 +101,7 @@ const STORE_CUPBOARD = `water/ice water, ice/ice cube, oil, cooking spray, vineg
     `olive, extra virgin olive, vegetable, canola, rapeseed, sunflower, sesame, sesame seed, coconut,
     peanut, corn, palm, mustard, avocado, grapeseed, cooking, neutral, chili, chilli, truffle`
   )},
+  ${each('cream of # soup', 'mushroom, celery, potato, chicken')},
   ${each('# vinegar', 'cider, apple cider, wine, rice, rice wine, sherry, malt')},
   ${each('# sugar', 'caster, granulated, demerara, muscovado, palm, cane, coconut, vanilla')},
   icing-sugar/powdered sugar/confectioners sugar/confectioner's sugar,

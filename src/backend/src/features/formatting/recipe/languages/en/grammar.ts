@@ -54,7 +54,7 @@ export const grammar: Grammar = {
   particle:
     'in, up, down, off, out, over, aside, together, away, back, through, on top, alone, inside, around',
   manner: `slowly, gently, gradually, carefully, quickly, lightly, finely, thinly, roughly, coarsely,
-    freshly, thoroughly, generously, evenly, immediately, very, only, first, straight away, one at a time, a little at a time, bit by bit, all over, in all,
+    freshly, thoroughly, generously, evenly, immediately, very, only, first, straight away, one at a time, a little at a time, bit by bit, all over, in all, at all,
     now and then, every now and then, now and again, once in a while`,
   meanwhile: `meanwhile, in the meantime, last time, in the morning,
     at the end, the next day, the next morning, the night before, the day before`,
@@ -83,7 +83,7 @@ export const grammar: Grammar = {
   forgot: `forgot, I forgot, I forgot to, forgot to, I forgot to say, I forgot to mention,
     I forgot to tell you, I almost forgot, I nearly forgot, almost forgot, I should have said,
     I should have mentioned, I should've said, I didn't mention, I didn't say, before I forget,
-    one more thing, by the way`,
+    I forgot to tell you to, I never told you to, one more thing, by the way`,
   first: 'first, first of all, first thing, overnight, at the start, at the beginning, earlier',
   beforehand: `beforehand, the night before, the day before, before you start, before you begin,
     before anything, before anything else, before all that, before all this, before any of this,

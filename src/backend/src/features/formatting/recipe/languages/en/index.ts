@@ -37,6 +37,7 @@ const cues: Cues = {
     'ahead of time',
     'make sure',
     'be careful',
+    '(?:ready|done|cooked) when',
     "you(?:'ll)? know (?:it's|they're|when)",
     '(?:it|they) should (?:still )?(?:look|feel|sound|smell|wobble|come|spring|fall)',
   ]),
@@ -71,7 +72,7 @@ const cues: Cues = {
     `for ${ABOUT}(${COUNT}) (?:\\w+ )?(?:people|persons|of us|adults|guests)`,
   ]),
   makes: phrasePattern([
-    `(?:makes|(?:will|should|'ll) (?:make|get)|yields?|gives you|you get) ${ABOUT}(${COUNT})`,
+    `(?:makes|(?:will|should|'ll) (?:make|get)|yields?|gives you|you get|cuts into) ${ABOUT}(${COUNT})`,
   ]),
 }
 

@@ -31,7 +31,7 @@ export const grammar: Grammar = {
   preposition: 'en, a, al, con, de, del, por, para, sobre, durante, entre, dentro de, encima de',
   with: 'con, junto con',
   particle: 'encima, por encima, dentro, aparte, bien',
-  manner: `poco a poco, despacio, con cuidado, finamente, muy, bien, primero`,
+  manner: `poco a poco, de vez en cuando, despacio, con cuidado, finamente, muy, bien, primero`,
   meanwhile: `mientras tanto, al final,
     aparte, al día siguiente, la noche anterior, la víspera`,
   about: 'unos, unas, como, más o menos, aproximadamente, por lo menos, al menos, otros, otras',

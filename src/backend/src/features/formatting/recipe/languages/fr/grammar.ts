@@ -31,7 +31,7 @@ export const grammar: Grammar = {
   preposition: "dans, à, au, aux, avec, de, d', du, en, sur, sous, pour, pendant, par, entre",
   with: 'avec, en même temps que, au, aux, à la',
   particle: 'dessus, dedans, par-dessus, de côté, ensemble, bien',
-  manner: `doucement, délicatement, petit à petit, finement, grossièrement, très, bien, d'abord`,
+  manner: `doucement, délicatement, petit à petit, de temps en temps, finement, grossièrement, très, bien, d'abord`,
   meanwhile: `à la fin,
     pendant ce temps, le lendemain, la veille`,
   about: 'environ, à peu près, au moins, disons, encore',
