@@ -2,7 +2,7 @@ import type { Talk } from '../lecture/talk'
 import type { Lexicon } from '../text/lexicon'
 import { countBy, sumOf } from '../text/ranking'
 import { ClauseReader, shared } from './clauses'
-import type { Cues, MeetingLanguage, Phrasing } from './languages/language'
+import type { Cues, Deadlines, MeetingLanguage, Phrasing } from './languages/language'
 import { withMarks } from './marks'
 import { moveModel } from './moves/model'
 import { tagMoves } from './moves/tagger'
@@ -18,6 +18,7 @@ export class Discussion {
   readonly lexicon: Lexicon
   readonly cues: Cues
   readonly phrasing: Phrasing
+  readonly deadlines: Deadlines
   private readonly reader: ClauseReader
   private readonly uses: Map<string, number>
   private readonly nouns: Set<string>
@@ -25,6 +26,7 @@ export class Discussion {
   constructor({ sentences, lexicon, marks, words }: Talk, language: MeetingLanguage) {
     this.lexicon = lexicon
     this.cues = language.cues
+    this.deadlines = language.deadlines
     this.phrasing = language.phrasing
     this.reader = new ClauseReader(lexicon, language)
     const spoken = sentences.filter(({ text }) => !lexicon.vocabulary?.command?.test(text))
@@ -64,6 +66,10 @@ export class Discussion {
   /** The things that a text names. A day or a number is none. */
   nounsIn(text: string): string[] {
     return shared(this.subjectOf(text), this.nouns)
+  }
+
+  isNoun(stem: string): boolean {
+    return this.nouns.has(stem)
   }
 
   /** In how many turns a stem comes up. */

@@ -34,8 +34,8 @@ export const meeting: DocumentType<MeetingBody> = {
     const findings = findItems(discussion)
     const body: MeetingBody = {
       kind: 'meeting',
-      ...overviewOf(findings, discussion, talk),
-      ...listsOf(findings, transcript, language.deadlines),
+      ...overviewOf(findings.sure, discussion, talk),
+      ...listsOf(findings, transcript, discussion),
     }
     return { body, passages: passagesFor(findings, transcript) }
   },

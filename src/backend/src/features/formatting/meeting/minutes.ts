@@ -1,9 +1,10 @@
 import type { Assignment, MeetingBody, MeetingList } from '@hearleaf/contracts'
 import { type Sentence, sourcesOf, type Transcript } from '../transcript'
+import type { Discussion } from './discussion'
 import { dueDateOf } from './due-date'
 import type { Findings } from './items/findings'
 import { type Item, turnsOf } from './items/item'
-import type { Deadlines } from './languages/language'
+import { withContext } from './lines/context'
 import type { Turn } from './moves/turn'
 
 export const idOf = ({ list, anchor }: Item): string => `${list}-${anchor.id}`
@@ -21,11 +22,11 @@ function deadlineOf({ due, text, values }: Turn): string | undefined {
 export function listsOf(
   { sure, doubtful }: Findings,
   transcript: Transcript,
-  deadlines: Deadlines
+  discussion: Discussion
 ): Pick<MeetingBody, MeetingList | 'suggestions'> {
   function assignmentOf({ owner, dueIn }: Item): Assignment {
     const due = dueIn && deadlineOf(dueIn)
-    const dueDate = due && dueDateOf(due, dueIn.sentence.startMs, transcript, deadlines)
+    const dueDate = due && dueDateOf(due, dueIn.sentence.startMs, transcript, discussion.deadlines)
     return { ...(owner && { owner }), ...(due && { due }), ...(dueDate && { dueDate }) }
   }
   const baseOf = (item: Item) => ({
@@ -33,12 +34,15 @@ export function listsOf(
     sources: sourcesOf(sentencesOf(item)),
     ...assignmentOf(item),
   })
-  const lineOf = (item: Item) => ({ ...baseOf(item), text: item.text })
+  const lineOf = (item: Item) => ({ ...baseOf(item), text: withContext(item, discussion) })
   const inList = (list: MeetingList): Item[] => sure.filter((item) => item.list === list)
 
   return {
     decisions: inList('decisions').map(lineOf),
-    actions: inList('actions').map((item) => ({ ...baseOf(item), task: item.text })),
+    actions: inList('actions').map((item) => ({
+      ...baseOf(item),
+      task: withContext(item, discussion),
+    })),
     followUps: inList('followUps').map(lineOf),
     suggestions: doubtful.map((item) => ({ ...lineOf(item), list: item.list })),
   }

@@ -24,7 +24,7 @@ const FINAL_CUES: Cue[] = [
 ]
 
 const soundsFinal = ({ cues, leadInCues }: Turn): boolean =>
-  leadInCues.size > 0 || FINAL_CUES.some((cue) => cues.has(cue))
+  [...leadInCues].some((cue) => cue !== 'so') || FINAL_CUES.some((cue) => cues.has(cue))
 
 function confidenceIn({ statements, turns, replaces }: Motion, discussion: Discussion): number {
   const stated = statements.map(

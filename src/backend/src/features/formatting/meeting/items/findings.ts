@@ -1,6 +1,5 @@
 import { sumOf } from '../../text/ranking'
 import type { Discussion } from '../discussion'
-import { withContext } from '../lines/context'
 import type { Turn } from '../moves/turn'
 import { findActions } from './actions'
 import { decisionsAmong } from './decisions'
@@ -66,7 +65,7 @@ export function findItems(discussion: Discussion): Findings {
     weighed.filter(({ confidence }) => confidence >= least),
     discussion
   ).map((item) =>
-    item.context && dropped.has(item.context) ? item : withContext(item, discussion)
+    item.context && dropped.has(item.context) ? { ...item, context: undefined } : item
   )
   return {
     sure: withoutAnswered(

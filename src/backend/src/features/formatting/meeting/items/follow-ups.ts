@@ -21,7 +21,7 @@ function raisedBefore(reply: Turn, discussion: Discussion): Turn {
   const candidates = earlier.slice(0, closed < 0 ? REACH : closed)
   const scoreOf = (turn: Turn): number => {
     if (turn === reply)
-      return standsAlone(reply.core.replace(discussion.cues.postpone, ''), discussion) ? 0.45 : 0.01
+      return standsAlone(reply.core.replace(discussion.cues.postpone, ''), discussion) ? 0.6 : 0.01
     const names = Math.min(1, (0.5 + turn.subject.size) / 2.5)
     return raises(turn) * names * 0.85 ** (reply.position - turn.position - 1)
   }

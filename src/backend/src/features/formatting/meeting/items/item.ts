@@ -18,7 +18,11 @@ export type Item = {
   dueIn?: Turn
 }
 
-export const turnsOf = ({ anchor, support }: Item): Turn[] => [anchor, ...support]
+export const turnsOf = ({ anchor, context = anchor, support }: Item): Turn[] => [
+  anchor,
+  context,
+  ...support,
+]
 
 /** The chance that at least one of several independent signs is right. */
 export const either = (chances: number[]): number =>

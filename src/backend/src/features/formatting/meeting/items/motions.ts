@@ -143,6 +143,7 @@ export class MotionTracker {
     }
     motion.state = 'settled'
     motion.turns.push(turn)
+    if (turn.subject.size >= 2 && chanceOf(turn, 'decide') > 0.15) motion.statements.push(turn)
   }
 
   /** An assent shows that a remark just before it was meant as a proposal. */

@@ -6,13 +6,22 @@ import { either, type Item, turnsOf } from './item'
 
 const CONFIRMATION = 0.5
 
-function confirm(recap: Turn, items: readonly Item[], discussion: Discussion): boolean {
-  const earlier = items.filter(({ anchor }) => anchor.position < recap.position)
+type Subjects = ReadonlyMap<Item, ReadonlySet<string>>
+
+function confirm(recap: Turn, subjects: Subjects, discussion: Discussion): boolean {
+  const earlier = [...subjects].filter(([{ anchor }]) => anchor.position < recap.position)
   const named = recap.core.split(', ').flatMap((part) => {
-    const subject = discussion.subjectOf(part)
-    const fitOf = (item: Item): number => discussion.coverage(subject, subjectOfAll(turnsOf(item)))
-    const fitting = earlier.filter((item) => fitOf(item) >= 0.5)
-    return bestOf(fitting, (item) => fitOf(item) + item.confidence) ?? []
+    const recapped = discussion.subjectOf(part)
+    const fits = earlier.map(([item, subject]) => ({
+      item,
+      fit: discussion.coverage(recapped, subject),
+    }))
+    return (
+      bestOf(
+        fits.filter(({ fit }) => fit >= 0.5),
+        ({ item, fit }) => fit + item.confidence
+      )?.item ?? []
+    )
   })
   for (const item of new Set(named)) {
     item.support.push(recap)
@@ -24,7 +33,8 @@ function confirm(recap: Turn, items: readonly Item[], discussion: Discussion): b
 /** A recap confirms the items that it names. One that names none is all there is of them. */
 export function withRecaps(items: readonly Item[], discussion: Discussion): Item[] {
   const recaps = discussion.turns.filter(({ move }) => move === 'recap')
-  const unmatched = recaps.filter((recap) => !confirm(recap, items, discussion))
+  const subjects = new Map(items.map((item) => [item, subjectOfAll(turnsOf(item))]))
+  const unmatched = recaps.filter((recap) => !confirm(recap, subjects, discussion))
   const own = unmatched.map((anchor): Item => ({
     list: 'decisions',
     anchor,

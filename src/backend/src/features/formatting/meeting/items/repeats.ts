@@ -29,7 +29,8 @@ function differ(first: Item, second: Item, discussion: Discussion): boolean {
 /** "Ana does the notes", after Ana took on the release notes. */
 function isShorthand(later: Item, earlier: Item, discussion: Discussion): boolean {
   const owner = discussion.subjectOf(later.owner ?? '')
-  const things = discussion.nounsIn(later.text).filter((noun) => !owner.has(noun))
+  const [ownPart = ''] = later.text.split(', ')
+  const things = discussion.nounsIn(ownPart).filter((noun) => !owner.has(noun))
   const said = turnsOf(earlier)
     .map(({ text }) => text.toLowerCase())
     .join(' ')

@@ -9,6 +9,7 @@ const RUN_UP = 5
 /** How many turns before a motion may have named its subject. */
 const LEAD_UP = 3
 const ENOUGH_EVIDENCE = 1
+const FAINTEST_CHANGE = 0.22
 
 /** What a motion stands for, without what it turned down. */
 function choiceOf({ turns, statements }: Motion): Set<string> {
@@ -61,13 +62,19 @@ function fitOf(turn: Turn, motion: Motion, discussion: Discussion): number {
   const leadUp = subjectOfAll(
     motion.turns.slice(0, 1).flatMap((first) => discussion.before(first, LEAD_UP))
   )
-  return (
+  const dropsAnother =
+    turn.dropped.length > 0 &&
+    turn.dropped.every((subject) => discussion.overlap(subject, choice) === 0)
+  const wasDecided = Math.max(
+    ...motion.statements.map((statement) => chanceOf(statement, 'propose', 'decide', 'amend'))
+  )
+  const likeness =
     1.3 * discussion.overlap(turn.subject, choice) +
     Math.min(1.2, 1.2 * discussion.overlap(runUp, choice)) +
     Math.min(0.8, 0.4 * discussion.overlap(new Set([...runUp, ...turn.subject]), leadUp)) +
     newValueIn(turn, motion) +
     Math.min(1, RUN_UP / since)
-  )
+  return likeness * Math.min(1, 0.5 + wasDecided) * (dropsAnother ? 0.45 : 1)
 }
 
 /** "Thirty-nine, then", where no question asked for a number. */
@@ -83,17 +90,20 @@ export function overturnedBy(
   discussion: Discussion,
   isExplained: boolean
 ): Motion | undefined {
-  const saysInstead = turn.cues.has('instead') || isBareValue(turn, discussion) ? 0.25 : 0
-  const changesMind = isExplained
-    ? 0
-    : Math.min(1, 2 * (chanceOf(turn, 'amend', 'withdraw') + saysInstead))
+  const saysInstead = turn.cues.has('instead') || isBareValue(turn, discussion) ? 0.33 : 0
+  const excess = chanceOf(turn, 'amend', 'withdraw') + saysInstead - FAINTEST_CHANGE
+  const changesMind = isExplained ? 0 : Math.min(1, Math.max(0, excess / FAINTEST_CHANGE))
+
+  if (changesMind === 0 && turn.dropped.length + turn.values.length === 0) return
 
   function evidenceAgainst(motion: Motion): number {
     const since = distance(motion.turns, turn)
-    if ((since <= 1 && changesMind < 1) || onlyRepeats(turn, motion, discussion)) return 0
+    if (since <= 1 && changesMind < 1) return 0
     const isStrayObjection = turn.move === 'object' && since > RUN_UP
     const outright = !isStrayObjection && contradicts(turn, motion, discussion) ? 2 : 0
-    return outright + changesMind * fitOf(turn, motion, discussion)
+    const evidence =
+      outright + (changesMind === 0 ? 0 : changesMind * fitOf(turn, motion, discussion))
+    return evidence > 0 && onlyRepeats(turn, motion, discussion) ? 0 : evidence
   }
 
   const likeliest = bestOf([...standing].reverse(), evidenceAgainst)

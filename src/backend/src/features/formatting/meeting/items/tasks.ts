@@ -76,17 +76,18 @@ export class TaskTracker {
     else if (turn.due) task.dueIn = turn
   }
 
+  /** A turn's words without who and when. */
+  private workIn({ core, addressed, doer, due = '' }: Turn): string {
+    return core.replaceAll((addressed ?? doer)?.words ?? '', '').replace(due, '')
+  }
+
   /** Whether a turn speaks of the same work, by its name or by "it". */
   private refersTo(turn: Turn, task: Task): boolean {
     const { discussion } = this
-    const names = discussion.subjectOf((turn.addressed ?? turn.doer)?.name ?? '')
-    const ownWords = turn.subject.size - names.size - discussion.subjectOf(turn.due ?? '').size
-    const points =
-      pointsBack(turn.core.replace((turn.addressed ?? turn.doer)?.words ?? '', ''), discussion) &&
-      ownWords <= 3
-    return (
-      ownWords <= 0 || points || discussion.overlap(turn.subject, subjectOfAll(task.turns)) >= 0.8
-    )
+    const work = this.workIn(turn)
+    const subject = discussion.subjectOf(work)
+    if (subject.size === 0 || (subject.size <= 3 && pointsBack(work, discussion))) return true
+    return discussion.overlap(subject, subjectOfAll(task.turns)) >= 0.8
   }
 
   private seekTaker(turn: Turn): void {
@@ -116,11 +117,9 @@ export class TaskTracker {
   }
 
   private repliesTo(turn: Turn, task: Task): boolean {
-    const isNext = distance(task.turns, turn) === 1
-    if (task.state === 'taken')
-      return isNext && (turn.move === 'accept' || (!turn.doer && turn.subject.size <= 1))
-    if (turn.move === 'accept') return true
-    return this.refersTo(turn, task)
+    if (task.state !== 'taken') return turn.move === 'accept' || this.refersTo(turn, task)
+    const namesNothing = !turn.doer && this.discussion.nounsIn(this.workIn(turn)).length === 0
+    return distance(task.turns, turn) === 1 && (turn.move === 'accept' || namesNothing)
   }
 
   /** "You will" is said to its owner, and "I will" by whoever was just asked something by name. */

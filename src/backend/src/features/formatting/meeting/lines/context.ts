@@ -26,11 +26,9 @@ export function quoteOf({ core, asks }: Turn, discussion: Discussion): string {
 }
 
 /** Quotes, beside a line that names no subject, the words that did. Working them in could invent. */
-export function withContext(item: Item, discussion: Discussion): Item {
-  const { text, context, list, support } = item
-  if (!context) return item
+export function withContext({ text, context, list }: Item, discussion: Discussion): string {
+  if (!context) return text
   const quote = quoteOf(context, discussion)
-  const isAnswer = list === 'decisions' && context.move === 'ask' && context.asks
-  const glossed = text.replace(/\.?$/, (mark) => ` (${quote.replace(/\.$/, '')})${mark}`)
-  return { ...item, text: isAnswer ? `${quote} ${text}` : glossed, support: [context, ...support] }
+  if (list === 'decisions' && context.move === 'ask' && context.asks) return `${quote} ${text}`
+  return text.replace(/\.?$/, (mark) => ` (${quote.replace(/\.$/, '')})${mark}`)
 }

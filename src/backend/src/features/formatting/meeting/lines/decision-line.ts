@@ -23,7 +23,11 @@ function withoutDropped(text: string, discussion: Discussion): string {
   const { dropped, inPlaceOf } = discussion.phrasing
   const onlyDrops = (part: string): boolean =>
     dropped.some(
-      (pattern) => pattern.test(part) && discussion.subjectOf(part.replace(pattern, '')).size === 0
+      (pattern) =>
+        pattern.test(part) &&
+        discussion.nounsIn(part.replace(pattern, '')).length +
+          discussion.valuesIn(part.replace(pattern, '')).length ===
+          0
     )
   const kept = text.split(', ').filter((part) => !onlyDrops(part))
   const rest = kept.join(', ').replace(inPlaceOf, '')
@@ -77,15 +81,13 @@ function bestStatement(motion: Motion, discussion: Discussion): Turn | undefined
   )
   return bestOf(same, (turn) => {
     const course = courseOf(turn, motion, discussion)
-    const fullness =
-      Math.min(4, discussion.subjectOf(course).size) + 2 * Number(standsAlone(course, discussion))
-    const isAnnounced =
-      (turn.cues.has('settled') || turn.cues.has('plan') || !same.some(isOutright)) &&
-      !lacksSubject(course, discussion)
+    const isNamed = !lacksSubject(course, discussion)
+    const isAnnounced = isNamed && (turn.cues.has('settled') || turn.cues.has('plan'))
     return (
-      fullness +
-      (isOutright(turn) ? chanceOf(turn, 'propose') : 0) +
-      (isAnnounced ? 5 : 2.2) * chanceOf(turn, 'decide', 'amend')
+      0.6 * Math.min(4, discussion.subjectOf(course).size) +
+      2 * Number(isNamed) +
+      (isOutright(turn) ? 3.5 : 1) * chanceOf(turn, 'propose') +
+      (isAnnounced ? 6 : 4) * chanceOf(turn, 'decide', 'amend')
     )
   })
 }
@@ -95,7 +97,13 @@ function contextFor(course: string, motion: Motion, discussion: Discussion): Tur
   if (!opener) return
   const [previous] = discussion.before(opener, 1)
   const { size } = discussion.subjectOf(course)
-  if (previous?.move === 'ask' && previous.asks && size <= SHORT_ANSWER) return previous
+  if (
+    previous?.move === 'ask' &&
+    previous.asks &&
+    !previous.cues.has('wait') &&
+    size <= SHORT_ANSWER
+  )
+    return previous
   const needsContext =
     pointsBack(course, discussion) || (lacksSubject(course, discussion) && size < 2)
   // What came before a decision that named its own subject was another matter.
@@ -123,7 +131,7 @@ export function decisionLine(
     return {
       text: revised,
       anchor,
-      context: earlier.context,
+      context: earlier.context?.values.length ? undefined : earlier.context,
       amends: [earlier.anchor, ...earlier.amends],
     }
   const context = contextFor(course, motion, discussion)

@@ -1,9 +1,12 @@
 import { capitalise } from '@hearleaf/contracts'
 import { bestOf } from '../../text/ranking'
 import type { Discussion } from '../discussion'
+import type { Cue } from '../languages/language'
 import { chanceOf, type Turn } from '../moves/turn'
 import { contextOf, withContext } from './context'
 import { lacksSubject, type Line, standsAlone, trimmed, withoutAside } from './line'
+
+const WORK_CUES: Cue[] = ['need', 'someone', 'request', 'promise', 'future']
 
 /** A turn without who it is said to and when the work is due. */
 function bare({ core, addressed, due, move }: Turn, text = core): string {
@@ -36,6 +39,9 @@ export function taskLine(turns: readonly Turn[], discussion: Discussion): Line |
     const work = workIn(turn, discussion)
     const fullness =
       Math.min(2, discussion.subjectOf(work).size) + 2 * Number(standsAlone(work, discussion))
+    const onlyDescribes =
+      !WORK_CUES.some((cue) => turn.cues.has(cue)) && chanceOf(turn, 'request', 'commit') < 0.6
+    if (onlyDescribes) return 1.5
     const isFramed = discussion.phrasing.taskFrame.test(turn.core)
     return (
       fullness +

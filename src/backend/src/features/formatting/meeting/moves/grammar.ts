@@ -13,6 +13,11 @@ const namesNoDoer = (clause: Clause): boolean =>
 const isInEarnest = (clause: Clause): boolean =>
   !has(clause, 'chairing', 'hedge', 'condition', 'hearsay', 'filler')
 
+const isPlainStatement = (clause: Clause): boolean =>
+  isInEarnest(clause) && !clause.asks && !has(clause, 'past', 'suggest', 'opinion', 'drawback')
+
+const namesDay = ({ values }: Clause): boolean => values.some(({ kind }) => kind !== 'number')
+
 const CORRECTIONS: Correction[] = [
   {
     from: ['talk'],
@@ -20,7 +25,25 @@ const CORRECTIONS: Correction[] = [
     share: 0.7,
     applies: (clause) => has(clause, 'declared') && !clause.asks,
   },
-  // "Then the duck's gone."
+  // "We ship Monday."
+  {
+    from: ['talk', 'propose'],
+    to: 'decide',
+    share: 0.5,
+    applies: (clause) => has(clause, 'plan') && namesDay(clause) && isPlainStatement(clause),
+  },
+  // "Make it Wednesday."
+  {
+    from: ['talk', 'request', 'propose'],
+    to: 'amend',
+    share: 0.7,
+    applies: (clause) =>
+      has(clause, 'instead') &&
+      clause.values.length > 0 &&
+      clause.subject.size <= 2 &&
+      isPlainStatement(clause),
+  },
+  // "Then the raffle's off."
   {
     from: ['talk'],
     to: 'decide',
@@ -43,6 +66,18 @@ const CORRECTIONS: Correction[] = [
     applies: (clause) =>
       has(clause, 'request') && (clause.addressed ?? clause.due) && isInEarnest(clause),
   },
+  {
+    from: ['talk'],
+    to: 'commit',
+    share: 0.2,
+    applies: (clause) => has(clause, 'promise') && has(clause, 'errand') && isInEarnest(clause),
+  },
+  {
+    from: ['object', 'propose'],
+    to: 'request',
+    share: 0.7,
+    applies: (clause) => has(clause, 'request') && clause.addressed,
+  },
   // "I'm not sure" and "mm" agree to nothing.
   {
     from: ['agree'],
@@ -56,7 +91,15 @@ const CORRECTIONS: Correction[] = [
     to: 'decline',
     share: 1,
     applies: (clause) =>
-      clause.leadInCues.has('no') && !has(clause, 'willing', 'promise', 'praise'),
+      (clause.leadInCues.has('no') || has(clause, 'no')) &&
+      !has(clause, 'willing', 'promise', 'praise', 'yes'),
+  },
+  // "Ana, where's the report?"
+  {
+    from: ['request'],
+    to: 'ask',
+    share: 0.7,
+    applies: (clause) => has(clause, 'question') && !has(clause, 'request', 'someone'),
   },
   // "If they sign, we hire" settles nothing by itself.
   {
