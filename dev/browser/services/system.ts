@@ -6,6 +6,7 @@ export function createSystem(controls: Controls): System {
     foreground: !controls.state.background,
     keyboard: controls.state.dictation,
   })
+  let wakeLock: Promise<WakeLockSentinel | undefined> | undefined
   return {
     // Chromium on Linux can add the system's variant, as in "en-US@posix".
     languages: () => navigator.languages.map((tag) => tag.replace(/@.*/, '')),
@@ -13,6 +14,11 @@ export function createSystem(controls: Controls): System {
     randomBytes: (length) => crypto.getRandomValues(new Uint8Array(length)),
     vibrate: (kind) => controls.report({ kind: 'vibrated', text: kind }),
     hideSplash: () => document.body.setAttribute('data-started', ''),
+    keepScreenOn(isOn) {
+      void wakeLock?.then((held) => held?.release())
+      // A browser refuses while its tab is hidden.
+      wakeLock = isOn ? navigator.wakeLock.request().catch(() => undefined) : undefined
+    },
     attention,
     onAttentionChange(listener) {
       const report = (): void => listener(attention())

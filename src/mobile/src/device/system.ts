@@ -24,6 +24,7 @@ export function createSystem(): System {
     randomBytes: (length) => toByteArray(NativeSystem.randomBase64(length)),
     vibrate: (kind) => trigger(HAPTICS[kind]),
     hideSplash: () => void BootSplash.hide({ fade: true }),
+    keepScreenOn: (isOn) => NativeSystem.keepScreenOn(isOn),
     attention,
     onAttentionChange(listener) {
       const report = () => listener(attention())

@@ -9,6 +9,7 @@ export type System = {
   randomBytes(length: number): Uint8Array
   vibrate(kind: 'tap' | 'success' | 'warning'): void
   hideSplash(): void
+  keepScreenOn(isOn: boolean): void
   attention(): Attention
   onAttentionChange: Subscribe<Attention>
 }

@@ -11,6 +11,7 @@ export interface Spec extends TurboModule {
   /** The absolute path of a private folder that no backup includes. */
   dataFolder(): string
   randomBase64(byteCount: number): string
+  keepScreenOn(isOn: boolean): void
   openSignInPage(url: string): Promise<string | null>
 }
 
