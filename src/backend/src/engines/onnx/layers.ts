@@ -17,8 +17,7 @@ function readMatrix(graph: Graph, layer: string): Matrix {
 const biasOf = (graph: Graph, layer: string): Value =>
   graph.weights.has(`${layer}.bias`) ? graph.weight(`${layer}.bias`) : ''
 
-/** `x` times the layer's weight, plus any bias. The faster 8-bit form, with one scale for all of `x`. */
-export function linear(graph: Graph, x: Value, layer: string): Value {
+function multiply(graph: Graph, x: Value, layer: string, bias: Value): Value {
   const { name, rows, columns, values } = readMatrix(graph, layer)
   const { steps, scales } = quantize(values, columns, FAST_MAX_STEP)
   return graph.op('com.microsoft.DynamicQuantizeMatMul', [
@@ -26,8 +25,23 @@ export function linear(graph: Graph, x: Value, layer: string): Value {
     graph.constant(name, transpose(steps, rows, columns), [columns, rows]),
     graph.constant(`${name}.scales`, scales),
     '',
-    biasOf(graph, layer),
+    bias,
   ])
+}
+
+/** `x` times the layer's weight, plus any bias. The faster 8-bit form, with one scale for all of `x`. */
+export function linear(graph: Graph, x: Value, layer: string): Value {
+  return multiply(graph, x, layer, biasOf(graph, layer))
+}
+
+/**
+ * As `linear`, for the output of an activation. A few of its rows hold huge positive values, and one
+ * scale for all would round the other rows away, so each row is first divided by its highest value.
+ */
+export function rowScaledLinear(graph: Graph, x: Value, layer: string): Value {
+  const peaks = graph.op('Max', [graph.op('ReduceMax', [x], { axes: [-1] }), graph.scalar(1)])
+  const product = multiply(graph, graph.op('Div', [x, peaks]), layer, '')
+  return graph.op('Add', [graph.op('Mul', [product, peaks]), graph.weight(`${layer}.bias`)])
 }
 
 /** The more exact 8-bit form, with a scale for every 128 values of the weight and of `x`. */

@@ -14,7 +14,8 @@ import type { Heard, SpeechEngine, Voice } from './speech-engine'
 import { listenOn, type SpeechServer } from './speech-server'
 import type { VoiceCall } from './voice-detector.worker'
 
-const GRAPHS = 'int8-v0'
+/** The folder of a converted model. Any change to the graphs needs a new name. */
+const GRAPHS = 'int8-v1'
 
 type Recognizers = Record<RecognitionCall['pass'], Task<RecognitionCall, Heard[]>> & {
   capacity: number

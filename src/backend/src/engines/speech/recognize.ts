@@ -14,7 +14,7 @@ export type Listener = (samples: Float32Array, effort: Effort) => Promise<Attemp
 const SHORTEST_MISSED_MS = 1200
 const SHORTEST_SPLIT_MS = 4000
 /** Voice is detected a little after a sentence's first sound, which playback must not cut off. */
-const LEAD_IN_MS = 150
+const LEAD_IN_MS = 100
 
 /** Cuts at a long pause near the middle. */
 function halve(stretch: Stretch): [Stretch, Stretch] {

@@ -1,5 +1,5 @@
 import type { Graph, Value } from '../../onnx/graph'
-import { linear } from '../../onnx/layers'
+import { linear, rowScaledLinear } from '../../onnx/layers'
 
 export function normalize(graph: Graph, x: Value, layer: string): Value {
   return graph.op('LayerNormalization', [
@@ -25,5 +25,5 @@ export function selfAttentionInputs(
 export function addFeedForward(graph: Graph, x: Value, layer: string): Value {
   const wide = linear(graph, normalize(graph, x, `${layer}.final_layer_norm`), `${layer}.fc1`)
   const activated = graph.op('com.microsoft.FastGelu', [wide])
-  return graph.op('Add', [x, linear(graph, activated, `${layer}.fc2`)])
+  return graph.op('Add', [x, rowScaledLinear(graph, activated, `${layer}.fc2`)])
 }

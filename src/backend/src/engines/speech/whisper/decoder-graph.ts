@@ -11,11 +11,12 @@ function withPast(graph: Graph, name: string, fresh: Value): Value {
 }
 
 /**
- * Takes the whole prompt at first, and then one token a call. Gives the `logits` that follow each of
- * the `asked` tokens, and the `attention` that they paid to each frame of the audio.
+ * Takes some `tokens`, their `positions`, and a `mask` over the rows that each must not see. Gives the
+ * `logits` that follow each of the `asked` tokens, and the `attention` that they paid to each frame.
  */
 export function buildDecoder(graph: Graph, config: WhisperConfig): void {
   const asked = graph.input('asked', 'int32')
+  const mask = graph.input('mask')
   const positions = graph.weight('model.decoder.embed_positions.weight')
   let x = graph.op('Add', [
     embedding(graph, graph.input('tokens', 'int32'), 'model.decoder.embed_tokens'),
@@ -26,10 +27,14 @@ export function buildDecoder(graph: Graph, config: WhisperConfig): void {
   for (let index = 0; index < config.decoder_layers; index++) {
     const layer = `model.decoder.layers.${index}`
     const { query, key, value } = selfAttentionInputs(graph, x, layer)
+    const keys = withPast(graph, `${index}.keys`, key)
+    const values = withPast(graph, `${index}.values`, value)
     const attended = graph.op(
       'com.microsoft.MultiHeadAttention',
-      [query, withPast(graph, `${index}.keys`, key), withPast(graph, `${index}.values`, value)],
-      { num_heads: config.d_model / HEAD_SIZE, unidirectional: 1 }
+      [query, keys, values, '', '', mask],
+      {
+        num_heads: config.d_model / HEAD_SIZE,
+      }
     )
     x = graph.op('Add', [x, linear(graph, attended, `${layer}.self_attn.out_proj`)])
 

@@ -4,6 +4,7 @@ import { addFeedForward, normalize, selfAttentionInputs } from './blocks'
 import { HEAD_SIZE, type WhisperConfig } from './config'
 import { outputAudio } from './cross-attention'
 import { logMel } from './log-mel'
+import { mergeFrames } from './merge-frames'
 
 function convolve(graph: Graph, x: Value, layer: string, stride: number): Value {
   const weights = [graph.weight(`${layer}.weight`), graph.weight(`${layer}.bias`)]
@@ -11,12 +12,15 @@ function convolve(graph: Graph, x: Value, layer: string, stride: number): Value 
   return graph.op('com.microsoft.Gelu', [convolved])
 }
 
-/** Takes `samples` and the `positions` of their frames, and gives what the decoder attends to. */
+/**
+ * Takes `samples`, the `positions` of their frames and the number of `merges` to make. Gives what the
+ * decoder attends to, and the positions of the `frames` that are left.
+ */
 export function buildEncoder(graph: Graph, config: WhisperConfig): void {
   const mel = logMel(graph, graph.input('samples'), config.num_mel_bins)
   const wide = convolve(graph, mel, 'model.encoder.conv1', 1)
   const frames = convolve(graph, wide, 'model.encoder.conv2', 2)
-  const positions = graph.input('positions', 'int32')
+  let positions = graph.input('positions', 'int32')
   let x = graph.op('Add', [
     graph.op('Transpose', [frames], { perm: [0, 2, 1] }),
     graph.op('Gather', [graph.weight('model.encoder.embed_positions.weight'), positions]),
@@ -29,6 +33,11 @@ export function buildEncoder(graph: Graph, config: WhisperConfig): void {
       num_heads: config.d_model / HEAD_SIZE,
     })
     x = graph.op('Add', [x, linear(graph, attended, `${layer}.self_attn.out_proj`)])
+    if (index === Math.floor(config.encoder_layers / 4)) {
+      const fewer = mergeFrames(graph, { x, positions }, key, graph.input('merges', 'int64'))
+      x = fewer.x
+      positions = fewer.positions
+    }
     x = addFeedForward(graph, x, layer)
   }
 

@@ -4,19 +4,25 @@ import { openTokenizer } from '../../onnx/session'
 import type { Attempt } from '../attempt'
 import { stylePromptOf, whisperCodeOf } from '../languages'
 import type { Effort } from '../recognize'
-import { readConfig, type WhisperConfig } from './config'
+import { ENCODER_FRAME_MS, readConfig, type WhisperConfig } from './config'
 import { generate } from './generate'
 import { Network } from './network'
 import { toWords } from './words'
 
 const FULL_WINDOW_MS = 30_000
+/** Frames are merged by pairs, so a window holds whole ones. */
+const PAIR_MS = 2 * ENCODER_FRAME_MS
 
 /** The encoder's work grows with the window. It needs some silence after the speech to end well. */
 const WINDOWS: Record<Effort, { silenceMs: number; shortestMs: number }> = {
   quick: { silenceMs: 2000, shortestMs: 6000 },
-  usual: { silenceMs: 2000, shortestMs: 12_000 },
+  usual: { silenceMs: 1000, shortestMs: 12_000 },
   utmost: { silenceMs: 0, shortestMs: FULL_WINDOW_MS },
 }
+
+/** Merging frames costs some accuracy in other languages, and who picks a larger model wants it all. */
+const MERGED_SHARE = 0.25
+const WIDTH_OF_SMALL = 768
 
 /** Scripts that Whisper spells out byte by byte need this many. */
 const MOST_TOKENS_A_SECOND = 30
@@ -41,18 +47,19 @@ export class Whisper {
   ): Promise<Attempt> {
     const lengthMs = samples.length / SAMPLES_PER_MS
     const { silenceMs, shortestMs } = WINDOWS[effort]
-    const wantedMs = Math.max(shortestMs, 1000 * Math.ceil((lengthMs + silenceMs) / 1000))
-    const encoded = await this.network.encode(samples, Math.min(wantedMs, FULL_WINDOW_MS))
+    const wantedMs = Math.max(shortestMs, PAIR_MS * Math.ceil((lengthMs + silenceMs) / PAIR_MS))
+    const mayMerge = lang === 'en' && effort !== 'utmost' && this.config.d_model <= WIDTH_OF_SMALL
+    const encoded = await this.network.encode(
+      samples,
+      Math.min(wantedMs, FULL_WINDOW_MS),
+      mayMerge ? MERGED_SHARE : 0
+    )
     const { tokens, ...outcome } = await generate(this.network.reader(encoded), this.config, {
       prompt: this.promptFor(lang),
       limit: MOST_TOKENS_A_SECOND * (1 + lengthMs / 1000),
       signal,
     })
-    return {
-      ...outcome,
-      words: toWords(tokens, encoded.frames, this.tokenizer),
-      meanLogProb: tokens.reduce((sum, { logProb }) => sum + logProb, 0) / (tokens.length + 1),
-    }
+    return { ...outcome, words: toWords(tokens, encoded.frames, this.tokenizer) }
   }
 
   private promptFor(lang: Lang): number[] {
