@@ -1,3 +1,4 @@
+import { safeFileName } from '@/device/safe-file-name'
 import type { Files } from '@/services/storage'
 import type { Exchange } from '@/services/system'
 import type { Controls } from '../controls/controls'
@@ -32,7 +33,7 @@ export function createExchange(controls: Controls, disk: Disk, files: Files): Ex
       // A copy, since the app may remove its file once the sheet has closed.
       const bytes = await (await disk.files.snapshot(path)).arrayBuffer()
       const url = URL.createObjectURL(new Blob([bytes], { type: mimeType }))
-      controls.report({ kind: 'shared', text: name, detail: mimeType, url })
+      controls.report({ kind: 'shared', text: safeFileName(name), detail: mimeType, url })
     },
     async pickRecording() {
       const file = await pickMediaFile()
