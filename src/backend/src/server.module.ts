@@ -7,12 +7,16 @@ import { Database } from '@/database/database'
 import { Engines } from '@/engines/engines'
 import { AudioModule } from '@/features/audio/audio.module'
 import { AuthModule } from '@/features/auth/auth.module'
+import { ChatModule } from '@/features/chat/chat.module'
 import { EntitlementsModule } from '@/features/entitlements/entitlements.module'
 import { FormattingModule } from '@/features/formatting/formatting.module'
+import { MessagingModule } from '@/features/messaging/messaging.module'
 import { NotesModule } from '@/features/notes/notes.module'
+import { RoomsModule } from '@/features/rooms/rooms.module'
 import { SharingModule } from '@/features/sharing/sharing.module'
 import { StatusModule } from '@/features/status/status.module'
 import { TranscriptionModule } from '@/features/transcription/transcription.module'
+import { TranslateModule } from '@/features/translate/translate.module'
 import { TranslationModule } from '@/features/translation/translation.module'
 import { UsersModule } from '@/features/users/users.module'
 import { VoicesModule } from '@/features/voices/voices.module'
@@ -29,12 +33,16 @@ import { UserEvents } from '@/realtime/user-events'
   imports: [
     AudioModule,
     AuthModule,
+    ChatModule,
     EntitlementsModule,
     FormattingModule,
+    MessagingModule,
     NotesModule,
+    RoomsModule,
     SharingModule,
     StatusModule,
     TranscriptionModule,
+    TranslateModule,
     TranslationModule,
     UsersModule,
     VoicesModule,

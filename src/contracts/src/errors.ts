@@ -3,6 +3,7 @@ import { ACCOUNT_ERRORS } from './account'
 import { DOCUMENT_ERRORS } from './documents'
 import { NOTE_ERRORS } from './notes'
 import { PLAN_ERRORS } from './plans'
+import { TALK_ERRORS } from './talk'
 import { TRANSLATION_ERRORS } from './translation'
 import { VOICE_ERRORS } from './voice'
 
@@ -20,6 +21,7 @@ export const ERRORS = {
   ...DOCUMENT_ERRORS,
   ...NOTE_ERRORS,
   ...PLAN_ERRORS,
+  ...TALK_ERRORS,
   ...TRANSLATION_ERRORS,
   ...VOICE_ERRORS,
 } as const satisfies Record<string, readonly [status: number, message: string]>

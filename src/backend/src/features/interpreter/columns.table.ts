@@ -1,0 +1,30 @@
+import type { Lang, Rendering } from '@hearleaf/contracts'
+import type { $Type, HasDefault, NotNull } from 'drizzle-orm'
+import {
+  type PgTextBuilderInitial,
+  type PgTimestampBuilderInitial,
+  type PgUUIDBuilderInitial,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core'
+import { users } from '../users/users.table'
+
+type TextOf<Value> = $Type<PgTextBuilderInitial<'', [string, ...string[]]>, Value>
+
+export const userReference = (): NotNull<PgUUIDBuilderInitial<''>> =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' })
+
+export const langColumn = (): NotNull<TextOf<Lang>> => text().$type<Lang>().notNull()
+
+/** To the millisecond, so that it comes back from a client as it is stored. */
+export const momentColumn = (): HasDefault<NotNull<PgTimestampBuilderInitial<''>>> =>
+  timestamp({ withTimezone: true, precision: 3 }).notNull().defaultNow()
+
+export const renderingColumns = {
+  translated: text(),
+  quality: text().$type<Rendering['quality']>(),
+  problem: text().$type<Rendering['problem']>(),
+}

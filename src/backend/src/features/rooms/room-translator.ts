@@ -1,0 +1,74 @@
+import { idSchema, type Lang, langSchema } from '@hearleaf/contracts'
+import { Injectable, type OnModuleInit } from '@nestjs/common'
+import * as z from 'zod'
+import { Database } from '@/database/database'
+import { RenderingService } from '@/features/interpreter/rendering.service'
+import { Refusal } from '@/http/refusal'
+import { type Job, Jobs } from '@/jobs/jobs'
+import { Bus } from '@/realtime/bus'
+import { ROOM_SIGNAL } from './room-signal'
+import { RoomsRepository } from './rooms.repository'
+import type { Member, RoomRow } from './rooms.table'
+import { UtterancesRepository } from './utterances.repository'
+
+const payloadSchema = z.object({ roomId: idSchema, hostId: idSchema, lang: langSchema })
+type Payload = z.infer<typeof payloadSchema>
+
+const TRANSLATE_ROOM: Job<Payload> = {
+  name: 'translate-room',
+  payload: payloadSchema,
+  maxAttempts: 10,
+}
+
+/** One job at a time serves each language of a room, so nothing is translated twice. It is free. */
+@Injectable()
+export class RoomTranslator implements OnModuleInit {
+  constructor(
+    private readonly utterances: UtterancesRepository,
+    private readonly rooms: RoomsRepository,
+    private readonly renderings: RenderingService,
+    private readonly database: Database,
+    private readonly bus: Bus,
+    private readonly jobs: Jobs
+  ) {}
+
+  onModuleInit(): void {
+    this.jobs.handle(TRANSLATE_ROOM, (payload, { signal }) => this.catchUp(payload, signal))
+  }
+
+  request({ id: roomId, hostId }: RoomRow, lang: Lang): Promise<void> {
+    return this.jobs.add(TRANSLATE_ROOM, { roomId, hostId, lang }, { key: `${roomId}:${lang}` })
+  }
+
+  /** The result goes to everyone who listens in the member's language. */
+  retry({ roomId, listenLang: lang }: Member, id: string): Promise<void> {
+    return this.database.transaction(async () => {
+      const room = await this.rooms.lock(roomId)
+      const utterance = await this.utterances.findById(roomId, id)
+      if (!room || !utterance) throw new Refusal('not_found')
+      const stored = (await this.utterances.renderingsOf(utterance)).get(lang)
+      if (stored && this.renderings.isWanted({ ...utterance, targetLang: lang }, stored)) {
+        await this.utterances.removeRendering(utterance, lang)
+        await this.request(room, lang)
+      }
+      await this.bus.publish(ROOM_SIGNAL, roomId, { kind: 'utterance', id, lang })
+    })
+  }
+
+  private async catchUp({ roomId, hostId, lang }: Payload, signal: AbortSignal): Promise<void> {
+    for (;;) {
+      const utterance = await this.utterances.nextUntranslated(roomId, lang)
+      if (!utterance) return
+      signal.throwIfAborted()
+      const urgency = utterance.isFresh ? 'turn' : 'liveTranslation'
+      const rendering = await this.renderings.make(
+        { ...utterance, targetLang: lang },
+        { userId: hostId, isFree: true, urgency, signal }
+      )
+      await this.database.transaction(async () => {
+        await this.utterances.addRendering(utterance, lang, rendering)
+        await this.bus.publish(ROOM_SIGNAL, roomId, { kind: 'utterance', id: utterance.id, lang })
+      })
+    }
+  }
+}

@@ -1,0 +1,6 @@
+export * from './chat'
+export * from './errors'
+export * from './messages'
+export * from './rendering'
+export * from './rooms'
+export * from './translate'
