@@ -19,7 +19,7 @@ function leaveToModel(transcript: Transcript): Found<MeetingBody> {
       followUps: [],
       suggestions: [],
     },
-    passages: passagesFor({ sure: [], doubtful: [], dropped: [] }, transcript),
+    passages: passagesFor({ sure: [], doubtful: [], dropped: [], idle: [] }, transcript),
   }
 }
 

@@ -13,7 +13,7 @@ const SPEECH = [
   'Is the lift safe?',
   'Nobody knows yet.',
   'The weather was lovely on the coast.',
-  'The canteen shuts at three these days.',
+  'The canteen will be shutting at three, apparently.',
 ]
 
 async function format(write, lang = 'en', speech = SPEECH) {
@@ -47,6 +47,8 @@ test.each([
   ['writes an item that nobody said', reads({ decisions: ['The office moves to Berlin.'] })],
   ['lists a rejected proposal', reads({ decisions: ['We bought a second van.'] })],
   ['repeats a listed item', reads({ actions: ['Renew the staging certificate.'] })],
+  ['leaves out what "it" was', rewords('Renew', 'Renew it')],
+  ['lists small talk', reads({ decisions: ['The weather was lovely on the coast.'] })],
   ['answers an open question', rewords('lift', 'The lift is safe.')],
 ])('nothing changes when the model %s', async (_, write) => {
   expect((await format(write)).body).toEqual((await format()).body)

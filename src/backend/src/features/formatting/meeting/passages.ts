@@ -6,13 +6,11 @@ import type { Findings } from './items/findings'
 import type { Item } from './items/item'
 import { idOf, sentencesOf } from './minutes'
 
+const STAND_ALONE = `A reader sees only your line. Replace each word such as "it", "that", "them" or "one" with the thing that it means in the speech.`
 const REWORD: Record<MeetingList, string> = {
-  decisions: `The line is a decision from a meeting. Rewrite it as one short statement for the minutes.
-It must make sense alone, so name what it is about. Leave out the reasons.`,
-  actions: `The line is a task from a meeting. Rewrite it as one short to-do entry that begins with a verb.
-It must make sense alone, so name what it is about. Do not say who does it or when.`,
-  followUps: `The line is a matter that a meeting left open. Rewrite it as one short question for the minutes.
-It must make sense alone, so name what it is about. Do not answer it.`,
+  decisions: `${STAND_ALONE} The line is a decision from a meeting. Rewrite it as one short, formal statement, without the reasons.`,
+  actions: `${STAND_ALONE} The line is a task from a meeting. Rewrite it as a short to-do entry that begins with a verb, without who does it or when.`,
+  followUps: `${STAND_ALONE} The line is a matter that a meeting left open. Rewrite it as one short question, and do not answer it.`,
 }
 
 const READ = `This is part of a meeting. List what the group decided, the tasks that someone took on, and the questions left open.
@@ -25,6 +23,10 @@ function rewording(item: Item, dropped: ReadonlySet<Sentence>, lexicon: Lexicon)
   const assignment = lexicon.contentStems([item.owner, item.dueIn?.due].join(' '))
   const repeatsAssignment = (text: string): boolean =>
     lexicon.contentStems(text).some((stem) => assignment.includes(stem) && !quoted.has(stem))
+  // The context is quoted beside the line, so a rewording must bring in what it named.
+  const keepsContext = (text: string): boolean =>
+    !item.context ||
+    lexicon.contentStems(text).some((stem) => item.context?.subject.has(stem) && !quoted.has(stem))
   return {
     kind: 'reword',
     lineId: idOf(item),
@@ -35,12 +37,18 @@ function rewording(item: Item, dropped: ReadonlySet<Sentence>, lexicon: Lexicon)
     instructions: REWORD[item.list],
     // An open question that became a statement would read as its own answer.
     accepts: (text) =>
-      text.includes('?') === (item.list === 'followUps') && !repeatsAssignment(text),
+      text.includes('?') === (item.list === 'followUps') &&
+      !repeatsAssignment(text) &&
+      keepsContext(text),
   }
 }
 
 /** What only the model finds is a suggestion, and never one that the finder has ruled on. */
-function reading(sentences: Sentence[], ruledOn: ReadonlySet<Sentence>): Reading<MeetingBody> {
+function reading(
+  sentences: Sentence[],
+  ruledOn: ReadonlySet<Sentence>,
+  idle: ReadonlySet<Sentence>
+): Reading<MeetingBody> {
   return {
     kind: 'read',
     sentences,
@@ -52,6 +60,7 @@ function reading(sentences: Sentence[], ruledOn: ReadonlySet<Sentence>): Reading
       for (const list of MEETING_LISTS) {
         for (const { text, sources, sentences: said } of written[list] ?? []) {
           if (said.some((sentence) => taken.has(sentence))) continue
+          if (said.every((sentence) => idle.has(sentence))) continue
           for (const sentence of said) taken.add(sentence)
           suggestions.push({ id: `heard-${said[0]?.id}`, list, text, sources })
         }
@@ -62,14 +71,15 @@ function reading(sentences: Sentence[], ruledOn: ReadonlySet<Sentence>): Reading
 }
 
 export function passagesFor(
-  { sure, doubtful, dropped }: Findings,
+  { sure, doubtful, dropped, idle }: Findings,
   { sentences, lexicon }: Transcript
 ): Passage<MeetingBody>[] {
   const droppedSentences = new Set(dropped.map((turn) => turn.sentence))
   const ruledOn = new Set([...droppedSentences, ...[...sure, ...doubtful].flatMap(sentencesOf)])
+  const idleSentences = new Set(idle.map((turn) => turn.sentence))
   const byList = MEETING_LISTS.flatMap((list) => sure.filter((item) => item.list === list))
   return [
     ...byList.map((item) => rewording(item, droppedSentences, lexicon)),
-    ...windowsOf(sentences, WINDOW_WORDS).map((window) => reading(window, ruledOn)),
+    ...windowsOf(sentences, WINDOW_WORDS).map((window) => reading(window, ruledOn, idleSentences)),
   ]
 }

@@ -1,7 +1,7 @@
 import type { Discussion } from '../discussion'
 import type { Cue } from '../languages/language'
 import { decisionLine } from '../lines/decision-line'
-import { chanceOf, type Turn } from '../moves/turn'
+import { chanceOf, distance, type Turn } from '../moves/turn'
 import { either, type Item } from './item'
 import type { Motion } from './motion'
 
@@ -35,7 +35,13 @@ function confidenceIn({ statements, turns, replaces }: Motion, discussion: Discu
   const isMurmured = replies.some(
     ({ leadInCues, core }) => !core && (leadInCues.has('yes') || leadInCues.has('okay'))
   )
-  const assent = either([...assents, isMurmured ? MURMUR : 0])
+  // "That's fair" may agree with an objection that came between.
+  const objection = either(
+    replies
+      .filter((reply) => !turns.includes(reply) && distance(turns, reply) < 0)
+      .map((reply) => chanceOf(reply, 'object'))
+  )
+  const assent = either([...assents, isMurmured ? MURMUR : 0]) * (1 - objection) ** 2
   const inherited = replaces ? confidenceIn(replaces, discussion) / 2 : 0
   return either([...stated, inherited, Math.sqrt(Math.max(...statements.map(raises))) * assent])
 }

@@ -9,7 +9,7 @@ import { isDropped } from './motion'
 import { MotionTracker } from './motions'
 import { confidenceAmidRambling, ramblingOf } from './rambling'
 import { withRecaps } from './recaps'
-import { findRemarks } from './remarks'
+import { findRemarks, isIdle } from './remarks'
 import { withoutRepeats } from './repeats'
 
 export type Findings = {
@@ -17,6 +17,8 @@ export type Findings = {
   doubtful: Item[]
   /** What was said for the motions that were rejected or reversed. */
   dropped: Turn[]
+  /** Reports and small talk. */
+  idle: Turn[]
 }
 
 /** The least confidence for a list, and for "Also heard". */
@@ -77,5 +79,6 @@ export function findItems(discussion: Discussion): Findings {
       discussion
     ),
     dropped: [...dropped],
+    idle: discussion.turns.filter(isIdle),
   }
 }

@@ -65,13 +65,19 @@ function confidenceIn({ raised, replies }: OpenPoint): number {
   return raised === replies[0] ? isOpen : isOpen * Math.min(1, 0.6 + raises(raised))
 }
 
+/** "We don't know whether we may sell food" says more than "What about food?" */
+function clearestOf({ raised, replies }: OpenPoint): Turn {
+  const statesIt = ({ cues, subject }: Turn): boolean => cues.has('unknown') && subject.size > 2
+  return raised.subject.size < 2 ? (replies.find(statesIt) ?? raised) : raised
+}
+
 export function findFollowUps(discussion: Discussion): Item[] {
   return openPoints(discussion).map((point) => {
-    const line = followUpLine(point.raised, point.replies, discussion)
+    const line = followUpLine(clearestOf(point), point.replies, discussion)
     return {
       ...line,
       list: 'followUps',
-      support: point.replies,
+      support: [point.raised, ...point.replies],
       confidence: confidenceIn(point),
     }
   })

@@ -1,4 +1,5 @@
 import type { Discussion } from '../discussion'
+import { lacksSubject } from '../lines/line'
 import { chanceOf, distance, subjectOfAll, type Turn } from '../moves/turn'
 import { isDropped, isOutright, type Motion } from './motion'
 import { overturnedBy } from './reversals'
@@ -88,15 +89,20 @@ export class MotionTracker {
 
   private defer(turn: Turn): void {
     const motion = this.answeredBy(turn)
-    if (motion?.state === 'open') motion.state = 'deferred'
+    const wasOnlyPraised =
+      motion?.state === 'settled' &&
+      !isStated(motion) &&
+      distance(motion.turns, turn) === 1 &&
+      lacksSubject(turn.core, this.discussion)
+    if (motion?.state === 'open' || wasOnlyPraised) motion.state = 'deferred'
     this.onTable = undefined
   }
 
   private decide(turn: Turn): void {
     if (!turn.marked && this.discussion.phrasing.purpose.test(turn.core)) return
-    const answered = this.answeredBy(turn)
-    if (answered && this.turnsDown(turn, answered)) return this.object(turn)
+    if (this.turnsDown(turn)) return this.object(turn)
 
+    const answered = this.answeredBy(turn)
     const replaced = this.overturn(turn)
     const named = this.namedBy(turn)
     const continued = named ?? (answered && this.closes(turn, answered) ? answered : undefined)
@@ -109,15 +115,15 @@ export class MotionTracker {
   }
 
   /** "No video, then" only repeats a proposal to refuse it. */
-  private turnsDown(turn: Turn, { state, statements }: Motion): boolean {
-    const { lexicon } = this.discussion
-    return (
-      !turn.marked &&
-      lexicon.isNegated(turn.core) &&
-      !statements.some(({ core }) => lexicon.isNegated(core)) &&
-      state === 'rejected' &&
-      this.discussion.coverage(turn.subject, subjectOfAll(statements)) >= 0.6
-    )
+  private turnsDown(turn: Turn): boolean {
+    const motion = this.answeredBy(turn)
+    if (!motion || motion.state === 'settled' || turn.marked) return false
+    const isNegated = ({ core }: Turn): boolean => this.discussion.lexicon.isNegated(core)
+    // To a proposal to stop something, "no more of it" is a yes.
+    const isToStop = (statement: Turn): boolean =>
+      isNegated(statement) || (motion.state === 'open' && statement.cues.has('change'))
+    const repeatsIt = this.discussion.coverage(turn.subject, subjectOfAll(motion.statements)) >= 0.6
+    return repeatsIt && isNegated(turn) && !motion.statements.some(isToStop)
   }
 
   /** Whether a decision in other words is the outcome of the motion on the table. */
@@ -132,6 +138,7 @@ export class MotionTracker {
   }
 
   private agree(turn: Turn): void {
+    if (this.turnsDown(turn)) return this.object(turn)
     const motion = this.namedBy(turn) ?? this.answeredBy(turn) ?? this.implied(turn)
     // "Okay, the 26th then" has nothing to agree with, and is the decision itself.
     if (!motion && turn.move === 'agree' && turn.values.length > 0 && turn.cues.has('so'))

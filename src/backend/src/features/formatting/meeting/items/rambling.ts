@@ -4,7 +4,18 @@ import type { Discussion } from '../discussion'
 import type { Cue } from '../languages/language'
 import type { Item } from './item'
 
-type Sign = Cue | 'concludes' | 'asks' | 'central' | 'thin' | 'early' | 'late' | 'owner' | 'due'
+type Sign =
+  | Cue
+  | 'concludes'
+  | 'asks'
+  | 'central'
+  | 'thin'
+  | 'early'
+  | 'late'
+  | 'owner'
+  | 'due'
+  | 'long'
+  | 'unframed'
 
 /** What each sign adds to the log-odds that an item belongs in the minutes. */
 const WORTH: Record<MeetingList, Partial<Record<Sign, number>>> = {
@@ -29,6 +40,8 @@ const WORTH: Record<MeetingList, Partial<Record<Sign, number>>> = {
     past: -0.4,
     condition: -0.3,
     unknown: -0.8,
+    long: -0.4,
+    need: -0.3,
   },
   actions: {
     owner: 1.8,
@@ -38,13 +51,18 @@ const WORTH: Record<MeetingList, Partial<Record<Sign, number>>> = {
     future: 0.4,
     central: 0.4,
     early: -0.6,
-    thin: -0.6,
+    thin: -1,
     chairing: -1,
     hedge: -0.4,
     unable: -1,
+    unframed: -1.2,
+    suggest: -1,
+    asks: -0.5,
+    condition: -0.4,
   },
   followUps: {
     postpone: 1.2,
+    long: -0.6,
     later: 0.8,
     central: 1,
     asks: 0.4,
@@ -60,6 +78,7 @@ const BASE = { odds: -4.4, perConfidence: 3 }
 const LOOSE_SHARE = { plain: 0.15, rambling: 0.3 }
 const FEWEST_TURNS = 80
 const CENTRAL_USES = 5
+const LONG_WORDS = 45
 
 /** From 0, for people who say what they mean and move on, to 1. */
 export function ramblingOf({ turns }: Discussion): number {
@@ -81,6 +100,8 @@ function signsOf({ anchor, owner, dueIn }: Item, discussion: Discussion): Sign[]
     ['thin', anchor.subject.size < 3 && !anchor.due],
     ['early', progress < 0.25],
     ['late', progress > 0.8],
+    ['long', anchor.sentence.size > LONG_WORDS],
+    ['unframed', !owner && !discussion.phrasing.taskFrame.test(anchor.core)],
     ['owner', owner],
     ['due', dueIn ?? anchor.due],
   ]

@@ -12,6 +12,18 @@ const DOUBT = 0.1
 const isDoubt = ({ move, cues }: Turn): boolean =>
   move === 'ask' || (cues.has('but') && !cues.has('settled'))
 
+const looksAhead = (turn: Turn): boolean =>
+  isDoubt(turn) || FORWARD_CUES.some((cue) => turn.cues.has(cue))
+
+/** Whether a turn is plainly a report or small talk. */
+export function isIdle(turn: Turn): boolean {
+  if (turn.subject.size < 2) return true
+  return (
+    turn.move === 'talk' &&
+    (turn.cues.has('past') || (chanceOf(turn, 'talk') > 0.8 && !looksAhead(turn)))
+  )
+}
+
 function toItem(anchor: Turn, discussion: Discussion): Item | undefined {
   if (isDoubt(anchor)) {
     return {
@@ -51,7 +63,7 @@ export function findRemarks(discussion: Discussion, placed: ReadonlySet<Turn>): 
     .filter(
       (turn) => ['talk', 'ask'].includes(turn.move) && turn.subject.size >= 3 && !placed.has(turn)
     )
-    .filter((turn) => isDoubt(turn) || FORWARD_CUES.some((cue) => turn.cues.has(cue)))
+    .filter(looksAhead)
     .filter(({ cues }) => !cues.has('recalled'))
     .flatMap((turn) => toItem(turn, discussion) ?? [])
 }

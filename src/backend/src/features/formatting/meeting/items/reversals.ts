@@ -83,6 +83,13 @@ function isBareValue(turn: Turn, discussion: Discussion): boolean {
   return turn.values.length > 0 && !isAsked && wordsBesideValues(turn, discussion).size === 0
 }
 
+/** "Can I go back to the two months?" came just before, and this turn has another figure for it. */
+function wasReopened(turn: Turn, discussion: Discussion): boolean {
+  const reopens = ({ cues, leadInCues, subject }: Turn): boolean =>
+    (cues.has('wait') || leadInCues.has('wait')) && discussion.overlap(subject, turn.subject) > 0
+  return turn.values.length > 0 && discussion.before(turn, RUN_UP).some(reopens)
+}
+
 /** Which standing decision, if any, a turn takes back. */
 export function overturnedBy(
   turn: Turn,
@@ -90,8 +97,11 @@ export function overturnedBy(
   discussion: Discussion,
   isExplained: boolean
 ): Motion | undefined {
-  const saysInstead = turn.cues.has('instead') || isBareValue(turn, discussion) ? 0.33 : 0
-  const excess = chanceOf(turn, 'amend', 'withdraw') + saysInstead - FAINTEST_CHANGE
+  const hint =
+    wasReopened(turn, discussion) || turn.cues.has('instead') || isBareValue(turn, discussion)
+      ? 0.33
+      : 0
+  const excess = chanceOf(turn, 'amend', 'withdraw') + hint - FAINTEST_CHANGE
   const changesMind = isExplained ? 0 : Math.min(1, Math.max(0, excess / FAINTEST_CHANGE))
 
   if (changesMind === 0 && turn.dropped.length + turn.values.length === 0) return

@@ -41,6 +41,8 @@ export class TaskTracker {
       case 'decline':
       case 'object':
         return this.answer(turn, 'declined')
+      case 'talk':
+        return this.addDeadline(turn)
     }
   }
 
@@ -97,12 +99,15 @@ export class TaskTracker {
   }
 
   private request(turn: Turn): void {
-    if (chanceOf(turn, 'request') < 0.5 && !turn.addressed && turn.subject.size < 2) return
     const latest = this.latest(turn)
     const asksAnother = turn.addressed && (turn.subject.size <= 1 || turn.cues.has('instead'))
     const isPassedOn =
       latest && (latest.state !== 'taken' || asksAnother) && this.refersTo(turn, latest)
+    const isFaint =
+      chanceOf(turn, 'request') < 0.5 && !turn.cues.has('request') && !turn.cues.has('errand')
+    if (isFaint && !isPassedOn && !turn.marked) return
     const task = isPassedOn ? latest : this.open()
+    if (task.dueIn !== task.turns[0]) task.dueIn = undefined
     task.owner = (turn.addressed ?? turn.doer)?.name ?? task.owner
     this.note(turn, task, 'asked')
   }
@@ -112,6 +117,9 @@ export class TaskTracker {
     const isReply = latest && this.repliesTo(turn, latest)
     if (!isReply && turn.move === 'accept' && !turn.cues.has('promise')) return
     const task = isReply ? latest : this.open()
+    const between = this.discussion.before(turn, isReply ? distance(task.turns, turn) - 1 : 0)
+    // An excuse came between, so this is likely another voice than the one that was asked.
+    if (between.some((other) => chanceOf(other, 'decline') > 0.15)) task.owner = undefined
     task.owner = turn.doer?.name ?? task.owner ?? this.spokenTo(turn)
     this.note(turn, task, 'taken')
   }
@@ -119,7 +127,13 @@ export class TaskTracker {
   private repliesTo(turn: Turn, task: Task): boolean {
     if (task.state !== 'taken') return turn.move === 'accept' || this.refersTo(turn, task)
     const namesNothing = !turn.doer && this.discussion.nounsIn(this.workIn(turn)).length === 0
-    return distance(task.turns, turn) === 1 && (turn.move === 'accept' || namesNothing)
+    // "Of course. I will write to them tomorrow."
+    const spellsOut =
+      turn.text === turn.core &&
+      task.turns.at(-1)?.move !== 'commit' &&
+      !turn.doer &&
+      this.refersTo(turn, task)
+    return distance(task.turns, turn) === 1 && (turn.move === 'accept' || namesNothing || spellsOut)
   }
 
   /** "You will" is said to its owner, and "I will" by whoever was just asked something by name. */
@@ -128,6 +142,14 @@ export class TaskTracker {
       return turn.cues.has('request') ? turn.addressed?.name : undefined
     const previous = this.discussion.before(turn, 2).find(({ move }) => move !== 'talk')
     return previous?.move === 'ask' ? previous.addressed?.name : undefined
+  }
+
+  /** "Sure. The rota will be ready by Friday." */
+  private addDeadline(turn: Turn): void {
+    const task = this.latest(turn, 1)
+    const isDeadline = this.discussion.deadlines.firm.test(turn.due ?? '')
+    if (task?.state === 'taken' && isDeadline && this.refersTo(turn, task))
+      this.note(turn, task, 'taken')
   }
 
   private answer(turn: Turn, state: Task['state']): void {
@@ -141,7 +163,10 @@ export class TaskTracker {
     const task = this.latest(turn, 1)
     if (task?.state !== 'taken') return
     const answers =
-      task.turns.length - 1 - task.turns.findLastIndex(({ move }) => move === 'request')
+      distance(
+        task.turns.filter(({ move }) => move === 'request'),
+        turn
+      ) - 1
     if (task.owner && (answers < 2 || task.turns.some(({ doer }) => doer))) return
     task.owner = turn.thanked?.name
     task.turns.push(turn)

@@ -45,6 +45,7 @@ export type Cue =
   | 'recap'
   | 'topic'
   | 'chairing'
+  | 'inTheRoom'
   | 'condition'
   | 'proviso'
   | 'hearsay'

@@ -48,7 +48,9 @@ function courseOf({ core }: Turn, { replaces }: Motion, discussion: Discussion):
   const unframed = trimmed(framed ?? parts.join(', '), discussion).replace(decisionFrame, '')
   const course = trimmed(unframed, discussion)
   // After "we are not doing this" comes what is done instead.
-  return discussion.lexicon.isNegated(course) ? course : withoutAside(course, discussion)
+  const endsInCourse =
+    discussion.lexicon.isNegated(course) || (!framed && endings.slice(1).some(opensCourse))
+  return endsInCourse ? course : withoutAside(course, discussion)
 }
 
 /** "We ship Monday" and "make it Wednesday" give "We ship Wednesday". */

@@ -24,6 +24,8 @@ function workIn(turn: Turn, discussion: Discussion): string {
 
   const text = trimmed(bare(turn), discussion)
   const frame = discussion.phrasing.taskFrame.exec(text)
+  const isTag = frame && frame.index > 0 && text[frame.index + frame[0].length] === ','
+  if (isTag) return trimmed(text.slice(0, frame.index), discussion)
   if (!frame) return withoutAside(text, discussion)
   const work = trimmed(text.slice(frame.index + frame[0].length), discussion)
   const leadUp = trimmed(text.slice(0, frame.index), discussion)

@@ -78,6 +78,21 @@ const CORRECTIONS: Correction[] = [
     share: 0.7,
     applies: (clause) => has(clause, 'request') && clause.addressed,
   },
+  // "The pier's no good, so we finish at the square."
+  {
+    from: ['withdraw'],
+    to: 'amend',
+    share: 1,
+    applies: (clause) =>
+      has(clause, 'cancel') && clause.subject.size > 2 && clause.core.includes(', '),
+  },
+  // "Can you hear me?" is done with at once.
+  {
+    from: ['request', 'commit'],
+    to: 'talk',
+    share: 0.85,
+    applies: (clause) => has(clause, 'inTheRoom') && !clause.due,
+  },
   // "I'm not sure" and "mm" agree to nothing.
   {
     from: ['agree'],

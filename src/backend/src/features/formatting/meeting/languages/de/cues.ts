@@ -98,6 +98,9 @@ export const cues: Cues = {
   chairing: anywhere(
     '(?:hört|seht) ihr; mich hören; bildschirm; folie; fangen wir an; guten (?:morgen|abend|tag); die sitzung; tschüss; kaffee; die tür; ich erzähle'
   ),
+  inTheRoom: anywhere(
+    'mich hören; uns (?:kurz )?(?:sagen|erzählen|erklären); bildschirm teilen; wiederholen'
+  ),
   condition: anywhere('^wenn; ^falls; hätten?; wären?; sonst'),
   proviso: anywhere('^wenn; ^falls'),
   hearsay: anywhere('gesagt; sagt; meinte?; laut; angeblich'),

@@ -55,7 +55,7 @@ export const phrasing: Phrasing = {
   ],
   thanked: pattern(`(?:danke(?: dir| schön)?|vielen dank|ein schatz),? ${NAME}(?=[,.!]|$)`),
   notNames: wordList(
-    'leute mensch chef schatz moment mist entschuldigung übrigens okay kinder jungs'
+    'achtung vorsicht sorry puh tja äh nee leute mensch chef schatz moment mist entschuldigung übrigens okay kinder jungs'
   ),
   purpose:
     anywhere(`heute geht es (?:\\S+ )?(?:um|darum); ziel (?:der sitzung|des treffens|heute) ist; wir sind (?:heute )?hier,? um

@@ -24,7 +24,7 @@ export const cues: Cues = {
     '^so; (?:okay|right|yeah|and) so; ^then; then$; so$; in that case; in which case; therefore; that means'
   ),
   but: anywhere('^but; though$; however; except; mind you; trouble is; problem is'),
-  wait: anywhere(`wait; hang on; hold on; actually; sorry; oh no; go(?:ing)? back to; earlier
+  wait: anywhere(`wait; hang on; hold on; actually; sorry; oh no; go(?:ing)? back to; i come back to; earlier
     just (?:heard|checked|seen|had|realised|realized|remembered|got); thinking about it`),
   thanks: anywhere(`thanks; thank you; cheers; ta; good on you; good man; nice one; bless you
     you're a star; legend`),
@@ -92,7 +92,7 @@ export const cues: Cues = {
     rules? (?:\\S+ ){0,3}out; kills; (?:not going to|won't|doesn't) work; reverse; rethink; there goes
     we can't (?:do|use|have|put|go); take (?:\\S+ )?back; cross (?:\\S+ ){0,2}out`),
   request:
-    anywhere(`(?:can|could|would|will) you; (?:do you want|are you able|would you like) to; please
+    anywhere(`(?:can|could|would|will) you; (?:do you want|are you able|would you like) to; please; kindly
     (?:need|like|want|ask) you to; you (?:could|can(?!')); you'll; you'd; you're (?:going to|doing|on)
     you (?:will|have to|need to); any chance; mind \\S+ing; (?:\\S+'s|is|are) yours; with you$
     don't forget; make sure; are you (?:okay|happy|up for|all right)`),
@@ -101,8 +101,8 @@ export const cues: Cues = {
   someone: anywhere(`some(?:one|body); volunteers?; who(?:'s| is) (?:going to|doing|taking)
     who (?:can|will|wants); who'll; can any(?:one|body)`),
   promise:
-    anywhere(`i'll; i will; i shall; i(?:'m| am) (?:\\S+ )?going to; i can(?!'); i could; let me; myself
-    i'd better; (?:with|to|on) me; i (?:need|have) to; i'm \\S+ing; i'm happy to`),
+    anywhere(`i'll; i will; i shall; i(?:'m| am) (?:\\S+ )?going to; i can(?!'); i could; i should; let me; myself
+    i'd better; (?:with|to|on) me; i (?:need|have) to; i'm (?!think|wonder|say|guess|assum|talk|try)\\S+ing; i'm happy to`),
   future:
     anywhere(`(?<!i |we |you |it |that |they )will; (?:is|are|(?<!it|that)'s) going to; (?:s?he)'ll
     (?:has|\\S+'s) (?:agreed|offered|volunteered) to; is to; (?<!it|that)'s (?:doing|getting|taking|on)
@@ -149,10 +149,13 @@ export const cues: Cues = {
   chairing:
     anywhere(`(?:hear|see) (?:me|my|that|this|you); screen; slides?; mute; scroll; speak up; repeat that
     get started; make a start$; (?:let's|shall we) (?:start|begin|see|move on|go round|wrap); agenda
-    bear with; hand over; walk you; i'll (?:be|say|admit|tell you|start|stop|keep|show|explain|just)
+    bear with; hand over;  i'll (?:be|say|admit|tell you|start|stop|keep|show|explain|just)
     let me (?:just|see|think|say); in a (?:minute|moment|second|sec); go (?:first|over|next)
     presentations?; morning$; welcome; bye; coffee; tea; kettle; the door; talk about; (?:have|need) to (?:decide|discuss|think)
     close the (?:meeting|session); whiteboard; (?:make|take) (?:\\S+ )?decisions?`),
+  inTheRoom:
+    anywhere(`(?:hear|see) (?:me|my screen); (?:tell|remind|show) us; (?:walk|take|talk|run) (?:us|you) through
+    give us (?:an|a quick) (?:update|summary); share (?:my|your) screen; (?:next|previous|one) slide; speak up; repeat that`),
   condition:
     anywhere(`^if; if (?:we|i|it|they|you|he|she|that|the); unless; ^were it; ^had we; would have
     otherwise; i wish`),

@@ -21,7 +21,7 @@ const DAY =
   (?:the day after )?tomorrow(?!')(?: ${PART})?(?: at ${CLOCK})?; to(?:day|night)(?!'); this ${PART}`)
 const SPAN =
   anyOf(`(?:the )?(?:end|close|start|middle) of (?:the |this |next )?(?:${PERIOD}|${MONTH})(?: ${DAY})?
-  (?:early |later )?(?:this|next) (?:weekend|${PERIOD})(?!'); (?:the |our )?next (?:meeting|time)`)
+  (?:early |later )?(?:this|next) (?:weekend|${PERIOD})(?!'); (?:the |our )?next (?:meeting|time); (?:month|year)[- ]end`)
 
 export const deadlines: Deadlines = {
   calendar: en.casual,
@@ -35,10 +35,10 @@ export const deadlines: Deadlines = {
   loose:
     anywhere(`(?<!last |since |every |about |from |of |to |the |for |not |this |next |than )(?:first thing |later )?(?:on )?(?:${DAY}|${SPAN})
     (?<=ready |done )for ${DAY}; for (?:the )?next (?:meeting|time); (?:over|at) the weekend; in the morning; first thing; (?:after|at) lunch; (?:straight|right) (?:away|after this(?: call| meeting)?); after th(?:is|e) (?:call|meeting)
-    in (?:a|a couple of|${COUNT}) (?:day|week|fortnight)s?; before (?:(?:the )?(?:\\p{L}+ )?\\p{L}+(?<!then|that|ing)|(?:i|we|you) \\p{L}+(?: home)?)(?=[,.?!]|$)`),
+    in (?:a|a couple of|${COUNT}) (?:day|week|fortnight)s?; before (?:(?:the )?(?:\\p{L}+ )?\\p{L}+(?<!then|that|ing)|(?:i|we|you) (?!ask|forget|know)\\p{L}+(?: home)?)(?=[,.?!]|$)`),
   sameDay: anywhere(`today; tonight; this ${PART}; (?:end|close) of (?:the )?(?:day|play|business)$
     (?:straight|right) (?:away|after this)`),
-  monthEnd: anywhere('end of (?:the |this )?month'),
+  monthEnd: anywhere('end of (?:the |this )?month; month[- ]end'),
   vague: anywhere(
     'next; week; weekend; month; end of(?! (?:the )?day); start of; middle of; within'
   ),

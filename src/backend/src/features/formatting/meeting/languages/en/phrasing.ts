@@ -45,7 +45,7 @@ export const phrasing: Phrasing = {
   tail: pattern(
     `(?:(?:, ${anyOf(`right; okay; yeah; yes; mm; so; good; fine; done; sorted; agreed; though; really; honestly; maybe; i think
       i'd say; i guess; i suppose; i'm afraid; you know; love; mate; (?:will|would|can|could) you; (?:is|does|do)(?:n't)? (?:it|we)
-      everyone happy; any objections?; no problem; i think that's settled; does anyone know`)}|,? (?:please|then(?<!(?:by|before|until|it) then)|as well|anyway|myself|itself|or something|(?<!think |say |do )so|and|but|or|yeah))){0,4}[\\s.,!?…]*$`
+      everyone happy; any objections?; no problem; i think that's settled; does anyone know`)}|,? (?:please|then(?<!(?:by|before|until|it) then)|as well|anyway|by the way|myself|itself|or something|(?<!think |say |do )so|and|but|or|yeah))){0,4}[\\s.,!?…]*$`
   ),
   clauseBreak: pattern(
     `(?:,? and (?:then )?|[,;] (?:so |but )?)(?=(?:I'll|I will|I'm going to|(?!(?:it|that|this|they|we|you|he|she|which|there|who)\\b)\\p{L}+${WILL}|the (?:\\p{L}+ ){1,3}(?:will|is going to)|\\p{L}+,? (?:can|could) you) )| (?=\\p{L}+ (?:will|is going to) )(?<!(?:that|think|if|when|said|hope|and) )`
@@ -67,10 +67,10 @@ export const phrasing: Phrasing = {
     (?:can|could|would|will) (?:you|someone|somebody)(?: two| both| all)?(?: please| also| just| maybe| possibly| be able to| have time to| like to)*
     (?:do you want|are you able|(?:are )?you (?:okay|happy|all right)|(?:need|like|want|ask) you|don't forget) to
     (?:any chance|if|maybe|perhaps) you(?: could| can|'d)
-    (?:i|we|you)(?:'ll| will| shall|(?:'m| am|'re| are)(?: also| just)? going to)(?: also| just| probably| have to| need to| try to| try and| go and)*
+    (?:i|we|you)(?:'ll| will| shall|(?:'m| am|'re| are)(?: also| just)? going to)(?: also| just| probably| have to| need to| try to| try and| go and| be(?= (?:just )?\\p{L}+ing))*
     i (?:can|could)(?: also| just)?(?!'); i'd better; let me; (?:i|you)(?: all)? (?:need|have) to; i'm happy to; action on me to
     we(?: also| still)? need (?:some(?:one|body) )?to; i need some(?:one|body) to; some(?:one|body) (?:should|needs to|has to|ought to)(?: probably)?
-    who(?:'s| is) going to; who (?:can|will|wants to); please(?= \\p{L})`),
+    who(?:'s| is) going to; who (?:can|will|wants to); (?:please|kindly)(?= \\p{L})`),
   release: anywhere(
     "don't bother; no need (?:to|for); (?:you|we) (?:don't|no longer) need to; you needn't"
   ),
@@ -79,7 +79,7 @@ export const phrasing: Phrasing = {
   ),
   pointer:
     anywhere(`(?<!(?:make|call) )it(?! is(?:,? then)?$); them; him; he; she; they; both; there$; her(?= (?:a|the|to|that|and|if|about|know)\\b|$)
-    (?:that|this|those|these)(?= (?:is|to|in|on|up|out|off|over|with|for|by|until|when|at|and|after|before|next|once)\\b|'s|$); (?:a|the|that|this) (?:\\S+ )?ones?; one$`),
+    (?:that|this|those|these)(?= (?:is|to|in|on|up|out|off|over|with|for|by|until|when|at|and|after|before|next|once|open|again|aside|later|offline|\\p{L}+ly)\\b|'s|$); (?:a|the|that|this) (?:\\S+ )?ones?; one$`),
   lightWords:
     wordList(`agree agreed decide decided decision settled think thought reckon guess suppose
     say said mean know want need make take put give look see come try use keep leave sort handle pick
@@ -87,9 +87,9 @@ export const phrasing: Phrasing = {
     thank idea sense sounds seems problem worries bother question answer point way time people
     next last first later today tomorrow tonight morning afternoon evening meeting
     talk discuss aye nope gladly certainly absolutely totally honestly afraid revisit
-    manage mind able chance straight move push change call switch favour favor`),
+    manage mind able chance straight move push change call switch favour favor objection course`),
   units:
-    'minute hour day week fortnight month quarter year term half percent pound dollar euro cent item love mate',
+    'minute hour day week fortnight month quarter year term half percent pound dollar euro cent item agenda love mate',
   dropped: [
     anywhere(
       "(?:not|instead of|rather than|scrap|scratch|forget(?: about)?|cancel|strike|no more|so much for|the end of|there goes|kills|rules out|never mind|can't (?:do|use|have|put|go)) (?<dropped>[^,.?]+?)(?=[,.?]|$| (?:it|we|they|let's|then|and|but|so|make|go)\\b)"
@@ -129,7 +129,8 @@ export const phrasing: Phrasing = {
   ),
   notNames: wordList(`love mate man guys folks boss chair dear darling darlings lads team people god
     second third finally meanwhile listen wait cheers fortunately unfortunately hopefully ideally
-    apparently personally otherwise plus true correct excellent right action item`),
+    apparently personally otherwise plus true correct excellent right action item hi hello hey
+    welcome bye oops wow ooh aha ha whoa gosh shh damn nah congratulations christ jesus sir madam chef sister`),
   alsoNames:
     wordList(`amber art ash bill carol chip cliff daisy dawn dean dot drew faith frank grace
     hazel heather holly iris ivy jay josh joy lily mark max olive pat pearl penny ray rich rob
@@ -138,5 +139,6 @@ export const phrasing: Phrasing = {
     anywhere(`(?:purpose|aim|goal|point) of (?:today|tonight|this|the)(?:'s)?(?: meeting| call)? is
     we(?:'re| are) (?:here|meeting)(?: today)? to; (?:this|today's) (?:meeting|call) is (?:about|to|for)
     today,? we(?:'re| are| need| have|'ll| will| want)(?: going)?(?: to)? (?:discuss|decide|agree|plan|review|talk|look)
+    (?:things|items|topics|points) (?:\\S+ ){0,3}(?:today|on the agenda)[:,]
     this is (?:our|the) (?:\\S+ ){1,4}meeting`),
 }

@@ -97,6 +97,9 @@ export const cues: Cues = {
   chairing:
     anywhere(`me (?:oís|oyen|escuchan|veis); pantalla; diapositiva; empez(?:amos|ando); buenos días; buenas; orden del día
     la sesión; hasta luego; adiós; café; la puerta; os cuento`),
+  inTheRoom: anywhere(
+    'me (?:oís|oyes|oyen|escuchas|escuchan); (?:contarnos|nos cuentas|explicarnos); compartir (?:la )?pantalla; repetir'
+  ),
   condition: anywhere(
     '^si; \\S+(?:ara|iera|áramos|iéramos)n?(?<!para|cara); a menos que; ojalá; habr(?:ía|íamos) \\S+do'
   ),

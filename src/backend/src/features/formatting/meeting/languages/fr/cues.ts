@@ -97,6 +97,9 @@ export const cues: Cues = {
   chairing: anywhere(
     "m'entendez; écran; diapo\\S*; on commence$; bonjour; bonsoir; la séance; au revoir; café; la porte; je vous raconte"
   ),
+  inTheRoom: anywhere(
+    "m'entend(?:s|ez); nous (?:dire|expliquer|raconter); partager (?:mon|ton) écran; répéter"
+  ),
   condition: anywhere("^si; ^s'ils?; à moins qu\\S+; sinon; aurait; serait"),
   proviso: anywhere("^si; ^s'ils?"),
   hearsay: anywhere("(?:a|ont) dit; (?:il|elle) dit; disent; paraît; d'après; selon; annoncent"),

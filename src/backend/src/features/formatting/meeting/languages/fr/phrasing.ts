@@ -55,7 +55,7 @@ export const phrasing: Phrasing = {
   ],
   thanked: pattern(`(?:merci(?: beaucoup)?|tu es un ange),? ${NAME}(?=\\s?[,.!]|$)`),
   notNames: wordList(
-    'bon ben écoute écoutez attends attendez tiens chef chéri chérie pardon désolé désolée sinon ensuite franchement'
+    'attention mince pff euh zut bon ben écoute écoutez attends attendez tiens chef chéri chérie pardon désolé désolée sinon ensuite franchement'
   ),
   purpose:
     anywhere(`(?:le but|l'objectif|l'objet) (?:de (?:la|cette) réunion|aujourd'hui|du jour); (?:on est là|nous sommes réunis|on se réunit) pour
