@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 import logins from '../../logins.json'
-import type { Conditions, Controls } from './controls'
+import type { Conditions, Controls, ControlsState } from './controls'
 import { TapeDeck } from './TapeDeck'
 
 const CONDITIONS: [keyof Conditions, string][] = [
@@ -12,6 +12,13 @@ const CONDITIONS: [keyof Conditions, string][] = [
   ['microphoneDenied', 'Deny microphone'],
   ['diskFull', 'Fill the disk'],
   ['noVoices', 'No device voices'],
+]
+
+const CHECKOUTS: [ControlsState['checkout'], string][] = [
+  ['paid', 'Grant at once'],
+  ['cancelled', 'Cancel'],
+  ['refused', 'Refuse'],
+  ['pending', 'Leave pending'],
 ]
 
 export function Panel({ controls }: { controls: Controls }): ReactNode {
@@ -49,6 +56,22 @@ export function Panel({ controls }: { controls: Controls }): ReactNode {
                 type="checkbox"
                 checked={state[condition]}
                 onChange={({ target }) => controls.set({ [condition]: target.checked })}
+              />
+              {label}
+            </label>
+          ))}
+        </div>
+      </section>
+      <section>
+        <h2>Purchases</h2>
+        <div className="switches">
+          {CHECKOUTS.map(([checkout, label]) => (
+            <label key={checkout}>
+              <input
+                type="radio"
+                name="checkout"
+                checked={state.checkout === checkout}
+                onChange={() => controls.set({ checkout })}
               />
               {label}
             </label>

@@ -1,5 +1,6 @@
 import { SAMPLE_RATE } from '@hearleaf/contracts'
 import { createStore, type StoreApi } from 'zustand/vanilla'
+import type { Checkout } from '@/services/billing'
 import { AIRPLANE_COOKIE, apiPathOf } from '../api-path'
 
 export type Conditions = {
@@ -29,6 +30,8 @@ export type ControlsState = Conditions & {
   tapeSpeed: number
   /** The player's position, or null while it is silent. */
   playingMs: number | null
+  /** How the store answers a purchase. */
+  checkout: Checkout['kind']
   outputs: Output[]
 }
 
@@ -49,6 +52,7 @@ export class Controls {
       tape: null,
       tapeSpeed: 1,
       playingMs: null,
+      checkout: 'paid',
       outputs: [],
     }))
     const keepAirplane = (on: boolean): void => {

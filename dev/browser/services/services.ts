@@ -2,6 +2,7 @@ import type { Services } from '@/services/types'
 import type { Controls } from '../controls/controls'
 import type { Disk } from '../storage/disk'
 import { createAudioSession } from './audio-session'
+import { createBilling } from './billing'
 import { createExchange } from './exchange'
 import { createFiles } from './files'
 import { createMicrophone } from './microphone'
@@ -25,6 +26,7 @@ export function createBrowserServices(controls: Controls, disk: Disk): Services 
     network: createNetwork(controls),
     system: createSystem(controls),
     exchange: createExchange(controls, disk, files),
+    billing: createBilling(controls),
     crashes: { report: (error) => console.error(error) },
   }
 }

@@ -1,5 +1,6 @@
 import type { Services } from '@/services/types'
 import { createAudioSession } from './audio-session'
+import { createBilling } from './billing'
 import { createCrashReporter } from './crash-reporter'
 import { createDatabases } from './databases'
 import { createExchange } from './exchange'
@@ -33,6 +34,7 @@ export function createDeviceServices({ serverUrl, sentryDsn }: BuildSettings): S
     network: createNetwork(serverUrl),
     system,
     exchange: createExchange(root),
+    billing: createBilling(),
     crashes,
   }
 }

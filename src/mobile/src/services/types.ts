@@ -1,4 +1,5 @@
 import type { AudioSession, DeviceVoice, Microphone, Player } from './audio'
+import type { Billing } from './billing'
 import type { Network } from './network'
 import type { Databases, Files, KeyValueStore } from './storage'
 import type { CrashReporter, Exchange, System } from './system'
@@ -16,5 +17,6 @@ export type Services = {
   network: Network
   system: System
   exchange: Exchange
+  billing: Billing
   crashes: CrashReporter
 }

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common'
-import { eq } from 'drizzle-orm'
+import { eq, inArray } from 'drizzle-orm'
 import { Database } from '@/database/database'
 import { type NewUser, type UserRow, users } from './users.table'
 
@@ -15,6 +15,14 @@ export class UsersRepository {
   async findBy(field: 'id' | 'email' | 'username', value: string): Promise<UserRow | undefined> {
     const [row] = await this.database.orm.select().from(users).where(eq(users[field], value))
     return row
+  }
+
+  findAll(ids: string[]): Promise<UserRow[]> {
+    return this.database.orm.select().from(users).where(inArray(users.id, ids))
+  }
+
+  async remove(id: string): Promise<void> {
+    await this.database.orm.delete(users).where(eq(users.id, id))
   }
 
   async update(id: string, changes: Partial<NewUser>): Promise<void> {

@@ -17,17 +17,26 @@ import type { UserRow } from './users.table'
 const HASH_COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 }
 
 const toUser = (row: UserRow): User =>
-  userSchema.parse({ ...row, createdAt: row.createdAt.toISOString() })
+  userSchema.parse({
+    ...row,
+    hasPassword: row.passwordHash !== null,
+    createdAt: row.createdAt.toISOString(),
+  })
+
+type NewAccount = Omit<SignUp, 'password'> & { password: string | null }
+type RemovalHook = (userId: string) => Promise<unknown>
 
 @Injectable()
 export class UsersService {
+  private readonly removalHooks: RemovalHook[] = []
+
   constructor(
     private readonly users: UsersRepository,
     private readonly userEvents: UserEvents
   ) {}
 
-  async create({ password, ...profile }: SignUp): Promise<User> {
-    const passwordHash = await argon2.hash(password, HASH_COST)
+  async create({ password, ...profile }: NewAccount): Promise<User> {
+    const passwordHash = password === null ? null : await argon2.hash(password, HASH_COST)
     try {
       return toUser(await this.users.insert({ ...profile, passwordHash }))
     } catch (error) {
@@ -39,9 +48,22 @@ export class UsersService {
   }
 
   async get(id: string): Promise<User> {
-    const row = await this.users.findBy('id', id)
-    if (!row) throw new Refusal('not_found')
-    return toUser(row)
+    const user = await this.findBy('id', id)
+    if (!user) throw new Refusal('not_found')
+    return user
+  }
+
+  async getMany(ids: string[]): Promise<User[]> {
+    return (await this.users.findAll(ids)).map(toUser)
+  }
+
+  async findBy(field: 'id' | 'email' | 'username', value: string): Promise<User | undefined> {
+    const row = await this.users.findBy(field, value)
+    return row && toUser(row)
+  }
+
+  findByUsername(username: string): Promise<User | undefined> {
+    return this.findBy('username', username)
   }
 
   async getByCredentials({ email, password }: SignIn): Promise<User> {
@@ -56,5 +78,25 @@ export class UsersService {
     await this.users.update(id, changes)
     await this.userEvents.markStale(id, 'user')
     return this.get(id)
+  }
+
+  async requirePassword(id: string, password: string): Promise<void> {
+    const hash = (await this.users.findBy('id', id))?.passwordHash
+    if (!hash || !(await argon2.verify(hash, password))) throw new Refusal('wrong_password')
+  }
+
+  async setPassword(id: string, password: string): Promise<void> {
+    await this.users.update(id, { passwordHash: await argon2.hash(password, HASH_COST) })
+  }
+
+  /** Call in `onModuleInit`. The hook runs in the deleting transaction, while the rows are there. */
+  beforeRemoval(hook: RemovalHook): void {
+    this.removalHooks.push(hook)
+  }
+
+  /** Every other row of the account goes with this one. Call inside a transaction. */
+  async remove(id: string): Promise<void> {
+    for (const hook of this.removalHooks) await hook(id)
+    await this.users.remove(id)
   }
 }

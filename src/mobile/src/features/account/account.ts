@@ -10,6 +10,7 @@ import { NoteEditor } from '@/features/notes/store/note-editor'
 import { NoteStore } from '@/features/notes/store/note-store'
 import { NoteSync } from '@/features/notes/store/note-sync'
 import { Transcripts } from '@/features/notes/store/transcripts'
+import { Purchases } from '@/features/plans/store/purchases'
 import type { AudioArbiter } from '@/features/recording/store/audio-arbiter'
 import { Recorder } from '@/features/recording/store/recorder'
 import { createSearchIndex } from '@/features/search/store/search-index'
@@ -42,6 +43,7 @@ export class Account {
   readonly sync: NoteSync
   readonly transcripts: Transcripts
   readonly shares: Shares
+  readonly purchases: Purchases
   readonly recorder: Recorder
   private readonly recovery: RetryingTask
   private subscriptions: (() => void)[] = []
@@ -66,6 +68,7 @@ export class Account {
     this.sync = new NoteSync(this, NOTE_PARTS)
     this.transcripts = new Transcripts(this)
     this.shares = new Shares(this.api, this.socket)
+    this.purchases = new Purchases(this)
     this.recorder = new Recorder(this)
     this.recovery = new RetryingTask(this, () => this.recorder.recover())
   }
@@ -115,7 +118,8 @@ export class Account {
     await this.recorder.current?.abandon()
     for (const unsubscribe of this.subscriptions) unsubscribe()
     this.socket.disconnect()
-    for (const worker of [this.outbox, this.sync, this.recovery]) worker.stop()
+    for (const worker of [this.outbox, this.sync, this.recovery, this.purchases.delivery])
+      worker.stop()
     await this.database.close()
   }
 
@@ -153,6 +157,7 @@ export class Account {
     this.socket.hurry()
     this.outbox.hurry()
     this.sync.hurry()
+    this.purchases.delivery.hurry()
   }
 
   private onEvent(event: SocketEvent): void {

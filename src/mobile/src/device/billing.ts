@@ -1,0 +1,114 @@
+import {
+  APP_ID,
+  isProductId,
+  PRODUCT_IDS,
+  type ProductId,
+  PRODUCTS,
+  type Receipt,
+} from '@hearleaf/contracts'
+import { Platform } from 'react-native'
+import * as iap from 'react-native-iap'
+import type { Billing, Checkout } from '@/services/billing'
+import { purchaseRequest, toOffers } from './store-requests'
+
+/** A change of plan that waits for the next renewal can end without any event. */
+const LAST_EVENT_MS = 3000
+
+const UNPAID: Partial<Record<iap.ErrorCode, 'cancelled' | 'pending'>> = {
+  [iap.ErrorCode.UserCancelled]: 'cancelled',
+  [iap.ErrorCode.DeferredPayment]: 'pending',
+  [iap.ErrorCode.DuplicatePurchase]: 'pending',
+  [iap.ErrorCode.Pending]: 'pending',
+}
+
+export function createBilling(): Billing {
+  const store = Platform.OS === 'ios' ? 'apple' : 'google'
+  const listeners = new Set<(receipt: Receipt) => void>()
+  const purchasesByProof = new Map<string, iap.Purchase>()
+  let endCheckout: ((checkout: Checkout) => void) | undefined
+  let connection: Promise<void> | undefined
+
+  function toReceipt(purchase: iap.Purchase): Receipt | null {
+    const { productId, purchaseState, purchaseToken: proof } = purchase
+    if (purchaseState !== 'purchased' || !proof || !isProductId(productId)) return null
+    purchasesByProof.set(proof, purchase)
+    return { store, productId, proof }
+  }
+
+  function conclude(checkout: Checkout): void {
+    endCheckout?.(checkout)
+    endCheckout = undefined
+  }
+
+  function listen(): void {
+    iap.purchaseErrorListener(({ code }) => conclude({ kind: UNPAID[code] ?? 'refused' }))
+    iap.purchaseUpdatedListener((purchase) => {
+      const receipt = toReceipt(purchase)
+      if (endCheckout) conclude(receipt ? { kind: 'paid', receipt } : { kind: 'pending' })
+      else if (receipt) listeners.forEach((listener) => listener(receipt))
+    })
+  }
+
+  async function connect(): Promise<void> {
+    connection ??= iap.initConnection().then(listen)
+    await connection.catch((error: unknown) => {
+      connection = undefined
+      throw error
+    })
+  }
+
+  async function fetchProducts(): Promise<iap.ProductOrSubscription[]> {
+    await connect()
+    return (await iap.fetchProducts({ skus: PRODUCT_IDS, type: 'all' })) ?? []
+  }
+
+  async function heldReceipts(): Promise<Receipt[]> {
+    await connect()
+    // On iOS an unfinished pack is only among the pending transactions.
+    const held = await Promise.all([iap.getAvailablePurchases(), iap.getPendingTransactionsIOS()])
+    return held.flat().flatMap((purchase) => toReceipt(purchase) ?? [])
+  }
+
+  return {
+    store,
+    getProducts: async () => toOffers(await fetchProducts()),
+
+    async purchase(id, userId) {
+      const request = purchaseRequest(id, userId, await fetchProducts(), await heldReceipts())
+      // The outcome comes through the listeners. The call only tells that the sheet has closed.
+      const checkout = new Promise<Checkout>((resolve) => (endCheckout = resolve))
+      await iap.requestPurchase(request).catch(() => conclude({ kind: 'refused' }))
+      const patience = setTimeout(() => conclude({ kind: 'pending' }), LAST_EVENT_MS)
+      return checkout.finally(() => clearTimeout(patience))
+    },
+
+    async restore() {
+      await connect()
+      // Without the store's password, what this phone already holds is still worth sending.
+      await iap.restorePurchases().catch(() => undefined)
+      return heldReceipts()
+    },
+
+    onEntitlementChange(listener) {
+      listeners.add(listener)
+      // A phone without a store has nothing to report.
+      void heldReceipts().then(
+        (receipts) => receipts.forEach((receipt) => listener(receipt)),
+        () => undefined
+      )
+      return () => listeners.delete(listener)
+    },
+
+    async finish({ proof, productId }) {
+      const purchase = purchasesByProof.get(proof)
+      if (!purchase) return
+      await iap.finishTransaction({ purchase, isConsumable: PRODUCTS[productId].kind === 'pack' })
+      purchasesByProof.delete(proof)
+    },
+
+    async openSubscription(id) {
+      await connect()
+      await iap.deepLinkToSubscriptions({ skuAndroid: id, packageNameAndroid: APP_ID })
+    },
+  }
+}
