@@ -164,6 +164,7 @@ export class SimulatedPhone {
         attention: () => this.attention,
         onAttentionChange: this.attentionSignal.subscribe,
       } satisfies Partial<Services['system']>,
+      billing: { onEntitlementChange: createSignal().subscribe },
       crashes: { report: (error: unknown) => this.crashes.push(error) },
     }
     return services as Services
