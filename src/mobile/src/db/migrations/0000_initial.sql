@@ -10,6 +10,20 @@ CREATE TABLE `documents` (
 	FOREIGN KEY (`note_id`) REFERENCES `notes`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `conversations` (
+	`friend_id` text PRIMARY KEY NOT NULL,
+	`version` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`friend_id` text NOT NULL,
+	`version` integer NOT NULL,
+	`message` text NOT NULL,
+	FOREIGN KEY (`friend_id`) REFERENCES `conversations`(`friend_id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `messages_friend_index` ON `messages` (`friend_id`);--> statement-breakpoint
 CREATE TABLE `deleted_notes` (
 	`id` text PRIMARY KEY NOT NULL
 );
@@ -88,4 +102,10 @@ CREATE TABLE `outbox` (
 	`kind` text NOT NULL,
 	`payload` text NOT NULL,
 	`refusal` text
+);
+--> statement-breakpoint
+CREATE TABLE `translation_history` (
+	`id` text PRIMARY KEY NOT NULL,
+	`created_at` text NOT NULL,
+	`item` text NOT NULL
 );
