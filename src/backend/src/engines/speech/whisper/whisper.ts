@@ -6,6 +6,7 @@ import { stylePromptOf, whisperCodeOf } from '../languages'
 import type { Effort } from '../recognize'
 import { ENCODER_FRAME_MS, readConfig, type WhisperConfig } from './config'
 import { generate } from './generate'
+import { heardWords } from './heard-words'
 import { Network } from './network'
 import { toWords } from './words'
 
@@ -23,6 +24,8 @@ const WINDOWS: Record<Effort, { silenceMs: number; shortestMs: number }> = {
 /** Merging frames costs some accuracy in other languages, and who picks a larger model wants it all. */
 const MERGED_SHARE = 0.25
 const WIDTH_OF_SMALL = 768
+
+const LAST_WORD_MS = 1200
 
 /** Scripts that Whisper spells out byte by byte need this many. */
 const MOST_TOKENS_A_SECOND = 30
@@ -59,7 +62,12 @@ export class Whisper {
       limit: MOST_TOKENS_A_SECOND * (1 + lengthMs / 1000),
       signal,
     })
-    return { ...outcome, words: toWords(tokens, encoded.frames, this.tokenizer) }
+    const written = toWords(tokens, encoded.frames, this.tokenizer)
+    const words = heardWords(written, lengthMs)
+    const last = words.at(-1)
+    // A model that only began to repeat itself once the speech was over has done its work.
+    const overran = last !== written.at(-1) && (last?.endMs ?? 0) > lengthMs - LAST_WORD_MS
+    return { ...outcome, words, finished: outcome.finished || overran }
   }
 
   private promptFor(lang: Lang): number[] {

@@ -1,5 +1,5 @@
 import type { Tokenizer } from '@huggingface/tokenizers'
-import { endsSentence, type Word } from '../sentences'
+import type { Word } from '../sentences'
 import { alignTokens } from './align'
 import { ENCODER_FRAME_MS } from './config'
 import type { Token } from './generate'
@@ -9,9 +9,6 @@ type Piece = { text: string; attention: Float32Array }
 const BROKEN_CHARACTER = '\uFFFD'
 const UNSPACED_LETTER =
   /^(?=\p{L})[\p{sc=Han}\p{sc=Hira}\p{sc=Kana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmr}\p{sc=Mymr}]/u
-/** Pauses are cut down before the model hears them, so words this far apart have speech between. */
-const SKIP_MS = 2000
-const MOST_STRAY_WORDS = 2
 
 const isSpoken = (text: string): boolean => /[\p{L}\p{N}]/u.test(text)
 const beginsWord = (text: string): boolean =>
@@ -32,17 +29,6 @@ function toPieces(tokens: Token[], tokenizer: Tokenizer): Piece[] {
   return pieces
 }
 
-/** A model that skips some speech is still listening to it while it begins the sentence after. */
-function reuniteStrays(words: Word[]): void {
-  let sentenceStart = 0
-  words.forEach((word, i) => {
-    const nextMs = words[i + 1]?.startMs ?? word.endMs
-    if (endsSentence(word.text)) sentenceStart = i + 1
-    if (nextMs - word.endMs < SKIP_MS || i - sentenceStart >= MOST_STRAY_WORDS) return
-    for (const stray of words.slice(sentenceStart, i + 1)) stray.startMs = stray.endMs = nextMs
-  })
-}
-
 /** Each word spans the first and last moment at which the model heard a token of it. */
 export function toWords(tokens: Token[], frames: Int32Array, tokenizer: Tokenizer): Word[] {
   const pieces = toPieces(tokens, tokenizer)
@@ -61,6 +47,5 @@ export function toWords(tokens: Token[], frames: Int32Array, tokenizer: Tokenize
     else words.push({ text: opening, startMs: atMs, endMs: atMs })
     opening = ''
   }
-  reuniteStrays(words)
   return words
 }
