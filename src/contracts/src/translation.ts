@@ -22,16 +22,21 @@ export const qualityFor = (
 ): TranslationQuality | undefined =>
   offers.find((offer) => offer.from.includes(from) && offer.to.includes(to))?.quality
 
+export const noteTranslationQuerySchema = z.object({
+  since: z.coerce.number().pipe(countSchema).default(0),
+})
+
 /** `GET /notes/:id/translation?since=VERSION`: what changed in the note's target language. */
 export const noteTranslationSchema = z.object({
   lang: langSchema,
   revision: countSchema,
   version: countSchema,
+  /** `failed` means that the engine did, or that no translations are left. */
   status: z.enum(['off', 'pending', 'done', 'failed', 'unsupported']),
   quality: translationQualitySchema.nullable(),
-  /** `text` is null for a segment whose translation failed. */
+  /** `text` is null where no translation could be trusted, whatever the status. */
   segments: z.array(z.object({ index: countSchema, text: z.string().nullable() })),
-  /** The formatted document's texts, each with its translation. Always whole. */
+  /** Every text and amount of the formatted document that has had its turn, whatever `since` is. */
   document: z.array(z.object({ original: z.string(), text: z.string().nullable() })),
 })
 export type NoteTranslation = z.infer<typeof noteTranslationSchema>

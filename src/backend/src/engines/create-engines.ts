@@ -2,8 +2,8 @@ import type { Environment } from '@/config/environment'
 import type { Log } from '@/config/log'
 import { createEngineContext } from './engine-context'
 import type { Engines } from './engines'
-import { unavailable } from './preparation'
 import { createSpeechEngine } from './speech/create-speech-engine'
+import { createTranslationEngine } from './translation/create-translation-engine'
 import { createMyVoice } from './voice/create-my-voice'
 import { createPremiumVoice } from './voice/create-premium-voice'
 import { createWordingEngine } from './wording/create-wording-engine'
@@ -13,11 +13,7 @@ export function createEngines(environment: Environment, log: Log): Engines {
   const context = createEngineContext(environment, log)
   return {
     speech: createSpeechEngine(context),
-    translation: {
-      ...unavailable('This server has no translator.'),
-      pairs: () => [],
-      translate: () => Promise.reject(new Error('This server has no translator')),
-    },
+    translation: createTranslationEngine(context),
     wording: createWordingEngine(context),
     premiumVoice: createPremiumVoice(context),
     myVoice: createMyVoice(context),

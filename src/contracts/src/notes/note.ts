@@ -28,7 +28,7 @@ export const noteInputSchema = z.object({
   targetLang: langSchema,
   /** Only `POST /notes/:id/stop` stops a note, and nothing starts it again. */
   state: noteStateSchema.optional(),
-  /** Whether the transcript is kept translated into `targetLang`, live and afterwards. */
+  /** Whether the note is kept translated into `targetLang`. By default, if it begins with two languages. */
   translate: z.boolean().optional(),
   marks: z.array(markSchema).max(2000).optional(),
   consent: consentSchema.optional(),

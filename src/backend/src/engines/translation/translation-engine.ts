@@ -8,6 +8,7 @@ export type TranslationRequest = Direction & {
   quality: TranslationQuality
   /** Names in the text, which are to arrive unchanged. */
   names: readonly string[]
+  isRecipe?: boolean
   /** The caller's own checks. An engine tries again where they fail. */
   accepts(translation: string): boolean
 }

@@ -100,7 +100,11 @@ export class NotesService {
     if (await this.notes.wasDeleted({ userId, id })) throw new Refusal('note_deleted')
     const { title, docType, sourceLang, targetLang } = input
     const required = { id, userId, title, docType, sourceLang, targetLang }
-    const record = await this.notes.insert({ ...settingChanges(input), ...required })
+    const record = await this.notes.insert({
+      translate: sourceLang !== targetLang,
+      ...settingChanges(input),
+      ...required,
+    })
     if (!record) throw new Refusal('not_found')
     await this.records.announce(record)
     await this.hooks.run('settings', this.records.present(record), null)

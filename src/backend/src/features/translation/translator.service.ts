@@ -1,4 +1,9 @@
-import { type Lang, qualityFor, type TranslationQuality } from '@hearleaf/contracts'
+import {
+  type Lang,
+  qualityFor,
+  type TranslationPairs,
+  type TranslationQuality,
+} from '@hearleaf/contracts'
 import { Injectable } from '@nestjs/common'
 import { LRUCache } from 'lru-cache'
 import pLimit from 'p-limit'
@@ -7,16 +12,10 @@ import type { Demand } from '@/engines/engine'
 import { Engines } from '@/engines/engines'
 import type { Direction } from '@/engines/translation/translation-engine'
 import { Refusal } from '@/http/refusal'
-import { fromLines, toLines } from './layout'
-import { type Sentence, translateSentence } from './sentence'
+import { fromLines, toLines } from './text/layout'
+import { type Sentence, translateSentence } from './text/sentence'
 
-export type TextToTranslate = Direction & {
-  text: string
-  /** The best on offer, unless given. */
-  quality?: TranslationQuality
-  /** Names that are known to be names, such as the owners of a meeting's actions. */
-  names?: readonly string[]
-}
+export type TextToTranslate = Direction & { text: string }
 
 export type Translated = {
   text: string
@@ -43,8 +42,12 @@ export class TranslatorService {
     private readonly log: Log
   ) {}
 
+  offers(): TranslationPairs[] {
+    return this.engines.translation.pairs()
+  }
+
   qualityFor(from: Lang, to: Lang): TranslationQuality | undefined {
-    return qualityFor(this.engines.translation.pairs(), from, to)
+    return qualityFor(this.offers(), from, to)
   }
 
   /** While this holds, a pair that is missing may still come. */
@@ -53,10 +56,14 @@ export class TranslatorService {
   }
 
   async translate(request: TextToTranslate, demand: Demand): Promise<Translated> {
-    const { from, to, quality = this.qualityFor(from, to), names = [] } = request
+    const { from, to } = request
+    const quality = this.qualityFor(from, to)
     if (from === to) return { text: request.text, quality: null, isWhole: true }
     if (!quality) throw new Refusal(this.isPreparing() ? 'translation_failed' : 'pair_unsupported')
-    const { text, trusted, untrusted } = await this.attempt({ ...request, quality, names }, demand)
+    const { text, trusted, untrusted } = await this.attempt(
+      { ...request, quality, names: [] },
+      demand
+    )
     if (trusted === 0 && untrusted > 0) throw new Refusal('translation_failed')
     return { text, quality, isWhole: untrusted === 0 }
   }
@@ -94,10 +101,10 @@ export class TranslatorService {
   }
 
   private async sentence(sentence: Sentence, demand: Demand): Promise<string | null> {
-    const { text, from, to, quality, names } = sentence
-    const ownNames = names.filter((name) => text.includes(name))
+    const { text, from, to, quality, names, isRecipe = false } = sentence
+    const ownNames = names.filter((name) => text.split(/\P{L}+/u).includes(name))
     // Shared between users, a quick answer would tell one of them what another had said.
-    const key = JSON.stringify([demand.userId, from, to, quality, ownNames, text])
+    const key = JSON.stringify([demand.userId, from, to, quality, isRecipe, ownNames, text])
     const translation =
       this.recent.get(key) ??
       (await translateSentence(this.engines.translation, { ...sentence, names: ownNames }, demand))

@@ -1,0 +1,85 @@
+import {
+  figuresIn,
+  kitchenOf,
+  type Lang,
+  type TranslationQuality,
+  type UnitName,
+} from '@hearleaf/contracts'
+import { cuePattern } from '@/features/formatting/text/phrases'
+import { addsNoNumber, keepsFractions, keepsNumbers } from './number-checks'
+import type { Check, Wording } from './wording'
+
+const SPOONS: UnitName[] = ['teaspoon', 'tablespoon']
+
+const keepsSpoons: Check = (original, translation) => {
+  const has = ({ text, lexicon }: Wording, spoon: UnitName): boolean =>
+    figuresIn(text, kitchenOf(lexicon.lang)).some(({ noun }) => noun?.unit === spoon)
+  const { nouns } = kitchenOf(translation.lexicon.lang)
+  const known = SPOONS.filter((spoon) => nouns.some(({ unit }) => unit === spoon))
+  return known.every((spoon) => !has(original, spoon) || has(translation, spoon))
+}
+
+/** A microgram is no milligram. */
+const keepsMicro: Check = (original, translation) =>
+  !/\d ?[µμ][a-z]/i.test(original.text) || /[µμ]|mi[ck]ro/i.test(translation.text)
+
+/** Words that may stand for a "not": "no es posible" is "impossible". */
+const HIDDEN_NEGATION = cuePattern(`(un|in|im)\\p{L}+(bles?|bil[ei]|vel|bar\\p{L}*|lich\\p{L}*) |
+  un(able|aware|clear|known|less|likely|til|happy|sure|\\p{L}+ed) | \\p{L}+(less|los\\p{L}{0,2}|-free|frei) |
+  non | fail\\p{L}* | lack\\p{L}* | refus\\p{L}+ | only | hardly | yet | kaum | ne | n'\\p{L}+ | deny | denie[ds]`)
+
+const keepsNegation: Check = (original, translation) => {
+  const plain = [original, translation].filter(({ text, lexicon }) => !lexicon.isNegated(text))
+  return plain.length !== 1 || HIDDEN_NEGATION.test(plain[0]!.text)
+}
+
+const weekdaysOf = (lang: Lang): string[] => {
+  const { format } = new Intl.DateTimeFormat(lang, { weekday: 'long' })
+  return Array.from({ length: 7 }, (_, day) => format(new Date(2024, 0, day + 1)).toLowerCase())
+}
+
+const keepsWeekdays: Check = (original, translation) => {
+  const [said = [], written = []] = [original, translation].map(({ text, lexicon }) =>
+    weekdaysOf(lexicon.lang).map((day) => text.toLowerCase().includes(day))
+  )
+  return said.every((isSaid, day) => !isSaid || written[day])
+}
+
+/** A dropped clause or a made-up one shows in the length, between languages of one script. */
+const keepsLength: Check = (original, translation) => {
+  const ratio = (translation.text.length + 15) / (original.text.length + 15)
+  return ratio > 0.58 && ratio < 1.75
+}
+
+/** Names and technical terms may stay as they are, but the words between them may not. */
+const isNoCopy: Check = (original, translation) => {
+  const said = new Set(original.lexicon.words(original.text))
+  const words = original.lexicon.words(translation.text)
+  const copied = words.filter((word) => said.has(word))
+  const isForeign = (word: string): boolean =>
+    original.lexicon.isStopword(word) && !translation.lexicon.isStopword(word)
+  return copied.length < 0.7 * words.length || !copied.some(isForeign)
+}
+
+const differs: Check = (original, translation) =>
+  original.text.localeCompare(translation.text, 'en', {
+    sensitivity: 'base',
+    ignorePunctuation: true,
+  }) !== 0
+
+const FOR_EVERY_ENGINE = [keepsNumbers, keepsSpoons, isNoCopy]
+
+/** The further checks would refuse good translations that are free, or in another script. */
+export const CHECKS: Record<TranslationQuality, Check[]> = {
+  full: FOR_EVERY_ENGINE,
+  basic: [
+    ...FOR_EVERY_ENGINE,
+    addsNoNumber,
+    keepsFractions,
+    keepsMicro,
+    keepsNegation,
+    keepsWeekdays,
+    keepsLength,
+    differs,
+  ],
+}
