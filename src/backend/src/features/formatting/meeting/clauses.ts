@@ -1,6 +1,7 @@
 import type { Lexicon } from '../text/lexicon'
 import type { Sentence } from '../transcript'
 import type { Cue, MeetingLanguage } from './languages/language'
+import { splitRunOn } from './moves/breaks'
 import { People, type Person } from './people'
 import { type Value, valuesIn } from './values'
 
@@ -43,7 +44,9 @@ export class ClauseReader {
   }
 
   clausesOf(sentence: Sentence): Clause[] {
-    const parts = this.split(this.respelled(sentence.text))
+    const whole = this.respelled(sentence.text)
+    const runs = sentence.punctuated ? [whole] : splitRunOn(whole, this.lexicon)
+    const parts = runs.flatMap((run) => this.split(run))
     return parts.map((text, place) => this.read(text, sentence, `${sentence.id}.${place}`))
   }
 
@@ -135,3 +138,7 @@ export class ClauseReader {
 
 export const shared = (first: ReadonlySet<string>, second: ReadonlySet<string>): string[] =>
   [...first].filter((stem) => second.has(stem))
+
+/** "Okay, ..." and "..., then" wind a matter up. */
+export const concludes = ({ leadInCues, cues }: Clause): boolean =>
+  leadInCues.has('okay') || leadInCues.has('so') || cues.has('so')

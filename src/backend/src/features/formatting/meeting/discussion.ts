@@ -4,7 +4,6 @@ import { countBy, sumOf } from '../text/ranking'
 import { ClauseReader, shared } from './clauses'
 import type { Cues, Deadlines, MeetingLanguage, Phrasing } from './languages/language'
 import { withMarks } from './marks'
-import { moveModel } from './moves/model'
 import { tagMoves } from './moves/tagger'
 import { toTurn, type Turn, withNewDeadlines } from './moves/turn'
 import type { Value } from './values'
@@ -31,7 +30,7 @@ export class Discussion {
     this.reader = new ClauseReader(lexicon, language)
     const spoken = sentences.filter(({ text }) => !lexicon.vocabulary?.command?.test(text))
     const clauses = spoken.flatMap((sentence) => this.reader.clausesOf(sentence))
-    const chances = tagMoves(clauses, lexicon, moveModel())
+    const chances = tagMoves(clauses, lexicon)
     const turns = clauses.map((clause, position) =>
       toTurn(clause, position, chances[position] ?? [])
     )

@@ -42,6 +42,7 @@ function topicsOf(
     const isIn = (set: Set<string>): number => Number(stems.every((stem) => set.has(stem)))
     const isNoun =
       discussion.isNoun(stems.at(-1) ?? '') && !stems.some((stem) => excluded.has(stem))
+    if (discussion.cues.chairing.test(stems.join(' '))) return 0
     const isSurelyNoun = mentions.length > 1 || mentions.some(followsArticle)
     if (!isNoun || !isSurelyNoun || !(isIn(minuted) || isIn(announced) || mentions.length > 2))
       return 0

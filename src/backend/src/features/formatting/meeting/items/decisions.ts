@@ -26,24 +26,25 @@ const FINAL_CUES: Cue[] = [
 const soundsFinal = ({ cues, leadInCues }: Turn): boolean =>
   [...leadInCues].some((cue) => cue !== 'so') || FINAL_CUES.some((cue) => cues.has(cue))
 
-function confidenceIn({ statements, turns, replaces }: Motion, discussion: Discussion): number {
+function assentTo({ statements, turns }: Motion, discussion: Discussion): number {
+  const assents = turns.slice(1).map((turn) => chanceOf(turn, 'agree', 'accept', 'decide', 'amend'))
+  const replies = statements.flatMap((turn) => discussion.after(turn, 2))
+  const saysYes = ({ leadInCues }: Turn): boolean => leadInCues.has('yes') || leadInCues.has('okay')
+  const isMurmured = [...replies.filter(({ core }) => !core), ...turns.slice(1)].some(saysYes)
+  // "That's fair" may agree with an objection that came between.
+  const between = replies.filter((reply) => !turns.includes(reply) && distance(turns, reply) < 0)
+  const objection = either(between.map((reply) => chanceOf(reply, 'object')))
+  return either([...assents, isMurmured ? MURMUR : 0]) * (1 - objection) ** 1.5
+}
+
+function confidenceIn(motion: Motion, discussion: Discussion): number {
+  const { statements, replaces } = motion
   const stated = statements.map(
     (turn) => chanceOf(turn, 'decide', 'amend', 'recap') * (soundsFinal(turn) ? 1 : 0.65)
   )
-  const assents = turns.slice(1).map((turn) => chanceOf(turn, 'agree', 'accept', 'decide', 'amend'))
-  const replies = statements.flatMap((turn) => discussion.after(turn, 2))
-  const isMurmured = replies.some(
-    ({ leadInCues, core }) => !core && (leadInCues.has('yes') || leadInCues.has('okay'))
-  )
-  // "That's fair" may agree with an objection that came between.
-  const objection = either(
-    replies
-      .filter((reply) => !turns.includes(reply) && distance(turns, reply) < 0)
-      .map((reply) => chanceOf(reply, 'object'))
-  )
-  const assent = either([...assents, isMurmured ? MURMUR : 0]) * (1 - objection) ** 2
+  const agreed = Math.sqrt(Math.max(...statements.map(raises))) * assentTo(motion, discussion)
   const inherited = replaces ? confidenceIn(replaces, discussion) / 2 : 0
-  return either([...stated, inherited, Math.sqrt(Math.max(...statements.map(raises))) * assent])
+  return either([...stated, agreed, inherited])
 }
 
 export function decisionsAmong(motions: readonly Motion[], discussion: Discussion): Item[] {

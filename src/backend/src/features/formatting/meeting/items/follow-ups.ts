@@ -85,12 +85,14 @@ export function findFollowUps(discussion: Discussion): Item[] {
 
 /** A question that the meeting came back to and settled is no longer open. */
 export function withoutAnswered(items: readonly Item[], discussion: Discussion): Item[] {
-  const decisions = items.filter(({ list }) => list === 'decisions')
+  const decided = items
+    .filter(({ list }) => list === 'decisions')
+    .map((item) => ({ position: item.anchor.position, subject: subjectOfAll(turnsOf(item)) }))
   const isAnswered = ({ anchor }: Item): boolean => {
     const asked = new Set(discussion.nounsIn(anchor.core))
-    const later = decisions.filter((decision) => decision.anchor.position > anchor.position)
-    return later.some(
-      (decision) => discussion.coverage(asked, subjectOfAll(turnsOf(decision))) > 0.7
+    return decided.some(
+      ({ position, subject }) =>
+        position > anchor.position && discussion.coverage(asked, subject) > 0.7
     )
   }
   return items.filter((item) => item.list !== 'followUps' || !isAnswered(item))

@@ -1,3 +1,4 @@
+import { concludes } from '../clauses'
 import type { Discussion } from '../discussion'
 import { lacksSubject } from '../lines/line'
 import { chanceOf, distance, subjectOfAll, type Turn } from '../moves/turn'
@@ -9,6 +10,9 @@ const REACH = { open: 4, settled: 2, named: 10 }
 
 const isStated = ({ statements }: Motion): boolean =>
   statements.some(({ move }) => move === 'decide' || move === 'amend')
+
+const mayCancel = (turn: Turn): boolean =>
+  turn.cues.has('cancel') && chanceOf(turn, 'withdraw', 'amend', 'decide') > 0.1
 
 /** Follows each subject from its proposal, through objections, to its settlement or reversal. */
 export class MotionTracker {
@@ -37,8 +41,7 @@ export class MotionTracker {
       case 'defer':
         return this.defer(turn)
       case 'talk':
-        if (turn.cues.has('cancel') && chanceOf(turn, 'withdraw', 'amend', 'decide') > 0.1)
-          this.overturn(turn)
+        if (mayCancel(turn)) this.overturn(turn)
         return
       case 'leaveOpen':
       case 'request':
@@ -129,11 +132,10 @@ export class MotionTracker {
   /** Whether a decision in other words is the outcome of the motion on the table. */
   private closes(turn: Turn, motion: Motion): boolean {
     if (turn.cues.has('declared') && turn.subject.size >= 2) return false
-    const concludes =
-      turn.leadInCues.has('okay') || turn.leadInCues.has('so') || turn.cues.has('so')
-    if (motion.state === 'open') return concludes || chanceOf(turn, 'decide', 'amend') > 0.6
+    if (motion.state === 'open') return concludes(turn) || chanceOf(turn, 'decide', 'amend') > 0.6
     return (
-      motion.state === 'settled' && (turn.subject.size === 0 || (concludes && !isStated(motion)))
+      motion.state === 'settled' &&
+      (turn.subject.size === 0 || (concludes(turn) && !isStated(motion)))
     )
   }
 

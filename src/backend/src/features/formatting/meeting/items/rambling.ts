@@ -1,5 +1,6 @@
 import type { MeetingList } from '@hearleaf/contracts'
 import { sumOf } from '../../text/ranking'
+import { concludes } from '../clauses'
 import type { Discussion } from '../discussion'
 import type { Cue } from '../languages/language'
 import type { Item } from './item'
@@ -94,7 +95,7 @@ function signsOf({ anchor, owner, dueIn }: Item, discussion: Discussion): Sign[]
     .nounsIn(anchor.core)
     .filter((noun) => discussion.usesOf(noun) >= CENTRAL_USES)
   const shown: [Sign, unknown][] = [
-    ['concludes', anchor.leadInCues.has('so') || anchor.leadInCues.has('okay')],
+    ['concludes', concludes(anchor)],
     ['asks', anchor.asks || anchor.cues.has('question')],
     ['central', centralNouns.length >= 2],
     ['thin', anchor.subject.size < 3 && !anchor.due],

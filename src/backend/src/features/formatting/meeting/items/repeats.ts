@@ -1,56 +1,75 @@
 import type { Discussion } from '../discussion'
 import { chanceOf } from '../moves/turn'
+import { changesBetween, type Value } from '../values'
 import { either, type Item, turnsOf } from './item'
-import { changesBetween } from '../values'
 
-type Entry = { item: Item; subject: Set<string> }
-
-const SAME_SUBJECT = 0.7
-
-function handsOver({ anchor }: Item, discussion: Discussion): boolean {
-  const hasChanged = anchor.cues.has('instead') || anchor.leadInCues.has('wait')
-  return hasChanged || discussion.before(anchor, 3).some(({ cues }) => cues.has('unable'))
+/** An item with all that comparing it takes. */
+type Entry = {
+  item: Item
+  subject: Set<string>
+  values: Value[]
+  isNegated: boolean
+  /** The thing in "Ana does the notes", which names a task only in passing. */
+  onlyThing?: string
+  said: string
+  inRecap: boolean
+  changesHands: boolean
 }
 
-function differ(first: Item, second: Item, discussion: Discussion): boolean {
-  const haveOwnOwners = first.owner && second.owner && first.owner !== second.owner
-  if (haveOwnOwners) return !handsOver(second, discussion)
-  const { lexicon } = discussion
+const SAME_SUBJECT = { anywhere: 0.7, inRecap: 0.3 }
+/** How many items back a repeat is looked for, so that the time stays linear. */
+const MEMORY = 200
+
+function toEntry(item: Item, discussion: Discussion): Entry {
+  const { text, anchor, owner = '' } = item
+  const [firstPart = ''] = text.replace(owner, '').split(', ')
+  const things = discussion.nounsIn(firstPart)
+  const before = discussion.before(anchor, 3)
+  return {
+    item,
+    subject: discussion.subjectOf(text),
+    values: discussion.valuesIn(text),
+    isNegated: item.list === 'decisions' && discussion.lexicon.isNegated(text),
+    onlyThing:
+      things.length === 1 && !anchor.doer?.isFramed && anchor.move === 'commit'
+        ? things[0]
+        : undefined,
+    said: turnsOf(item)
+      .map((turn) => turn.text.toLowerCase())
+      .join(' '),
+    inRecap: [anchor, ...before].some((turn) => chanceOf(turn, 'recap') > 0.15),
+    changesHands:
+      anchor.cues.has('instead') ||
+      anchor.leadInCues.has('wait') ||
+      before.some(({ cues }) => cues.has('unable')),
+  }
+}
+
+function sharesSubject(later: Entry, earlier: Entry, discussion: Discussion): boolean {
+  const { owner } = later.item
   if (
-    first.list === 'decisions' &&
-    lexicon.isNegated(first.text) !== lexicon.isNegated(second.text)
+    owner &&
+    owner === earlier.item.owner &&
+    later.onlyThing &&
+    earlier.said.includes(later.onlyThing)
   )
     return true
-  return (
-    changesBetween(discussion.valuesIn(first.text), discussion.valuesIn(second.text)).length > 0
-  )
-}
-
-/** "Ana does the notes", after Ana took on the release notes. */
-function isShorthand(later: Item, earlier: Item, discussion: Discussion): boolean {
-  const owner = discussion.subjectOf(later.owner ?? '')
-  const [ownPart = ''] = later.text.split(', ')
-  const things = discussion.nounsIn(ownPart).filter((noun) => !owner.has(noun))
-  const said = turnsOf(earlier)
-    .map(({ text }) => text.toLowerCase())
-    .join(' ')
-  return things.length === 1 && things.every((thing) => said.includes(thing))
-}
-
-function repeats(later: Entry, earlier: Entry, discussion: Discussion): boolean {
-  const [first, second] = [earlier.item, later.item]
-  const overlap = discussion.overlap(later.subject, earlier.subject)
-  if (first.owner && first.owner === second.owner && isShorthand(second, first, discussion))
-    return true
-  if (overlap === 0 || first.list !== second.list || differ(first, second, discussion)) return false
-  const inRecap = [second.anchor, ...discussion.before(second.anchor, 2)].some(
-    (turn) => chanceOf(turn, 'recap') > 0.15
-  )
   const covered = discussion.coverage(later.subject, earlier.subject)
-  if (inRecap && covered >= 0.3) return true
-  if (second.owner && handsOver(second, discussion) && covered >= SAME_SUBJECT) return true
+  if (covered === 0) return false
+  if (later.inRecap && covered >= SAME_SUBJECT.inRecap) return true
+  if (owner && later.changesHands && covered >= SAME_SUBJECT.anywhere) return true
   const coverage = Math.max(covered, discussion.coverage(earlier.subject, later.subject))
-  return coverage >= SAME_SUBJECT && Math.min(later.subject.size, earlier.subject.size) >= 2
+  return (
+    coverage >= SAME_SUBJECT.anywhere && Math.min(later.subject.size, earlier.subject.size) >= 2
+  )
+}
+
+function differs(later: Entry, earlier: Entry): boolean {
+  const [first, second] = [earlier.item.owner, later.item.owner]
+  if (first && second && first !== second) return !later.changesHands
+  return (
+    later.isNegated !== earlier.isNegated || changesBetween(earlier.values, later.values).length > 0
+  )
 }
 
 /** The surer of the two lends its words. The later has the last word on who and when. */
@@ -70,8 +89,12 @@ function merged(first: Item, second: Item): Item {
 export function withoutRepeats(items: readonly Item[], discussion: Discussion): Item[] {
   const entries: Entry[] = []
   for (const item of [...items].sort((a, b) => a.anchor.position - b.anchor.position)) {
-    const entry = { item, subject: discussion.subjectOf(item.text) }
-    const earlier = entries.findLast((other) => repeats(entry, other, discussion))
+    const entry = toEntry(item, discussion)
+    const isSame = (other: Entry): boolean =>
+      other.item.list === item.list &&
+      sharesSubject(entry, other, discussion) &&
+      !differs(entry, other)
+    const earlier = entries.slice(-MEMORY).findLast(isSame)
     if (earlier) earlier.item = merged(earlier.item, item)
     else entries.push(entry)
   }

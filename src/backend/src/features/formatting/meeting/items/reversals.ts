@@ -9,7 +9,7 @@ const RUN_UP = 5
 /** How many turns before a motion may have named its subject. */
 const LEAD_UP = 3
 const ENOUGH_EVIDENCE = 1
-const FAINTEST_CHANGE = 0.22
+const CHANGE = { faintest: 0.22, hinted: 0.33, sure: 0.44 }
 
 /** What a motion stands for, without what it turned down. */
 function choiceOf({ turns, statements }: Motion): Set<string> {
@@ -90,20 +90,22 @@ function wasReopened(turn: Turn, discussion: Discussion): boolean {
   return turn.values.length > 0 && discussion.before(turn, RUN_UP).some(reopens)
 }
 
-/** Which standing decision, if any, a turn takes back. */
+/** From 0 to 1. */
+function changeOfMindIn(turn: Turn, discussion: Discussion): number {
+  const isHinted =
+    turn.cues.has('instead') || wasReopened(turn, discussion) || isBareValue(turn, discussion)
+  const chance = chanceOf(turn, 'amend', 'withdraw') + (isHinted ? CHANGE.hinted : 0)
+  return Math.min(1, Math.max(0, (chance - CHANGE.faintest) / (CHANGE.sure - CHANGE.faintest)))
+}
+
+/** Which standing decision a turn takes back. After a withdrawal, only one that it names. */
 export function overturnedBy(
   turn: Turn,
   standing: readonly Motion[],
   discussion: Discussion,
-  isExplained: boolean
+  followsWithdrawal: boolean
 ): Motion | undefined {
-  const hint =
-    wasReopened(turn, discussion) || turn.cues.has('instead') || isBareValue(turn, discussion)
-      ? 0.33
-      : 0
-  const excess = chanceOf(turn, 'amend', 'withdraw') + hint - FAINTEST_CHANGE
-  const changesMind = isExplained ? 0 : Math.min(1, Math.max(0, excess / FAINTEST_CHANGE))
-
+  const changesMind = followsWithdrawal ? 0 : changeOfMindIn(turn, discussion)
   if (changesMind === 0 && turn.dropped.length + turn.values.length === 0) return
 
   function evidenceAgainst(motion: Motion): number {

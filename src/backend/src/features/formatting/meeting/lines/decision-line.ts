@@ -21,20 +21,16 @@ const SHORT_ANSWER = 4
 /** "Not Monday, we ship Wednesday" is minuted only as it ended. */
 function withoutDropped(text: string, discussion: Discussion): string {
   const { dropped, inPlaceOf } = discussion.phrasing
+  const namesAnything = (part: string): boolean =>
+    discussion.nounsIn(part).length + discussion.valuesIn(part).length > 0
   const onlyDrops = (part: string): boolean =>
-    dropped.some(
-      (pattern) =>
-        pattern.test(part) &&
-        discussion.nounsIn(part.replace(pattern, '')).length +
-          discussion.valuesIn(part.replace(pattern, '')).length ===
-          0
-    )
-  const kept = text.split(', ').filter((part) => !onlyDrops(part))
-  const rest = kept.join(', ').replace(inPlaceOf, '')
-  return discussion.nounsIn(rest).length + discussion.valuesIn(rest).length > 0 ||
-    discussion.subjectOf(rest).size === 1
-    ? rest
-    : text
+    dropped.some((form) => form.test(part) && !namesAnything(part.replace(form, '')))
+  const rest = text
+    .split(', ')
+    .filter((part) => !onlyDrops(part))
+    .join(', ')
+    .replace(inPlaceOf, '')
+  return namesAnything(rest) || discussion.subjectOf(rest).size === 1 ? rest : text
 }
 
 /** What a turn proposes or decides, without the words that lead up to it or put it forward. */
@@ -54,7 +50,8 @@ function courseOf({ core }: Turn, { replaces }: Motion, discussion: Discussion):
 }
 
 /** "We ship Monday" and "make it Wednesday" give "We ship Wednesday". */
-function amended(earlier: string, later: string, discussion: Discussion): string | undefined {
+function amended(earlier: string, course: string, discussion: Discussion): string | undefined {
+  const later = course.split(', ').find((part) => discussion.cues.instead.test(part)) ?? course
   const [change, ...others] = changesBetween(
     discussion.valuesIn(earlier),
     discussion.valuesIn(later)
@@ -99,13 +96,8 @@ function contextFor(course: string, motion: Motion, discussion: Discussion): Tur
   if (!opener) return
   const [previous] = discussion.before(opener, 1)
   const { size } = discussion.subjectOf(course)
-  if (
-    previous?.move === 'ask' &&
-    previous.asks &&
-    !previous.cues.has('wait') &&
-    size <= SHORT_ANSWER
-  )
-    return previous
+  const wasAsked = previous?.move === 'ask' && previous.asks && !previous.cues.has('wait')
+  if (wasAsked && size <= SHORT_ANSWER) return previous
   const needsContext =
     pointsBack(course, discussion) || (lacksSubject(course, discussion) && size < 2)
   // What came before a decision that named its own subject was another matter.
@@ -122,20 +114,12 @@ export function decisionLine(
   if (!anchor) return
   const course = courseOf(anchor, motion, discussion)
   const earlier = motion.replaces && decisionLine(motion.replaces, discussion)
-  const revised =
-    earlier &&
-    amended(
-      earlier.text,
-      course.split(', ').find((part) => discussion.cues.instead.test(part)) ?? course,
-      discussion
-    )
-  if (revised)
-    return {
-      text: revised,
-      anchor,
-      context: earlier.context?.values.length ? undefined : earlier.context,
-      amends: [earlier.anchor, ...earlier.amends],
-    }
+  const revised = earlier && amended(earlier.text, course, discussion)
+  if (revised) {
+    // A day or a number in the old context may be the one that was given up.
+    const context = earlier.context?.values.length === 0 ? earlier.context : undefined
+    return { text: revised, anchor, context, amends: [earlier.anchor, ...earlier.amends] }
+  }
   const context = contextFor(course, motion, discussion)
   return { text: asSentence(course, false, discussion), anchor, context, amends: [] }
 }

@@ -1,25 +1,12 @@
-import { tagEnglish } from '../../text/english-tagger'
 import type { Lexicon } from '../../text/lexicon'
 import { type Clause, shared } from '../clauses'
 import { MOVES, type PerMove } from './move'
-
-/** Each feature that a clause has, with its strength from 0 to 1. */
-export type Features = Map<string, number>
-
-/** A word, and what stands for it where it belongs to a topic. */
-export type Token = { word: string; mask: string }
+import type { Features } from './regression'
+import { masked, tokensOf } from './tokens'
 
 const STRENGTH = { pair: 0.4, neighbour: 0.5, word: 0.6, faintest: 0.08 }
 const NEIGHBOURS = [-3, -2, -1, 1, 2, 3]
 const MEMORY = { near: 4, far: 30 }
-
-export function tokensOf(text: string, lexicon: Lexicon): Token[] {
-  const tokens =
-    lexicon.lang === 'en'
-      ? tagEnglish(text).map(({ text: word, tag }) => ({ word: word.toLowerCase(), mask: tag }))
-      : lexicon.words(text).map((word) => ({ word, mask: `-${word.slice(-2)}` }))
-  return tokens.filter(({ word }) => !/^[.?!]$/.test(word))
-}
 
 /** Whether a clause says little more than another one did. */
 function repeats(clause?: Clause, other?: Clause): boolean {
@@ -45,9 +32,7 @@ function wordingOf(
   lexicon: Lexicon,
   vocabulary: ReadonlySet<string>
 ): string[] {
-  const words = tokensOf(core, lexicon).map(({ word, mask }) =>
-    vocabulary.has(word) ? word : mask
-  )
+  const words = masked(tokensOf(core, lexicon), vocabulary)
   const edged = ['^', ...words, '$']
   const leadIn = lexicon.words(text.slice(0, text.length - core.length))
   return [

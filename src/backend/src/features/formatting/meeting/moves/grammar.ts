@@ -1,4 +1,4 @@
-import type { Clause } from '../clauses'
+import { type Clause, concludes } from '../clauses'
 import type { Cue } from '../languages/language'
 import { type Move, MOVES, type PerMove } from './move'
 
@@ -18,7 +18,12 @@ const isPlainStatement = (clause: Clause): boolean =>
 
 const namesDay = ({ values }: Clause): boolean => values.some(({ kind }) => kind !== 'number')
 
-const CORRECTIONS: Correction[] = [
+const assignsByName = (clause: Clause): boolean =>
+  Boolean(clause.doer?.isFramed) && has(clause, 'future')
+
+/** Forms that say outright what they are. */
+const OUTRIGHT: Correction[] = [
+  // "We decided to close."
   {
     from: ['talk'],
     to: 'decide',
@@ -32,6 +37,14 @@ const CORRECTIONS: Correction[] = [
     share: 0.5,
     applies: (clause) => has(clause, 'plan') && namesDay(clause) && isPlainStatement(clause),
   },
+  // "Then the raffle's off."
+  {
+    from: ['talk'],
+    to: 'decide',
+    share: 0.3,
+    applies: (clause) =>
+      concludes(clause) && has(clause, 'cancel', 'rule', 'settled') && isInEarnest(clause),
+  },
   // "Make it Wednesday."
   {
     from: ['talk', 'request', 'propose'],
@@ -43,57 +56,60 @@ const CORRECTIONS: Correction[] = [
       clause.subject.size <= 2 &&
       isPlainStatement(clause),
   },
-  // "Then the raffle's off."
+  // "The pier's no good, so we finish at the square."
   {
-    from: ['talk'],
-    to: 'decide',
-    share: 0.3,
+    from: ['withdraw', 'object'],
+    to: 'amend',
+    share: 0.8,
     applies: (clause) =>
-      clause.leadInCues.has('so') &&
-      has(clause, 'cancel', 'rule', 'settled') &&
-      isInEarnest(clause),
+      has(clause, 'cancel') &&
+      clause.dropped.length > 0 &&
+      clause.subject.size > 2 &&
+      clause.core.includes(', '),
   },
+  // "Ana will tell sales."
   {
     from: ['talk'],
     to: 'commit',
     share: 0.4,
-    applies: (clause) => clause.doer?.isFramed && has(clause, 'future') && isInEarnest(clause),
+    applies: (clause) => assignsByName(clause) && isInEarnest(clause),
   },
-  {
-    from: ['talk'],
-    to: 'request',
-    share: 0.5,
-    applies: (clause) =>
-      has(clause, 'request') && (clause.addressed ?? clause.due) && isInEarnest(clause),
-  },
+  // "Ana will do it instead."
+  { from: ['decide', 'amend', 'propose'], to: 'commit', share: 1, applies: assignsByName },
+  // "I'll send it."
   {
     from: ['talk'],
     to: 'commit',
-    share: 0.2,
+    share: 0.25,
     applies: (clause) => has(clause, 'promise') && has(clause, 'errand') && isInEarnest(clause),
   },
+  // "Ana, please report it today."
   {
-    from: ['object', 'propose'],
+    from: ['talk', 'object', 'propose'],
     to: 'request',
-    share: 0.7,
-    applies: (clause) => has(clause, 'request') && clause.addressed,
-  },
-  // "The pier's no good, so we finish at the square."
-  {
-    from: ['withdraw'],
-    to: 'amend',
-    share: 1,
+    share: 0.55,
     applies: (clause) =>
-      has(clause, 'cancel') && clause.subject.size > 2 && clause.core.includes(', '),
+      has(clause, 'request') && (clause.addressed ?? clause.due) && isInEarnest(clause),
   },
-  // "Can you hear me?" is done with at once.
+]
+
+/** Forms that rule a move out. They have the last word. */
+const RULED_OUT: Correction[] = [
+  // "Can you hear me?"
   {
     from: ['request', 'commit'],
     to: 'talk',
     share: 0.85,
     applies: (clause) => has(clause, 'inTheRoom') && !clause.due,
   },
-  // "I'm not sure" and "mm" agree to nothing.
+  // "Ana, where's the report?"
+  {
+    from: ['request'],
+    to: 'ask',
+    share: 0.7,
+    applies: (clause) => has(clause, 'question') && !has(clause, 'request', 'someone'),
+  },
+  // "I'm not sure", or just "mm".
   {
     from: ['agree'],
     to: 'talk',
@@ -109,27 +125,6 @@ const CORRECTIONS: Correction[] = [
       (clause.leadInCues.has('no') || has(clause, 'no')) &&
       !has(clause, 'willing', 'promise', 'praise', 'yes'),
   },
-  // "Ana, where's the report?"
-  {
-    from: ['request'],
-    to: 'ask',
-    share: 0.7,
-    applies: (clause) => has(clause, 'question') && !has(clause, 'request', 'someone'),
-  },
-  // "If they sign, we hire" settles nothing by itself.
-  {
-    from: ['decide', 'amend'],
-    to: 'propose',
-    share: 1,
-    applies: (clause) => has(clause, 'proviso'),
-  },
-  // "Ana will do it instead."
-  {
-    from: ['decide', 'amend', 'propose'],
-    to: 'commit',
-    share: 1,
-    applies: (clause) => clause.doer?.isFramed && has(clause, 'future'),
-  },
   // "The launch is going to be in June."
   {
     from: ['commit'],
@@ -137,14 +132,23 @@ const CORRECTIONS: Correction[] = [
     share: 1,
     applies: (clause) => namesNoDoer(clause) && has(clause, 'future') && !has(clause, 'errand'),
   },
+  // "The photos are awful."
   { from: ['commit'], to: 'talk', share: 0.4, applies: namesNoDoer },
+  // "If they sign, we hire."
+  {
+    from: ['decide', 'amend'],
+    to: 'propose',
+    share: 1,
+    applies: (clause) => has(clause, 'proviso'),
+  },
   // "Yesterday I closed two tickets."
   {
     from: ['decide', 'propose'],
     to: 'talk',
     share: 0.6,
     applies: (clause) =>
-      has(clause, 'past') && !has(clause, 'declared', 'plan', 'suggest', 'opinion', 'rule'),
+      has(clause, 'past') &&
+      !has(clause, 'declared', 'settled', 'plan', 'suggest', 'opinion', 'rule'),
   },
   // "At the last meeting we agreed to repaint."
   {
@@ -160,7 +164,9 @@ export function withinGrammar(clause: Clause, chances: PerMove): PerMove {
   const corrected = new Map(MOVES.map((move, place) => [move, chances[place] ?? 0]))
   const add = (move: Move, chance: number): unknown =>
     corrected.set(move, (corrected.get(move) ?? 0) + chance)
-  for (const { from, to, share } of CORRECTIONS.filter(({ applies }) => applies(clause))) {
+  for (const { from, to, share } of [...OUTRIGHT, ...RULED_OUT].filter(({ applies }) =>
+    applies(clause)
+  )) {
     for (const move of from) {
       const moved = share * (corrected.get(move) ?? 0)
       add(move, -moved)

@@ -1,21 +1,30 @@
-import { MOVES } from './move'
-import type { MoveModel, Weights } from './tagger'
+import type { Regression } from './regression'
 import stored from './weights.json' with { type: 'json' }
 
-/** For each feature, its weights in tenths after the number of their move, such as "0:-3 9:12". */
-export type StoredWeights = Record<string, string>
+export type MoveModel = {
+  /** The words that are not masked. */
+  vocabulary: ReadonlySet<string>
+  /** Whether a new sentence starts at a word, in text without punctuation. */
+  breaks: Regression
+  /** The move that a clause makes. */
+  first: Regression
+  /** The same again, in the light of what the first made of the clauses around it. */
+  second: Regression
+}
 
-function unpack(weights: StoredWeights): Weights {
-  return new Map(
-    Object.entries(weights).map(([feature, packed]) => {
-      const perMove = MOVES.map(() => 0)
-      for (const entry of packed.split(' ')) {
-        const [move, tenths] = entry.split(':')
-        perMove[Number(move)] = Number(tenths) / 10
-      }
-      return [feature, perMove]
-    })
-  )
+/** Each feature has its weights in tenths, after the number of their outcome: "0:-3 9:12". */
+export type StoredRegression = { outcomes: number; weights: Record<string, string> }
+
+function unpack({ outcomes, weights }: StoredRegression): Regression {
+  const rows = Object.entries(weights).map(([feature, packed]): [string, number[]] => {
+    const row = new Array<number>(outcomes).fill(0)
+    for (const entry of packed.split(' ')) {
+      const [outcome, tenths] = entry.split(':')
+      row[Number(outcome)] = Number(tenths) / 10
+    }
+    return [feature, row]
+  })
+  return { outcomes, weights: new Map(rows) }
 }
 
 let model: MoveModel | undefined
@@ -24,6 +33,7 @@ let model: MoveModel | undefined
 export const moveModel = (): MoveModel =>
   (model ??= {
     vocabulary: new Set(stored.vocabulary.split(' ')),
+    breaks: unpack(stored.breaks),
     first: unpack(stored.first),
     second: unpack(stored.second),
   })

@@ -89,7 +89,7 @@ export const phrasing: Phrasing = {
     talk discuss aye nope gladly certainly absolutely totally honestly afraid revisit
     manage mind able chance straight move push change call switch favour favor objection course`),
   units:
-    'minute hour day week fortnight month quarter year term half percent pound dollar euro cent item agenda love mate',
+    'minute hour day week fortnight month quarter year term half percent pound dollar euro cent item love mate',
   dropped: [
     anywhere(
       "(?:not|instead of|rather than|scrap|scratch|forget(?: about)?|cancel|strike|no more|so much for|the end of|there goes|kills|rules out|never mind|can't (?:do|use|have|put|go)) (?<dropped>[^,.?]+?)(?=[,.?]|$| (?:it|we|they|let's|then|and|but|so|make|go)\\b)"
