@@ -5,24 +5,30 @@ import { planSchema } from '@hearleaf/contracts'
 import type { INestApplication } from '@nestjs/common'
 import { addMonths } from 'date-fns/addMonths'
 import logins from '../logins.json'
+import { seedSamples } from './seed-samples'
 
 function ignoreRefusal(error: unknown): null {
   if (error instanceof Refusal) return null
   throw error
 }
 
-/** Makes the test logins, and renews a plan that has run out since the last start. */
+/** Makes the test logins with their sample notes, and renews a plan that has run out. */
 export async function seedLogins(app: INestApplication): Promise<void> {
   const users = app.get(UsersService)
   const entitlements = app.get(EntitlementsService)
   for (const { email, password, plan } of logins) {
-    const user =
-      (await users.getByCredentials({ email, password }).catch(ignoreRefusal)) ??
-      (await users
-        .create({ email, password, username: plan, nativeLang: 'en', uiLang: 'en' })
-        .catch(ignoreRefusal))
-    if (user && plan !== 'free' && (await entitlements.get(user.id)).plan === 'free') {
-      await entitlements.startPeriod(user.id, planSchema.parse(plan), addMonths(new Date(), 1))
+    const refill = (userId: string): Promise<void> =>
+      entitlements.startPeriod(userId, planSchema.parse(plan), addMonths(new Date(), 1))
+
+    const created = await users
+      .create({ email, password, username: plan, nativeLang: 'en', uiLang: 'en' })
+      .catch(ignoreRefusal)
+    if (created) {
+      await seedSamples(app, created.id)
+      await refill(created.id)
+    } else if (plan !== 'free') {
+      const known = await users.getByCredentials({ email, password }).catch(ignoreRefusal)
+      if (known && (await entitlements.get(known.id)).plan === 'free') await refill(known.id)
     }
   }
 }
