@@ -8,8 +8,10 @@ import { createLog } from '@hearleaf/backend/src/config/log'
 import { readSettings } from '@hearleaf/backend/src/config/settings'
 import type { Engines } from '@hearleaf/backend/src/engines/engines'
 import { EntitlementsService } from '@hearleaf/backend/src/features/entitlements/entitlements.service'
+import { createMailer } from '@hearleaf/backend/src/mail/mailer'
 import { type RunningServer, startServer } from '@hearleaf/backend/src/server'
 import { createFolderStore } from '@hearleaf/backend/src/media/folder-store'
+import { createSignInProviders } from '@hearleaf/backend/src/sign-in/openid-provider'
 import { type Plan, signedInSchema, type SignUp, type User } from '@hearleaf/contracts'
 import type { INestApplication } from '@nestjs/common'
 import { addMonths } from 'date-fns/addMonths'
@@ -17,6 +19,7 @@ import getPort from 'get-port'
 import { ApiClient } from './api-client'
 import { createCannedEngines } from './canned/engines'
 import { createScratchDatabase, type ScratchDatabase } from './scratch-database'
+import { testStore } from './test-store'
 
 /** Whatever is not named here is a stand-in. */
 export type ScratchOptions = {
@@ -107,6 +110,9 @@ export class ScratchServer {
       log: createLog(settings.logLevel, { write }),
       engines: { ...createCannedEngines(), ...engines },
       media: createFolderStore(this.mediaFolder),
+      mailer: createMailer({}),
+      stores: { apple: testStore },
+      signInProviders: createSignInProviders({}),
       ...adapters,
     })
     await this.running.prepared

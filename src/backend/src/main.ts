@@ -2,10 +2,13 @@ import { createLog } from '@/config/log'
 import { readSettings } from '@/config/settings'
 import { exitOnSetupError } from '@/config/setup-error'
 import { createEngines } from '@/engines/create-engines'
+import { createMailer } from '@/mail/mailer'
 import { createMediaStore } from '@/media/create-media-store'
 import { requireFfmpeg } from '@/media/ffmpeg'
 import { runUntilStopped } from '@/run-until-stopped'
 import { startServer } from '@/server'
+import { createSignInProviders } from '@/sign-in/openid-provider'
+import { createStores } from '@/stores/create-stores'
 
 async function main(): Promise<void> {
   const settings = readSettings(process.env)
@@ -15,6 +18,9 @@ async function main(): Promise<void> {
     log,
     engines: createEngines(process.env, log),
     media: await createMediaStore(process.env),
+    mailer: createMailer(process.env),
+    stores: await createStores(process.env, settings.publicUrl),
+    signInProviders: createSignInProviders(process.env),
   })
   log.info({ role: settings.role, port: settings.port }, 'Hearleaf has started')
   runUntilStopped(server.stop)

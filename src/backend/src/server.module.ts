@@ -12,6 +12,8 @@ import { EntitlementsModule } from '@/features/entitlements/entitlements.module'
 import { FormattingModule } from '@/features/formatting/formatting.module'
 import { MessagingModule } from '@/features/messaging/messaging.module'
 import { NotesModule } from '@/features/notes/notes.module'
+import { PrivacyModule } from '@/features/privacy/privacy.module'
+import { PurchasesModule } from '@/features/purchases/purchases.module'
 import { RoomsModule } from '@/features/rooms/rooms.module'
 import { SharingModule } from '@/features/sharing/sharing.module'
 import { StatusModule } from '@/features/status/status.module'
@@ -23,11 +25,14 @@ import { VoicesModule } from '@/features/voices/voices.module'
 import { AccessGuard } from '@/http/access.guard'
 import { JobRunner } from '@/jobs/job-runner'
 import { Jobs } from '@/jobs/jobs'
+import { Mailer } from '@/mail/mailer'
 import { MediaStore } from '@/media/media-store'
 import { Bus } from '@/realtime/bus'
 import { SocketRoutes } from '@/realtime/socket-routes'
 import { SocketServer } from '@/realtime/socket-server'
 import { UserEvents } from '@/realtime/user-events'
+import { SignInProviders } from '@/sign-in/sign-in-providers'
+import { Stores } from '@/stores/store'
 
 @Module({
   imports: [
@@ -38,6 +43,8 @@ import { UserEvents } from '@/realtime/user-events'
     FormattingModule,
     MessagingModule,
     NotesModule,
+    PrivacyModule,
+    PurchasesModule,
     RoomsModule,
     SharingModule,
     StatusModule,
@@ -56,6 +63,9 @@ export class ServerModule {
       { provide: Log, useValue: adapters.log },
       { provide: Engines, useValue: adapters.engines },
       { provide: MediaStore, useValue: adapters.media },
+      { provide: Mailer, useValue: adapters.mailer },
+      { provide: Stores, useValue: adapters.stores },
+      { provide: SignInProviders, useValue: adapters.signInProviders },
       Bus,
       Jobs,
       SocketRoutes,

@@ -112,6 +112,13 @@ export const providerGrantSchema = z.object({
 })
 export type ProviderGrant = z.infer<typeof providerGrantSchema>
 
+/** The languages are for an account that this sign-in creates. */
+export const providerSignInSchema = providerGrantSchema.extend({
+  nativeLang: langSchema,
+  uiLang: langSchema,
+})
+export type ProviderSignIn = z.infer<typeof providerSignInSchema>
+
 export const providerSignedInSchema = signedInSchema.extend({ isNew: z.boolean() })
 export type ProviderSignedIn = z.infer<typeof providerSignedInSchema>
 

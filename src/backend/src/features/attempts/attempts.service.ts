@@ -12,6 +12,21 @@ const WINDOW_SECONDS = 15 * 60
 /** How many attempts each key may use in 15 minutes, counted over all servers. */
 export type AttemptLimits = Record<string, number>
 
+/** A whole lecture hall can share one network address. */
+export const PER_ADDRESS = 300
+
+/** The tightest limit comes first, so that one stranger cannot lock the owner out everywhere. */
+export const emailLimits = (
+  action: string,
+  email: string,
+  address: string,
+  most = 10
+): AttemptLimits => ({
+  [`${action} as ${email} from ${address}`]: most,
+  [`${action} from ${address}`]: PER_ADDRESS,
+  [`${action} as ${email}`]: 10 * most,
+})
+
 @Injectable()
 export class AttemptsService {
   private readonly counter: RateLimiterPostgres

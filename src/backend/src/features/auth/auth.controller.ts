@@ -2,11 +2,13 @@ import {
   type SignedIn,
   signedInSchema,
   type SignIn,
+  type SignInOptions,
+  signInOptionsSchema,
   signInSchema,
   type SignUp,
   signUpSchema,
 } from '@hearleaf/contracts'
-import { Body, Controller, Ip, Post } from '@nestjs/common'
+import { Body, Controller, Get, Ip, Post } from '@nestjs/common'
 import { Access, CurrentSession, type Session } from '@/http/access'
 import { Gives } from '@/http/gives'
 import { AuthService } from './auth.service'
@@ -18,6 +20,13 @@ export class AuthController {
     private readonly auth: AuthService,
     private readonly sessions: SessionsService
   ) {}
+
+  @Get('options')
+  @Access('public')
+  @Gives(signInOptionsSchema)
+  options(): SignInOptions {
+    return this.auth.options()
+  }
 
   @Post('sign-up')
   @Access('public')

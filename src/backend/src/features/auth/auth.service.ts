@@ -1,38 +1,48 @@
-import type { SignedIn, SignIn, SignUp, User } from '@hearleaf/contracts'
+import type { IdentityProof, SignedIn, SignIn, SignInOptions, SignUp } from '@hearleaf/contracts'
 import { Injectable } from '@nestjs/common'
-import { AttemptsService } from '@/features/attempts/attempts.service'
+import { AttemptsService, emailLimits, PER_ADDRESS } from '@/features/attempts/attempts.service'
 import { UsersService } from '@/features/users/users.service'
+import { Mailer } from '@/mail/mailer'
+import { SignInProviders } from '@/sign-in/sign-in-providers'
+import { PasswordsService } from './passwords/passwords.service'
+import { IdentitiesService } from './providers/identities.service'
 import { SessionsService } from './sessions.service'
-
-/** A whole lecture hall can share one network address. */
-const PER_ADDRESS = 300
 
 @Injectable()
 export class AuthService {
   constructor(
     private readonly users: UsersService,
     private readonly sessions: SessionsService,
-    private readonly attempts: AttemptsService
+    private readonly passwords: PasswordsService,
+    private readonly identities: IdentitiesService,
+    private readonly attempts: AttemptsService,
+    private readonly mailer: Mailer,
+    private readonly providers: SignInProviders
   ) {}
+
+  options(): SignInOptions {
+    return {
+      passwordReset: this.mailer.isAvailable,
+      providers: this.providers.all.map(({ name }) => name),
+    }
+  }
 
   async signUp(signUp: SignUp, address: string): Promise<SignedIn> {
     await this.attempts.count({ [`sign-up from ${address}`]: PER_ADDRESS })
-    return this.admit(await this.users.create(signUp))
+    return this.sessions.admit(await this.users.create(signUp))
   }
 
   async signIn(signIn: SignIn, address: string): Promise<SignedIn> {
-    // The tightest limit comes first, so that one stranger cannot lock the owner out everywhere.
-    const limits = {
-      [`sign-in as ${signIn.email} from ${address}`]: 10,
-      [`sign-in from ${address}`]: PER_ADDRESS,
-      [`sign-in as ${signIn.email}`]: 100,
-    }
-    return this.admit(
+    const limits = emailLimits('sign-in', signIn.email, address)
+    return this.sessions.admit(
       await this.attempts.limitFailures(limits, () => this.users.getByCredentials(signIn))
     )
   }
 
-  private async admit(user: User): Promise<SignedIn> {
-    return { token: await this.sessions.begin(user.id), user }
+  /** For what a token alone must not allow. */
+  requireProof(userId: string, proof: IdentityProof): Promise<void> {
+    return 'password' in proof
+      ? this.passwords.requireProof(userId, proof.password)
+      : this.identities.requireProof(userId, proof)
   }
 }

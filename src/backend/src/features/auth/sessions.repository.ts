@@ -17,6 +17,10 @@ export class SessionsRepository {
     return row
   }
 
+  ofUser(userId: string): Promise<SessionRow[]> {
+    return this.database.orm.select().from(sessions).where(eq(sessions.userId, userId))
+  }
+
   async markUsed(id: string): Promise<void> {
     await this.database.orm.update(sessions).set({ usedAt: new Date() }).where(eq(sessions.id, id))
   }

@@ -1,4 +1,5 @@
 import { createSecretKey, type KeyObject } from 'node:crypto'
+import type { SignedIn, User } from '@hearleaf/contracts'
 import { Injectable, type OnModuleInit } from '@nestjs/common'
 import { jwtVerify, SignJWT } from 'jose'
 import { Settings } from '@/config/settings'
@@ -30,14 +31,15 @@ export class SessionsService implements TokenReader, OnModuleInit {
     )
   }
 
-  /** Gives the new session's token. */
-  async begin(userId: string): Promise<string> {
-    const { id } = await this.sessions.insert(userId)
-    return new SignJWT()
+  /** Begins a session. */
+  async admit(user: User): Promise<SignedIn> {
+    const { id } = await this.sessions.insert(user.id)
+    const token = await new SignJWT()
       .setProtectedHeader({ alg: 'HS256' })
       .setAudience(AUDIENCE)
       .setJti(id)
       .sign(this.key)
+    return { token, user }
   }
 
   async readToken(token: string): Promise<Session | null> {
@@ -54,5 +56,11 @@ export class SessionsService implements TokenReader, OnModuleInit {
   async end(sessionId: string): Promise<void> {
     await this.sessions.remove(sessionId)
     await this.userEvents.disconnect(sessionId)
+  }
+
+  async endAllOf(userId: string, { except }: { except?: string } = {}): Promise<void> {
+    for (const { id } of await this.sessions.ofUser(userId)) {
+      if (id !== except) await this.end(id)
+    }
   }
 }

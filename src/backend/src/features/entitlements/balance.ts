@@ -3,15 +3,19 @@ import { addMonths } from 'date-fns/addMonths'
 import { differenceInMonths } from 'date-fns/differenceInMonths'
 import type { Balance } from './entitlements.table'
 
+export type PaidPeriod = Pick<Balance, 'plan' | 'periodEnd' | 'subscription'>
+
+const FREE_MONTH = { plan: 'free', subscription: null, used: NO_AMOUNTS } as const
+
 export function openingBalance(userId: string, now: Date): Balance {
-  return { userId, plan: 'free', periodEnd: addMonths(now, 1), used: NO_AMOUNTS, packs: NO_AMOUNTS }
+  return { userId, ...FREE_MONTH, periodEnd: addMonths(now, 1), packs: NO_AMOUNTS }
 }
 
 /** Past its period, a balance starts the free month that holds `now`. Packs stay. */
 export function balanceAt(balance: Balance, now: Date): Balance {
   if (now < balance.periodEnd) return balance
   const periodEnd = addMonths(balance.periodEnd, differenceInMonths(now, balance.periodEnd) + 1)
-  return { ...balance, plan: 'free', periodEnd, used: NO_AMOUNTS }
+  return { ...balance, ...FREE_MONTH, periodEnd }
 }
 
 const monthlyLeft = ({ plan, used }: Balance, allowance: Allowance): number =>
@@ -40,5 +44,6 @@ export function toEntitlement(balance: Balance): Entitlement {
     premiumVoiceCharsLeft: leftOf(balance, 'premiumVoiceChars'),
     packs: balance.packs,
     periodEnd: balance.periodEnd.toISOString(),
+    subscription: balance.subscription ?? undefined,
   }
 }

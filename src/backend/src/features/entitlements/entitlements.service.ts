@@ -6,10 +6,18 @@ import {
   type Plan,
 } from '@hearleaf/contracts'
 import { Injectable } from '@nestjs/common'
+import { isEqual } from 'date-fns/isEqual'
 import { Database } from '@/database/database'
 import { Refusal } from '@/http/refusal'
 import { UserEvents } from '@/realtime/user-events'
-import { afterSpending, balanceAt, leftOf, openingBalance, toEntitlement } from './balance'
+import {
+  afterSpending,
+  balanceAt,
+  leftOf,
+  openingBalance,
+  type PaidPeriod,
+  toEntitlement,
+} from './balance'
 import { EntitlementsRepository } from './entitlements.repository'
 import type { Balance } from './entitlements.table'
 
@@ -64,9 +72,37 @@ export class EntitlementsService {
     return spent
   }
 
-  /** Begins a period of a plan, with its monthly allowances whole. */
+  /** Grants a period of a plan that no store bills, with its monthly allowances whole. */
   startPeriod(userId: string, plan: Plan, periodEnd: Date): Promise<void> {
     return this.change(userId, (balance) => ({ ...balance, plan, periodEnd, used: NO_AMOUNTS }))
+  }
+
+  /** Only a new payment, for a new period, refills the monthly allowances. */
+  followSubscription(
+    userId: string,
+    period: PaidPeriod,
+    { isNewPayment }: { isNewPayment: boolean }
+  ): Promise<void> {
+    return this.change(userId, (balance) => {
+      const isSamePeriod =
+        balance.plan === period.plan && isEqual(balance.periodEnd, period.periodEnd)
+      const used = isNewPayment && !isSamePeriod ? NO_AMOUNTS : balance.used
+      return { ...balance, ...period, used }
+    })
+  }
+
+  endSubscription(userId: string): Promise<void> {
+    return this.change(userId, (balance) =>
+      balance.subscription ? { ...balance, periodEnd: new Date() } : balance
+    )
+  }
+
+  /** A negative amount takes a refunded pack back, as far as it is unspent. */
+  changePack(userId: string, allowance: Allowance, amount: number): Promise<void> {
+    return this.change(userId, (balance) => ({
+      ...balance,
+      packs: { ...balance.packs, [allowance]: Math.max(0, balance.packs[allowance] + amount) },
+    }))
   }
 
   private change(userId: string, update: (balance: Balance) => Balance): Promise<void> {

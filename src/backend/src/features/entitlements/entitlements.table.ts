@@ -1,4 +1,4 @@
-import type { Amounts, Plan } from '@hearleaf/contracts'
+import type { Amounts, Plan, Subscription } from '@hearleaf/contracts'
 import { jsonb, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core'
 import { users } from '../users/users.table'
 
@@ -9,6 +9,8 @@ export const entitlements = pgTable('entitlements', {
   plan: text().$type<Plan>().notNull(),
   /** A paid plan that is not renewed by then falls back to the free one. */
   periodEnd: timestamp({ withTimezone: true }).notNull(),
+  /** Null where no store bills the plan. */
+  subscription: jsonb().$type<Subscription>(),
   /** How much of each monthly allowance is spent in this period. */
   used: jsonb().$type<Amounts>().notNull(),
   /** What is left of the packs. */

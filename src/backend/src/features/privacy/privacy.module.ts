@@ -1,0 +1,33 @@
+import { Module } from '@nestjs/common'
+import { AudioModule } from '@/features/audio/audio.module'
+import { AuthModule } from '@/features/auth/auth.module'
+import { EntitlementsModule } from '@/features/entitlements/entitlements.module'
+import { FormattingModule } from '@/features/formatting/formatting.module'
+import { NotesModule } from '@/features/notes/notes.module'
+import { PurchasesModule } from '@/features/purchases/purchases.module'
+import { TranscriptModule } from '@/features/transcript/transcript.module'
+import { TranslationModule } from '@/features/translation/translation.module'
+import { UsersModule } from '@/features/users/users.module'
+import { VoicesModule } from '@/features/voices/voices.module'
+import { DeletionService } from './deletion.service'
+import { ExportService } from './export.service'
+import { PrivacyController } from './privacy.controller'
+import { WaitingJobsRepository } from './waiting-jobs.repository'
+
+@Module({
+  imports: [
+    AudioModule,
+    AuthModule,
+    EntitlementsModule,
+    FormattingModule,
+    NotesModule,
+    PurchasesModule,
+    TranscriptModule,
+    TranslationModule,
+    UsersModule,
+    VoicesModule,
+  ],
+  controllers: [PrivacyController],
+  providers: [DeletionService, ExportService, WaitingJobsRepository],
+})
+export class PrivacyModule {}
