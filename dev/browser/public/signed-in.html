@@ -4,5 +4,6 @@
   <link rel="icon" href="data:," />
   <script>
     new BroadcastChannel('signed-in').postMessage(location.href)
+    window.close()
   </script>
 </html>

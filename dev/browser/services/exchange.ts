@@ -5,18 +5,22 @@ import type { Controls } from '../controls/controls'
 import { pickMediaFile } from '../pick-media-file'
 import type { Disk } from '../storage/disk'
 
+const RETURN_MS = 3000
+
 /** A browser cannot catch the app's own links, so the dev server returns to `signed-in.html`. */
 function openSignInPage(url: string): Promise<string | null> {
   const popup = window.open(url, '_blank', 'width=420,height=640')
   const returns = new BroadcastChannel('signed-in')
   return new Promise((resolve) => {
-    const watch = setInterval(() => popup?.closed !== false && finish(null), 250)
+    // The server's opener policy makes the popup look closed just before it returns.
+    const watch = setInterval(() => {
+      if (popup?.closed !== false) setTimeout(() => finish(null), RETURN_MS)
+    }, 250)
     returns.onmessage = ({ data }) => finish(data)
 
     function finish(link: string | null): void {
       clearInterval(watch)
       returns.close()
-      popup?.close()
       resolve(link)
     }
   })

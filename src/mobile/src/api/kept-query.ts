@@ -16,6 +16,7 @@ export type KeptQuery<Data> = {
   options: UseQueryOptions<Data>
   /** Puts the last answer into the cache as stale, for the time before the server answers. */
   restore(queryClient: QueryClient): Promise<void>
+  forget(): Promise<void>
 }
 
 /** A query whose last answer is kept on the phone. */
@@ -36,5 +37,6 @@ export function keptQuery<Data>(source: Source<Data>): KeptQuery<Data> {
       queryClient.setQueryDefaults(queryKey, { gcTime: Infinity })
       queryClient.setQueryData(queryKey, await kept.read(), { updatedAt: 0 })
     },
+    forget: () => kept.write(undefined),
   }
 }

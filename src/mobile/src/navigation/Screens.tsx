@@ -4,16 +4,15 @@ import { useAccountReady } from '@/features/account/hooks/useAccount'
 import { useSession } from '@/features/auth/hooks/useSession'
 import type { SessionState } from '@/features/auth/store/session'
 import { HomeScreen } from '@/screens/HomeScreen'
-import { SignInScreen } from '@/screens/SignInScreen'
 import { WelcomeScreen } from '@/screens/WelcomeScreen'
-import { accountRoutes } from './routes/account'
+import { accountRoutes, signInRoutes } from './routes/account'
 import { notesRoutes } from './routes/notes'
 import { recordingRoutes } from './routes/recording'
 import { guestRoutes, talkRoutes } from './routes/talk'
 import { RootStack } from './stack'
 
 const STAGES = {
-  guest: <RootStack.Screen name="SignIn" component={SignInScreen} />,
+  guest: signInRoutes,
   newcomer: <RootStack.Screen name="Welcome" component={WelcomeScreen} />,
   member: (
     <>

@@ -6,7 +6,8 @@ import { Logo } from '@/components/Logo'
 import { Screen } from '@/components/Screen'
 import { SubmitButton } from '@/components/SubmitButton'
 import { EntryFields } from '@/features/auth/components/EntryFields'
-import { useEntryForm } from '@/features/auth/hooks/useEntryForm'
+import { ProviderButtons } from '@/features/auth/components/ProviderButtons'
+import { useEntryForm, useProviderEntry } from '@/features/auth/hooks/useEntryForm'
 import { useSession } from '@/features/auth/hooks/useSession'
 import { JoinRoomButton } from '@/features/home/components/JoinRoomButton'
 import { useTheme } from '@/theme/theme'
@@ -17,6 +18,7 @@ export function SignInScreen(): ReactNode {
   // In large text, the opening words would push the form out of view.
   const hasRoom = useTheme().scale < 1.5
   const form = useEntryForm()
+  const enterWithGrant = useProviderEntry()
   return (
     <Screen
       masthead={<Logo />}
@@ -28,6 +30,7 @@ export function SignInScreen(): ReactNode {
         hasRoom && <Intro title={t('auth.headline')} message={t('auth.pitch')} />
       )}
       <EntryFields form={form} />
+      <ProviderButtons purpose="signIn" onGrant={enterWithGrant} />
       <JoinRoomButton />
     </Screen>
   )

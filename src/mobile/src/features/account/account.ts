@@ -1,11 +1,13 @@
 import type { SocketEvent } from '@hearleaf/contracts'
-import { v4 as uuid } from 'uuid'
 import type { ApiClient } from '@/api/api-client'
 import { ApiError } from '@/api/api-error'
 import type { Core } from '@/core/core'
 import { Database, DatabaseClosed } from '@/db/database'
+import { LiveChat } from '@/features/chat/store/live-chat'
 import { DocumentEditor } from '@/features/documents/store/document-editor'
 import { Imports } from '@/features/import/store/imports'
+import { Contacts } from '@/features/messages/store/contacts'
+import { Messages } from '@/features/messages/store/messages'
 import { NoteEditor } from '@/features/notes/store/note-editor'
 import { NoteStore } from '@/features/notes/store/note-store'
 import { NoteSync } from '@/features/notes/store/note-sync'
@@ -18,7 +20,9 @@ import { Shares } from '@/features/sharing/store/shares'
 import { Outbox } from '@/features/sync/outbox'
 import { RetryingTask } from '@/features/sync/retrying-task'
 import { SocketClient } from '@/features/sync/socket-client'
+import { Translations } from '@/features/translate/store/translations'
 import type { Clock } from '@/services/clock'
+import { newId } from '@/services/new-id'
 import type { Services } from '@/services/types'
 import { NOTE_PARTS, OPERATIONS } from './registry'
 
@@ -45,6 +49,10 @@ export class Account {
   readonly shares: Shares
   readonly purchases: Purchases
   readonly recorder: Recorder
+  readonly translations: Translations
+  readonly chat: LiveChat
+  readonly contacts: Contacts
+  readonly messages: Messages
   private readonly recovery: RetryingTask
   private subscriptions: (() => void)[] = []
   private token: string | null = null
@@ -70,6 +78,10 @@ export class Account {
     this.shares = new Shares(this.api, this.socket)
     this.purchases = new Purchases(this)
     this.recorder = new Recorder(this)
+    this.translations = new Translations(this)
+    this.chat = new LiveChat(this)
+    this.contacts = new Contacts(this)
+    this.messages = new Messages(this)
     this.recovery = new RetryingTask(this, () => this.recorder.recover())
   }
 
@@ -79,6 +91,8 @@ export class Account {
       const account = new Account(surroundings, userId, await Database.open(connection))
       await account.database.write(createSearchIndex)
       await account.notes.load()
+      await account.chat.load()
+      await account.contacts.load()
       await account.outbox.start()
       account.recovery.request()
       account.subscribe()
@@ -94,8 +108,12 @@ export class Account {
     return `${folderOf(this.userId)}/notes/${noteId}`
   }
 
+  hasUnsentAudio(): boolean {
+    return this.recorder.current !== null || this.outbox.hasUploads()
+  }
+
   newId(): string {
-    return uuid({ random: this.services.system.randomBytes(16) })
+    return newId(this.services.system)
   }
 
   /** For failures in the background. Those of the network, and of an account that has left, are normal. */
@@ -118,13 +136,19 @@ export class Account {
     await this.recorder.current?.abandon()
     for (const unsubscribe of this.subscriptions) unsubscribe()
     this.socket.disconnect()
-    for (const worker of [this.outbox, this.sync, this.recovery, this.purchases.delivery])
+    for (const worker of [
+      this.outbox,
+      this.sync,
+      this.messages.sync,
+      this.recovery,
+      this.purchases.delivery,
+    ])
       worker.stop()
     await this.database.close()
   }
 
   private subscribe(): void {
-    const { network, system } = this.services
+    const { billing, network, system } = this.services
     const { connection, session } = this.core
     this.subscriptions = [
       this.socket.listen({
@@ -134,6 +158,7 @@ export class Account {
         onClose: () => this.sync.request(),
         onUnauthorized: (token) => session.expire(token),
       }),
+      billing.onEntitlementChange((receipt) => this.purchases.deliverLater(receipt)),
       network.subscribe((isOnline) => (isOnline ? this.hurry() : this.sync.request())),
       connection.store.subscribe(({ online }) =>
         online ? this.socket.hurry() : this.sync.request()

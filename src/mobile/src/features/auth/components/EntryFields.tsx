@@ -1,16 +1,19 @@
-import { PASSWORD_LENGTH } from '@hearleaf/contracts'
+import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Field } from '@/components/Field'
+import { Button } from '@/components/Button'
 import { Stack } from '@/components/Layout'
 import { Tabs } from '@/components/Tabs'
+import { useSignInOptions } from '../api/sign-in-options'
 import type { EntryForm } from '../hooks/useEntryForm'
+import { EmailField, ExactField, PasswordField } from './CredentialFields'
 
 const MODES = ['signIn', 'signUp'] as const
-const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, submitBehavior: 'submit' } as const
 
 export function EntryFields({ form }: { form: EntryForm }): ReactNode {
   const { t } = useTranslation()
+  const navigation = useNavigation()
+  const canReset = useSignInOptions()?.passwordReset
   const isNew = form.values.mode === 'signUp'
   return (
     <Stack gap="lg">
@@ -19,31 +22,25 @@ export function EntryFields({ form }: { form: EntryForm }): ReactNode {
         value={form.values.mode}
         onChange={(mode) => form.reset({ ...form.values, mode })}
       />
-      <Field
-        label={t('auth.email')}
-        inputMode="email"
-        autoComplete="email"
-        textContentType="username"
-        {...AS_TYPED}
-        {...form.field('email')}
-      />
+      <EmailField {...form.field('email')} />
       {isNew && (
-        <Field
+        <ExactField
           label={t('auth.username')}
           hint={t('auth.usernameHint')}
           autoComplete="off"
-          {...AS_TYPED}
           {...form.field('username')}
         />
       )}
-      <Field
-        secureTextEntry
-        label={t('auth.password')}
-        hint={isNew ? t('auth.passwordHint', { count: PASSWORD_LENGTH.min }) : undefined}
-        autoComplete={isNew ? 'new-password' : 'current-password'}
-        {...AS_TYPED}
-        {...form.field('password')}
-      />
+      <Stack gap="xs">
+        <PasswordField isNew={isNew} {...form.field('password')} />
+        {canReset && !isNew && (
+          <Button
+            kind="plain"
+            label={t('auth.reset.link')}
+            onPress={() => navigation.navigate('ForgotPassword', { email: form.values.email })}
+          />
+        )}
+      </Stack>
     </Stack>
   )
 }

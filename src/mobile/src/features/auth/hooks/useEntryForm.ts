@@ -1,4 +1,4 @@
-import { signInSchema, signUpSchema } from '@hearleaf/contracts'
+import { type ProviderGrant, signInSchema, signUpSchema } from '@hearleaf/contracts'
 import * as z from 'zod'
 import { type Form, useForm } from '@/components/useForm'
 import { useCore } from '@/core/context'
@@ -34,4 +34,10 @@ export function useEntryForm(): EntryForm {
         ? session.signIn(signInSchema.parse(entry))
         : session.signUp(signUpSchema.parse({ ...entry, nativeLang, uiLang })),
   })
+}
+
+export function useProviderEntry(): (grant: ProviderGrant) => Promise<void> {
+  const { session } = useCore()
+  const [{ nativeLang, uiLang }] = usePreferences()
+  return (grant) => session.signInWithProvider({ ...grant, nativeLang, uiLang })
 }

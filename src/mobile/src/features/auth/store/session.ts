@@ -1,5 +1,8 @@
 import {
   idSchema,
+  type PasswordReset,
+  providerSignedInSchema,
+  type ProviderSignIn,
   type SignedIn,
   signedInSchema,
   type SignIn,
@@ -69,6 +72,19 @@ export class Session {
   async signUp(form: SignUp): Promise<void> {
     const signedIn = await this.publicApi.post('/auth/sign-up', form, signedInSchema)
     await this.admit(signedIn, { isNew: true })
+  }
+
+  async signInWithProvider(form: ProviderSignIn): Promise<void> {
+    const signedIn = await this.publicApi.post(
+      '/auth/providers/sign-in',
+      form,
+      providerSignedInSchema
+    )
+    await this.admit(signedIn, { isNew: signedIn.isNew })
+  }
+
+  async resetPassword(form: PasswordReset): Promise<void> {
+    await this.admit(await this.publicApi.post('/auth/reset-password', form, signedInSchema))
   }
 
   async admit({ user, token }: SignedIn, { isNew } = { isNew: false }): Promise<void> {

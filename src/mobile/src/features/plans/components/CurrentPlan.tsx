@@ -5,18 +5,16 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { Inline, Stack } from '@/components/Layout'
-import { useToast } from '@/components/overlays/useToast'
 import { Text } from '@/components/Text'
 import { UsageBar } from '@/components/UsageBar'
 import { useFormat } from '@/i18n/useFormat'
-import { useServices } from '@/services/context'
+import { useManageSubscription } from '../hooks/useManageSubscription'
 import { type Usage, usageOf } from '../utils/allowances'
 
 export function CurrentPlan({ entitlement }: { entitlement: Entitlement }): ReactNode {
   const { t } = useTranslation()
   const format = useFormat()
-  const toast = useToast()
-  const { billing } = useServices()
+  const manage = useManageSubscription()
   const { plan, periodEnd, subscription } = entitlement
   const renewal = subscription?.renewal ?? (plan === 'free' ? 'resets' : 'ends')
   return (
@@ -35,14 +33,7 @@ export function CurrentPlan({ entitlement }: { entitlement: Entitlement }): Reac
             {...usageOf(entitlement, allowance)}
           />
         ))}
-        {plan !== 'free' && subscription?.store === billing.store && (
-          <Button
-            kind="outlined"
-            icon={ExternalLink}
-            label={t('plans.manage')}
-            onPress={() => billing.openSubscription(`plan.${plan}`).catch(toast.error)}
-          />
-        )}
+        {manage && <Button kind="outlined" icon={ExternalLink} {...manage} />}
       </Stack>
     </Card>
   )

@@ -1,0 +1,40 @@
+import type { IdentityProof } from '@hearleaf/contracts'
+import { noContent } from '@/api/api-client'
+import { type Account, folderOf } from '@/features/account/account'
+import type { Accounts } from '@/features/account/accounts'
+import { entitlementQuery } from '@/features/plans/api/entitlement'
+
+/** An export outlives its screen, so other screens find it by this key. */
+export const EXPORT_KEY = ['export']
+
+export async function exportAccount({ api, services, userId }: Account): Promise<void> {
+  const { exchange, files } = services
+  const path = `${folderOf(userId)}/export.zip`
+  await files.makeFolder(folderOf(userId))
+  try {
+    await api.download('/me/export', { path })
+    await exchange.shareFile({ path, name: 'Hearleaf.zip', mimeType: 'application/zip' })
+  } finally {
+    await files.remove(path)
+  }
+}
+
+export async function deleteAccount(
+  accounts: Accounts,
+  account: Account,
+  proof: IdentityProof
+): Promise<void> {
+  const { api, core, userId } = account
+  // The socket would hear of the token's end before the answer comes, and take it for an expiry.
+  account.setToken(null)
+  try {
+    await api.delete('/me', proof, noContent)
+  } catch (error) {
+    const session = core.session.store.getState()
+    if (session.kind === 'signedIn' && session.user.id === userId) account.setToken(session.token)
+    throw error
+  }
+  await core.session.signOut()
+  await entitlementQuery(core, userId).forget()
+  await accounts.wipe(userId)
+}
