@@ -79,6 +79,26 @@ export class ApiClient {
     })
   }
 
+  async postForAudio(path: string, body: unknown, options: RequestOptions): Promise<Uint8Array> {
+    const { signal, timeoutMs = TIMEOUT_MS } = options
+    let bytes = new Uint8Array()
+    await this.exchange(path, noContent, options, async ({ url, headers }) => {
+      const answer = await axios.post<ArrayBuffer>(url, body, {
+        headers,
+        signal,
+        timeout: timeoutMs,
+        responseType: 'arraybuffer',
+        validateStatus: null,
+      })
+      bytes = new Uint8Array(answer.data)
+      // Hermes has no TextDecoder, and a refusal is a short text in ASCII.
+      return String(answer.headers['content-type']).startsWith('audio/')
+        ? { status: NO_CONTENT, body: '' }
+        : { status: answer.status, body: String.fromCharCode(...bytes.subarray(0, 1000)) }
+    })
+    return bytes
+  }
+
   private caller(method: string): Call {
     return (path, body, schema, { params, headers, signal, timeoutMs = TIMEOUT_MS } = {}) =>
       this.exchange(path, schema, { headers, signal }, async (target) => {

@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react'
+import type { ReactNode, Ref } from 'react'
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native'
 import { GUTTER, SPACE } from '@/theme/metrics'
 
+type Props = ScrollViewProps & { ref?: Ref<ScrollView> }
+
 /** A scrolling column within the gutters, whose buttons work while the keyboard is open. */
-export function Scroll({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
+export function Scroll({ contentContainerStyle, ...props }: Props): ReactNode {
   return (
     <ScrollView
       tabIndex={0}

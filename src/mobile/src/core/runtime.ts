@@ -1,6 +1,7 @@
 import { Accounts } from '@/features/account/accounts'
 import { capabilitiesQuery } from '@/features/languages/api/capabilities'
 import { entitlementQuery } from '@/features/plans/api/entitlement'
+import { clearScratch } from '@/services/scratch-files'
 import type { Services } from '@/services/types'
 import { type Core, createCore } from './core'
 
@@ -17,7 +18,7 @@ async function start({ core, accounts }: Runtime): Promise<void> {
   const state = session.store.getState()
   if (state.kind === 'signedIn') await entitlementQuery(core, state.user.id).restore(queryClient)
   accounts.start()
-  await queryClient.prefetchQuery(capabilities.options)
+  await Promise.all([queryClient.prefetchQuery(capabilities.options), clearScratch(core.services)])
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { Contact, ContactList } from '@hearleaf/contracts'
-import { Injectable } from '@nestjs/common'
+import { Injectable, type OnModuleInit } from '@nestjs/common'
 import { Database } from '@/database/database'
 import { AttemptsService } from '@/features/attempts/attempts.service'
 import { UsersService } from '@/features/users/users.service'
@@ -14,12 +14,15 @@ const REQUESTS_PER_USER = 100
 
 type Stances = Record<'mine' | 'theirs', Friendship['status'] | undefined>
 
+const partnerOf = (userId: string, { firstId, secondId }: Conversation): string =>
+  firstId === userId ? secondId : firstId
+
 const byLatestMessage = (a: Contact, b: Contact): number =>
   (b.lastMessageAt ?? '').localeCompare(a.lastMessageAt ?? '') ||
   a.username.localeCompare(b.username)
 
 @Injectable()
-export class ContactsService {
+export class ContactsService implements OnModuleInit {
   constructor(
     private readonly friendships: FriendshipsRepository,
     private readonly conversations: ConversationsRepository,
@@ -30,6 +33,14 @@ export class ContactsService {
     private readonly userEvents: UserEvents
   ) {}
 
+  onModuleInit(): void {
+    this.users.beforeRemoval(async (userId) => {
+      for (const conversation of await this.conversations.of(userId)) {
+        await this.userEvents.markStale(partnerOf(userId, conversation), 'contacts')
+      }
+    })
+  }
+
   async list(userId: string): Promise<ContactList> {
     const statuses = new Map<string, Contact['status']>()
     for (const row of await this.friendships.knownTo(userId)) {
@@ -38,7 +49,7 @@ export class ContactsService {
     }
     const conversations = new Map<string, Conversation>()
     for (const row of await this.conversations.of(userId)) {
-      conversations.set(row.firstId === userId ? row.secondId : row.firstId, row)
+      conversations.set(partnerOf(userId, row), row)
     }
     const unread = await this.messages.unreadBySender(userId)
     const people = await this.users.getMany([...statuses.keys()])

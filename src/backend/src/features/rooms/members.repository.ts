@@ -19,6 +19,10 @@ export class MembersRepository {
     return this.database.orm.select().from(members).where(eq(members.roomId, roomId))
   }
 
+  seatsOf(userId: string): Promise<Member[]> {
+    return this.database.orm.select().from(members).where(eq(members.userId, userId))
+  }
+
   count(roomId: string): Promise<number> {
     return this.database.orm.$count(members, eq(members.roomId, roomId))
   }

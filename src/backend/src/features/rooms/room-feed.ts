@@ -11,7 +11,6 @@ import { toRoom } from './rooms.service'
 import type { Member } from './rooms.table'
 import { toUtterance, type UtterancesRepository } from './utterances.repository'
 
-/** It also finds the seats that went with a deleted account, which nothing announces. */
 const HEARTBEAT_MS = 5000
 
 /** A socket follows one room at a time. */
@@ -117,10 +116,8 @@ export class RoomFeed {
     }
   }
 
-  private async beat(): Promise<void> {
-    const listeners = this.caughtUp
-    await this.sources.members.markSeen(listeners.map(({ member }) => member.id))
-    await this.review(listeners)
+  private beat(): Promise<void> {
+    return this.sources.members.markSeen(this.caughtUp.map(({ member }) => member.id))
   }
 
   /** A seat that was given up, or taken over in another language, ends its listening. */
@@ -132,7 +129,8 @@ export class RoomFeed {
     for (const listener of listeners.filter((one) => this.listeners.has(one))) {
       const { peer, member, knownRoom } = listener
       if (!room || languages.get(member.id) !== member.listenLang) {
-        peer.send({ kind: 'refused', request: 'enter', ...new Refusal('unauthorized').body })
+        const { body } = new Refusal(room ? 'unauthorized' : 'room_ended')
+        peer.send({ kind: 'refused', request: 'enter', ...body })
         peer.release(ROOM_SUBSCRIPTION)
       } else if (room.state !== knownRoom?.state || room.memberCount !== knownRoom.memberCount) {
         listener.knownRoom = room

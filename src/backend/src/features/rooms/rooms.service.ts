@@ -45,6 +45,11 @@ export class RoomsService implements OnModuleInit {
 
   onModuleInit(): void {
     this.jobs.every(TIDY_MS, () => this.tidy())
+    this.users.beforeRemoval(async (userId) => {
+      for (const { roomId } of await this.members.seatsOf(userId)) {
+        await this.bus.publish(ROOM_SIGNAL, roomId, { kind: 'changed' })
+      }
+    })
   }
 
   async create(hostId: string, request: NewRoom): Promise<Room> {

@@ -13,6 +13,7 @@ import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
 import { Inline } from '@/components/Layout'
 import { Text } from '@/components/Text'
+import { AllUnreadBadge } from '@/features/messages/components/UnreadBadge'
 import { usePaidFeature } from '@/features/plans/hooks/usePaidFeature'
 import { makeStyles } from '@/theme/make-styles'
 import { SPACE } from '@/theme/metrics'
@@ -38,7 +39,12 @@ export function ModeTiles(): ReactNode {
         label={t('home.modes.translate')}
         onPress={() => navigate('Translate')}
       />
-      <Tile icon={Send} label={t('home.modes.messages')} onPress={() => navigate('Contacts')} />
+      <Tile
+        icon={Send}
+        label={t('home.modes.messages')}
+        badge={<AllUnreadBadge />}
+        onPress={() => navigate('Contacts')}
+      />
       <Tile
         icon={Radio}
         label={t('home.modes.broadcast')}

@@ -17,6 +17,7 @@ import rooms from './rooms.json'
 import search from './search.json'
 import settings from './settings.json'
 import sharing from './sharing.json'
+import talk from './talk.json'
 import translate from './translate.json'
 import voice from './voice.json'
 
@@ -40,6 +41,7 @@ export const en = {
   search,
   settings,
   sharing,
+  talk,
   translate,
   voice,
 }
