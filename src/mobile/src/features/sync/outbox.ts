@@ -53,6 +53,18 @@ export class Outbox {
     afterCommit(() => this.update(lane, (entries) => [...entries, ...added]))
   }
 
+  remove({ id, lane }: OutboxEntry, settle?: Settle | void): Promise<void> {
+    return this.account.database.write(async (transaction) => {
+      const removed = await transaction.sql.delete(outbox).where(eq(outbox.id, id)).returning()
+      const wasCalledOff = removed.length === 0
+      if (wasCalledOff) return
+      await settle?.(transaction)
+      transaction.afterCommit(() =>
+        this.update(lane, (entries) => entries.filter((entry) => entry.id !== id))
+      )
+    })
+  }
+
   /** Drops all of a lane's entries, and calls off those under way. */
   async empty({ sql, afterCommit }: Transaction, lane: string): Promise<void> {
     await sql.delete(outbox).where(eq(outbox.lane, lane))
@@ -155,18 +167,6 @@ export class Outbox {
       if (operation.undo) await this.remove(entry, operation.undo(this.account, payload, refusal))
       else await this.setAside(entry, refusal)
     }
-  }
-
-  private remove({ id, lane }: OutboxEntry, settle: Settle | void): Promise<void> {
-    return this.account.database.write(async (transaction) => {
-      const removed = await transaction.sql.delete(outbox).where(eq(outbox.id, id)).returning()
-      const wasCalledOff = removed.length === 0
-      if (wasCalledOff) return
-      await settle?.(transaction)
-      transaction.afterCommit(() =>
-        this.update(lane, (entries) => entries.filter((entry) => entry.id !== id))
-      )
-    })
   }
 
   private setAside({ id, lane }: OutboxEntry, refusal: ErrorCode): Promise<void> {

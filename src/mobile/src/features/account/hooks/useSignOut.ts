@@ -6,7 +6,8 @@ import { useAccount } from './useAccount'
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation()
   const dialogs = useDialogs()
-  const { core, outbox, recorder } = useAccount()
+  const account = useAccount()
+  const { core, recorder } = account
 
   const confirm = (): Promise<boolean> =>
     dialogs.confirm({
@@ -17,7 +18,6 @@ export function useSignOut(): () => Promise<void> {
     })
 
   return async () => {
-    const hasUnsentAudio = recorder.current !== null || outbox.hasUploads()
-    if (!hasUnsentAudio || (await confirm())) await core.session.signOut()
+    if (!account.hasUnsentAudio() || (await confirm())) await core.session.signOut()
   }
 }
