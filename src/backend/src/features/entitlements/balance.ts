@@ -1,6 +1,5 @@
 import { type Allowance, type Entitlement, NO_AMOUNTS, PLANS } from '@hearleaf/contracts'
 import { addMonths } from 'date-fns/addMonths'
-import { differenceInMonths } from 'date-fns/differenceInMonths'
 import type { Balance } from './entitlements.table'
 
 export type PaidPeriod = Pick<Balance, 'plan' | 'periodEnd' | 'subscription'>
@@ -14,8 +13,7 @@ export function openingBalance(userId: string, now: Date): Balance {
 /** Past its period, a balance starts the free month that holds `now`. Packs stay. */
 export function balanceAt(balance: Balance, now: Date): Balance {
   if (now < balance.periodEnd) return balance
-  const periodEnd = addMonths(balance.periodEnd, differenceInMonths(now, balance.periodEnd) + 1)
-  return { ...balance, ...FREE_MONTH, periodEnd }
+  return balanceAt({ ...balance, ...FREE_MONTH, periodEnd: addMonths(balance.periodEnd, 1) }, now)
 }
 
 const monthlyLeft = ({ plan, used }: Balance, allowance: Allowance): number =>
