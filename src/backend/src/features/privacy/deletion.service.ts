@@ -47,7 +47,7 @@ export class DeletionService implements OnModuleInit {
       for (const id of noteIds) await this.signals.publish(id, { kind: 'changed' })
       await this.sessions.endAllOf(userId)
       await this.users.remove(userId)
-      await this.waitingJobs.removeByKeys([userId, ...noteIds, ...deletedIds])
+      await this.waitingJobs.removeByKeys([...noteIds, ...deletedIds])
       // It commits with the rows, so the files go even if their store is away or this server dies.
       // A job's key stays in the database for a while, so it is not the user's id.
       await this.jobs.add(REMOVE_MEDIA, { userId }, { key: randomUUID() })

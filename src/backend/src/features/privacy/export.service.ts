@@ -13,6 +13,7 @@ import { NoteTranslationService } from '@/features/translation/notes/note-transl
 import { UsersService } from '@/features/users/users.service'
 import { MyVoiceService } from '@/features/voices/my-voice.service'
 import { allNotesOf } from './all-notes'
+import { ConversationsExport } from './conversations-export'
 
 type Entry = { name: string; input: string | Uint8Array | Readable }
 
@@ -50,7 +51,8 @@ export class ExportService {
     private readonly transcript: TranscriptService,
     private readonly documents: DocumentsService,
     private readonly translation: NoteTranslationService,
-    private readonly playback: PlaybackService
+    private readonly playback: PlaybackService,
+    private readonly conversations: ConversationsExport
   ) {}
 
   /** A ZIP file, made as fast as it is read, so one note at a time is in memory. */
@@ -72,6 +74,7 @@ export class ExportService {
       purchases: await this.ledger.historyOf(userId),
       myVoice: voice && { consent: voice.consent, recordedAt: voice.recordedAt },
     })
+    yield jsonEntry('conversations.json', await this.conversations.of(userId))
     if (voice) yield { name: 'my-voice.wav', input: voice.reading }
     for (const { id } of (await allNotesOf(this.notes, userId)).notes) {
       const note = await this.notes.find(id)

@@ -62,10 +62,6 @@ export class UsersService {
     return row && toUser(row)
   }
 
-  findByUsername(username: string): Promise<User | undefined> {
-    return this.findBy('username', username)
-  }
-
   async getByCredentials({ email, password }: SignIn): Promise<User> {
     const row = await this.users.findBy('email', email)
     // An unknown address costs a hash too, so that timing does not tell who has an account.

@@ -67,7 +67,7 @@ export class PasswordsService implements OnModuleInit {
     if (!this.mailer.isAvailable) throw new Refusal('unavailable', 'This server sends no mail.')
     await this.attempts.count(emailLimits('reset mail', email, address, MOST_MAILS))
     const userId = (await this.users.findBy('email', email))?.id
-    await this.jobs.add(MAIL_RESET_CODE, { userId }, { key: userId ?? 'nobody' })
+    await this.jobs.add(MAIL_RESET_CODE, { userId }, { key: this.digestOf(email) })
   }
 
   reset({ email, code, newPassword }: PasswordReset, address: string): Promise<SignedIn> {
@@ -94,7 +94,7 @@ export class PasswordsService implements OnModuleInit {
     await this.mailer.send(resetMail(user.email, user.uiLang, code))
   }
 
-  private digestOf(email: string, code: string): string {
+  private digestOf(email: string, code = ''): string {
     const hmac = createHmac('sha256', this.settings.sessionSecret)
     return hmac.update(`reset code of ${email} ${code}`).digest('base64url')
   }
