@@ -68,6 +68,16 @@ test('a second phone gets everything, and each follows what the other does', asy
   expect(phone.account.notes.get(noteId)).toBeUndefined()
 })
 
+test('translations come to the phone, and those of a new language replace them', async () => {
+  const { phone, noteId } = await phoneWithNote()
+  const translations = async () =>
+    (await segmentsOnPhone(phone, noteId)).map(({ translated }) => translated)
+  for (const lang of ['de', 'fr', 'de']) {
+    await phone.account.editor.translate(noteId, lang)
+    await expect.poll(translations).toEqual([0, 1, 2].map((n) => `[${lang}] ${cannedSentence(n)}`))
+  }
+})
+
 test('a start with nothing new makes one request', async () => {
   const { phone } = await phoneWithNote()
   phone.process.die()
