@@ -48,6 +48,7 @@ function graded(candidates: Point[], { lang, handicap, sentences }: Talk): Point
 export function findCandidates(talk: Talk, terms: Term[] = []): Point[] {
   const explaining = new Map(terms.map((term) => [term.mention.sentence, term]))
   const candidates = talk.sentences.flatMap((sentence) => {
+    if (talk.lexicon.vocabulary?.command?.test(sentence.text)) return []
     const rated = quotesOf(sentence, talk).map((quote) => ({
       ...quote,
       worth: worthOf(quote, talk),

@@ -9,7 +9,7 @@ false starts and chatter. Say what "it" or "this" stands for, where the speech t
 const HEADING =
   'Write a heading of two to six words for this part of a lecture, from its own words.'
 
-const LONGEST_PLAIN_WORDS = 22
+const LONGEST_PLAIN_WORDS = 30
 const SPOKEN_MANNERS = ['chatter', 'hedge', 'stumble', 'speaker', 'audience'] as const
 
 /** The passage that rewords a quoted line. One that already reads like writing needs none. */

@@ -20,6 +20,7 @@ describe('a rewording', () => {
       "So we don't actually need twenty-five chairs for Friday.",
       'We do not need 25 chairs for Friday.',
     ],
+    ["The roof, I mean, the roof doesn't leak.", "The roof doesn't leak."],
     ["There's Helix, which is like the largest channel.", 'Helix is the largest channel.'],
     ['Also wir brauchen zweihundertfünfzig Gramm Mehl.', 'Wir brauchen 250 Gramm Mehl.', 'de'],
     ['Man nimmt eintausend Gramm Zucker.', 'Man nimmt 1.000 g Zucker.', 'de'],

@@ -51,9 +51,9 @@ export function hasNamesOf(text: string, other: string, lexicon: Lexicon): boole
   const known = stemsOf(other, lexicon)
   const isKnown = (name: string): boolean => {
     const word = name.toLowerCase()
+    if (/^I('|$)/.test(name)) return true
     // "May" and "Will" are not borne out by "may" and "will".
-    const isAlsoCommon = lexicon.isStopword(word) && !/^I\b/.test(name)
-    return isAlsoCommon ? other.includes(name) : known.has(lexicon.stem(word))
+    return lexicon.isStopword(word) ? other.includes(name) : known.has(lexicon.stem(word))
   }
   return text
     .split(SENTENCE_END)

@@ -19,7 +19,8 @@ export const en: Vocabulary = {
     somehow someone something sometimes somewhat somewhere sort still stuff such sure than that
     that'd that'll that's the their theirs them themselves then there there's therefore these they
     they'd they'll they're they've thing things this those though through thus till to too toward
-    towards uh-huh under unless until up upon us usually very via wanna was wasn't we we'd we'll
+    towards uh-huh under unless until up upon us usually very via vs
+    wanna was wasn't we we'd we'll
     we're we've well went were weren't what what's whatever when whenever where where's whereas
     whether which while who who's whom whose why will with within without won't would wouldn't
     yeah yep yes yet you you'd you'll you're you've your yours yourself`),
