@@ -24,9 +24,15 @@ export function Stack({ gap = 'md', align, justify, fill, gutter, ...props }: Pr
   )
 }
 
-export function Inline({ wrap, style, ...props }: Props & { wrap?: boolean }): ReactNode {
+/** A `tight` wrap leaves no room between its lines, for controls that are taller than they look. */
+export function Inline({ wrap, style, ...props }: Props & { wrap?: boolean | 'tight' }): ReactNode {
   return (
-    <Stack gap="sm" align="center" {...props} style={[styles.row, wrap && styles.wrap, style]} />
+    <Stack
+      gap="sm"
+      align="center"
+      {...props}
+      style={[styles.row, wrap && styles.wrap, wrap === 'tight' && { rowGap: 0 }, style]}
+    />
   )
 }
 

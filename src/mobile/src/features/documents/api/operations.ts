@@ -8,6 +8,7 @@ import {
   idSchema,
 } from '@hearleaf/contracts'
 import { z } from 'zod'
+import { failedWith } from '@/api/api-error'
 import type { Account } from '@/features/account/account'
 import type { LocalNote } from '@/features/notes/store/local-note'
 import { defineOperation, type Settle } from '@/features/sync/operation'
@@ -46,7 +47,11 @@ export const formatNote = defineOperation({
   send: (account, about, signal) =>
     exchange(account, about, () =>
       account.api.post(`/notes/${about.noteId}/format`, undefined, formattedDocSchema, { signal })
-    ),
+    ).catch((error) => {
+      // Tried for ever, a transcript that the server cannot format would hold up the note's audio.
+      if (!failedWith(error, 'internal', 'format_failed')) throw error
+      return showRefusal(account, about, 'format_failed')
+    }),
   undo: showRefusal,
 })
 

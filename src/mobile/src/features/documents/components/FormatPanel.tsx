@@ -7,13 +7,11 @@ import { StyleSheet } from 'react-native'
 import { PlanBadge } from '@/components/Badge'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
-import { Chip } from '@/components/Chip'
-import { Icon } from '@/components/Icon'
-import { Inline } from '@/components/Layout'
 import { Text } from '@/components/Text'
 import { useEntitlement } from '@/features/plans/api/entitlement'
+import { Byline } from '@/features/reading/components/Byline'
 import { useReading } from '@/features/reading/hooks/useReading'
-import { SPACE, TARGET } from '@/theme/metrics'
+import { SPACE } from '@/theme/metrics'
 import { useFormatting } from '../hooks/useFormatting'
 import { FormatProblem, FormatProgress } from './FormatStatus'
 
@@ -25,7 +23,7 @@ export function FormatPanel(): ReactNode {
   return (
     <>
       {isRunning ? <FormatProgress /> : <FormatProblem />}
-      {document?.body ? <Byline /> : !isRunning && !isCleared && <FormatOffer />}
+      {document?.body ? <DocumentByline /> : !isRunning && !isCleared && <FormatOffer />}
     </>
   )
 }
@@ -53,39 +51,20 @@ function FormatOffer(): ReactNode {
   )
 }
 
-function Byline(): ReactNode {
+function DocumentByline(): ReactNode {
   const { t } = useTranslation()
   const { document, source, choose } = useReading()
   const isWorded = document?.confirmed?.worded
-  if (source.isEditing) {
-    return (
-      <Inline style={styles.byline}>
-        <Text variant="caption" tone="muted">
-          {t('documents.editingHint')}
-        </Text>
-      </Inline>
-    )
-  }
+  if (source.isEditing) return <Byline icon={Pencil} text={t('documents.editingHint')} />
   return (
-    <Inline style={styles.byline}>
-      <Inline fill>
-        <Icon icon={isWorded ? Sparkles : Quote} size={14} tone="muted" />
-        <Text variant="caption" tone="muted">
-          {t(isWorded ? 'documents.worded' : 'documents.ownWords')}
-        </Text>
-      </Inline>
-      <Chip
-        kind="tag"
-        tone="accent"
-        icon={Pencil}
-        label={t('common.edit')}
-        onPress={() => choose({ isEditing: true })}
-      />
-    </Inline>
+    <Byline
+      icon={isWorded ? Sparkles : Quote}
+      text={t(isWorded ? 'documents.worded' : 'documents.ownWords')}
+      action={{ icon: Pencil, label: t('common.edit'), onPress: () => choose({ isEditing: true }) }}
+    />
   )
 }
 
 const styles = StyleSheet.create({
   offer: { gap: SPACE.sm, marginVertical: SPACE.xs },
-  byline: { minHeight: TARGET, marginVertical: -SPACE.xs },
 })

@@ -19,7 +19,7 @@ export function HeadingRow({ passage, children }: Props): ReactNode {
   if (section.startIndex !== undefined) return <TopicHeading passage={passage} />
   return (
     <View style={card ? styles.onCard : styles.heading}>
-      <Inline wrap justify="space-between" style={styles.beside}>
+      <Inline wrap="tight" justify="space-between">
         <Text
           role="heading"
           variant={section.look === 'summary' ? 'body' : 'heading'}
@@ -85,7 +85,6 @@ export function RemarkRow({ passage }: Props): ReactNode {
 const styles = StyleSheet.create({
   heading: { paddingTop: SPACE.md },
   onCard: { paddingTop: SPACE.xs },
-  beside: { rowGap: 0 },
   topic: { marginTop: SPACE.xs, marginBottom: -SPACE.sm },
   topicWords: { flex: 1, paddingVertical: SPACE.sm },
   sub: { paddingTop: SPACE.md },

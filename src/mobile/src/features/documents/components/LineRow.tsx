@@ -15,7 +15,8 @@ import {
 } from '@/features/reading/components/RowParts'
 import { useReading } from '@/features/reading/hooks/useReading'
 import { makeStyles } from '@/theme/make-styles'
-import { SPACE, TARGET, TYPE } from '@/theme/metrics'
+import { CROWDED_SCALE, SPACE, TARGET, TYPE } from '@/theme/metrics'
+import { useTheme } from '@/theme/theme'
 import { useEdits } from '../hooks/useEdits'
 import { useLineMenu } from '../hooks/useLineMenu'
 import { usePlayLine } from '../hooks/usePlayLine'
@@ -24,11 +25,15 @@ import type { LinePassage } from '../utils/document-passages'
 /** How far the words of a line with a tick box or an icon are set in. */
 export const LINE_INDENT = 34
 
+/** What a single line of text leaves free, above and below, in a row as high as a target. */
+export const roomAroundLine = (scale: number): number => (TARGET - TYPE.body.line * scale) / 2
+
 export type LineRowProps = {
   passage: LinePassage
   /** Goes in front of the first line of text. */
   marker?: ReactNode
   hasTickBox?: boolean
+  hasChips?: boolean
   /** Takes the place of the time. */
   trailing?: ReactNode
   isExpanded?: boolean
@@ -43,6 +48,7 @@ export function LineRow({
   passage,
   marker,
   hasTickBox,
+  hasChips,
   trailing,
   isExpanded,
   onPress,
@@ -56,6 +62,12 @@ export function LineRow({
   const playLine = usePlayLine()
   const { line, startMs, lang } = passage
   const plays = !isEditing && startMs !== undefined
+  const isTimeBelow = useTheme().scale >= CROWDED_SCALE && !trailing
+  const time = plays && (
+    <Text variant="small" tone="accent" lang={lang}>
+      {clockTime(startMs)}
+    </Text>
+  )
 
   return (
     <Inline gap="none" align="flex-start">
@@ -73,24 +85,19 @@ export function LineRow({
       <LineTouchable
         aria-expanded={plays ? isExpanded : undefined}
         accessibilityHint={t(plays ? 'detail.line.playHint' : 'common.edit')}
-        onPress={plays ? (onPress ?? (() => playLine(line.sources))) : edit}
+        onPress={plays ? (onPress ?? (() => playLine(line))) : edit}
         onMenu={openMenu}
-        style={[styles.line, (hasTickBox || isEditing) && styles.besideControl]}
+        style={[styles.line, (hasTickBox || hasChips || isEditing) && styles.besideControl]}
       >
         <Inline gap="none" align="flex-start">
           {marker && <View style={[styles.firstLine, styles.marker]}>{marker}</View>}
           <Stack fill gap="none">
             {children}
             <TranslationNote passage={passage} />
+            {isTimeBelow && time}
           </Stack>
-          {plays && (
-            <View style={[styles.firstLine, styles.time]}>
-              {trailing ?? (
-                <Text variant="small" tone="accent">
-                  {clockTime(startMs)}
-                </Text>
-              )}
-            </View>
+          {plays && !isTimeBelow && (
+            <View style={[styles.firstLine, styles.time]}>{trailing ?? time}</View>
           )}
         </Inline>
       </LineTouchable>
@@ -137,17 +144,14 @@ export function PointRow({ passage }: { passage: LinePassage }): ReactNode {
   )
 }
 
-const useStyles = makeStyles(({ colors, scale }) => {
-  const lineHeight = TYPE.body.line * scale
-  return {
-    line: { flex: 1, paddingVertical: SPACE.xs + 1 },
-    besideControl: { paddingTop: (TARGET - lineHeight) / 2, justifyContent: 'flex-start' },
-    firstLine: { minHeight: lineHeight, justifyContent: 'center' },
-    marker: { marginEnd: SPACE.md },
-    time: { marginStart: SPACE.md },
-    tickBox: { marginStart: LINE_INDENT - TARGET + 1, marginEnd: -1 },
-    menu: { marginEnd: -SPACE.sm },
-    bullet: { width: 5, height: 5, borderRadius: 3, backgroundColor: colors.muted },
-    done: { textDecorationLine: 'line-through' },
-  }
-})
+const useStyles = makeStyles(({ colors, scale }) => ({
+  line: { flex: 1, paddingVertical: SPACE.xs + 1 },
+  besideControl: { paddingVertical: roomAroundLine(scale) },
+  firstLine: { minHeight: TYPE.body.line * scale, justifyContent: 'center' },
+  marker: { marginEnd: SPACE.md },
+  time: { marginStart: SPACE.md },
+  tickBox: { marginStart: LINE_INDENT - TARGET + 1, marginEnd: -1 },
+  menu: { marginEnd: -SPACE.sm },
+  bullet: { width: 5, height: 5, borderRadius: 3, backgroundColor: colors.muted },
+  done: { textDecorationLine: 'line-through' },
+}))

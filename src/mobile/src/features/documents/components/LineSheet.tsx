@@ -66,13 +66,15 @@ export function LineSheet({ title, list, lang, initial, onSave, onClose }: Props
       footer={<SubmitButton form={form} label={t('common.save')} />}
     >
       {names.map((name, place) => {
-        const isSentence = (name === 'text' && list !== 'facts') || name === 'task'
+        const sense = list === 'facts' ? 'value' : name
+        const isSentence = sense === 'text' || sense === 'task'
+        const hasHint = sense === 'value' || sense === 'group'
         return (
           <Field
             key={name}
             {...form.field(name)}
-            label={t(`documents.fields.${name}`)}
-            hint={name === 'group' ? t('documents.fields.groupHint') : undefined}
+            label={t(`documents.fields.${sense}`)}
+            hint={hasHint ? t(`documents.fields.${sense}Hint`) : undefined}
             lang={lang}
             autoFocus={place === 0}
             multiline={isSentence}

@@ -1,15 +1,16 @@
 import { clockTime } from '@hearleaf/contracts'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { Card } from '@/components/Card'
 import { Inline } from '@/components/Layout'
 import { Text } from '@/components/Text'
 import { useReading } from '@/features/reading/hooks/useReading'
 import { segmentsOf } from '@/features/reading/utils/moments'
+import { makeStyles } from '@/theme/make-styles'
 import { SPACE } from '@/theme/metrics'
 import { usePlayLine } from '../hooks/usePlayLine'
-import { LINE_INDENT, LineRow, type LineRowProps } from './LineRow'
+import { LINE_INDENT, LineRow, type LineRowProps, roomAroundLine } from './LineRow'
 
 type Props = Pick<LineRowProps, 'passage' | 'marker' | 'hasTickBox'> & {
   /** Chips, which go between the line and its quote. */
@@ -19,30 +20,31 @@ type Props = Pick<LineRowProps, 'passage' | 'marker' | 'hasTickBox'> & {
 /** A line that opens to the words that were said, and plays them. */
 export function QuotedRow({ children, ...row }: Props): ReactNode {
   const { t } = useTranslation()
+  const styles = useStyles()
   const { note, player, source } = useReading()
   const playLine = usePlayLine()
   const [isOpen, setOpen] = useState(false)
-  const { sources } = row.passage
+  const { line, sources } = row.passage
 
   function toggle(): void {
     setOpen(!isOpen)
     if (isOpen) player.pause()
-    else playLine(sources)
+    else playLine(line)
   }
 
   return (
     <>
-      <LineRow {...row} isExpanded={isOpen} onPress={toggle} />
+      <LineRow {...row} hasChips={Boolean(children)} isExpanded={isOpen} onPress={toggle} />
       <View style={styles.below}>
         {children && (
-          <Inline wrap style={styles.chips}>
+          <Inline wrap="tight" style={styles.chips}>
             {children}
           </Inline>
         )}
         {isOpen && (
           <Card
             accessibilityHint={t('detail.line.playHint')}
-            onPress={() => playLine(sources)}
+            onPress={() => playLine(line)}
             style={styles.quote}
           >
             {segmentsOf(source.transcript.segments, sources).map(({ index, text, startMs }) => (
@@ -62,10 +64,10 @@ export function QuotedRow({ children, ...row }: Props): ReactNode {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ scale }) => ({
   below: { marginStart: LINE_INDENT },
   // A chip's target is taller than its face, and the room is taken from the line above.
-  chips: { rowGap: 0, marginTop: -SPACE.md },
+  chips: { marginTop: -roomAroundLine(scale) },
   quote: { marginBottom: SPACE.sm },
   time: { flexShrink: 0 },
-})
+}))

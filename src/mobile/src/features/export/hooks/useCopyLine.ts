@@ -1,15 +1,8 @@
-import { useTranslation } from 'react-i18next'
-import { useToast } from '@/components/overlays/useToast'
-import { useServices } from '@/services/context'
+import { useCopy } from '@/components/useCopy'
 import { useMedicalNotices } from './useMedicalNotices'
 
-export function useCopyLine(): (text: string) => Promise<void> {
-  const { t } = useTranslation()
-  const { exchange } = useServices()
-  const toast = useToast()
+export function useCopyLine(): (text: string) => void {
+  const copy = useCopy()
   const notices = useMedicalNotices().map((notice) => notice.text)
-  return async (text) => {
-    await exchange.copyText([...notices, text].join('\n'))
-    toast.show(t('common.copied'))
-  }
+  return (text) => copy([...notices, text].join('\n'))
 }

@@ -1,6 +1,5 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js'
-import { useTranslation } from 'react-i18next'
-import { useToast } from '@/components/overlays/useToast'
+import { useCopy } from '@/components/useCopy'
 import { useAccount } from '@/features/account/hooks/useAccount'
 import { usePageTitle } from '@/features/reading/hooks/usePageTitle'
 import { useReading } from '@/features/reading/hooks/useReading'
@@ -9,15 +8,12 @@ import { toSubtitles } from '../utils/write-subtitles'
 import { type Manuscript, toMarkdown, toPlainText } from '../utils/write-text'
 import { useMedicalNotices } from './useMedicalNotices'
 
-type Export = Record<
-  'copy' | 'shareText' | 'shareMarkdown' | 'shareSubtitles' | 'shareAudio',
-  () => Promise<void>
->
+type Share = 'shareText' | 'shareMarkdown' | 'shareSubtitles' | 'shareAudio'
+type Export = Record<Share, () => Promise<void>> & { copy(): void }
 
 /** Takes the page on show out of the app, with its headings and dates in the text's own language. */
 export function useExport(): Export {
-  const { t } = useTranslation()
-  const toast = useToast()
+  const copy = useCopy()
   const account = useAccount()
   const { exchange, files } = account.services
   const { note, source, player, textWording: wording } = useReading()
@@ -51,10 +47,7 @@ export function useExport(): Export {
   }
 
   return {
-    async copy() {
-      await exchange.copyText(toPlainText(manuscript()))
-      toast.show(t('common.copied'))
-    },
+    copy: () => copy(toPlainText(manuscript())),
     shareText: () => exchange.shareText(toPlainText(manuscript()), title),
     shareMarkdown: () => shareAsFile(toMarkdown(manuscript()), 'md', 'text/markdown'),
     shareSubtitles() {
@@ -63,7 +56,7 @@ export function useExport(): Export {
     },
     async shareAudio() {
       const path = await player.audio.serverFile()
-      await exchange.shareFile({ path, name: `${title}.m4a`, mimeType: 'audio/mp4' })
+      if (path) await exchange.shareFile({ path, name: `${title}.m4a`, mimeType: 'audio/mp4' })
     },
   }
 }

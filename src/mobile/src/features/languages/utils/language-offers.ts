@@ -5,6 +5,7 @@ import {
   ownNameOf,
   qualityFor,
 } from '@hearleaf/contracts'
+import { fold } from '@/features/search/utils/terms'
 
 /** What the language that is being picked will be used for. */
 export type LanguageUse = {
@@ -49,9 +50,6 @@ export function remarksOn(lang: Lang, use: LanguageUse, capabilities?: Capabilit
   return [hearing, translationRemark(lang, use, capabilities)].filter((remark) => !!remark)
 }
 
-const fold = (text: string): string =>
-  text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().trim()
-
 /** Names that start with the query come before those that only contain it. */
 function search(languages: Lang[], query: string): Lang[] {
   const namesOf = (lang: Lang): string[] => [ownNameOf(lang), englishNameOf(lang)].map(fold)
@@ -71,7 +69,7 @@ export function arrangeLanguages(options: {
     .map((lang) => ({ lang, name: fold(ownNameOf(lang)) }))
     .sort((a, b) => (a.name < b.name ? -1 : 1))
     .map(({ lang }) => lang)
-  const query = fold(options.query)
+  const query = fold(options.query).trim()
   if (query) return [{ name: null, languages: search(languages, query) }]
 
   const others = languages.filter((lang) => !recent.includes(lang))

@@ -7,7 +7,7 @@ import { type AudioSpan, readAudioSpans } from '@/features/recording/capture/loc
 export class NoteAudio {
   /** How far the download has got, from 0 to 1. Null while there is none. */
   readonly progress = createStore<number | null>(() => null)
-  private download?: { file: Promise<string>; transfer: AbortController }
+  private download?: { file: Promise<string | null>; transfer: AbortController }
 
   constructor(
     private readonly account: Account,
@@ -22,17 +22,20 @@ export class NoteAudio {
     const own = await readAudioSpans(this.account, this.noteId)
     if (own.length > 0) return own
     const endMs = this.durationMs
-    return [{ path: await this.serverFile(), fileStartMs: 0, startMs: 0, endMs }]
+    const path = await this.serverFile()
+    return path ? [{ path, fileStartMs: 0, startMs: 0, endMs }] : []
   }
 
-  /** The path of one M4A file with all the audio that the server holds. It is fetched once. */
-  serverFile(): Promise<string> {
+  /** The path of one M4A file with all the audio that the server holds. Null if called off. */
+  serverFile(): Promise<string | null> {
     if (!this.download) {
       const transfer = new AbortController()
-      const file = this.fetch(transfer.signal).finally(() => {
-        this.download = undefined
-        this.progress.setState(null, true)
-      })
+      const file = this.fetch(transfer.signal)
+        .catch((error) => (transfer.signal.aborted ? null : Promise.reject(error)))
+        .finally(() => {
+          this.download = undefined
+          this.progress.setState(null, true)
+        })
       this.download = { file, transfer }
     }
     return this.download.file

@@ -148,13 +148,15 @@ export class NotePlayer {
     const span = this.sounding
     if (!span) return
     const positionMs = span.startMs + Math.max(0, fileMs - span.fileStartMs)
+    this.store.setState({ positionMs: Math.min(positionMs, span.endMs) })
     const [excerpt, ...later] = this.excerpts
     if (excerpt && positionMs >= excerpt.endMs) {
       this.excerpts = later
-      return later[0] ? this.start(later[0].startMs) : this.pause()
+      if (later[0]) this.start(later[0].startMs)
+      else this.pause()
+    } else if (positionMs >= span.endMs) {
+      this.start(span.endMs)
     }
-    if (positionMs >= span.endMs) this.start(span.endMs)
-    else this.store.setState({ positionMs })
   }
 
   private onEnd(path: string): void {

@@ -12,7 +12,7 @@ import { NoteStatusBanner } from '@/features/notes/components/NoteStatusBanner'
 import { EarlyEndBanner } from '@/features/recording/components/RecordingNotices'
 import { isTranslated } from '@/features/recording/hooks/useLiveTranslation'
 import { FindBar } from '@/features/search/components/FindBar'
-import { SPACE } from '@/theme/metrics'
+import { CROWDED_SCALE, SPACE } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
 import { TABS } from '../hooks/usePage'
 import { useReading } from '../hooks/useReading'
@@ -21,9 +21,6 @@ import { NoText } from './NoText'
 import { NoteHeading } from './NoteHeading'
 import { PassageList } from './PassageList'
 import { TranslationOffer, TranslationPanel } from './TranslationPanel'
-
-/** From this text size on, the title scrolls away with the text, which would have no room otherwise. */
-const CROWDED_SCALE = 1.4
 
 export function NoteBody(): ReactNode {
   const { t } = useTranslation()

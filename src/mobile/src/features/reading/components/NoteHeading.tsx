@@ -39,6 +39,6 @@ export function NoteHeading(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'flex-start' },
+  heading: { alignItems: 'flex-start', paddingBottom: 2 },
   line: { maxWidth: '100%' },
 })

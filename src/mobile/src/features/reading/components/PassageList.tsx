@@ -1,12 +1,12 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
-import { type ReactNode, useRef, useState } from 'react'
+import { type ReactNode, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { FloatingButton } from '@/components/FloatingButton'
 import { Stack } from '@/components/Layout'
 import { List, type ListRef } from '@/components/List'
 import { GUTTER, SPACE } from '@/theme/metrics'
-import { LANDING, useFollowing } from '../hooks/useFollowing'
+import { useFollowing } from '../hooks/useFollowing'
 import { useReading } from '../hooks/useReading'
 import { PassageRow } from './PassageRow'
 import { ROW_INSET } from './RowFrame'
@@ -19,11 +19,6 @@ export function PassageList({ header }: { header: ReactNode }): ReactNode {
   const { passages, places, pageKey, player } = useReading()
   const list = useRef<ListRef>(null)
   const following = useFollowing(list)
-  const [start] = useState(() => {
-    const index = passages.findIndex(({ key }) => key === following.firstKey)
-    const isKept = following.firstKey === places.get(pageKey)?.key
-    return index > 0 ? { index, viewPosition: isKept ? 0 : LANDING } : undefined
-  })
 
   return (
     <Stack fill>
@@ -34,9 +29,10 @@ export function PassageList({ header }: { header: ReactNode }): ReactNode {
         getItemType={({ kind }) => kind}
         estimatedItemSize={80}
         contentContainerStyle={MARGINS}
-        initialScrollIndex={start}
+        initialScrollIndex={following.start}
         ListHeaderComponent={<View style={styles.header}>{header}</View>}
         renderItem={({ item }) => <PassageRow passage={item} />}
+        onLoad={following.onStarted}
         onUserScroll={following.leave}
         onFirstVisibleItemChanged={({ key }) =>
           places.set(pageKey, { key, cues: player.store.getState().cues })

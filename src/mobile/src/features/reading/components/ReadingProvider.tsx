@@ -1,17 +1,14 @@
 import { type ReactNode, useMemo, useState } from 'react'
-import { useStore } from 'zustand'
 import type { LocalNote } from '@/features/notes/store/local-note'
 import { useNotePlayer } from '@/features/playback/hooks/useNotePlayer'
 import { useFind } from '@/features/search/hooks/useFind'
 import { useSpeaker } from '@/features/voice/hooks/useSpeaker'
 import { type Choices, usePage } from '../hooks/usePage'
 import { type Place, type Reading, ReadingContext } from '../hooks/useReading'
+import { useSounding } from '../hooks/useSounding'
 import { useWording } from '../hooks/useWording'
-import { placeMarks, segmentAt } from '../utils/moments'
+import { placeMarks } from '../utils/moments'
 import { languageOf, type View } from '../utils/page'
-
-/** A device can land just short of the moment that it was sent to. */
-const SEEK_SLACK_MS = 80
 
 /** A line that a search found. */
 export type Hit = { view: View; key: string; query: string; atMs?: number }
@@ -50,11 +47,8 @@ export function ReadingProvider({ note, hit, initialChoices, children }: Props):
     pageKey: [choices.tab, view.text, body?.kind].join(),
     places,
     player,
-    playingIndex: useStore(player.store, ({ cues, positionMs }) =>
-      cues > 0 ? segmentAt(transcript.segments, positionMs + SEEK_SLACK_MS)?.index : undefined
-    ),
     speaker,
-    spokenKey: useStore(speaker.store),
+    ...useSounding(page, { player, speaker }, choices.tappedKey),
     find: useFind(page.passages, hit),
   }
   return <ReadingContext value={reading}>{children}</ReadingContext>

@@ -4,6 +4,7 @@ import { Icon } from '@/components/Icon'
 import { Inline } from '@/components/Layout'
 import { Text } from '@/components/Text'
 import { Touchable, type TouchableProps } from '@/components/Touchable'
+import { useOnline } from '@/core/context'
 import { MARK_ICONS } from '@/features/notes/utils/marks'
 import { Matches } from '@/features/search/components/Matches'
 import { useReading } from '../hooks/useReading'
@@ -47,15 +48,17 @@ export function MarkBadges({ passage }: { passage: Passage }): ReactNode {
 /** Under a line of a translated page: its original, or the word that it is the original. */
 export function TranslationNote({ passage }: { passage: Passage }): ReactNode {
   const { t } = useTranslation()
-  const { note, choices } = useReading()
+  const { note, choices, translationStatus = 'pending' } = useReading()
+  const isComing = useOnline() && translationStatus === 'pending'
   if (passage.isUntranslated) {
     return (
-      <Text variant="small" weight="medium" tone="waiting">
-        {t('detail.translation.missing')}
+      <Text variant="small" weight="medium" tone={isComing ? 'muted' : 'waiting'}>
+        {t(`notes.untranslated.${isComing ? 'pending' : 'failed'}`)}
       </Text>
     )
   }
-  if (!choices.showsOriginal || !passage.original) return null
+  const isWanted = choices.showsOriginal || choices.tappedKey === passage.key
+  if (!isWanted || !passage.original) return null
   return (
     <Text variant="caption" tone="muted" lang={note.sourceLang}>
       {passage.original}

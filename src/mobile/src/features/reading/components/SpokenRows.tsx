@@ -3,6 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import { Fragment, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
 import { IconButton } from '@/components/IconButton'
 import { Inline } from '@/components/Layout'
 import { Span, Text } from '@/components/Text'
@@ -17,13 +18,13 @@ import { LineTouchable, MarkBadges, TranslationNote, Words } from './RowParts'
 
 export function SegmentRow({ passage }: { passage: SegmentPassage }): ReactNode {
   const { t } = useTranslation()
-  const { player, playingIndex } = useReading()
+  const { player, playingIndex, choose } = useReading()
   const openMenu = useSpeechMenu(passage)
   const { line } = passage
 
   if (line.kind === 'gap') {
     return (
-      <RowFrame passage={{ ...passage, sources: [] }}>
+      <RowFrame passage={passage} isTinted={false}>
         <GapMarker gap={line} />
       </RowFrame>
     )
@@ -32,7 +33,10 @@ export function SegmentRow({ passage }: { passage: SegmentPassage }): ReactNode 
     <RowFrame passage={passage}>
       <LineTouchable
         accessibilityHint={t('detail.line.playHint')}
-        onPress={() => player.play(line.startMs)}
+        onPress={() => {
+          choose({ tappedKey: passage.key })
+          player.play(line.startMs)
+        }}
         onMenu={openMenu}
       >
         <TranscriptRow line={line} lang={passage.lang} badge={<MarkBadges passage={passage} />}>
@@ -59,13 +63,14 @@ export function SegmentRow({ passage }: { passage: SegmentPassage }): ReactNode 
 /** Only the sentence that plays is tinted, since a paragraph can fill the screen. */
 export function ParagraphRow({ passage }: { passage: ParagraphPassage }): ReactNode {
   const { t } = useTranslation()
-  const { player, playingIndex = -1 } = useReading()
+  const { player, speaker, playingIndex = -1 } = useReading()
+  const isReadAloud = useStore(speaker.store) === passage.key
   const openMenu = useSpeechMenu(passage)
   const { sentences, lang, startMs = 0 } = passage
   const space = joinSentences(['', ''], lang)
 
   return (
-    <RowFrame passage={{ ...passage, sources: [] }}>
+    <RowFrame passage={passage} isTinted={isReadAloud}>
       <LineTouchable
         accessibilityHint={t('detail.line.playHint')}
         onPress={() => player.play(startMs)}

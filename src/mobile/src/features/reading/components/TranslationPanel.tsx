@@ -6,7 +6,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { Badge } from '@/components/Badge'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { Chip } from '@/components/Chip'
@@ -14,11 +13,11 @@ import { EmptyState } from '@/components/EmptyState'
 import { Inline, Stack } from '@/components/Layout'
 import { useOnline } from '@/core/context'
 import { usePreferences } from '@/features/auth/hooks/usePreferences'
-import { useNoteTranslation } from '@/features/notes/hooks/useNoteTranslation'
 import { useTranslationOffer } from '@/features/recording/hooks/useLiveTranslation'
 import { useFormat } from '@/i18n/useFormat'
 import { useReading } from '../hooks/useReading'
 import { useTranslating } from '../hooks/useTranslating'
+import { Byline } from './Byline'
 
 const TEXTS = ['notes', 'transcript'] as const
 
@@ -56,6 +55,7 @@ export function TranslationPanel(): ReactNode {
   const { chooseLanguage } = useTranslating()
   const { showsOriginal } = choices
   const language = ownNameOf(note.targetLang)
+  const isBasic = note.translationQuality === 'basic'
 
   function show(translatedText: (typeof TEXTS)[number]): void {
     void speaker.stop()
@@ -63,18 +63,17 @@ export function TranslationPanel(): ReactNode {
   }
 
   return (
-    <Stack gap="none">
-      <Inline wrap justify="space-between" style={styles.chips}>
+    <Stack gap="xs">
+      <Inline wrap="tight" justify="space-between">
         <Chip
           opens
-          icon={Languages}
           label={language}
           aria-label={t('common.labelled', { label: t('languages.to'), value: language })}
           onPress={chooseLanguage}
         />
         {source.body && (
           <Inline
-            wrap
+            wrap="tight"
             role="radiogroup"
             aria-label={t('detail.tabs.translated')}
             style={styles.chips}
@@ -91,16 +90,20 @@ export function TranslationPanel(): ReactNode {
             ))}
           </Inline>
         )}
-        <Button
-          kind="plain"
-          label={t(`detail.translation.${showsOriginal ? 'hideOriginal' : 'showOriginal'}`)}
-          onPress={() => choose({ showsOriginal: !showsOriginal })}
-          style={styles.flush}
-        />
-        {note.translationQuality === 'basic' && (
-          <Badge tint="waiting" label={t('languages.remarks.basic')} />
-        )}
       </Inline>
+      <Byline
+        icon={isBasic ? TriangleAlert : Languages}
+        tone={isBasic ? 'waiting' : 'muted'}
+        text={
+          isBasic
+            ? t('languages.remarks.basic')
+            : t('detail.translation.from', { language: ownNameOf(note.sourceLang) })
+        }
+        action={{
+          label: t(`detail.translation.${showsOriginal ? 'hideOriginal' : 'showOriginal'}`),
+          onPress: () => choose({ showsOriginal: !showsOriginal }),
+        }}
+      />
       <TranslationStatus />
     </Stack>
   )
@@ -110,12 +113,12 @@ function TranslationStatus(): ReactNode {
   const { t } = useTranslation()
   const format = useFormat()
   const isOnline = useOnline()
-  const { note, document, passages } = useReading()
+  const { note, document, passages, translationStatus: held } = useReading()
   const { translateInto } = useTranslating()
   const offer = useTranslationOffer(note)
-  const held = useNoteTranslation(note)?.status
   const status = held ?? (offer === 'none' ? 'unsupported' : 'pending')
   const missing = passages.filter(({ isUntranslated }) => isUntranslated).length
+  const translated = passages.filter(({ original }) => original).length
   const meanwhile = t('detail.translation.meanwhile')
 
   if (status === 'unsupported') {
@@ -124,7 +127,7 @@ function TranslationStatus(): ReactNode {
     return <Banner icon={TriangleAlert} message={t(reason)} />
   }
   const isSettled = status === 'done' && !document?.hasUnsentEdits
-  if (isSettled || (held && missing === 0)) return null
+  if (isSettled || missing === 0) return null
   if (!isOnline) {
     return <Banner icon={CloudOff} title={t('common.waitingForConnection')} message={meanwhile} />
   }
@@ -139,7 +142,7 @@ function TranslationStatus(): ReactNode {
       />
     )
   }
-  const percent = format.percent(held ? 1 - missing / passages.length : 0)
+  const percent = format.percent(translated / (translated + missing))
   return (
     <Banner
       tint="neutral"
@@ -151,7 +154,6 @@ function TranslationStatus(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0, maxWidth: '100%' },
-  flush: { paddingHorizontal: 0 },
+  chips: { maxWidth: '100%' },
   other: { alignSelf: 'center', marginTop: -20 },
 })

@@ -1,44 +1,46 @@
-import { type RefObject, useEffect, useEffectEvent, useState } from 'react'
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { useStore } from 'zustand'
 import type { ListRef } from '@/components/List'
+import { isTimeline } from '../utils/page'
 import { useReading } from './useReading'
 
 /** Where in the window a line lands that was out of sight: a little below the top. */
-export const LANDING = 0.25
+const LANDING = 0.25
 const MARGINS = { start: 8, end: 96 }
 
 type Following = {
-  /** The row to open the page at. */
-  firstKey: string | undefined
+  /** Where the page opens: at a hit, at the player, or where the reader left it. */
+  start: { index: number; viewPosition: number } | undefined
   /** Something is sounding, and the reader has scrolled away from it. */
   hasLeft: boolean
+  onStarted(): void
   leave(): void
   resume(): void
 }
 
 /** Keeps the line that sounds, or that was found, in view. Scrolling by hand lets go of it. */
 export function useFollowing(list: RefObject<ListRef | null>): Following {
-  const { passages, source, places, pageKey, player, playingIndex, speaker, spokenKey, find } =
+  const { passages, source, places, pageKey, player, speaker, isSounding, soundingKey, find } =
     useReading()
-  const isPlaying = useStore(player.store, (state) => state.isPlaying)
-  // A document is not in the order of speech, so following it would jump up and down.
-  const isTimeline = source.view.text === 'transcript' || !source.body
-  const playingKey =
-    isTimeline && playingIndex !== undefined
-      ? passages.find(({ sources }) => sources.includes(playingIndex))?.key
-      : undefined
-  const soundingKey = spokenKey ?? playingKey
-
-  const [keptKey] = useState(() => {
+  const [isFollowing, setFollowing] = useState(isSounding)
+  const [shownHit, setShownHit] = useState(find.hit)
+  if (shownHit !== find.hit) {
+    setShownHit(find.hit)
+    setFollowing(false)
+  }
+  const [start] = useState(() => {
     const place = places.get(pageKey)
-    return !isTimeline || place?.cues === player.store.getState().cues ? place?.key : undefined
+    const hasPlayerMoved = isSounding || place?.cues !== player.store.getState().cues
+    const wanted = find.hit ?? (isTimeline(source) && hasPlayerMoved ? soundingKey : undefined)
+    const index = passages.findIndex(({ key }) => key === (wanted ?? place?.key))
+    return index > 0 ? { index, viewPosition: wanted ? LANDING : 0 } : undefined
   })
-  const [firstKey] = useState(find.hit ?? (isPlaying ? playingKey : null) ?? keptKey ?? playingKey)
-  const [isFollowing, setFollowing] = useState(isPlaying && !find.hit)
 
+  // A scroll while the list is still finding its start would take the place of that start.
+  const hasStarted = useRef(start === undefined)
   const reveal = useEffectEvent((key: string | undefined) => {
     const index = passages.findIndex((passage) => passage.key === key)
-    if (index < 0 || !list.current) return
+    if (index < 0 || !list.current || !hasStarted.current) return
     const { start, end } = list.current.getState()
     if (index >= start - 1 && index <= end + 1) {
       void list.current.scrollIndexIntoView({ index, viewportMargin: MARGINS })
@@ -58,14 +60,18 @@ export function useFollowing(list: RefObject<ListRef | null>): Following {
       }),
     [player, speaker]
   )
-  const isFinding = find.hit !== undefined
-  const followedKey = isFollowing && !isFinding ? soundingKey : undefined
+
+  // The player would lead up and down a document, so there only the voice is followed.
+  const isReadingAloud = useStore(speaker.store, (key) => key !== null)
+  const followable = isTimeline(source) || isReadingAloud ? soundingKey : undefined
+  const followedKey = isFollowing ? followable : undefined
   useEffect(() => reveal(followedKey), [followedKey])
   useEffect(() => reveal(find.hit), [find.hit])
 
   return {
-    firstKey,
-    hasLeft: !isFollowing && !isFinding && Boolean(spokenKey ?? (isPlaying && playingKey)),
+    start,
+    hasLeft: !isFollowing && isSounding && followable !== undefined,
+    onStarted: () => void (hasStarted.current = true),
     leave: () => setFollowing(false),
     resume: () => setFollowing(true),
   }

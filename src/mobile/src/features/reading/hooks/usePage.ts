@@ -1,4 +1,4 @@
-import type { RecipeScale } from '@hearleaf/contracts'
+import type { NoteTranslation, RecipeScale } from '@hearleaf/contracts'
 import { useMemo } from 'react'
 import { useDocument } from '@/features/documents/hooks/useDocument'
 import type { LocalDocument } from '@/features/documents/store/local-document'
@@ -20,6 +20,8 @@ export type Choices = {
   translatedText: 'notes' | 'transcript'
   showsOriginal: boolean
   isEditing: boolean
+  /** The line that was last tapped. Several can rest on the same words, and this one is meant. */
+  tappedKey?: string
   scale: RecipeScale | null
 }
 
@@ -27,6 +29,7 @@ export type Page = {
   isLoading: boolean
   document: LocalDocument | undefined
   scaling: Scaling | null
+  translationStatus: NoteTranslation['status'] | undefined
   source: PageSource
   passages: readonly PagePassage[]
 }
@@ -35,7 +38,7 @@ export function usePage(note: LocalNote, choices: Choices): Page {
   const wording = useWording()
   const transcript = useTranscript(note)
   const document = useDocument(note)
-  const translatedTexts = useNoteTranslation(note)?.document
+  const { document: translatedTexts, status: translationStatus } = useNoteTranslation(note) ?? {}
   const { sourceLang: lang, title } = note
   const { tab, translatedText, scale } = choices
   const body = tab === 'raw' ? null : (document?.body ?? null)
@@ -69,5 +72,5 @@ export function usePage(note: LocalNote, choices: Choices): Page {
     return writePage(source, wording).filter((passage) => !repeatsTitle(passage))
   }, [isLoading, source, targetLang, title, wording])
 
-  return { isLoading, document, scaling, source, passages }
+  return { isLoading, document, scaling, translationStatus, source, passages }
 }

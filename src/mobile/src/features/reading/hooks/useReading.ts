@@ -6,29 +6,28 @@ import type { Speaker } from '@/features/voice/store/speaker'
 import type { PlacedMark } from '../utils/moments'
 import type { Wording } from '../utils/passage'
 import type { Choices, Page } from './usePage'
+import type { Sounding } from './useSounding'
 
 /** The first row in view on a page, and how many cues the player had had by then. */
 export type Place = { key: string; cues: number }
 
 /** The open note, as every part of its screen needs it. */
-export type Reading = Page & {
-  note: LocalNote
-  isMedical: boolean
-  /** For what leaves the screen, whose headings are in the language of its text. */
-  textWording: Wording
-  marks: readonly PlacedMark[]
-  choices: Choices
-  choose(changes: Partial<Choices>): void
-  /** Names the page on show. `places` keeps the reader's place on each. */
-  pageKey: string
-  places: Map<string, Place>
-  player: NotePlayer
-  /** The index of the segment that the player is at, once it has been used. */
-  playingIndex: number | undefined
-  speaker: Speaker
-  spokenKey: string | null
-  find: Find
-}
+export type Reading = Page &
+  Sounding & {
+    note: LocalNote
+    isMedical: boolean
+    /** For what leaves the screen, whose headings are in the language of its text. */
+    textWording: Wording
+    marks: readonly PlacedMark[]
+    choices: Choices
+    choose(changes: Partial<Choices>): void
+    /** Names the page on show. `places` keeps the reader's place on each. */
+    pageKey: string
+    places: Map<string, Place>
+    player: NotePlayer
+    speaker: Speaker
+    find: Find
+  }
 
 export const ReadingContext = createContext<Reading | null>(null)
 

@@ -57,6 +57,10 @@ export function outlineOf(body: DocumentBody, wording: Wording): Outline {
   }
 }
 
+/** Whether the page is in the order of speech, as a document is not. */
+export const isTimeline = ({ view, body }: PageSource): boolean =>
+  view.text === 'transcript' || !body
+
 export const languageOf = ({ view, lang, translation }: PageSource): Lang =>
   view.isTranslated && translation ? translation.lang : lang
 
@@ -74,7 +78,7 @@ function writeDocument(
   body: DocumentBody,
   wording: Wording
 ): DocumentPassage[] {
-  const { view, translation, scale, isEditing, transcript } = source
+  const { view, scale, isEditing, transcript } = source
 
   function scaled(shown: DocumentBody, lang: Lang): DocumentBody {
     if (!scale || isEditing || shown.kind !== 'recipe' || body.kind !== 'recipe') return shown
@@ -88,8 +92,9 @@ function writeDocument(
   }
 
   const originals = write(body, source.lang)
-  if (!view.isTranslated || !translation) return originals
+  if (!view.isTranslated) return originals
 
+  const translation = source.translation ?? { lang: source.lang, document: [] }
   const originalOf = new Map(originals.map((passage) => [passage.key, passage]))
   const missing = untranslatedIds(body, translation.document)
   return write(translatedBody(body, translation.document), translation.lang).map((passage) => {

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
-import ListChecks from 'lucide-react-native/icons/list-checks'
 import Pause from 'lucide-react-native/icons/pause'
 import Play from 'lucide-react-native/icons/play'
 import Volume2 from 'lucide-react-native/icons/volume-2'
-import { type ReactNode, useState } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
@@ -43,41 +42,33 @@ export function CookingStep({ cooking: { step, ingredients, place, count } }: Pr
   const { player } = useReading()
   const playLine = usePlayLine()
   const isPlaying = useStore(player.store, (state) => state.isPlaying)
-  const [showsIngredients, setShowsIngredients] = useState(false)
   if (!step) return null
 
   return (
     <>
-      <Stack gutter gap="sm">
+      <Stack gutter gap="sm" style={styles.progress}>
         <UsageBar fraction={(place + 1) / count} />
         <Text weight="bold" tone="accent" aria-live="polite">
           {t('recipe.cooking.place', { number: place + 1, total: count })}
         </Text>
       </Stack>
-      <Scroll key={step.key} contentContainerStyle={styles.step}>
-        <Text variant="display" weight="medium" lang={step.lang}>
-          {step.text}
-        </Text>
-        <TranslationNote passage={step} />
-        <Inline wrap style={styles.chips}>
-          {step.startMs !== undefined && (
-            <Chip
-              icon={isPlaying ? Pause : Play}
-              label={t(isPlaying ? 'detail.player.pause' : 'recipe.cooking.hear')}
-              onPress={() => (isPlaying ? player.pause() : playLine(step.sources))}
-            />
-          )}
-          {ingredients.length > 0 && (
-            <Chip
-              aria-expanded={showsIngredients}
-              kind={showsIngredients ? 'soft' : 'outlined'}
-              icon={ListChecks}
-              label={t('recipe.lists.ingredients')}
-              onPress={() => setShowsIngredients(!showsIngredients)}
-            />
-          )}
-        </Inline>
-        {showsIngredients && (
+      <Scroll key={step.key}>
+        <Stack style={styles.step}>
+          <Text variant="display" weight="medium" lang={step.lang}>
+            {step.text}
+          </Text>
+          <TranslationNote passage={step} />
+          <Inline>
+            {step.startMs !== undefined && (
+              <Chip
+                icon={isPlaying ? Pause : Play}
+                label={t(isPlaying ? 'detail.player.pause' : 'recipe.cooking.hear')}
+                onPress={() => (isPlaying ? player.pause() : playLine(step.line))}
+              />
+            )}
+          </Inline>
+        </Stack>
+        {ingredients.length > 0 && (
           <Card style={styles.ingredients}>
             {ingredients.map((passage) => (
               <IngredientRow key={passage.key} passage={passage} />
@@ -115,8 +106,9 @@ export function CookingControls({ cooking: { place, count, goTo } }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  step: { paddingTop: SPACE.lg },
-  chips: { rowGap: 0 },
+  progress: { paddingTop: SPACE.sm },
+  // Tall enough for most steps, so that the ingredients stay in their place.
+  step: { minHeight: 280, paddingTop: SPACE.md },
   ingredients: { gap: 0, paddingVertical: SPACE.xs },
   large: { minHeight: 64 },
 })

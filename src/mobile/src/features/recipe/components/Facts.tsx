@@ -17,13 +17,13 @@ export function FactsRow({ facts }: { facts: readonly OutlineLine[] }): ReactNod
   const edits = useEdits()
   const playLine = usePlayLine()
   return (
-    <Inline wrap style={{ rowGap: 0 }}>
+    <Inline wrap="tight">
       {facts.map(({ id, text, sources }) => (
         <Chip
           key={id}
           label={text}
           onPress={() =>
-            sources.length > 0 ? playLine(sources) : edits.editLine(id, t('common.edit'))
+            sources.length > 0 ? playLine({ id, sources }) : edits.editLine(id, t('common.edit'))
           }
         />
       ))}

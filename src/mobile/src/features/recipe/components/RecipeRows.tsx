@@ -12,15 +12,22 @@ import { useEdits } from '@/features/documents/hooks/useEdits'
 import { usePlayLine } from '@/features/documents/hooks/usePlayLine'
 import type { LinePassage } from '@/features/documents/utils/document-passages'
 import { Words } from '@/features/reading/components/RowParts'
+import { useReading } from '@/features/reading/hooks/useReading'
 import { makeStyles } from '@/theme/make-styles'
 import { RADIUS, SPACE } from '@/theme/metrics'
+import { useTheme } from '@/theme/theme'
+
+/** Each row is laid out alone, so the amounts' column is sized by counting letters. */
+const LETTER_WIDTH = 8.5
+const WIDEST_AMOUNT = 14
 
 type Props = { passage: LinePassage }
 
 export function TitleRow({ passage }: Props): ReactNode {
+  const { isEditing } = useReading().source
   return (
     <LineRow passage={passage}>
-      <Text variant="heading" lang={passage.lang}>
+      <Text variant={isEditing ? 'body' : 'heading'} lang={passage.lang}>
         <Words text={passage.text} />
       </Text>
     </LineRow>
@@ -30,14 +37,15 @@ export function TitleRow({ passage }: Props): ReactNode {
 export function IngredientRow({ passage }: Props): ReactNode {
   const styles = useStyles()
   const { line, lang, section, card } = passage
-  const hasAmounts = section.lines.some(({ lead }) => lead)
+  const longest = Math.max(...section.lines.map(({ lead = '' }) => lead.length))
+  const width = Math.min(longest + 1, WIDEST_AMOUNT) * LETTER_WIDTH * useTheme().scale
   const tone = line.done ? 'muted' : undefined
   return (
     <>
       <LineRow hasTickBox passage={passage} trailing={<Icon icon={Play} size={16} tone="accent" />}>
-        <Inline wrap align="flex-start" style={styles.ingredient}>
-          {hasAmounts && (
-            <Text weight="bold" tone={tone} lang={lang} style={styles.amount}>
+        <Inline wrap="tight" align="flex-start">
+          {longest > 0 && (
+            <Text weight="bold" tone={tone} lang={lang} style={{ minWidth: width }}>
               <Words text={line.lead ?? ''} />
             </Text>
           )}
@@ -68,7 +76,7 @@ export function QuestionRow({ passage: { line, startMs } }: Props): ReactNode {
   const styles = useStyles()
   const edits = useEdits()
   const playLine = usePlayLine()
-  const listen = { label: t('recipe.ask.listen'), onPress: () => playLine(line.sources) }
+  const listen = { label: t('recipe.ask.listen'), onPress: () => playLine(line) }
   const removals = (line.ids ?? []).map((id) => ({ kind: 'remove', id }) as const)
   return (
     <View style={styles.question}>
@@ -83,8 +91,6 @@ export function QuestionRow({ passage: { line, startMs } }: Props): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors, scale }) => ({
-  ingredient: { rowGap: 0 },
-  amount: { width: 108 * scale, maxWidth: '100%' },
   item: { flexGrow: 1, flexBasis: 100 * scale },
   done: { textDecorationLine: 'line-through' },
   number: {

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { useScreenOn } from '@/components/useScreenOn'
 import type { LinePassage } from '@/features/documents/utils/document-passages'
 import type { LineLook } from '@/features/documents/utils/outline'
 import { useReadAloud } from '@/features/reading/hooks/useReadAloud'
@@ -20,6 +21,8 @@ export function useCooking(): Cooking {
   const { readPassage } = useReadAloud()
   const [reached, setReached] = useState(0)
   const [isVoiced, setVoiced] = useState(false)
+  useScreenOn()
+
   const linesOf = (look: LineLook): LinePassage[] =>
     passages
       .filter((passage) => passage.kind === 'line')

@@ -64,7 +64,7 @@ export async function readNoteLines(account: Account, note: LocalNote): Promise<
     })),
   ]
   const originals = linesIn(note.sourceLang, false, body)
-  if (!translation) return originals
+  if (!note.translate || translation?.lang !== note.targetLang) return originals
   const translated = body && translatedBody(body, translation.document)
   return [...originals, ...linesIn(translation.lang, true, translated)]
 }
