@@ -32,7 +32,7 @@ export function Header({ title, actions, masthead }: HeaderProps): ReactNode {
             onPress={() => navigation.goBack()}
           />
           {title ? (
-            <Text variant="heading" numberOfLines={2}>
+            <Text variant="heading" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
           ) : null}
@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: TARGET,
   },
+  title: { minWidth: 0 },
   masthead: { paddingStart: SPACE.md },
   actions: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
 })

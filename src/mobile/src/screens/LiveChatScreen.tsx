@@ -7,7 +7,6 @@ import { Screen } from '@/components/Screen'
 import { Switch } from '@/components/Switch'
 import { ChatPanes } from '@/features/chat/components/ChatPanes'
 import { useLiveChat } from '@/features/chat/hooks/useLiveChat'
-import { MicrophoneBanner } from '@/features/talk/components/MicrophoneBanner'
 import { NoTranslationsBanner } from '@/features/talk/components/NoTranslationsBanner'
 
 export function LiveChatScreen(): ReactNode {
@@ -28,7 +27,6 @@ export function LiveChatScreen(): ReactNode {
     >
       <Stack gutter gap="xs">
         <NoTranslationsBanner />
-        <MicrophoneBanner talk={view.talk} />
         <Switch
           label={t('chat.speakReplies')}
           divided={false}

@@ -19,7 +19,7 @@ export function RoomLiveScreen({ navigation, route }: ScreenProps<'RoomLive'>): 
       scroll={false}
       actions={
         admission.isHost && !live.isOver ? (
-          <EndRoomButton visit={live.visit} talk={live.talk} />
+          <EndRoomButton inHeader visit={live.visit} talk={live.talk} />
         ) : (
           <Button
             kind="plain"

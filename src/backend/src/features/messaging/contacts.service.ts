@@ -74,7 +74,7 @@ export class ContactsService implements OnModuleInit {
   /** Asking someone who has asked too makes both friends. */
   async request(userId: string, username: string): Promise<ContactList> {
     await this.attempts.count({ [`friend-request:${userId}`]: REQUESTS_PER_USER })
-    const friend = await this.users.findByUsername(username)
+    const friend = await this.users.findBy('username', username)
     if (!friend) throw new Refusal('user_not_found')
     return this.change(userId, friend.id, async ({ mine, theirs }) => {
       if (mine === 'blocked') throw new Refusal('friend_blocked')

@@ -1,14 +1,7 @@
-import { randomInt } from 'node:crypto'
-import {
-  CODE_ALPHABET,
-  type NewRoom,
-  PLANS,
-  type Room,
-  ROOM_CODE_LENGTH,
-  roomSchema,
-} from '@hearleaf/contracts'
+import { type NewRoom, PLANS, type Room, ROOM_CODE_LENGTH, roomSchema } from '@hearleaf/contracts'
 import { Injectable, type OnModuleInit } from '@nestjs/common'
 import { Database } from '@/database/database'
+import { drawCode } from '@/features/attempts/draw-code'
 import { EntitlementsService } from '@/features/entitlements/entitlements.service'
 import { UsersService } from '@/features/users/users.service'
 import { Refusal } from '@/http/refusal'
@@ -23,12 +16,6 @@ const TIDY_MS = 30_000
 
 export const toRoom = (row: RoomRow, memberCount: number): Room =>
   roomSchema.parse({ ...row, memberCount, createdAt: row.createdAt.toISOString() })
-
-const drawCode = (): string =>
-  Array.from(
-    { length: ROOM_CODE_LENGTH },
-    () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]
-  ).join('')
 
 /** A room's life, as its host leads it. */
 @Injectable()
@@ -96,7 +83,7 @@ export class RoomsService implements OnModuleInit {
     const earlier = request.id ? await this.rooms.findBy('id', request.id) : undefined
     if (earlier?.hostId === hostId) return earlier
     if (earlier) throw new Refusal('forbidden')
-    const room = await this.rooms.add({ ...request, hostId, code: drawCode() })
+    const room = await this.rooms.add({ ...request, hostId, code: drawCode(ROOM_CODE_LENGTH) })
     if (!room) return this.open(hostId, request)
     await this.members.seat({
       roomId: room.id,

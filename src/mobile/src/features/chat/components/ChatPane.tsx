@@ -17,10 +17,10 @@ import { UnsentBubble } from '@/features/talk/components/UnsentBubble'
 import { SPACE } from '@/theme/metrics'
 import { type ChatView, lineOfTurn } from '../hooks/useLiveChat'
 
-type Props = { view: ChatView; side: ChatSide; onType(): void }
+type Props = { view: ChatView; side: ChatSide; isTitled?: boolean; onType?(): void }
 
 /** One person's half of the screen: the whole conversation in their language, and their say in it. */
-export function ChatPane({ view, side, onType }: Props): ReactNode {
+export function ChatPane({ view, side, isTitled, onType }: Props): ReactNode {
   const { t } = useTranslation()
   const toast = useToast()
   const pickLanguage = usePickLanguage()
@@ -30,6 +30,7 @@ export function ChatPane({ view, side, onType }: Props): ReactNode {
   const unsent = useStore(chat.queue.store)
   const draft = useStore(chat.drafts, (drafts) => drafts[side])
   const isTalking = useStore(talk.store, ({ owner }) => owner !== null)
+  const isHeard = useStore(talk.store, ({ owner, isListening }) => owner === side && isListening)
   const setup = { side, lang: languages[side], targetLang: languages[side === 'a' ? 'b' : 'a'] }
   const language = ownNameOf(setup.lang)
   const title = t(`chat.language.${side}`)
@@ -44,7 +45,7 @@ export function ChatPane({ view, side, onType }: Props): ReactNode {
     <Stack fill gap="none" role="group" aria-label={t(`chat.side.${side}`)} style={styles.pane}>
       <Inline gutter justify="space-between">
         <Text variant="caption" weight="medium" tone="muted">
-          {t(`chat.side.${side}`)}
+          {isTitled && t(`chat.side.${side}`)}
         </Text>
         <Chip
           opens
@@ -83,6 +84,7 @@ export function ChatPane({ view, side, onType }: Props): ReactNode {
           label={t('talk.typeIn', { language })}
           lang={setup.lang}
           value={draft}
+          placeholder={isHeard ? t('talk.listening') : t('talk.typeIn', { language })}
           readOnly={isTalking}
           onFocus={onType}
           onChangeText={(text) => chat.drafts.setState({ [side]: text })}
@@ -90,6 +92,7 @@ export function ChatPane({ view, side, onType }: Props): ReactNode {
           talkButton={
             <TalkButton
               compact
+              id={side}
               talk={talk}
               label={t('chat.talkIn', { language })}
               onTake={(take) => void chat.sendSpoken(setup, take).catch(toast.error)}

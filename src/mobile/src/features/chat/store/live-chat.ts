@@ -36,6 +36,9 @@ export const deleteChat = defineOperation({
 
 const pathOf = ({ sessionId, id }: TurnKey): string => `/chats/${sessionId}/turns/${id}`
 
+const languagesOf = ({ side, lang, targetLang }: TurnSetup): ChatState['languages'] =>
+  side === 'a' ? { a: lang, b: targetLang } : { a: targetLang, b: lang }
+
 /** The face-to-face conversation. It stays on the phone until it is cleared. */
 export class LiveChat {
   readonly store: StoreApi<ChatState>
@@ -96,9 +99,9 @@ export class LiveChat {
   }
 
   private accept(turn: ChatTurn): void {
-    const { sessionId, turns } = this.store.getState()
+    const { sessionId, turns, languages } = this.store.getState()
     if (turn.sessionId !== sessionId) return
     const byId = new Map([...turns, turn].map((known) => [known.id, known]))
-    this.store.setState({ turns: [...byId.values()] })
+    this.store.setState({ turns: [...byId.values()], languages: languages ?? languagesOf(turn) })
   }
 }

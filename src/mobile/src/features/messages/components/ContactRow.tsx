@@ -34,6 +34,7 @@ export function ContactRow({ contact }: { contact: Contact }): ReactNode {
       opens
       leading={<IconTile icon={UserRound} />}
       title={username}
+      titleLines={2}
       detail={format.facts(
         lang && ownNameOf(lang),
         lastMessageAt && format.dayAndTime(lastMessageAt)
@@ -71,6 +72,7 @@ function StrangerRow({
           divided={false}
           leading={<IconTile icon={ICONS[status]} />}
           title={username}
+          titleLines={2}
           trailing={
             isRequest && (
               <IconButton

@@ -7,11 +7,12 @@ import { useDialogs } from '@/components/overlays/useDialogs'
 import { useToast } from '@/components/overlays/useToast'
 import { useApi } from '@/features/auth/hooks/useSession'
 import type { Talk } from '@/features/talk/store/talk'
+import { SPACE } from '@/theme/metrics'
 import type { RoomVisit } from '../store/room-visit'
 
-type Props = { visit: RoomVisit; talk?: Talk; grow?: boolean }
+type Props = { visit: RoomVisit; talk?: Talk; inHeader?: boolean }
 
-export function EndRoomButton({ visit, talk, grow }: Props): ReactNode {
+export function EndRoomButton({ visit, talk, inHeader }: Props): ReactNode {
   const { t } = useTranslation()
   const api = useApi()
   const dialogs = useDialogs()
@@ -40,7 +41,8 @@ export function EndRoomButton({ visit, talk, grow }: Props): ReactNode {
   return (
     <Button
       kind="softDanger"
-      grow={grow}
+      grow={!inHeader}
+      style={inHeader && { marginEnd: SPACE.md }}
       label={t('rooms.end.action')}
       busy={isPending}
       onPress={() => void ask()}

@@ -49,7 +49,7 @@ export function LobbyPage({ admission, onStarted, onEnded }: Props): ReactNode {
       title={t(`home.modes.${room.kind}`)}
       footer={
         <Inline wrap>
-          <EndRoomButton grow visit={visit} />
+          <EndRoomButton visit={visit} />
           <Button
             grow
             label={t(room.state === 'live' ? 'rooms.host.resume' : 'rooms.host.start')}

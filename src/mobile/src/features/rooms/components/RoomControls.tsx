@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { useToast } from '@/components/overlays/useToast'
 import { useKeyboardOpen } from '@/components/useKeyboardOpen'
+import { useIsCramped } from '@/features/recording/hooks/useIsCramped'
 import { Composer } from '@/features/talk/components/Composer'
-import { MicrophoneBanner } from '@/features/talk/components/MicrophoneBanner'
 import { TalkButton } from '@/features/talk/components/TalkButton'
 import type { Take } from '@/features/talk/store/take'
 import type { LiveRoom } from '../hooks/useLiveRoom'
@@ -14,6 +14,7 @@ export function RoomControls({ live: { visit, talk } }: { live: LiveRoom }): Rea
   const { t } = useTranslation()
   const toast = useToast()
   const isTyping = useKeyboardOpen()
+  const isCramped = useIsCramped()
   const isListening = useStore(talk.store, (state) => state.isListening)
   const [draft, setDraft] = useState('')
   const { listenLang } = visit.admission
@@ -25,19 +26,21 @@ export function RoomControls({ live: { visit, talk } }: { live: LiveRoom }): Rea
     })
   }
 
+  const talkButton = (
+    <TalkButton compact={isCramped} talk={talk} label={t('talk.hold')} onTake={send} />
+  )
   return (
     <>
-      <MicrophoneBanner talk={talk} />
       <Composer
         label={t('talk.typeIn', { language: ownNameOf(listenLang) })}
         lang={listenLang}
         value={draft}
+        readOnly={isCramped && isListening}
+        talkButton={isCramped && talkButton}
         onChangeText={setDraft}
         onSend={(words) => visit.sendTyped(words)}
       />
-      {(isListening || !isTyping) && (
-        <TalkButton talk={talk} label={t('talk.hold')} onTake={send} />
-      )}
+      {!isCramped && (isListening || !isTyping) && talkButton}
     </>
   )
 }

@@ -4,6 +4,7 @@ import { useEffect, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { useDialogs } from '@/components/overlays/useDialogs'
+import { useScreenOn } from '@/components/useScreenOn'
 import { usePreferences } from '@/features/auth/hooks/usePreferences'
 import { useTalk } from '@/features/talk/hooks/useTalk'
 import type { Talk } from '@/features/talk/store/talk'
@@ -60,6 +61,7 @@ export function useLiveRoom(admission: Admission): LiveRoom {
   )
   useAutoRead(arrivals, { speaker, talk, isOn: autoRead })
   useLeaveGuard(visit, !isOver)
+  useScreenOn(!isOver)
   useEffect(() => {
     if (!mayTalk) void talk.finish()
   }, [mayTalk, talk])

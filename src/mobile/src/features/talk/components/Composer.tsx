@@ -11,7 +11,7 @@ import { useWords } from '../hooks/useWords'
 const LINE_LENGTH = 30
 const MOST_LINES = 4
 
-type Props = Pick<FieldProps, 'label' | 'readOnly' | 'onFocus'> & {
+type Props = Pick<FieldProps, 'label' | 'placeholder' | 'readOnly' | 'onFocus'> & {
   lang: Lang
   value: string
   onChangeText(text: string): void

@@ -1,6 +1,6 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop'
 import Mic from 'lucide-react-native/icons/mic'
-import Square from 'lucide-react-native/icons/square'
-import { type ReactNode, useId, useRef } from 'react'
+import { type ReactNode, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler'
 import Animated from 'react-native-reanimated'
@@ -17,6 +17,8 @@ const GROWTH = { compact: 0.14, wide: 0.03 }
 
 type Props = {
   talk: Talk
+  /** Tells it from another button of the same `talk`. */
+  id?: string
   label: string
   /** Shows only its icon. */
   compact?: boolean
@@ -25,10 +27,9 @@ type Props = {
 }
 
 /** Hold it to talk, or tap to start and tap again to stop. It swells with the voice. */
-export function TalkButton({ talk, label, compact, onTake }: Props): ReactNode {
+export function TalkButton({ talk, id = 'only', label, compact, onTake }: Props): ReactNode {
   const { t } = useTranslation()
   const { system } = useServices()
-  const id = useId()
   const { owner, isListening, decibels } = useStore(talk.store)
   const isLive = owner === id && isListening
   const disabled = owner !== null && owner !== id
@@ -77,7 +78,7 @@ export function TalkButton({ talk, label, compact, onTake }: Props): ReactNode {
       >
         <Control
           kind={isLive ? 'danger' : 'primary'}
-          icon={isLive ? Square : Mic}
+          icon={isLive ? CircleStop : Mic}
           label={isLive ? t('talk.finish') : label}
           accessibilityHint={t('talk.hint')}
           disabled={disabled}

@@ -14,12 +14,13 @@ const LONGEST_TURN_MS = LONGEST_CLIP_MS - 1500
 /** A `turn` has to fit one clip. A `stream` is sent in parts, and may go on for any time. */
 export type TalkKind = 'turn' | 'stream'
 
-export type TalkNotice = 'busy' | 'interrupted' | 'tooLong'
+type TalkNotice = 'busy' | 'interrupted' | 'tooLong'
 
 type Surroundings = {
   services: Pick<Services, 'files' | 'microphone' | 'system'>
   clock: Clock
   claim: ClaimAudio
+  onDenied(): void
   onNotice(notice: TalkNotice): void
 }
 
@@ -28,14 +29,13 @@ type TalkState = {
   owner: string | null
   isListening: boolean
   decibels: number
-  isDenied: boolean
 }
 
-const IDLE = { owner: null, isListening: false, decibels: -Infinity }
+const IDLE: TalkState = { owner: null, isListening: false, decibels: -Infinity }
 
 /** The microphone behind a screen's talk buttons. It needs no account. */
 export class Talk {
-  readonly store = createStore<TalkState>(() => ({ ...IDLE, isDenied: false }))
+  readonly store = createStore<TalkState>(() => IDLE)
   private readonly inTurn = pLimit(1)
   private readonly watchdog: Alarm
   private readonly deadline: Alarm
@@ -80,16 +80,14 @@ export class Talk {
     })
   }
 
-  dismissDenial(): void {
-    this.store.setState({ isDenied: false })
-  }
-
   private async open(): Promise<Take | null> {
-    const { services, claim } = this.surroundings
+    const { services, claim, onDenied } = this.surroundings
     const { files, microphone, system } = services
-    const isDenied = (await microphone.requestPermission()) === 'denied'
-    this.store.setState({ isDenied })
-    const release = !isDenied && (await claim(() => this.finish()))
+    if ((await microphone.requestPermission()) === 'denied') {
+      onDenied()
+      return null
+    }
+    const release = await claim(() => this.finish())
     if (!release) return null
     this.cleanUps.push(release)
 

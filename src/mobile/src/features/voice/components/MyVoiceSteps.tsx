@@ -13,7 +13,6 @@ import { Stack } from '@/components/Layout'
 import { Row } from '@/components/Row'
 import { Text } from '@/components/Text'
 import { usePaidFeature } from '@/features/plans/hooks/usePaidFeature'
-import { MicrophoneBanner } from '@/features/talk/components/MicrophoneBanner'
 import { TalkButton } from '@/features/talk/components/TalkButton'
 import { useTalk } from '@/features/talk/hooks/useTalk'
 import { type MyVoiceSetup, VOICE_CONSENT_POINTS } from '../hooks/useMyVoiceSetup'
@@ -77,10 +76,5 @@ export function VoiceRecorder({ setup }: { setup: MyVoiceSetup }): ReactNode {
   const { t } = useTranslation()
   const talk = useTalk('turn')
   if (setup.isBusy) return <Button busy label={t('voice.mine.checking')} />
-  return (
-    <>
-      <MicrophoneBanner talk={talk} />
-      <TalkButton talk={talk} label={t('talk.hold')} onTake={setup.submit} />
-    </>
-  )
+  return <TalkButton talk={talk} label={t('talk.hold')} onTake={setup.submit} />
 }

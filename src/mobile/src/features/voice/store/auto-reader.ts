@@ -26,15 +26,16 @@ export class AutoReader {
       this.waiting.push(speech)
     }
     this.waiting = isOn ? this.waiting.slice(-MOST_WAITING) : []
-    if (!isOn && this.current?.key === this.speaker.store.getState()) void this.speaker.stop()
+    if (!isOn) this.fallSilent()
     void this.proceed()
   }
 
-  /** Call when the speaker or the microphone may have become free. */
+  /** Call when the speaker or the microphone has changed. */
   async proceed(): Promise<void> {
     // A speaker that changes its text is free for an instant.
     await Promise.resolve()
-    if (this.isMicrophoneOpen() || this.speaker.store.getState() !== null) return
+    if (this.isMicrophoneOpen()) return this.fallSilent()
+    if (this.speaker.store.getState() !== null) return
     const speech = this.waiting.shift()
     if (!speech) return
     this.current = speech
@@ -44,5 +45,9 @@ export class AutoReader {
 
   dropWaiting(): void {
     this.waiting = []
+  }
+
+  private fallSilent(): void {
+    if (this.current?.key === this.speaker.store.getState()) void this.speaker.stop()
   }
 }
