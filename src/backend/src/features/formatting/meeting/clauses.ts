@@ -45,7 +45,9 @@ export class ClauseReader {
 
   clausesOf(sentence: Sentence): Clause[] {
     const whole = this.respelled(sentence.text)
-    const runs = sentence.punctuated ? [whole] : splitRunOn(whole, this.lexicon)
+    const runs = sentence.punctuated
+      ? [whole]
+      : splitRunOn(whole, this.lexicon).flatMap((run) => this.splitOffReply(run))
     const parts = runs.flatMap((run) => this.split(run))
     return parts.map((text, place) => this.read(text, sentence, `${sentence.id}.${place}`))
   }
@@ -70,6 +72,11 @@ export class ClauseReader {
       (result, [wrong, right]) => result.replace(wrong, right),
       text.replaceAll('’', "'")
     )
+  }
+
+  private splitOffReply(run: string): string[] {
+    const { shortReply } = this.language.phrasing
+    return shortReply ? run.split(shortReply).filter(Boolean) : [run]
   }
 
   private split(text: string): string[] {
@@ -142,3 +149,7 @@ export const shared = (first: ReadonlySet<string>, second: ReadonlySet<string>):
 /** "Okay, ..." and "..., then" wind a matter up. */
 export const concludes = ({ leadInCues, cues }: Clause): boolean =>
   leadInCues.has('okay') || leadInCues.has('so') || cues.has('so')
+
+/** "We still don't know if the director is coming." */
+export const statesOpenPoint = ({ cues, subject }: Clause): boolean =>
+  cues.has('unknown') && cues.has('later') && subject.size > 0

@@ -171,6 +171,16 @@ describe('an action', () => {
     expect(actions).toMatchObject([{ task: 'Send the invitations', owner: 'Amy' }])
   })
 
+  test('changes hands without taking another with it', () => {
+    const { actions } = minutes(`Tom is going to benchmark the database next week.
+      Action item for David: update the onboarding docs.
+      Tom can't do the benchmark after all, so Priya will benchmark it instead.`)
+    expect(actions).toMatchObject([
+      { task: 'Benchmark the database', owner: 'Priya' },
+      { task: 'Update the onboarding docs', owner: 'David' },
+    ])
+  })
+
   test('is not listed when it was refused or called off', () => {
     const { actions } = minutes(`Lisa, can you get a quote for the chairs?
       Will do.

@@ -85,6 +85,15 @@ function headlineOf(discussion: Discussion, talk: Talk): string | undefined {
   }
 }
 
+/** "Today we're going to plan the spring launch." */
+function objectOf({ core }: Turn, discussion: Discussion): string | undefined {
+  const object = trimmed(core.split(discussion.phrasing.purpose)[1] ?? '', discussion)
+  const fits =
+    discussion.lexicon.words(object).length <= MOST_HEADLINE_WORDS &&
+    discussion.subjectOf(object).size >= 2
+  return fits ? capitalise(object, discussion.lexicon.lang) : undefined
+}
+
 function purposeOf({ turns, phrasing }: Discussion): Turn | undefined {
   const opening = turns.slice(0, OPENING_TURNS.purpose)
   return opening.find(({ core, subject }) => subject.size >= 2 && phrasing.purpose.test(core))
@@ -113,6 +122,9 @@ export function overviewOf(
   }
   // Only a tagger can tell that a phrase has no verb.
   const headline = talk.cues.nouns === 'tagged' ? headlineOf(discussion, talk) : undefined
-  const title = headline ?? labelOf(topics.slice(0, TOPICS.title), talk)
+  const title =
+    (purpose && objectOf(purpose, discussion)) ??
+    headline ??
+    labelOf(topics.slice(0, TOPICS.title), talk)
   return { title: title || undefined, summary }
 }

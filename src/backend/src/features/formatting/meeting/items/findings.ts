@@ -62,7 +62,9 @@ export function findItems(discussion: Discussion): Findings {
   const rambling = ramblingOf(discussion)
   const least = rambling > 0.5 ? LEAST.doubtfulInRambling : LEAST.doubtful
   const weighed = found.map((item) => ({ ...item, confidence: weigh(item, rambling, discussion) }))
-  const dropped = new Set(motions.filter(isDropped).flatMap(({ turns }) => turns))
+  const dropped = new Set(
+    motions.filter(isDropped).flatMap(({ turns }) => turns.filter(({ move }) => move !== 'object'))
+  )
   const items = withoutRepeats(
     weighed.filter(({ confidence }) => confidence >= least),
     discussion

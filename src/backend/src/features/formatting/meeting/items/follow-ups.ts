@@ -1,7 +1,8 @@
 import { bestOf } from '../../text/ranking'
+import { statesOpenPoint } from '../clauses'
 import type { Discussion } from '../discussion'
 import { followUpLine } from '../lines/follow-up-line'
-import { standsAlone } from '../lines/line'
+import { lacksSubject, standsAlone } from '../lines/line'
 import { chanceOf, distance, subjectOfAll, type Turn } from '../moves/turn'
 import { either, type Item, turnsOf } from './item'
 
@@ -9,6 +10,8 @@ import { either, type Item, turnsOf } from './item'
 type OpenPoint = { raised: Turn; replies: Turn[] }
 
 const REACH = 4
+/** A shorter reply that admits no doubt is more likely the answer. */
+const EVASION_WORDS = 7
 
 const raises = (turn: Turn): number =>
   chanceOf(turn, 'ask') + 0.7 * chanceOf(turn, 'propose', 'need') + (turn.asks ? 0.3 : 0.1)
@@ -20,6 +23,8 @@ function raisedBefore(reply: Turn, discussion: Discussion): Turn {
   )
   const candidates = earlier.slice(0, closed < 0 ? REACH : closed)
   const scoreOf = (turn: Turn): number => {
+    if (turn === reply && statesOpenPoint(reply) && !lacksSubject(reply.core, discussion))
+      return 0.9
     if (turn === reply)
       return standsAlone(reply.core.replace(discussion.cues.postpone, ''), discussion) ? 0.6 : 0.01
     const names = Math.min(1, (0.5 + turn.subject.size) / 2.5)
@@ -57,11 +62,11 @@ function confidenceIn({ raised, replies }: OpenPoint): number {
     replies.map(
       (turn) =>
         chanceOf(turn, 'leaveOpen', 'defer') *
-        (saysSo(turn) ? 1 : Math.min(0.9, turn.sentence.size / 11))
+        (saysSo(turn) ? 1 : Math.min(1, turn.sentence.size / EVASION_WORDS))
     )
   )
   const admitsIt = raised.move === 'ask' && replies.some(({ cues }) => cues.has('unknown'))
-  if (admitsIt) return either([isOpen, 0.35])
+  if (admitsIt || statesOpenPoint(raised)) return either([isOpen, 0.35])
   return raised === replies[0] ? isOpen : isOpen * Math.min(1, 0.6 + raises(raised))
 }
 

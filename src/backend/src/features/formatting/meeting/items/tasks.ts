@@ -154,7 +154,8 @@ export class TaskTracker {
 
   private answer(turn: Turn, state: Task['state']): void {
     const task = this.latest(turn, turn.move === 'decline' ? REACH : 1)
-    const backsOut = turn.move === 'decline' && task && distance(task.turns, turn) === 1
+    const backsOut =
+      turn.move === 'decline' && turn.cues.has('unable') && task && distance(task.turns, turn) === 1
     if (task && (task.state === 'asked' || backsOut)) this.note(turn, task, state)
   }
 

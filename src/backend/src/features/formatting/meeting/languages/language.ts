@@ -62,6 +62,8 @@ export type Phrasing = {
   leadIn: RegExp
   /** Closing words that carry no content. */
   tail: RegExp
+  /** A whole reply, at the start of a run of words that goes on to another matter. */
+  shortReply?: RegExp
   /** What stands between two clauses that are separate matters. */
   clauseBreak: RegExp
   /** Opening words that put forward or announce what follows. */

@@ -30,7 +30,11 @@ function withoutDropped(text: string, discussion: Discussion): string {
     .filter((part) => !onlyDrops(part))
     .join(', ')
     .replace(inPlaceOf, '')
-  return namesAnything(rest) || discussion.subjectOf(rest).size === 1 ? rest : text
+  return namesAnything(rest) ||
+    discussion.cues.plan.test(rest) ||
+    discussion.subjectOf(rest).size === 1
+    ? rest
+    : text
 }
 
 /** What a turn proposes or decides, without the words that lead up to it or put it forward. */

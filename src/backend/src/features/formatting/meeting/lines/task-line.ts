@@ -3,7 +3,7 @@ import { bestOf } from '../../text/ranking'
 import type { Discussion } from '../discussion'
 import type { Cue } from '../languages/language'
 import { chanceOf, type Turn } from '../moves/turn'
-import { contextOf, withContext } from './context'
+import { contextOf } from './context'
 import { lacksSubject, type Line, standsAlone, trimmed, withoutAside } from './line'
 
 const WORK_CUES: Cue[] = ['need', 'someone', 'request', 'promise', 'future']
@@ -29,7 +29,14 @@ function workIn(turn: Turn, discussion: Discussion): string {
   if (!frame) return withoutAside(text, discussion)
   const work = trimmed(text.slice(frame.index + frame[0].length), discussion)
   const leadUp = trimmed(text.slice(0, frame.index), discussion)
-  const needsLeadUp = lacksSubject(work, discussion) && discussion.nounsIn(leadUp).length > 0
+  if (
+    turn.move === 'request' &&
+    discussion.subjectOf(work).size === 0 &&
+    discussion.nounsIn(leadUp).length > 0
+  )
+    return leadUp
+  const needsLeadUp =
+    work && lacksSubject(work, discussion) && discussion.nounsIn(leadUp).length > 0
   return needsLeadUp ? `${work} (${leadUp})` : withoutAside(work, discussion)
 }
 

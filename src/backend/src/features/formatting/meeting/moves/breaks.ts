@@ -1,5 +1,4 @@
 import type { Lexicon } from '../../text/lexicon'
-import { bestOf } from '../../text/ranking'
 import { moveModel } from './model'
 import { chancesOf, type Features } from './regression'
 import { masked, tokensOf } from './tokens'
@@ -20,7 +19,8 @@ const STRETCHES = [
 ] as const
 
 /** A stretch of this many words is cut wherever a break is as likely as not. */
-const USUAL_WORDS = 22
+const USUAL_WORDS = 24
+const LEAST_CHANCE = 0.33
 
 export function gapsIn(text: string, lexicon: Lexicon, vocabulary: ReadonlySet<string>): Gap[] {
   const tokens = tokensOf(text.toLowerCase(), lexicon)
@@ -37,21 +37,15 @@ export function gapsIn(text: string, lexicon: Lexicon, vocabulary: ReadonlySet<s
   })
 }
 
-function cutsAmong(gaps: { start: number; chance: number }[]): number[] {
-  const best = bestOf(gaps, ({ chance }) => chance)
-  const needed = Math.max(0.3, 1 - (0.5 * gaps.length) / USUAL_WORDS)
-  if (!best || best.chance < needed) return []
-  const place = gaps.indexOf(best)
-  return [...cutsAmong(gaps.slice(0, place)), best.start, ...cutsAmong(gaps.slice(place + 1))]
-}
-
 /** Cuts text without punctuation into sentences. The longer it runs, the less it takes. */
 export function splitRunOn(text: string, lexicon: Lexicon): string[] {
   const { vocabulary, breaks } = moveModel()
   const gaps = gapsIn(text, lexicon, vocabulary)
-  const cuts = cutsAmong(
-    gaps.map(({ start, features }) => ({ start, chance: chancesOf(features, breaks)[1] ?? 0 }))
-  )
+  const needed = Math.max(LEAST_CHANCE, 1 - (0.5 * gaps.length) / USUAL_WORDS)
+  const chances = gaps.map(({ features }) => chancesOf(features, breaks)[1] ?? 0)
+  const isBreak = (place: number): boolean =>
+    chances[place] === Math.max(needed, ...chances.slice(Math.max(0, place - 1), place + 2))
+  const cuts = gaps.filter((_, place) => isBreak(place)).map(({ start }) => start)
   const [first = '', ...rest] = [0, ...cuts].map((start, place) =>
     text.slice(start, cuts[place]).replace(/[\s.?]+$/, '')
   )

@@ -1,4 +1,4 @@
-import { type Clause, concludes } from '../clauses'
+import { type Clause, concludes, statesOpenPoint } from '../clauses'
 import type { Cue } from '../languages/language'
 import { type Move, MOVES, type PerMove } from './move'
 
@@ -91,6 +91,7 @@ const OUTRIGHT: Correction[] = [
     applies: (clause) =>
       has(clause, 'request') && (clause.addressed ?? clause.due) && isInEarnest(clause),
   },
+  { from: ['talk', 'ask'], to: 'leaveOpen', share: 0.5, applies: statesOpenPoint },
 ]
 
 /** Forms that rule a move out. They have the last word. */
@@ -108,6 +109,14 @@ const RULED_OUT: Correction[] = [
     to: 'ask',
     share: 0.7,
     applies: (clause) => has(clause, 'question') && !has(clause, 'request', 'someone'),
+  },
+  // "Don't bother with the quote."
+  {
+    from: ['ask'],
+    to: 'talk',
+    share: 0.5,
+    applies: (clause) =>
+      clause.sentence.punctuated && !clause.asks && !has(clause, 'question', 'topic'),
   },
   // "I'm not sure", or just "mm".
   {

@@ -74,7 +74,7 @@ export const cues: Cues = {
     at some point; one day; no promises; imagine`),
   filler: anywhere('i mean; you know; kind of; sort of; or whatever; and stuff; \\S+ yeah'),
   reject:
-    anywhere(`no (?:way|chance|thanks); absolutely not; let's not; rather not; maybe not; (?:a|so) no$
+    anywhere(`no (?:way|chance|thanks); absolutely not; let's not; rather not; maybe not; (?:a|so) no$; still a no
     (?:i'm|dead) against; not (?:keen|comfortable|convinced|worth|happening|this year|a chance)
     (?:don't|do not) (?:think|like|want|see|need|fancy); i wouldn't; i'd hate; over my dead body
     forget (?:it|that|i); never mind; take it back; withdrawn?; (?:only|just) (?:a thought|an idea)
@@ -87,7 +87,7 @@ export const cues: Cues = {
     changed? (?:my mind|that|it|the); second thoughts?; (?:move|push|bring|switch|shift) ${IT}
     ^not \\S+; (?:then|it's \\S+|\\S+ty|\\S+day) not \\S+; new plan; switch to; revised?; back to`),
   cancel:
-    anywhere(`scrap; scratch; forget; cancel (?:that|the); ignore what; strike; so much for; undo
+    anywhere(`scrap; scratch; forget; never mind \\S+; cancel (?:that|the); ignore what; strike; so much for; undo
     ${IS} (?:off|out|dead|cut|gone|cancell?ed|no good); \\S+'s (?:off|out|dead|cut|no good); the end of
     rules? (?:\\S+ ){0,3}out; kills; (?:not going to|won't|doesn't) work; reverse; rethink; there goes
     we can't (?:do|use|have|put|go); take (?:\\S+ )?back; cross (?:\\S+ ){0,2}out`),
@@ -129,7 +129,7 @@ export const cues: Cues = {
     (?:haven't|hasn't) (?:\\S+ )?(?:heard|said|confirmed|decided|replied|answered|told|worked|figured|resolved|come back|got back)
     open (?:question|issue|point|item); (?:still|stays|remains|one|it|that) open; in the air; beats me
     still waiting; to be (?:seen|confirmed|decided); guess is; anyone's guess; good question; we'll see
-    question mark; a maybe; either way; outstanding`),
+    question mark; still (?:need|have) to (?:figure|work|find) out; a maybe; either way; outstanding`),
   postpone:
     anywhere(`(?:come|get|circle) back to; circle back; return to; revisit; park(?:ed|ing it)?; table (?:it|that|this|the)
     defer(?:red)?; postponed?; shelve; hold (?:\\S+ ){0,2}(?:over|off); (?:carry|rolls?) (?:\\S+ ){0,2}(?:over|forward)

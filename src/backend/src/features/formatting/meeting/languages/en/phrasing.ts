@@ -47,6 +47,9 @@ export const phrasing: Phrasing = {
       i'd say; i guess; i suppose; i'm afraid; you know; love; mate; (?:will|would|can|could) you; (?:is|does|do)(?:n't)? (?:it|we)
       everyone happy; any objections?; no problem; i think that's settled; does anyone know`)}|,? (?:please|then(?<!(?:by|before|until|it) then)|as well|anyway|by the way|myself|itself|or something|(?<!think |say |do )so|and|but|or|yeah))){0,4}[\\s.,!?…]*$`
   ),
+  shortReply: pattern(
+    "^((?:(?:yes|yeah|yep|okay) )*(?:sure|i will|will do|no problem|of course|agreed|sounds good)) (?=(?:we|let's|next)\\b)"
+  ),
   clauseBreak: pattern(
     `(?:,? and (?:then )?|[,;] (?:so |but )?)(?=(?:I'll|I will|I'm going to|(?!(?:it|that|this|they|we|you|he|she|which|there|who)\\b)\\p{L}+${WILL}|the (?:\\p{L}+ ){1,3}(?:will|is going to)|\\p{L}+,? (?:can|could) you) )| (?=\\p{L}+ (?:will|is going to) )(?<!(?:that|think|if|when|said|hope|and) )`
   ),
@@ -64,13 +67,13 @@ export const phrasing: Phrasing = {
   conclusion: opening("so; let's; from now on; we(?:'re| are) \\p{L}+ing; we'll"),
   inPlaceOf: pattern(' (?:(?:instead of|rather than) [^,]+|instead|after all)(?=,|[.?!]*$)'),
   taskFrame: anywhere(`(?:would|do) you mind; (?:can|could|might) i ask you,? to
-    (?:can|could|would|will) (?:you|someone|somebody)(?: two| both| all)?(?: please| also| just| maybe| possibly| be able to| have time to| like to)*
+    (?:^you[^,]*, )?(?:can|could|would|will) (?:you|someone|somebody)(?: two| both| all)?(?: please| also| just| maybe| possibly| be able to| have time to| like to)*
     (?:do you want|are you able|(?:are )?you (?:okay|happy|all right)|(?:need|like|want|ask) you|don't forget) to
     (?:any chance|if|maybe|perhaps) you(?: could| can|'d)
     (?:i|we|you)(?:'ll| will| shall|(?:'m| am|'re| are)(?: also| just)? going to)(?: also| just| probably| have to| need to| try to| try and| go and| be(?= (?:just )?\\p{L}+ing))*
     i (?:can|could)(?: also| just)?(?!'); i'd better; let me; (?:i|you)(?: all)? (?:need|have) to; i'm happy to; action on me to
     we(?: also| still)? need (?:some(?:one|body) )?to; i need some(?:one|body) to; some(?:one|body) (?:should|needs to|has to|ought to)(?: probably)?
-    who(?:'s| is) going to; who (?:can|will|wants to); (?:please|kindly)(?= \\p{L})`),
+    ^who(?:(?:'s| is) going to| can| will| wants to); (?:please|kindly)(?= \\p{L})`),
   release: anywhere(
     "don't bother; no need (?:to|for); (?:you|we) (?:don't|no longer) need to; you needn't"
   ),
