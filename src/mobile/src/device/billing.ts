@@ -9,7 +9,7 @@ import {
 import { Platform } from 'react-native'
 import * as iap from 'react-native-iap'
 import type { Billing, Checkout } from '@/services/billing'
-import { purchaseRequest, toOffers } from './store-requests'
+import { canAnswer, purchaseRequest, toOffers } from './store-requests'
 
 /** A change of plan that waits for the next renewal can end without any event. */
 const LAST_EVENT_MS = 3000
@@ -25,7 +25,7 @@ export function createBilling(): Billing {
   const store = Platform.OS === 'ios' ? 'apple' : 'google'
   const listeners = new Set<(receipt: Receipt) => void>()
   const purchasesByProof = new Map<string, iap.Purchase>()
-  let endCheckout: ((checkout: Checkout) => void) | undefined
+  let underWay: { id: ProductId; end(checkout: Checkout): void } | undefined
   let connection: Promise<void> | undefined
 
   function toReceipt(purchase: iap.Purchase): Receipt | null {
@@ -36,15 +36,16 @@ export function createBilling(): Billing {
   }
 
   function conclude(checkout: Checkout): void {
-    endCheckout?.(checkout)
-    endCheckout = undefined
+    underWay?.end(checkout)
+    underWay = undefined
   }
 
   function listen(): void {
     iap.purchaseErrorListener(({ code }) => conclude({ kind: UNPAID[code] ?? 'refused' }))
     iap.purchaseUpdatedListener((purchase) => {
       const receipt = toReceipt(purchase)
-      if (endCheckout) conclude(receipt ? { kind: 'paid', receipt } : { kind: 'pending' })
+      const isAwaited = underWay && canAnswer(purchase.productId, underWay.id)
+      if (isAwaited) conclude(receipt ? { kind: 'paid', receipt } : { kind: 'pending' })
       else if (receipt) listeners.forEach((listener) => listener(receipt))
     })
   }
@@ -76,7 +77,7 @@ export function createBilling(): Billing {
     async purchase(id, userId) {
       const request = purchaseRequest(id, userId, await fetchProducts(), await heldReceipts())
       // The outcome comes through the listeners. The call only tells that the sheet has closed.
-      const checkout = new Promise<Checkout>((resolve) => (endCheckout = resolve))
+      const checkout = new Promise<Checkout>((end) => (underWay = { id, end }))
       await iap.requestPurchase(request).catch(() => conclude({ kind: 'refused' }))
       const patience = setTimeout(() => conclude({ kind: 'pending' }), LAST_EVENT_MS)
       return checkout.finally(() => clearTimeout(patience))

@@ -7,6 +7,12 @@ import type {
 } from 'react-native-iap'
 import type { Offer } from '@/services/billing'
 
+const isPlan = (id: string): boolean => isProductId(id) && PRODUCTS[id].kind === 'plan'
+
+/** A change of plan that waits for the renewal is answered with the plan that still runs. */
+export const canAnswer = (reportedId: string, wantedId: ProductId): boolean =>
+  reportedId === wantedId || (isPlan(reportedId) && isPlan(wantedId))
+
 /** Google Play lists trials and discounts beside the base plan, which has only one phase. */
 function basePlanOf(product: ProductOrSubscription | undefined): SubscriptionOffer | undefined {
   if (product?.platform !== 'android') return undefined
@@ -27,7 +33,7 @@ export function toOffers(products: ProductOrSubscription[]): Offer[] {
  * match the App Store: a larger plan begins at once, and a smaller one at the next renewal.
  */
 function replacement(id: ProductId, held: Receipt[]): Partial<RequestSubscriptionAndroidProps> {
-  const running = held.find(({ productId }) => PRODUCTS[productId].kind === 'plan')
+  const running = held.find(({ productId }) => isPlan(productId))
   if (!running || running.productId === id) return {}
   return {
     purchaseToken: running.proof,
@@ -46,7 +52,7 @@ export function purchaseRequest(
 ): RequestPurchaseProps {
   const apple = { sku: id, appAccountToken: userId }
   const google = { skus: [id], obfuscatedAccountId: userId }
-  if (PRODUCTS[id].kind === 'pack') return { type: 'in-app', request: { apple, google } }
+  if (!isPlan(id)) return { type: 'in-app', request: { apple, google } }
 
   const offerToken = basePlanOf(products.find((product) => product.id === id))?.offerTokenAndroid
   const subscriptionOffers = offerToken ? [{ sku: id, offerToken }] : []

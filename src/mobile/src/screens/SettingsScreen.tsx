@@ -12,7 +12,6 @@ export function SettingsScreen(): ReactNode {
   const { t } = useTranslation()
   return (
     <Screen title={t('settings.title')}>
-      <ProfileCard />
       <Section title={t('settings.display')}>
         <DisplayRows />
       </Section>
@@ -23,6 +22,7 @@ export function SettingsScreen(): ReactNode {
         <VoiceRows />
       </Section>
       <Section title={t('settings.account')}>
+        <ProfileCard />
         <AccountRows />
       </Section>
     </Screen>

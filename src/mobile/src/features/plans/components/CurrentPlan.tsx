@@ -44,7 +44,7 @@ function Meter({ name, left, total }: Usage & { name: string }): ReactNode {
   const isIncluded = total > 0
   return (
     <Stack gap="xs" accessible>
-      <Inline wrap gap="xs" justify="space-between">
+      <Inline wrap justify="space-between">
         <Text variant="caption" weight="medium">
           {name}
         </Text>

@@ -7,6 +7,9 @@ import { entitlementQuery } from '@/features/plans/api/entitlement'
 /** An export outlives its screen, so other screens find it by this key. */
 export const EXPORT_KEY = ['export']
 
+/** The server answers only once every recording is gone. */
+const DELETION_MS = 5 * 60_000
+
 export async function exportAccount({ api, services, userId }: Account): Promise<void> {
   const { exchange, files } = services
   const path = `${folderOf(userId)}/export.zip`
@@ -28,7 +31,7 @@ export async function deleteAccount(
   // The socket would hear of the token's end before the answer comes, and take it for an expiry.
   account.setToken(null)
   try {
-    await api.delete('/me', proof, noContent)
+    await api.delete('/me', proof, noContent, { timeoutMs: DELETION_MS })
   } catch (error) {
     const session = core.session.store.getState()
     if (session.kind === 'signedIn' && session.user.id === userId) account.setToken(session.token)
