@@ -64,12 +64,10 @@ export class People {
       lexicon.calendarWords(word).length > 0 ||
       lexicon.numbers(word).length > 0
     if (isOtherWord) return false
+    if (phrasing.alsoNames?.has(word)) return true
+    if (lexicon.isStopword(word)) return false
     const capitalTells = hasCapitals && !text.startsWith(name)
-    if (capitalTells || phrasing.alsoNames?.has(word)) return true
-    return (
-      !lexicon.isStopword(word) &&
-      !(lexicon.lang === 'en' && word.split('-').every(isEverydayEnglish))
-    )
+    return capitalTells || lexicon.lang !== 'en' || !word.split('-').every(isEverydayEnglish)
   }
 
   private capitalised(text: string): string {

@@ -90,7 +90,7 @@ export const phrasing: Phrasing = {
     thank idea sense sounds seems problem worries bother question answer point way time people
     next last first later today tomorrow tonight morning afternoon evening meeting
     talk discuss aye nope gladly certainly absolutely totally honestly afraid revisit
-    manage mind able chance straight move push change call switch favour favor objection course`),
+    manage mind able chance straight move push change call switch favour favor objection course dunno`),
   units:
     'minute hour day week fortnight month quarter year term half percent pound dollar euro cent item love mate',
   dropped: [
