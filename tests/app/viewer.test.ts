@@ -2,17 +2,31 @@ import { gzipSync } from 'node:zlib'
 import { TranscriptService } from '@hearleaf/backend/src/features/transcript/transcript.service'
 import { expect, test } from 'vitest'
 import { ApiNote } from '../../dev/server/api-note'
+import { createCannedTranslation } from '../../dev/server/canned/translation'
 import { silence } from '../../dev/server/pcm'
 import { expectAccessible, openPage, screenshot } from '../support/app'
 import { dictate, signUpWithMinutes, WITHOUT_SPEECH } from '../support/notes'
 import { serverForFile } from '../support/server'
 
-const server = await serverForFile(WITHOUT_SPEECH)
-const account = await server.signUp({ plan: 'plus' })
-
 const LAPTOP = { viewport: { width: 1440, height: 800 } }
 const HEAT = 'Heat never flows on its own from a cold body to a hot one.'
 const HEAT_IN_SPANISH = 'El calor nunca fluye por sí solo de un cuerpo frío a uno caliente.'
+const TRANSLATIONS = {
+  [HEAT]: HEAT_IN_SPANISH,
+  'So how do we put a number on it?': 'Entonces, ¿cómo lo cuantificamos?',
+  'DNA هو المادة الوراثية.': 'DNAは遺伝物質です。',
+}
+
+const translation = {
+  ...createCannedTranslation(),
+  pairs: () => [
+    { from: ['ar'], to: ['ja'], quality: 'full' },
+    { from: ['en'], to: ['es'], quality: 'basic' },
+  ],
+  translate: async ({ text }) => TRANSLATIONS[text] ?? null,
+}
+const server = await serverForFile({ engines: { ...WITHOUT_SPEECH.engines, translation } })
+const account = await server.signUp({ plan: 'plus' })
 
 const transcripts = () => server.app.get(TranscriptService)
 const seeText = (page, text) => page.getByText(text).waitFor()
@@ -59,10 +73,6 @@ test('a lecture is followed from its start, through a call, to its end', async (
   await seeText(page, /Phone call · 42 sec.* not recorded/)
 
   await dictate(server, note, ['So how do we put a number on it?'], 4000)
-  await transcripts().setTranslations(note.id, 'basic', [
-    { index: 0, text: HEAT_IN_SPANISH },
-    { index: 3, text: 'Entonces, ¿cómo lo cuantificamos?' },
-  ])
   const draft = { startMs: 14_000, endMs: 16_000, text: 'We define a quantity cold and' }
   await transcripts().publishDraft(await note.read(), draft, { ended: false })
   for (const text of [HEAT_IN_SPANISH, 'Basic translation', draft.text]) await seeText(page, text)
@@ -127,7 +137,7 @@ test('a medical note carries its notice, and markup stays text', async () => {
 test('Arabic that starts with a Latin word runs right to left, and Japanese gains no spaces', async () => {
   const { note, share } = await sharedNote({ sourceLang: 'ar', targetLang: 'ja', translate: true })
   await dictate(server, note, ['DNA هو المادة الوراثية.'])
-  await transcripts().setTranslations(note.id, 'full', [{ index: 0, text: 'DNAは遺伝物質です。' }])
+  await expect.poll(async () => (await note.segments())[0].translated).toBeTruthy()
   const page = await openViewer(share.url)
   const [firstLetter, lastLetter] = await page
     .locator('.original')

@@ -144,6 +144,7 @@ describe('the document', () => {
     const texts = [
       'Wir brauchen 1,5 kg Mehl, 2 TL Salz und 3 EL Zucker.',
       'Dann 2 TL Salz unterrühren.',
+      'Den Teig kneten und backen.',
     ]
     const note = await recorded(texts, { sourceLang: 'de', docType: 'recipe', translate: false })
     const body = await note.format()

@@ -36,6 +36,7 @@ test('a note is made from four fields, and later changes keep what they do not n
     marks,
     state: 'paused',
     timeZone: 'Asia/Tokyo',
+    translate: false,
   })
   expect(marked.body).toMatchObject({ ...FIELDS, marks, state: 'paused', timeZone: 'Asia/Tokyo' })
   expect(marked.body.version).toBeGreaterThan(made.body.version)

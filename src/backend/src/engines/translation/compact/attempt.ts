@@ -11,6 +11,7 @@ import {
 import { splitClauses, withEdgesOf } from './clauses'
 import type { Glossary } from './glossary/glossary'
 import { type Instruction, readStep, writeStep } from './instructions'
+import { withoutShouting } from './letters'
 import { inPlainEnglish } from './plain-english'
 import { mask } from './stand-ins'
 
@@ -34,7 +35,7 @@ export class Attempt {
 
   async candidates(): Promise<Candidate[]> {
     const { text, from, names, isRecipe } = this.request
-    const masked = mask(text, this.manner.hidesNames ? names : [])
+    const masked = mask(withoutShouting(text, from), this.manner.hidesNames ? names : [])
     const step = isRecipe ? readStep(masked.text, from, this.tools.glossaryFor(this.request)) : []
     const candidates = await (step.length > 0 ? this.ofStep(step) : this.ofSentence(masked.text))
     return candidates.flatMap((candidate) => {

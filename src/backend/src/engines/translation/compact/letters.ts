@@ -1,4 +1,4 @@
-import type { Lang } from '@hearleaf/contracts'
+import { capitalise, type Lang } from '@hearleaf/contracts'
 
 /* T5's vocabulary holds the letters of English, German, French and Romanian, and not all of those. */
 
@@ -17,6 +17,12 @@ export function respell(text: string): string {
     if (/\p{N}/u.test(letter)) return letter
     return RESPELLINGS[letter] ?? letter.normalize('NFKD').replace(/\p{M}/gu, '')
   })
+}
+
+/** T5 reads a sentence in capitals letter by letter, and understands little of it. */
+export function withoutShouting(sentence: string, lang: Lang): string {
+  const isShouted = !/\p{Ll}/u.test(sentence) && /\p{Lu}{5}|\p{Lu} \p{Lu}/u.test(sentence)
+  return isShouted ? capitalise(sentence.toLowerCase(), lang) : sentence
 }
 
 export const canRespell = (word: string): boolean => respell(word).search(UNKNOWN) < 0

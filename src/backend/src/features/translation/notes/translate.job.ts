@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events'
 import { isDeepStrictEqual } from 'node:util'
 import type { TranslationPairs } from '@hearleaf/contracts'
 import { Injectable, type OnModuleInit } from '@nestjs/common'
@@ -55,6 +56,8 @@ export class TranslateJob implements OnModuleInit, RoundServices {
       return this.rounds.schedule(noteId, LOOK_AGAIN_MS, failures)
     }
 
+    // Every call of a batch listens to it.
+    setMaxListeners(0, signal)
     const round = new Round(note, state, quality, this)
     try {
       await round.run(signal)

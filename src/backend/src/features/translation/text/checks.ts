@@ -61,11 +61,13 @@ const isNoCopy: Check = (original, translation) => {
   return copied.length < 0.7 * words.length || !copied.some(isForeign)
 }
 
-const differs: Check = (original, translation) =>
-  original.text.localeCompare(translation.text, 'en', {
-    sensitivity: 'base',
-    ignorePunctuation: true,
-  }) !== 0
+/** The models copy a foreign word that they do not know. An English one may be a name or a loan. */
+const differs: Check = ({ text, lexicon }, translation) => {
+  const words = lexicon.words(text)
+  const mayStay = lexicon.lang === 'en' && words.length === 1
+  const written = lexicon.words(translation.text).join()
+  return mayStay || written.localeCompare(words.join(), 'en', { sensitivity: 'base' }) !== 0
+}
 
 const FOR_EVERY_ENGINE = [keepsNumbers, keepsSpoons, isNoCopy]
 

@@ -34,3 +34,9 @@ test('spaces between sentences follow the target language', () => {
   expect(bracketed('你好。谢谢！', 'zh-Hans', 'en')).toBe('<你好。> <谢谢！>')
   expect(bracketed('Hello. Thanks!', 'en', 'ja')).toBe('<Hello.><Thanks!>')
 })
+
+test('text without any full stop is cut between words, and loses none', () => {
+  const text = 'and so on '.repeat(500).trim()
+  const [{ sentences }] = toLines(text, 'en')
+  expect([sentences.length, sentences.join(' ')]).toEqual([9, text])
+})

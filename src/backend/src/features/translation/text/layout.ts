@@ -10,6 +10,8 @@ const LIST_NUMBER = /^\s*\d{1,2}\.\s+/
 const TRAILING = new RegExp(`\\s|${EMOJI}`, 'u')
 const POSSIBLE_END =
   /(?<=\p{Sentence_Terminal}[\p{Pe}\p{Pf}\p{Pi}"']{0,2}\s)(?![\s»])|(?<=[。！？])(?!\p{P})/u
+/** Text without full stops is cut between words, or anywhere, into what a model can read. */
+const READABLE_PART = /.{1,600}(?:$|[\s，、])|.{1,600}/gu
 
 function endsBetween(sentence: string, next: string, lang: Lang): boolean {
   const lastWord = sentence.trim().split(/\s/).at(-1) ?? ''
@@ -28,7 +30,10 @@ function splitSentences(text: string, lang: Lang): string[] {
     const goesOn = open !== undefined && !endsBetween(open, piece, lang)
     sentences.push(goesOn ? sentences.pop() + piece : piece)
   }
-  return sentences.map((sentence) => sentence.trim()).filter(Boolean)
+  return sentences
+    .flatMap((sentence) => sentence.match(READABLE_PART) ?? [])
+    .map((sentence) => sentence.trim())
+    .filter(Boolean)
 }
 
 export function toLines(text: string, lang: Lang): Line[] {

@@ -18,7 +18,7 @@ export type Sentence = Omit<TranslationRequest, 'accepts'>
 
 const LINK = /(?<!\S)\S*?(?::\/\/|@)\S+/g
 const TITLED_NAME =
-  /(?<=\b(?:Mrs?|Ms|Dra?|Prof|Herrn?|Frau|Sra?|[Ss]eñora?|[Dd]octora?|Mme|[Mm]adame|[Mm]onsieur)\.? )(?!Dr\b|Prof)\p{Lu}\p{L}+/gu
+  /(?<=\b(?:Mrs?|Ms|Dra?|Prof|Herrn?|(?<!(?:[Dd]ie|der|ine|iner) )Frau|Sra?|[Ss]eñora?|[Dd]octora?|Mme|[Mm]adame|[Mm]onsieur)\.? )(?!Dr\b|Prof)\p{Lu}\p{L}+/gu
 
 function hasMeasure({ text, from }: Sentence): boolean {
   return figuresIn(writeAmounts(text, from), kitchenOf(from)).some(

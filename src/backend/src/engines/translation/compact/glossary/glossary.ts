@@ -27,6 +27,10 @@ export class Glossary {
     const nouns = KITCHEN_NOUNS + EVERYDAY_NOUNS
     const isPlain = (entry: Entry): boolean => !entry.isAmbiguous
     this.phrases = readTable(PHRASES + (isRecipe ? KITCHEN_NOTES : ''), direction, ['singular'])
+    // In a chat, people leave the accents out.
+    for (const [phrase, translation] of [...this.phrases]) {
+      this.phrases.set(phrase.normalize('NFD').replace(/\p{M}/gu, ''), translation)
+    }
     this.nouns = readTable(nouns, direction, ['singular', 'plural'])
     this.plurals = readTable(nouns, direction, ['plural'])
     this.verbs = readTable(COOKING_VERBS, direction, ['singular'])
