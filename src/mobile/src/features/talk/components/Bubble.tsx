@@ -63,7 +63,7 @@ export function Bubble({
         />
       </Inline>
       {(hasToggle || hasNote) && (
-        <Inline wrap gap="none" style={styles.notes}>
+        <Inline wrap>
           {hasNote && <TranslationNote line={line} onRetry={onRetry} />}
           {hasToggle && (
             <Touchable onPress={() => setShowsOriginal(!showsOriginal)} style={styles.toggle}>
@@ -81,6 +81,5 @@ export function Bubble({
 const styles = StyleSheet.create({
   words: { flexShrink: 1 },
   play: { marginVertical: -SPACE.md, marginEnd: -SPACE.md },
-  notes: { columnGap: SPACE.md },
   toggle: { marginVertical: -SPACE.md },
 })
