@@ -51,6 +51,8 @@ const keepsLength: Check = (original, translation) => {
   return ratio > 0.58 && ratio < 1.75
 }
 
+const LONGEST_NAME_WORDS = 4
+
 /** Names and technical terms may stay as they are, but the words between them may not. */
 const isNoCopy: Check = (original, translation) => {
   const said = new Set(original.lexicon.words(original.text))
@@ -58,6 +60,7 @@ const isNoCopy: Check = (original, translation) => {
   const copied = words.filter((word) => said.has(word))
   const isForeign = (word: string): boolean =>
     original.lexicon.isStopword(word) && !translation.lexicon.isStopword(word)
+  if (copied.length === words.length && words.length > LONGEST_NAME_WORDS) return false
   return copied.length < 0.7 * words.length || !copied.some(isForeign)
 }
 

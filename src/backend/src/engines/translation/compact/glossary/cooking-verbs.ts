@@ -58,7 +58,7 @@ parboil, blanch | escaldar | précuire | vorkochen, blanchieren
 simmer, let simmer | cocer a fuego lento | laisser mijoter, mijoter, mijotez | köcheln lassen, köcheln, schmoren lassen, schmoren
 cook* | cocinar*, cocer, cuece, cocemos, cuajar* | faire cuire, faites cuire, cuire | garen
 steam* | cocer al vapor | cuire à la vapeur | dämpfen*
-bake | hornear, hornea, horneamos | enfourner, enfournez, enfourne | backen*, backe*
+bake | hornear, hornea, horneamos | enfourner, enfournez, enfourne | backen, backe*
 roast* | asar | faire rôtir | im Ofen braten
 turn*, flip* | dar la vuelta a*, dar la vuelta* | retourner*, retournez* | wenden*
 turn down*, lower*, reduce* | bajar*, reducir* | réduire*, baisser* | reduzieren*
