@@ -1,5 +1,5 @@
 import { type Segment, segmentPageSchema } from '@hearleaf/contracts'
-import { eq } from 'drizzle-orm'
+import { eq, sql as statement } from 'drizzle-orm'
 import type { Sql } from '@/db/database'
 import type { NotePart } from './note-part'
 import { segments } from './notes.table'
@@ -11,16 +11,22 @@ const toRow = (segment: Segment): SegmentRow => ({
   gap: segment.kind === 'gap' ? { cause: segment.cause, lengthMs: segment.lengthMs } : null,
 })
 
-const toSegment = ({ gap, ...row }: SegmentRow): Segment =>
-  ({ ...row, ...gap, final: true }) as Segment
+function toSegment(noteId: string, values: unknown[]): Segment {
+  const [id, index, kind, startMs, endMs, text, translated, gap] = values
+  const segment = { noteId, id, index, kind, startMs, endMs, text, translated, final: true }
+  return Object.assign(segment, gap) as Segment
+}
 
+/** They come as one JSON value, which crosses from SQLite far quicker than thousands of rows. */
 export async function readSegments(sql: Sql, noteId: string): Promise<Segment[]> {
-  const rows = await sql
-    .select()
+  const { id, index, kind, startMs, endMs, text, translated, gap } = segments
+  const values = [id, index, kind, startMs, endMs, text, translated, statement`json(${gap})`]
+  const [all] = await sql
+    .select({ json: statement<string>`json_group_array(json_array${values})` })
     .from(segments)
     .where(eq(segments.noteId, noteId))
-    .orderBy(segments.index)
-  return rows.map(toSegment)
+  const rows: unknown[][] = JSON.parse(all!.json)
+  return rows.map((row) => toSegment(noteId, row)).sort((a, b) => a.index - b.index)
 }
 
 /** Its version is the index after the last segment. */

@@ -32,7 +32,7 @@ export function PassageList({ header }: { header: ReactNode }): ReactNode {
         initialScrollIndex={following.start}
         ListHeaderComponent={<View style={styles.header}>{header}</View>}
         renderItem={({ item }) => <PassageRow passage={item} />}
-        onLoad={following.onStarted}
+        onReady={following.onStarted}
         onUserScroll={following.leave}
         onFirstVisibleItemChanged={({ key }) =>
           places.set(pageKey, { key, cues: player.store.getState().cues })

@@ -1,11 +1,15 @@
-import { type DocumentBody, type Lang, listsOf, translatedBody } from '@hearleaf/contracts'
-import { eq, sql as statement } from 'drizzle-orm'
-import type { Sql } from '@/db/database'
+import {
+  type DocumentBody,
+  type Lang,
+  listsOf,
+  type Segment,
+  translatedBody,
+} from '@hearleaf/contracts'
 import type { Account } from '@/features/account/account'
 import { readDocument } from '@/features/documents/store/held-document'
 import { toLocalDocument } from '@/features/documents/store/local-document'
 import type { LocalNote } from '@/features/notes/store/local-note'
-import { segments } from '@/features/notes/store/notes.table'
+import { readSegments } from '@/features/notes/store/segments-part'
 import { readTranslation } from '@/features/notes/store/translation-part'
 import type { View } from '@/features/reading/utils/page'
 import { segmentKey } from '@/features/reading/utils/spoken-passages'
@@ -16,21 +20,8 @@ const SHOWN_FIELDS = ['heading', 'term', 'qty', 'text', 'task', 'item', 'owner',
 /** A line that can be found, with all that it takes to open its note there. */
 export type NoteLine = { view: View; key: string; text: string; lang: Lang; atMs?: number }
 
-type SpokenRow = [index: number, startMs: number, text: string, translated: string | null]
-
-/** As one JSON value, which crosses from SQLite far quicker than a row for each segment. */
-async function readSpoken(sql: Sql, noteId: string): Promise<SpokenRow[]> {
-  const { index, startMs, text, translated } = segments
-  const row = statement`json_array(${index}, ${startMs}, ${text}, ${translated})`
-  const [all] = await sql
-    .select({ json: statement<string>`json_group_array(${row} order by ${index})` })
-    .from(segments)
-    .where(eq(segments.noteId, noteId))
-  return JSON.parse(all?.json ?? '[]')
-}
-
-function documentLines(body: DocumentBody, spoken: SpokenRow[]): Omit<NoteLine, 'view' | 'lang'>[] {
-  const starts = new Map<unknown, number>(spoken.map(([index, startMs]) => [index, startMs]))
+function documentLines(body: DocumentBody, spoken: Segment[]): Omit<NoteLine, 'view' | 'lang'>[] {
+  const starts = new Map<unknown, number>(spoken.map(({ index, startMs }) => [index, startMs]))
   return [...listsOf(body).values()].flat().map((entry) => ({
     key: entry.id,
     text: SHOWN_FIELDS.flatMap((field) => entry[field] ?? []).join(' · '),
@@ -42,7 +33,7 @@ function documentLines(body: DocumentBody, spoken: SpokenRow[]): Omit<NoteLine, 
 export async function readNoteLines(account: Account, note: LocalNote): Promise<NoteLine[]> {
   const [spoken, held, translation] = await account.database.read((sql) =>
     Promise.all([
-      readSpoken(sql, note.id),
+      readSegments(sql, note.id),
       readDocument(sql, note.id),
       readTranslation(sql, note.id),
     ])
@@ -50,7 +41,7 @@ export async function readNoteLines(account: Account, note: LocalNote): Promise<
   const { body } = toLocalDocument(note, held, account.outbox.store.getState()[note.id])
 
   const linesIn = (lang: Lang, isTranslated: boolean, notes: DocumentBody | null): NoteLine[] => [
-    ...spoken.map(([index, atMs, text, translated]) => ({
+    ...spoken.map(({ index, startMs: atMs, text, translated }) => ({
       view: { text: 'transcript', isTranslated } as const,
       key: segmentKey(index),
       text: isTranslated ? (translated ?? '') : text,

@@ -23,8 +23,9 @@ export function splitByMatches(text: string, terms: readonly Term[]): Stretch[] 
   const folded = letters.map(fold)
   const letterAt = folded.flatMap((form, place) => Array<number>(form.length).fill(place))
   const matched = letters.map(() => false)
+  const searched = folded.join('')
   for (const { word, pattern } of terms) {
-    for (const { index } of folded.join('').matchAll(pattern)) {
+    for (const { index } of searched.matchAll(pattern)) {
       matched.fill(true, letterAt[index], letterAt[index + word.length - 1]! + 1)
     }
   }
