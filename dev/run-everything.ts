@@ -6,7 +6,7 @@ import { SetupError } from '@hearleaf/backend/src/config/setup-error'
 import type { Engines } from '@hearleaf/backend/src/engines/engines'
 import { runUntilStopped } from '@hearleaf/backend/src/run-until-stopped'
 import { serveBrowserApp } from './browser/serve'
-import { startDevServer } from './server/dev-server'
+import { appPort, startDevServer } from './server/dev-server'
 
 /** Starts the server with these engines, the viewer, and the app for a browser. */
 export async function runEverything(
@@ -16,7 +16,7 @@ export async function runEverything(
     env: { ...process.env, NODE_ENV: 'production' },
   })
   const server = await startDevServer(createEngines)
-  const port = Number(process.env.APP_PORT || 5173)
+  const port = appPort()
   const app = await serveBrowserApp({ apiUrl: server.url, port }).catch(({ message }: Error) => {
     throw new SetupError(`Cannot serve the app (${message}): set APP_PORT to a free port.`)
   })

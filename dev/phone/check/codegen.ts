@@ -15,7 +15,10 @@ function readUnder(folder: string, name: string): string {
 function kotlinSignatures(java: string): string[] {
   const methods = [...java.matchAll(/abstract (\w+) (\w+)\((.*?)\);/g)]
   return methods.map(([, result, name, parameters = '']) => {
-    const typed = parameters.replace(/(\w+) (\w+)/g, '$2: $1').replaceAll('double', 'Double')
+    const typed = parameters
+      .replace(/(\w+) (\w+)/g, '$2: $1')
+      .replaceAll('double', 'Double')
+      .replaceAll('boolean', 'Boolean')
     return `override fun ${name}(${typed})${result === 'void' ? '' : `: ${result}`}`
   })
 }
