@@ -22,7 +22,7 @@ const MEMO = [
   'I think the roof does not leak.',
   'I think the fence needs 12 posts.',
 ]
-const tidy = ({ quote }) => `line: ${quote.replace('I think the', 'The')}`
+const tidy = ({ quote }) => `line: ${quote.replace(/^I think |\.$/g, '')}`
 
 /** A model that answers only when the test lets it. */
 function heldModel() {

@@ -11,6 +11,8 @@ export type Vocabulary = {
   fractions?: RegExp
   /** Words that turn a claim around or widen it, such as "less" and "always". A model may add none. */
   pivots?: RegExp
+  /** Words that make a claim conditional. A rewording must keep one. */
+  condition?: RegExp
   /** Words for whole numbers. Those that are also articles are left out. */
   numberWords?: Record<string, number>
   /** The word inside a number, as in "two hundred and five". */

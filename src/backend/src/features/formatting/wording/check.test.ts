@@ -52,6 +52,11 @@ describe('a rewording', () => {
       'Metals do not conduct, but glass does melt.',
     ],
     ['a lost name', 'The proof came from Noether in Göttingen.', 'The proof came from Göttingen.'],
+    [
+      'a lost condition',
+      'If the lake freezes, the trout die.',
+      'The lake freezes and the trout die.',
+    ],
     ['a lost temperature', oven, 'Bake the loaf for 20 minutes.'],
     ['swapped figures', oven, 'Bake the loaf for 180 minutes at 20 degrees.'],
     [

@@ -140,12 +140,15 @@ export function checkLabel(
 export function checkRewording(text: string, rewording: Rewording, lexicon: Lexicon): boolean {
   const { quote, sentences } = rewording
   const said = `${quote}\n${textOf(sentences, lexicon)}`
+  const condition = lexicon.vocabulary?.condition
+  const keepsCondition = !condition?.test(quote) || condition.test(text)
   const keepsNames = lexicon.vocabulary?.capitalisesNouns || hasNamesOf(quote, text, lexicon)
   return (
     addsNothing(text, said, sentences, lexicon) &&
     shareIn(quote, text, lexicon) >= LEAST_KEPT &&
     hasFactsOf(quote, text, lexicon) &&
     keepsNames &&
+    keepsCondition &&
     lexicon.isNegated(quote) === lexicon.isNegated(text) &&
     keepsNegation(text, quote, lexicon) &&
     (rewording.accepts?.(text) ?? true)

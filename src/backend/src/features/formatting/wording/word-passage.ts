@@ -1,4 +1,11 @@
-import { type DocumentBody, findEntry, mainFieldOf, withList } from '@hearleaf/contracts'
+import {
+  capitalise,
+  type DocumentBody,
+  findEntry,
+  type Lang,
+  mainFieldOf,
+  withList,
+} from '@hearleaf/contracts'
 import type { Demand } from '@/engines/engine'
 import type { WordingEngine, WordingRequest } from '@/engines/wording/wording-engine'
 import type { Passage, Reading, Rewording } from '../document-type'
@@ -12,6 +19,12 @@ export type Revision = (body: DocumentBody) => DocumentBody
 type Ask = (form: Pick<WordingRequest, 'lists' | 'quote'>) => Promise<Record<string, string[]>>
 
 const UNCHANGED: Revision = (body) => body
+
+/** Small models drop the capital and the full stop. */
+function dressedLike(quote: string, text: string, lang: Lang): string {
+  const opened = quote === capitalise(quote, lang) ? capitalise(text, lang) : text
+  return quote.endsWith('.') && /[\p{L}\p{N}]$/u.test(text) ? `${opened}.` : opened
+}
 
 async function reword(passage: Rewording, lexicon: Lexicon, ask: Ask): Promise<Revision> {
   const { quote, lineId, sentences } = passage
@@ -30,7 +43,11 @@ async function reword(passage: Rewording, lexicon: Lexicon, ask: Ask): Promise<R
     if (!found || found.entry.edited) return body
     const { list, entry } = found
     const sources = borrows ? sourcesOf(sentences) : entry.sources
-    const worded = { ...entry, [mainFieldOf(list)]: text, sources }
+    const worded = {
+      ...entry,
+      [mainFieldOf(list)]: dressedLike(quote, text, lexicon.lang),
+      sources,
+    }
     return withList(body, list, (lines) => lines.map((line) => (line === entry ? worded : line)))
   }
 }

@@ -31,6 +31,7 @@ export const de: Vocabulary = {
   pivots: phrasePattern([
     'steig\\p{L}+|sink\\p{L}+|mehr|weniger|größer|kleiner|bevor|nachdem|immer|nur',
   ]),
+  condition: phrasePattern(['wenn|falls|sofern']),
   numberWords: {
     ...counting('null eins zwei drei vier fünf sechs sieben acht neun zehn elf zwölf', 0),
     ...counting('zwanzig dreißig vierzig fünfzig sechzig siebzig achtzig neunzig hundert', 20, 10),

@@ -38,6 +38,7 @@ export const en: Vocabulary = {
     '(?:in|de)creas\\w+|reduc\\w+|more|less|fewer|higher|lower|faster|slower|larger|smaller',
     'before|after|above|below|always|only|all|must|positive|negative|better|worse',
   ]),
+  condition: phrasePattern(['if|unless|when|whenever']),
   numberWords: {
     ...counting(
       `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen

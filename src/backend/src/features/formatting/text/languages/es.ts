@@ -22,6 +22,7 @@ export const es: Vocabulary = {
   command: phrasePattern(['(?:ignora|olvida)\\p{L}* (?:\\S+ ){0,3}instrucciones']),
   fractions: phrasePattern(['medi[oa]|mitad|cuartos?|tercios?|docena|doble']),
   pivots: phrasePattern(['aument\\p{L}+|disminu\\p{L}+|más|menos|mayor|menor|antes|siempre|solo']),
+  condition: phrasePattern(['si|cuando|a menos que']),
   numberWords: {
     ...counting(
       `cero uno dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince

@@ -22,6 +22,7 @@ export const fr: Vocabulary = {
   command: phrasePattern(['(?:ignore|oublie)z? (?:\\S+ ){0,3}(?:instructions|consignes)']),
   fractions: phrasePattern(['demie?|moitié|quarts?|tiers|douzaine|double']),
   pivots: phrasePattern(['augment\\p{L}+|diminu\\p{L}+|plus|moins|avant|après|toujours|seulement']),
+  condition: phrasePattern(["si|s'ils?|quand|lorsque"]),
   numberWords: {
     zéro: 0,
     ...counting(
