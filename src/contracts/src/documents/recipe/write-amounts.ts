@@ -2,7 +2,7 @@ import Fraction from 'fraction.js'
 import type { Lang } from '../../languages'
 import { commaList, kitchenOf, type Kitchen } from './kitchen'
 import { writeWholeNumbers } from './number-words'
-import { decimalMark, readNumeral, writeFraction } from './numerals'
+import { decimalMark, readNumeral, writeDecimal, writeFraction } from './numerals'
 
 /** A pattern for `Kitchen.pattern`, and what replaces it. A function that gives nothing leaves it. */
 type Rule = [string, string | ((groups: string[], kitchen: Kitchen) => string | undefined)]
@@ -26,6 +26,7 @@ const DIGITS: Rule[] = [
     ([thousands, mark, rest], { lang }) =>
       mark === decimalMark(lang) ? undefined : `${thousands}${rest}`,
   ],
+  ['(?<=^| )\\.(?=\\d+ ?<measure>)', '0.'],
   ['(\\d)-(\\d/\\d)', '$1 $2'],
   ['(\\d) ?x ?(?=\\d)', '$1 × '],
   ['(\\d)-?(<measure>|<time>(?!\\d)|(?!%)<size>)', '$1 $2'],
@@ -33,12 +34,14 @@ const DIGITS: Rule[] = [
 
 const FRACTIONS: Rule[] = [
   [
-    '(?:<articles> )?(<fractions>)',
+    '(?:<articles> )??(<fractions>)',
     ([word = ''], { words }) => words.fractions[word.toLowerCase()],
   ],
+  // point five, one point two five
   [
-    '(?:(\\d+)|<articles>) <point> (\\d+)(?= <unit>)',
-    ([whole = '1', decimals], { lang }) => `${whole}${decimalMark(lang)}${decimals}`,
+    '(?:(\\d+|<articles>) |<zero> )?<point> (\\d+(?: \\d)*)(?= <unit>)',
+    ([whole = '0', decimals = ''], { lang }) =>
+      `${/\d/.test(whole) ? whole : 1}${decimalMark(lang)}${decimals.replaceAll(' ', '')}`,
   ],
   // one and a half
   [
@@ -75,6 +78,13 @@ const FRACTIONS: Rule[] = [
     ([n = '']) => writeFraction(readNumeral(n)),
   ],
   ['([¼-¾⅓-⅞]) (?:<of> )?<articles> (?=<noun>)', '$1 '],
+  // a quarter to half a cup
+  [
+    '(?<!<into> )(?:(\\d|<articles>) )?(<parts>)(?= <to> (?:[¼-¾⅓-⅞1]|<ones>) <unit>)',
+    ([count, part = ''], kitchen) => writeFraction(fractionOf(count, part, kitchen)),
+  ],
+  // a scant half cup
+  ['<articles> (<sizes>) ([¼-¾⅓-⅞]) (?=<exact>)', '$2 $1 '],
 ]
 
 /** An article is written as 1 only where it surely counts. "A handful" stays as the cook said it. */
@@ -91,8 +101,17 @@ const ARTICLES: Rule[] = [
 
 const PACKS: Rule[] = [
   [
-    '(?:(<n>)|<articles>),? \\(?(<n>) (<metric>|<exact>)[.,]?\\)? (?=<pack>)',
+    '(?:(<n>)|<articles>),? \\(?(<n>) (<metric>|<exact>)[.,]?\\)?[ -](?=<pack>)',
     ([count = '1', size, unit]) => `${count} × ${size} ${unit} `,
+  ],
+  // two 6 ounce fillets, but not "two three pounds potatoes" or "two fifty gram potatoes"
+  [
+    '(?:(?<!<settings> )(<n>)|<articles>) \\(?(\\d+) (<metric>|<exact>)\\)? (?=(?:(?!<of>)<word> )?<food>)',
+    ([count = '1', size, unit = ''], kitchen) => {
+      const noun = kitchen.noun(unit)
+      const weighsEach = noun?.kind === 'metric' ? Number(size) >= 100 : unit !== noun?.plural
+      return weighsEach ? `${count} × ${size} ${unit} ` : undefined
+    },
   ],
 ]
 
@@ -118,6 +137,12 @@ const RANGES: Rule[] = [
 
 const SYMBOLS: Rule[] = [
   ['(<n>) (<metric>)', ([n, unit = ''], kitchen) => `${n} ${kitchen.noun(unit)?.unit}`],
+  // un kilo cinq, ein Kilo zweihundert
+  [
+    '(?<![\\d.,])(\\d) kg ([1-9][05]0(?! (?:<unit>|×))|[1-9](?= <of>))(?!\\d)',
+    ([whole, rest], { lang }) => `${writeDecimal(readNumeral(`${whole}.${rest}`), lang)} kg`,
+  ],
+  ["(?<= d)['’](?=[\\d¼-¾⅓-⅞])", 'e '],
 ]
 
 /** In this order: each group reads what the ones before it wrote. */

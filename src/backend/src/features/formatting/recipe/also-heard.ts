@@ -1,7 +1,7 @@
 import type { Line, RecipeBody } from '@hearleaf/contracts'
 import { sourcesOf } from '../transcript'
 import { isListed, type Listed } from './ingredients/ingredient-list'
-import { standsForOthers } from './ingredients/uses'
+import { onlyWashes, standsForOthers } from './ingredients/uses'
 import { quote, tidy } from './speech/clause'
 import { quantitiesIn, settingsIn } from './speech/quantities'
 import { is, sentencesOf, skip, type Term, textOf } from './speech/term'
@@ -27,7 +27,8 @@ export function findUnplaced(
     card += ` ${line.text.toLowerCase()}`
   }
 
-  for (const { terms, mentions, isQuestion } of heard) {
+  for (const clause of heard) {
+    const { terms, mentions, isQuestion } = clause
     const measures = quantitiesIn(terms).filter(
       (each) => each.kind === 'amount' && is(each.terms[0], 'number')
     )
@@ -38,10 +39,11 @@ export function findUnplaced(
       const context = tidy(terms.slice(Math.max(0, start - CONTEXT_TERMS), end + CONTEXT_TERMS))
       if (!isShown(said)) add({ ...quote(context, lang, isQuestion ? '?' : '.'), list: 'steps' })
     }
+    if (clause.isChatter || (isQuestion && clause.isOption)) continue
     for (const mention of mentions) {
       const name = mention.terms.filter((term) => is(term, 'food'))
       const isPlaced = isListed(mention, listed) || standsForOthers(mention) || isShown(name)
-      if (mention.stance !== 'plain' || isPlaced) continue
+      if (mention.stance !== 'plain' || isPlaced || onlyWashes(mention, clause)) continue
       const phrase = mention.phrase.slice(skip(mention.phrase, 0, 'determiner'))
       add({ text: textOf(phrase), sources: sourcesOf(sentencesOf(phrase)), list: 'ingredients' })
     }

@@ -54,6 +54,23 @@ function cooks({ words, instructions }: Step): boolean {
   return has(words, 'heats', 'bakes', 'oven') || heatsIn(words).length > 0
 }
 
+function rests(step: Step): boolean {
+  const isVerb = (term: Term, index: number): boolean =>
+    is(term, 'rests') &&
+    !(
+      is(term, 'remaining') &&
+      is(step.words[index - 1], 'determiner') &&
+      !is(step.words[index - 1], 'pronoun')
+    )
+  return step.words.some(isVerb) && !cooks(step)
+}
+
+/** A time that may be more cooking ("give it another 20 minutes") leaves the whole unknown. */
+function cookingTime(steps: readonly Step[]): Finding {
+  const fromFirst = steps.slice(Math.max(0, steps.findIndex(cooks)))
+  return onlyLongWait(fromFirst.filter((step) => !rests(step))) && onlyLongWait(steps.filter(cooks))
+}
+
 function ovenHeat(steps: readonly Step[]): Finding {
   const inOven = steps.filter(({ words }) => has(words, 'oven', 'bakes'))
   return asFinding(
@@ -68,8 +85,8 @@ export function findFacts(telling: Telling, steps: readonly Step[]): RecipeFact[
     ['serves', serves],
     ['makes', serves ? undefined : counted(telling, cues.makes, true)],
     ['prep', timed(telling, cues.prep)],
-    ['rest', onlyLongWait(steps.filter((step) => has(step.words, 'rests') && !cooks(step)))],
-    ['cook', onlyLongWait(steps.filter(cooks))],
+    ['rest', onlyLongWait(steps.filter(rests))],
+    ['cook', cookingTime(steps)],
     ['total', timed(telling, cues.total)],
     ['oven', ovenHeat(steps)],
   ]

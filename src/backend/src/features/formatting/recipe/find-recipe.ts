@@ -31,7 +31,7 @@ function toCard(telling: Telling, title: Term[], listed: Listed[], steps: Step[]
   const staples = commaList(telling.language.pantry.staple.toLowerCase())
   const questions: CookQuestion[] = questionsOnSteps(steps)
   const ingredients = listed.map((each, place) => {
-    const line = toIngredient(each, `ingredient-${place}`, telling.lang)
+    const line = toIngredient(each, `ingredient-${place}`, telling)
     questions.push(...questionsOnIngredient(each, line, staples))
     return line
   })

@@ -46,8 +46,11 @@ function looksMisheard({ named, measured }: Listed): boolean {
   return value > (limits[unit?.unit ?? 'count'] ?? Infinity)
 }
 
-function lacksAmount({ named, measured, noted }: Listed, staples: readonly string[]): boolean {
-  return !measured && !has(noted?.note ?? [], 'toTaste') && !staples.includes(named.head)
+function lacksAmount(
+  { named, measured, noted, isSide }: Listed,
+  staples: readonly string[]
+): boolean {
+  return !measured && !isSide && !has(noted?.note ?? [], 'toTaste') && !staples.includes(named.head)
 }
 
 function ask(
@@ -92,9 +95,12 @@ export function questionsOnSteps(steps: readonly Step[]): CookQuestion[] {
         (is(each.verb, 'heats', 'bakes') || has(each.words, 'oven'))
     )
   )
-  const main = cooking.findLast((step) => inOven.includes(step)) ?? cooking.at(-1)
+  const baking = cooking.filter((step) => inOven.includes(step))
+  const candidates = baking.length > 0 ? baking : cooking
+  const main = candidates.at(-1)
   const fromMain = main ? steps.slice(steps.indexOf(main)) : []
-  const saysHowLong = fromMain.some(({ words }) => timesIn(words).length > 0 || has(words, 'until'))
-  if (main && !saysHowLong) questions.push(ask('time', main.line))
+  const isTimed = [...candidates, ...fromMain].some(({ words }) => timesIn(words).length > 0)
+  if (main && !isTimed && !fromMain.some(({ words }) => has(words, 'until')))
+    questions.push(ask('time', main.line))
   return questions
 }

@@ -3,10 +3,11 @@ import type { Transcript } from '../transcript'
 import { announcedPart } from './ingredients/groups'
 import { applyLaterRemarks } from './ingredients/later-remarks'
 import { type Mention, mentionsIn } from './ingredients/mentions'
+import { withNeighbours } from './ingredients/neighbours'
 import type { RecipeLanguage } from './languages/types'
-import { type Clause, JOINERS } from './speech/clause'
+import { type Clause, JOINERS, tidy } from './speech/clause'
 import { readSpeech } from './speech/read-speech'
-import { has, is, skip, textOf } from './speech/term'
+import { has, is, skip, type Term, textOf } from './speech/term'
 
 export type Heard = Clause & {
   text: string
@@ -22,32 +23,59 @@ export type Heard = Clause & {
 /** A recipe as the cook told it, clause by clause. */
 export type Telling = { lang: Lang; language: RecipeLanguage; heard: Heard[] }
 
+type FoodList = { preface: Term[]; foods: Term[] }
+
 export function listenTo(transcript: Transcript, language: RecipeLanguage): Telling {
-  const heard = readSpeech(transcript, language).map((clause) => {
-    const text = textOf(clause.terms)
-    return {
+  const { cues } = language
+  const heard: Heard[] = []
+  for (const clause of readSpeech(transcript, language)) {
+    const { terms, action, utterance } = clause
+    const [text, previous] = [textOf(terms), heard.at(-1)]
+    const onlyTalks = !action || is(action.verb, 'fetches')
+    const answersOption = onlyTalks && previous?.isQuestion === true && previous.isOption
+    const chatsOn =
+      onlyTalks && previous?.utterance === utterance && previous.isChatter && !has(terms, 'subject')
+    heard.push({
       ...clause,
       text,
-      mentions: mentionsIn(clause, language, transcript.lexicon),
+      mentions: withNeighbours(mentionsIn(clause, language), terms),
       part: announcedPart(clause),
-      isOption: language.cues.option.test(text),
-      isChatter: language.cues.chatter.test(text) && !has(clause.terms, 'number'),
-    }
-  })
-  applyLaterRemarks(heard)
+      isOption: cues.option.test(text) || answersOption,
+      isChatter: (cues.chatter.test(text) || chatsOn) && !has(terms, 'number'),
+    })
+  }
+  // "That makes thirty" measures no food.
+  applyLaterRemarks(heard.filter(({ text }) => !cues.makes.test(text)))
   return { lang: transcript.lang, language, heard }
 }
 
-/** A remark that names foods and says nothing about them: "Some salt, a little pepper." */
-export function isListOfFoods({ terms, mentions, action }: Heard): boolean {
-  const [first] = mentions
-  if (action || first?.stance !== 'plain') return false
-  // With amounts, "then it's two eggs and the sugar" is a list too.
-  const lead = mentions.some(({ amount }) => is(amount?.terms[0], 'number'))
-    ? skip(terms, 0, ...JOINERS, 'copula')
-    : 0
-  if (has(terms.slice(lead), 'copula', 'teller', 'stop')) return false
-  const opening = skip(terms, lead, ...JOINERS, 'about', 'determiner', 'manner')
-  const start = terms.findIndex((term) => term === first.phrase[0])
-  return start <= skip(terms, opening, 'part', 'of')
+/** Past "when they're soft," or "meanwhile". */
+function endOfPreface(terms: Term[]): number {
+  const start = skip(terms, 0, ...JOINERS)
+  if (is(terms[start], 'meanwhile')) return start + 1
+  if (!is(terms[start], 'condition') || is(terms[start + 1], 'subject')) return 0
+  return terms.findIndex((term, index) => index > start && is(term, 'comma')) + 1
 }
+
+/** A remark that names foods and says nothing about them: "When it boils, salt, a little pepper." */
+export function foodListIn({ terms, mentions, action }: Heard): FoodList | undefined {
+  const prefaceEnd = endOfPreface(terms)
+  const startOf = ({ phrase }: Mention): number => terms.indexOf(phrase[0] as Term)
+  const first = mentions.find((mention) => startOf(mention) >= prefaceEnd)
+  if (action || first?.stance !== 'plain') return undefined
+
+  // With amounts, "then it's two eggs and the sugar" is a list too.
+  const isMeasured = mentions.some(({ amount }) => is(amount?.terms[0], 'number'))
+  const start = skip(terms, prefaceEnd, ...JOINERS, ...(isMeasured ? (['copula'] as const) : []))
+  const opening = skip(terms, start, ...JOINERS, 'about', 'determiner', 'manner')
+  const foods = terms.slice(start)
+  if (
+    has(foods, 'copula', 'teller', 'stop') ||
+    startOf(first) > skip(terms, opening, 'part', 'of')
+  ) {
+    return undefined
+  }
+  return { preface: tidy(terms.slice(0, prefaceEnd)), foods: tidy(foods) }
+}
+
+export const isListOfFoods = (clause: Heard): boolean => foodListIn(clause) !== undefined

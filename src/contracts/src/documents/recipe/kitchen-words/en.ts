@@ -5,6 +5,8 @@ export const en: KitchenWords = {
   spell(value) {
     const plain = toCardinal(value)
     const forms = [plain, plain.replace(/(hundred|thousand) (?!.*hundred)/, '$1 and ')]
+    if (value > 1000 && value < 2000 && value % 100 === 0)
+      forms.push(`${toCardinal(value / 100)} hundred`)
     return forms.flatMap((form) => [form, form.replace(/^one /, 'a '), form.replace(/^one /, '')])
   },
   isPlural: (value) => value > 1,
@@ -35,7 +37,7 @@ export const en: KitchenWords = {
     tub: 'tub/-s, container/-s, punnet/-s, tube/-s',
     bar: 'bar/-s, block/-s',
     spoon: 'spoonful/-s, spoon/-s, scoop/-s, dollop/-s, capful/-s',
-    glass: 'glass/-es, mug/-s, shot/-s, tumbler/-s',
+    glass: 'glass/-es, mug/-s, mugful/-s, glassful/-s, shot/-s, tumbler/-s',
     bowl: 'bowl/-s',
     ladle: 'ladle/-s, ladleful/-s',
     pinch: 'pinch/-es, grating/-s, sprinkling/-s',
@@ -76,7 +78,9 @@ export const en: KitchenWords = {
     chicken/-s, chicken breast/-s, chicken thigh/-s, chicken leg/-s, chicken drumstick/-s,
     sausage/-s, pork chop/-s, steak/-s, fillet/-s, lamb shank/-s, tortilla/-s, baguette/-s,
     stock cube/-s, chicken stock cube/-s, garlic clove/-s, cinnamon stick/-s, celery stalk/-s,
-    vanilla pod/-s, cardamom pod/-s, loaf/loaves`,
+    vanilla pod/-s, cardamom pod/-s, loaf/loaves, mushroom/-s, radish/-es, artichoke/-s,
+    apricot/-s, fig/-s, grapefruit/-s, pomegranate/-s, habanero/-s, scotch bonnet/-s, serrano/-s,
+    poblano/-s, tomatillo/-s, bouillon cube/-s, vanilla bean/-s, ham hock/-s, pie crust/-s`,
   articles: 'a, an, one',
   ones: 'one',
   pairs: 'a couple of, a couple, couple of',
@@ -84,9 +88,11 @@ export const en: KitchenWords = {
     2: 'half',
     3: 'third, thirds',
     4: 'quarter, quarters, fourth, fourths',
+    6: 'sixth, sixths',
     8: 'eighth, eighths',
+    16: 'sixteenth, sixteenths',
   },
-  ordinals: 'third, fourth, eighth',
+  ordinals: 'third, fourth, sixth, eighth, sixteenth',
   fractions: {},
   another: ['another', '1 more #'],
   sizes: `more, large, big, small, little, medium, medium-sized, medium sized, thumb-sized, thumb sized,
@@ -97,6 +103,7 @@ export const en: KitchenWords = {
   of: 'of',
   to: 'to, or',
   between: 'between',
+  zero: 'zero, nought',
   point: 'point',
   into: 'into, cut in, it in, them in',
   the: 'the, of the',
@@ -104,6 +111,6 @@ export const en: KitchenWords = {
   equipment: `pan, pot, saucepan, skillet, dish, bowl, mould, mold, casserole, baking dish, baking pan,
     loaf tin, loaf pan, cake tin, cake pan, muffin tin, muffin pan, bundt pan, dutch oven, basin,
     pudding basin, slow cooker, pressure cooker, stockpot, ramekin, ramekins, mason jar, size, sized,
-    measure, masher, peeler, ricer, squeezer, press, wash, mixture, sauce, salad, soup`,
+    measure, masher, peeler, ricer, squeezer, press, wash, mixture, sauce, salad, soup, coin, cake`,
   perPiece: 'each, every, per, at a time, apiece',
 }

@@ -79,6 +79,7 @@ export const es: KitchenWords = {
   of: 'de',
   to: 'a, o, u',
   between: 'entre',
+  zero: 'cero',
   point: 'coma, punto',
   into: 'el, al, fuego, temperatura',
   the: '',

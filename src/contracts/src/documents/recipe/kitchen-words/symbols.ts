@@ -32,6 +32,7 @@ export const symbols: KitchenWords = {
   of: '',
   to: '',
   between: '',
+  zero: '',
   point: '',
   into: '',
   the: '',

@@ -78,6 +78,7 @@ export type KitchenWords = {
   /** Joins the ends of a range. */
   to: string
   between: string
+  zero: string
   point: string
   /** Before "half" where it is a cut and no amount. */
   into: string

@@ -6,12 +6,12 @@ const LINKS: Role[] = ['of', 'determiner', 'again', 'filler', 'remaining']
 
 /** "1 lb 4 oz" and "2 cups plus 2 tablespoons" are one amount each. */
 function withLargerPart(terms: Term[], amount: Quantity): Quantity {
-  const joint = skipBack(terms, amount.start, 'and')
+  const joint = skipBack(terms, amount.start, 'and', 'less')
   const larger = quantitiesIn(terms).find(({ end }) => end === joint)
   if (larger?.unit?.kind !== 'exact' || amount.unit?.kind !== 'exact') return amount
   const measuresAnother =
     is(terms[larger.start - 1], 'food') || larger.unit.unit === amount.unit.unit
-  const followsFood = joint < amount.start && is(terms[larger.start - 2], 'food')
+  const followsFood = is(terms[joint], 'and') && is(terms[larger.start - 2], 'food')
   if (measuresAnother || followsFood) return amount
   return { ...larger, end: amount.end, terms: terms.slice(larger.start, amount.end) }
 }
@@ -43,13 +43,27 @@ export function amountBefore(terms: Term[], food: FoodPhrase, start: number): Qu
   return isCounted ? { ...amount, terms: [{ ...first, text: '1' }] } : undefined
 }
 
+/** The size that follows the food: "2 tins of tomatoes, 400 g each", "2 latas de tomate de 400 g". */
+export function withPackSize(terms: Term[], packs: Quantity, foodEnd: number): Quantity {
+  const size = quantityAt(terms, skip(terms, foodEnd, 'comma', 'about', 'of'))
+  const [count, ...pack] = packs.terms
+  const isWeight = size?.unit?.kind === 'metric' || size?.unit?.unit === 'ounce'
+  if (!count || packs.unit?.kind !== 'pack' || !size || !isWeight) return packs
+  if (is(terms[foodEnd], 'of')) {
+    return { ...packs, terms: [...packs.terms, ...terms.slice(foodEnd, size.end)] }
+  }
+  if (!is(terms[size.end], 'each')) return packs
+  return { ...packs, terms: [count, { ...count, text: '×', gap: ' ' }, ...size.terms, ...pack] }
+}
+
 /** "The tomato paste, about three tablespoons". */
 export function amountAfter(terms: Term[], end: number): Quantity | undefined {
   const at = skip(terms, end, 'comma', 'about', 'filler', 'particle')
   const amount = quantitiesIn(terms).find(({ start }) => start >= end && start <= at)
   if (amount?.kind === 'count') {
-    const isCount = is(terms[end - 1], 'countable') && is(amount.terms[0], 'number')
-    return isCount && amount.end === terms.length ? amount : undefined
+    const isCount = !is(terms[end - 1], 'staple', 'potent') && is(amount.terms[0], 'number')
+    const standsAlone = !terms[amount.end] || is(terms[amount.end], 'comma')
+    return isCount && standsAlone ? amount : undefined
   }
   if (amount?.kind !== 'amount' || !amount.unit || amount.unit.kind === 'cut') return undefined
   const measuresAnother = is(

@@ -15,6 +15,8 @@ export type Listed = {
   measured?: Use
   noted?: Mention
   group?: string
+  /** It is used only when the dish is served. */
+  isSide: boolean
 }
 
 function isExact(mention?: Mention): boolean {
@@ -34,7 +36,8 @@ function isSameFood(use: Use, { named, measured }: Listed): boolean {
     use.role === 'named' &&
     use.words.every((word) => named.words.includes(word)) &&
     is(use.phrase[0], 'determiner')
-  return isRecalled || (use.words.length > 1 && textOf(named.terms).endsWith(textOf(use.terms)))
+  const mayBeShortened = use.words.length > 1 || has(use.terms, 'part')
+  return isRecalled || (mayBeShortened && textOf(named.terms).endsWith(textOf(use.terms)))
 }
 
 /** Whether a second amount for a food is a second use of it, and no repeat or share of the first. */
@@ -59,9 +62,11 @@ function addTo(lines: Listed[], use: Use): void {
   const line = lines.findLast((each) => isSameFood(use, each) && !isSecondUse(use, each))
   const noted = use.note.length > 0 ? use : undefined
   if (!line) {
-    lines.push({ named: use, measured: use.amount && use, noted, group: use.group })
+    const isSide = use.role === 'served' && !use.isInTitle
+    lines.push({ named: use, measured: use.amount && use, noted, group: use.group, isSide })
     return
   }
+  line.isSide &&= use.role === 'served' || use.role === 'named'
   if (isExact(line.measured)) return
   line.noted ??= noted
   const isFuller = use.words.length > line.named.words.length && !has(use.terms, 'part')
@@ -81,24 +86,28 @@ export function listIngredients(telling: Telling, instructions: readonly Instruc
 export const isListed = (mention: Mention, lines: readonly Listed[]): boolean =>
   lines.some(({ named }) => mayBeSame(mention, named))
 
-/** A list has no cases, so the article of "mit einem Bund" is written as 1. */
+/** A list has no cases, so the article of "mit einem Bund" is written as 1. So is a missing one. */
 function writeQty(amount: Term[], lang: Lang): string {
   const plainArticles = commaList(kitchenOf(lang).words.articles).slice(0, 2)
   const isDeclined = (term: Term): boolean =>
     is(term, 'article') && !plainArticles.includes(term.text)
-  return textOf(amount.map((term) => (isDeclined(term) ? { ...term, text: '1' } : term)))
+  const text = textOf(amount.map((term) => (isDeclined(term) ? { ...term, text: '1' } : term)))
+  return is(amount[0], 'measure') ? `1 ${text}` : text
 }
 
 export function toIngredient(
-  { named, measured, noted, group }: Listed,
+  { named, measured, noted, group, isSide }: Listed,
   id: string,
-  lang: Lang
+  { lang, language }: Telling
 ): Ingredient {
   const amount = measured?.amount?.terms.filter((term) => !is(term, 'again', 'filler')) ?? []
+  const { undecline = (text: string): string => text } = language
+  const name = undecline(textOf([...named.terms, ...(named.choices ?? [])]))
+  const notes = [noted && textOf(noted.note), isSide && language.toServe].filter(Boolean)
   return {
     id,
-    ...(amount.length > 0 && { qty: writeQty(amount, lang) }),
-    item: noted ? `${textOf(named.terms)}, ${textOf(noted.note)}` : textOf(named.terms),
+    ...(amount.length > 0 && { qty: undecline(writeQty(amount, lang)) }),
+    item: [name, ...notes].join(', '),
     ...(group && { group: capitalise(group, lang) }),
     sources: sourcesOf(sentencesOf([...amount, ...(measured?.terms ?? []), ...named.terms])),
   }

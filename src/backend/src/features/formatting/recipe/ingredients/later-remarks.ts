@@ -1,7 +1,7 @@
 import { type Clause, JOINERS } from '../speech/clause'
 import { mayBeSame } from '../speech/foods'
-import { type Quantity, quantityAt } from '../speech/quantities'
-import { has, is, type Role, skip, type Term } from '../speech/term'
+import { quantitiesIn, type Quantity, quantityAt } from '../speech/quantities'
+import { has, is, type Role, skip, skipBack, type Term, textOf } from '../speech/term'
 import { type Mention, noteAt } from './mentions'
 
 const REACH_IN_CLAUSES = 3
@@ -30,6 +30,19 @@ function loneAmount({ terms, mentions }: Mentioning): Quantity | undefined {
   return amount.kind === 'count' && is(terms[start], 'number') && isBare ? amount : undefined
 }
 
+/** "There's sugar in it as well, two tablespoons." */
+function closingAmount({ terms, mentions, action }: Mentioning): Quantity | undefined {
+  if (mentions.length !== 1 || (action && !is(action.verb, 'adds'))) return undefined
+  const amount = quantitiesIn(terms).at(-1)
+  if (amount?.kind !== 'amount' || !amount.unit || amount.unit.kind === 'cut') return undefined
+  const isFenced = is(terms[skipBack(terms, amount.start, 'about') - 1], 'comma')
+  return isFenced && amount.end === terms.length ? amount : undefined
+}
+
+/** "200 grams. Yes, 200 grams of chocolate" measures the chocolate, and nothing before it. */
+const isClaimed = (amount: Quantity, later: Mention[]): boolean =>
+  later.some((mention) => textOf(mention.amount?.terms ?? []) === textOf(amount.terms))
+
 /** "It has to be boiling." */
 function loneNote({ terms }: Mentioning): Term[] {
   const start = skip(terms, 0, ...BEFORE_AMOUNT)
@@ -57,12 +70,18 @@ export function applyLaterRemarks(clauses: readonly Mentioning[]): void {
       for (const refusal of refusals)
         spreadRefusal(refusal, mentionsBetween(place - 1, place + REACH_IN_CLAUSES))
     }
+    const [own] = clause.mentions
+    if (own) own.amount ??= closingAmount(clause)
+
     const mention = mentionsBetween(place - REACH_IN_CLAUSES, place).at(-1)
     if (clause.action || mention?.stance !== 'plain') return
     const amount = loneAmount(clause)
     const isCounted = !has(mention.terms, 'staple', 'potent')
     const fits = amount?.kind === 'amount' || isCounted
-    if (amount && fits && (!mention.amount || is(mention.amount.terms[0], 'vague'))) {
+    const isUnmeasured = !mention.amount || is(mention.amount.terms[0], 'vague')
+    const next = clauses[place + 1]
+    const echoes = next && !next.action && !is(next.terms[0], 'and', 'then') ? next.mentions : []
+    if (amount && fits && isUnmeasured && !isClaimed(amount, echoes)) {
       mention.amount = amount
       mention.isAnswered = true
     }

@@ -1,11 +1,9 @@
-import type { Lexicon } from '../../text/lexicon'
 import type { RecipeLanguage } from '../languages/types'
 import { type Clause, isNegated } from '../speech/clause'
-import type { FoodName, FoodPhrase } from '../speech/foods'
+import { type FoodName, type FoodPhrase, foodsIn } from '../speech/foods'
 import type { Quantity } from '../speech/quantities'
 import { has, is, skip, skipBack, type Term, termsBefore } from '../speech/term'
-import { amountAfter, amountBefore } from './amounts'
-import { foodPhrasesIn } from './food-phrases'
+import { amountAfter, amountBefore, withPackSize } from './amounts'
 
 /** One naming of a food. */
 export type Mention = FoodName & {
@@ -16,6 +14,8 @@ export type Mention = FoodName & {
   amount?: Quantity
   /** "Finely chopped", "to taste". */
   note: Term[]
+  /** What may stand in for it: "or pecans". */
+  choices?: Term[]
   /** `aside`: a comparison or a dish's name. `denied`: "don't burn the garlic". `refused`: "no garlic". */
   stance: 'plain' | 'aside' | 'denied' | 'refused'
   /** "Another cup". */
@@ -55,6 +55,12 @@ export function noteAt(terms: Term[], index: number): Term[] {
   return is(note[0], 'and') || !has(note, 'state') || belongsToNext ? [] : note
 }
 
+/** "A chicken, about 4 pounds", "4 fillets, 6 ounces each". */
+function weightNote(terms: Term[], foodEnd: number, weight: Quantity): Term[] | undefined {
+  const note = terms.slice(skip(terms, foodEnd, 'comma'), skip(terms, weight.end, 'each'))
+  return has(note, 'about', 'each') ? note : undefined
+}
+
 function stanceOf(
   { terms, action }: Clause,
   start: number,
@@ -70,6 +76,8 @@ function stanceOf(
   const namesDish = is(next, 'dish', 'component') && !is(next, 'food', 'verb') && !isMeasured
   if (isCompared || namesDish || is(terms[end], 'likeness')) return 'aside'
   if (is(terms[skipBack(terms, start, 'or', 'food', 'sort') - 1], 'without')) return 'refused'
+  // "Sal no, que ya tiene".
+  if (is(terms[end], 'negation') && !isMeasured && end + 1 === terms.length) return 'refused'
   const isDenied = action ? isNegated(action) : has(termsBefore(terms, start, 3), 'negation')
   return isDenied || is(terms[start - 1], 'negation') ? 'denied' : 'plain'
 }
@@ -92,13 +100,15 @@ function toMention(clause: Clause, food: FoodPhrase, language: RecipeLanguage): 
     'again'
   )
   const lead = terms.slice(phraseStart, start)
+  const after = amountAfter(terms, end)
+  const weight = before?.kind === 'count' && after?.unit ? weightNote(terms, end, after) : undefined
   return {
     head: food.head,
     words: food.words,
     terms: terms.slice(Math.max(start, described), end).filter((term) => !is(term, 'filler')),
     phrase: terms.slice(phraseStart, end),
-    amount: before ?? amountAfter(terms, end),
-    note: noteAt(terms, end),
+    amount: before ? withPackSize(terms, before, end) : after,
+    note: clause.isQuestion ? [] : (weight ?? noteAt(terms, end)),
     stance: stanceOf(clause, phraseStart, end, before),
     isMore: has(lead, 'again'),
     isShare: terms
@@ -108,22 +118,16 @@ function toMention(clause: Clause, food: FoodPhrase, language: RecipeLanguage): 
   }
 }
 
-/** "A teaspoon each of salt and cumin" measures every food up to the one after "and". */
-function withSharedAmounts(mentions: Mention[], terms: Term[]): Mention[] {
-  let shared: Quantity | undefined
-  return mentions.map((mention) => {
-    const amount = mention.amount ?? shared
-    const endsList =
-      !mention.amount && is(terms[terms.indexOf(mention.phrase[0] as Term) - 1], 'and')
-    shared = amount && is(terms[amount.end], 'each') && !endsList ? amount : undefined
-    return { ...mention, amount }
-  })
+/** Not the verb of "butter the tin", nor the "dates" of a calendar. */
+function isMeantAsFood({ start, end }: FoodPhrase, { terms, action }: Clause): boolean {
+  const [term, before] = [terms[start], terms[skipBack(terms, start, 'state', 'size') - 1]]
+  if (end - start > 1) return true
+  if (term === action?.verb) return is(term, 'staple')
+  return !is(term, 'unsure') || is(before, 'determiner', 'of', 'number', 'measure')
 }
 
-export function mentionsIn(clause: Clause, language: RecipeLanguage, lexicon: Lexicon): Mention[] {
-  const foods = foodPhrasesIn(clause, language, lexicon)
-  return withSharedAmounts(
-    foods.map((food) => toMention(clause, food, language)),
-    clause.terms
-  )
+export function mentionsIn(clause: Clause, language: RecipeLanguage): Mention[] {
+  return foodsIn(clause.terms, language)
+    .filter((food) => isMeantAsFood(food, clause))
+    .map((food) => toMention(clause, food, language))
 }

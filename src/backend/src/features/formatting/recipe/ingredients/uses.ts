@@ -7,7 +7,7 @@ import type { Mention } from './mentions'
 /** A mention of a food that goes into the dish. */
 export type Use = Mention & {
   /** `named` outside the steps, where an amount is a total that the steps draw on. */
-  role: 'named' | 'handled' | 'added'
+  role: 'named' | 'handled' | 'added' | 'served'
   group?: string
 }
 
@@ -32,7 +32,9 @@ function isNeeded(mention: Mention, clause: Heard, isWhileCooking: boolean): boo
   const isHandled = clause.terms.some(
     (term) => is(term, ...COOKING_VERBS, 'number') && !is(term, 'food', 'nounish', 'state')
   )
-  const isOnlyForCooking = has(mention.terms, 'staple', 'potent') || mention.words.length > 1
+  const isOnlyForCooking =
+    !has(clause.terms, 'teller') &&
+    (has(mention.terms, 'staple', 'potent') || mention.words.length > 1)
   return (
     isWhileCooking && (isHandled || isOnlyForCooking || clause.mentions.length >= FOODS_IN_A_LIST)
   )
@@ -41,6 +43,16 @@ function isNeeded(mention: Mention, clause: Heard, isWhileCooking: boolean): boo
 /** "The meat" and "the herbs" mostly stand for foods that have their own names. */
 export const standsForOthers = ({ terms, amount }: Mention): boolean =>
   terms.every((term) => is(term, 'generic', 'shape')) && !amount?.unit
+
+/** The water of "rinse it in cold water". */
+export const onlyWashes = ({ terms, amount }: Mention, { action }: Heard): boolean =>
+  is(action?.verb, 'washes') && has(terms, 'staple') && !has(terms, 'potent') && !amount?.unit
+
+function roleIn(instruction: Instruction | undefined): Use['role'] {
+  if (!instruction) return 'named'
+  if (is(instruction.verb, 'serves')) return 'served'
+  return is(instruction.verb, 'adds') ? 'added' : 'handled'
+}
 
 export function findUses(telling: Telling, instructions: readonly Instruction[]): Use[] {
   const { heard } = telling
@@ -53,16 +65,16 @@ export function findUses(telling: Telling, instructions: readonly Instruction[])
 
   return heard.flatMap((clause, place) => {
     const instruction = instructionOf.get(clause)
-    const inStep = is(instruction?.verb, 'adds') ? 'added' : 'handled'
     return clause.mentions
       .filter((mention) => mention.stance === 'plain' && !standsForOthers(mention))
+      .filter((mention) => !onlyWashes(mention, clause))
       .filter(
         (mention) =>
           instruction || isNeeded(mention, clause, place > first - MARGIN && place < last + MARGIN)
       )
       .map((mention) => ({
         ...mention,
-        role: instruction ? inStep : 'named',
+        role: roleIn(instruction),
         group: groups[place],
       }))
   })

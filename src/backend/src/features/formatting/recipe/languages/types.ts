@@ -42,11 +42,15 @@ export type Grammar = {
   filler: string
   and: string
   or: string
+  /** Takes one amount from another. */
+  less: string
   then: string
   /** Begins a new thought: so, okay. */
   opener: string
   /** Ends an instruction: because, which. */
   stop: string
+  /** Begins what describes a noun: the onions that I chopped. */
+  relative: string
   /** A subject that is no person, with or without its verb: it, that's. */
   thing: string
   /** Shows that the words before it were a subject: is, should. */
@@ -90,6 +94,8 @@ export type Grammar = {
   first: string
   /** Puts a step first, wherever it was said. */
   beforehand: string
+  /** Puts a step before the one that was just said. */
+  justBefore: string
   /** Names what is needed: you need, I've got. */
   supply: string
   /** Before a time: it takes. */
@@ -107,6 +113,8 @@ export type Verbs = Record<
   | 'bakes'
   | 'rests'
   | 'works'
+  | 'washes'
+  | 'soaks'
   | 'serves'
   | 'general'
   | 'fetches'
@@ -127,6 +135,8 @@ export type Cues = {
   warning: RegExp
   /** "Did I say…". */
   recall: RegExp
+  /** Gives a food another amount: "the flour should be…". */
+  restating: RegExp
   /** Speaks of the telling, and not of the food. */
   chatter: RegExp
   /** Belongs in a classroom or a laboratory. */
@@ -153,6 +163,16 @@ export type RecipeLanguage = {
   add: string
   /** The verb for foods that "go in". */
   put: string
+  /** The verb for a food that the cook has in hand. */
+  take: string
+  /** For each subject of "it simmers", what a step writes before the verb. */
+  letting: Record<string, string>
+  /** The present of the past forms that a memory has in "until it was soft". */
+  present: Record<string, string>
+  /** Written after a food that the dish is only served with. */
+  toServe: string
+  /** Takes the case endings off a name or an amount, for the list. */
+  undecline?(text: string): string
   /** Written for any negation before a verb, where not all of them fit a command. */
   dont?: string
   /** Words that a recogniser mishears, and turns of phrase, each with what the cook meant. */

@@ -59,6 +59,7 @@ function endsLoosely(words: readonly Term[]): boolean {
   if (is(last, 'verb', 'particle', 'shape') || (is(last, 'before', 'again') && before?.unit))
     return false
   if (is(last, 'pronoun')) return is(before, 'food', 'tool', 'shape')
+  if (is(last, 'negation')) return is(before, 'and', 'comma')
   return is(last, ...JOINERS, ...LEADING_ON) || last?.text === '?'
 }
 
@@ -71,7 +72,7 @@ export function tidy(terms: readonly Term[]): Term[] {
   })
   const words = said
     .slice(skip(said, 0, ...JOINERS))
-    .filter((term, index, all) => !(is(term, 'comma') && is(all[index + 1], 'comma')))
+    .filter((term, index, all) => !(is(term, 'comma') && is(all[index - 1], 'comma', 'and', 'or')))
   while (endsLoosely(words)) words.pop()
   return words
 }

@@ -1,11 +1,10 @@
 import { kitchenOf, type Lang } from '@hearleaf/contracts'
 import type { RecipeLanguage } from '../languages/types'
+import { AFTER_CUE, CUE, withPlainCues } from './correction-cues'
 import { type FoodPhrase, foodsIn, mayBeSame } from './foods'
 import { quantitiesIn, type Quantity, quantityAt, valueOf } from './quantities'
 import { has, is, type Role, skip, skipBack, type Term, textOf } from './term'
 
-const CUE: Role[] = ['corrects', 'mayCorrect', 'comma']
-const AFTER_CUE: Role[] = [...CUE, 'thing', 'copula', 'about', 'filler', 'setting']
 const BEFORE_FOOD: Role[] = ['of', 'size', 'state', 'determiner']
 /** How many utterances back a correction reaches: without naming its food, and naming it. */
 const REACH = { unnamed: 1, named: 200 }
@@ -28,6 +27,11 @@ function bareUnitAt(terms: readonly Term[], start: number): Quantity | undefined
 
 /** The quantity after a cue. After a sure one it may end the utterance: "I misread that, 375". */
 function offeredAt(terms: readonly Term[], index: number, isSure: boolean): Quantity | undefined {
+  // Reading from a card: "that's a 2", "that's a 7, 375".
+  if (is(terms[index], 'article') && is(terms[index + 1], 'number')) {
+    const isSpeltOut = is(terms[index + 2], 'comma') && is(terms[index + 3], 'number')
+    return quantityAt(terms, isSpeltOut && index + 4 === terms.length ? index + 3 : index + 1)
+  }
   const next = quantityAt(terms, index)
   const isArticle =
     next?.kind === 'count' && is(terms[index], 'article') && index + 1 < terms.length
@@ -62,7 +66,7 @@ class Corrector {
         if (is(terms[index], 'corrects', 'mayCorrect')) index = this.correctAt(terms, index)
         else if (is(terms[index], 'negation')) this.correctDenied(terms, index)
       }
-      if (terms.length > 0) this.done.push(terms)
+      if (terms.length > 0 && !this.correctRestated(terms)) this.done.push(terms)
     }
     return this.done
   }
@@ -77,7 +81,9 @@ class Corrector {
     const saysToWait = !isSure && has(cues, 'verb') && quantity?.kind === 'time'
     if (saysToWait) return cueAt
     if (quantity) this.correctQuantity(this.saidAt(terms, quantity), start, isSure)
-    else if (isSure) this.correctFood(terms, start, skip(terms, cueAt, ...CUE, 'determiner'))
+    else if (isSure || (start < cueAt && is(terms[cueAt + 1], 'comma'))) {
+      this.correctFood(terms, start, skip(terms, cueAt, ...CUE, 'determiner'))
+    }
     return terms.length < length ? start : cueAt
   }
 
@@ -129,8 +135,22 @@ class Corrector {
     )
   }
 
-  /** "It's three eggs, not two." */
+  /** "The flour should be three cups": a whole utterance that names the food, and then its amount. */
+  private correctRestated(terms: Term[]): boolean {
+    const [quantity, another] = quantitiesIn(terms)
+    if (!quantity || another || quantity.end < terms.length) return false
+    if (!this.language.cues.restating.test(textOf(terms))) return false
+    const right = { utterance: terms, quantity, food: foodsIn(terms, this.language)[0] }
+    const wrong = this.saidBefore([], 0, REACH.named).find((said) => haveSameFood(said, right))
+    if (!wrong || (quantity.unit && quantity.unit.unit !== wrong.quantity.unit?.unit)) return false
+    if (!mayReplace(quantity, wrong.quantity)) return false
+    this.replace(wrong, quantity)
+    return true
+  }
+
+  /** "It's three eggs, not two." "Teaspoons, not tablespoons." */
   private correctDenied(terms: Term[], negationAt: number): void {
+    if (is(terms[negationAt + 1], 'measure')) return this.correctDeniedUnit(terms, negationAt)
     const denied = is(terms[negationAt + 1], 'number') && quantityAt(terms, negationAt + 1)
     if (!denied) return
     const [right, ...earlier] = this.saidBefore(terms, negationAt, REACH.named)
@@ -145,15 +165,27 @@ class Corrector {
     if (wrong) this.replace(wrong, right.quantity)
   }
 
+  private correctDeniedUnit(terms: Term[], negationAt: number): void {
+    const start = skipBack(terms, negationAt, 'comma') - 1
+    const right = bareUnitAt(terms, start)
+    const wrong = this.saidBefore(terms, start, REACH.unnamed + 1).find(
+      ({ quantity }) => quantity.unit?.unit === terms[negationAt + 1]?.unit?.unit
+    )
+    if (!right || !wrong) return
+    terms.splice(start, negationAt + 2 - start)
+    this.replace(wrong, right)
+  }
+
   /** Past an echo too: "no wait, three, three eggs". */
   private endOfCorrection(right: Said, wrong: Said): number {
     const { utterance, quantity, food } = right
     const end = food?.end ?? quantity.end
     const next = quantityAt(utterance, skip(utterance, end, 'comma'))
-    const echo = next && this.saidAt(utterance, next)
-    return echo?.food && haveSameValue(echo, right) && haveSameFood(echo, wrong)
-      ? echo.food.end
-      : end
+    if (!next) return end
+    const echo = this.saidAt(utterance, next)
+    if (!haveSameValue(echo, is(quantity.terms[0], 'measure') ? wrong : right)) return end
+    if (echo.food) return haveSameFood(echo, wrong) ? echo.food.end : end
+    return next.unit?.unit === (quantity.unit ?? wrong.quantity.unit)?.unit ? next.end : end
   }
 
   private replace({ utterance, quantity: wrong }: Said, right: Quantity): void {
@@ -171,10 +203,14 @@ class Corrector {
 
   /** "Add the cumin, sorry, the coriander". */
   private correctFood(terms: Term[], cueStart: number, next: number): void {
-    const foods = foodsIn(terms, this.language)
-    const wrong = foods.find(({ end }) => end === cueStart)
-    if (wrong && foods.some(({ start }) => start === next))
-      terms.splice(wrong.start, next - wrong.start)
+    const right = foodsIn(terms, this.language).find(({ start }) => start === next)
+    // On its own, "Sorry, coriander" corrects the end of the utterance before.
+    const said = cueStart === 0 && right?.end === terms.length ? (this.done.at(-1) ?? []) : terms
+    const wrongEnd = said === terms ? cueStart : said.length
+    const wrong = foodsIn(said, this.language).find(({ end }) => end === wrongEnd)
+    if (!right || !wrong) return
+    const name = terms.splice(cueStart, right.end - cueStart).slice(next - cueStart)
+    said.splice(wrong.start, wrong.end - wrong.start, ...name)
   }
 }
 
@@ -184,5 +220,5 @@ export function withCorrections(
   lang: Lang,
   language: RecipeLanguage
 ): Term[][] {
-  return new Corrector(lang, language).correct(utterances)
+  return new Corrector(lang, language).correct(withPlainCues(utterances))
 }

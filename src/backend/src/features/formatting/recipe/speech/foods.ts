@@ -36,14 +36,18 @@ function nounFirstAt(terms: readonly Term[], index: number): FoodPhrase {
   return { start, end, head: noun?.name?.[0] ?? '', words: namesOf(terms.slice(start, end)) }
 }
 
-/** Not the cloves in "2 cloves garlic" or "that's 2 cloves", nor the first noun of "caldo de pollo". */
+/** Not the cloves in "2 cloves garlic" or "the garlic, 2 cloves", nor the first noun of "caldo de pollo". */
 function isFoodAt(terms: readonly Term[], index: number, language: RecipeLanguage): boolean {
   const term = terms[index]
   if (!is(term, 'food')) return false
   const hasOf = is(terms[index + 1], 'of')
   const next = terms[skip(terms, index + 1, 'of', 'state', 'manner', 'determiner')]
   if (is(term, 'measure')) {
-    const followsItsFood = is(terms[index - 1], 'number') && is(terms[index - 2], 'copula')
+    const before = skipBack(terms, index - 1, 'comma', 'about') - 1
+    const isOwned =
+      is(terms[before], 'copula') ||
+      (is(terms[before], 'food') && is(terms[before - 1], 'determiner'))
+    const followsItsFood = is(terms[index - 1], 'number') && isOwned
     return !is(next, 'food') && !followsItsFood
   }
   return !(language.nounPlace === 'first' && hasOf && is(term, 'form', 'part') && is(next, 'food'))

@@ -1,14 +1,24 @@
-import { valueOf } from './quantities'
-import { is, skip, type Term } from './term'
+import type { CountedNoun } from '@hearleaf/contracts'
+import { commaAfter } from './clause'
+import { quantityAt, valueOf } from './quantities'
+import { has, is, type Role, skip, skipBack, type Term } from './term'
 
-const MOST_COUNTED = 20
+const MOST_COUNTED = 48
+const IN_NAME: Role[] = ['food', 'sort', 'state', 'form', 'part']
 
-const asDigit = (one: Term): Term => ({ ...one, text: '1', roles: new Set(['number']) })
+const asDigit = (one: Term): Term => ({
+  ...one,
+  text: '1',
+  roles: new Set(['number']),
+  unit: undefined,
+})
 
 /** "One" is a number in "no, one", and before any food: `writeAmounts` knows only the commonest. */
 function withOnesCounted(terms: Term[]): Term[] {
   return terms.map((term, index) => {
-    if (!is(term, 'one') || is(terms[index - 1], 'determiner')) return term
+    // Spanish and French say the article for it: "una de leche".
+    const isOne = is(term, 'one') || (is(term, 'article') && is(terms[index + 1], 'of'))
+    if (!isOne || is(terms[index - 1], 'determiner')) return term
     if (index === terms.length - 1 && is(terms[index - 1], 'comma', 'corrects', 'mayCorrect'))
       return asDigit(term)
     const counted = terms[skip(terms, index + 1, 'size', 'sort', 'state', 'of')]
@@ -16,25 +26,68 @@ function withOnesCounted(terms: Term[]): Term[] {
   })
 }
 
-/** "Two cups of flour and one of sugar", "500 grams flour, 350 water". */
-function withUnitsRepeated(terms: Term[]): Term[] {
-  let lastUnit: Term | undefined
+/** "Tablespoon of oil" is one, and must double like one. */
+function withBareMeasuresCounted(terms: Term[]): Term[] {
   return terms.flatMap((term, index) => {
-    if (is(term, 'measure') && is(terms[index - 1], 'number')) lastUnit = term
-    if (!lastUnit?.unit || !is(term, 'number')) return term
-    const [next, afterNext] = [terms[index + 1], terms[skip(terms, index + 2, 'sort', 'state')]]
-    const value = valueOf({ terms: [term] }) ?? 0
-    const isWeighed =
-      lastUnit.unit.kind === 'metric' &&
-      value > MOST_COUNTED &&
-      is(next, 'food') &&
-      !is(next, 'countable')
-    if (!isWeighed && !(is(next, 'of') && is(afterNext, 'food'))) return term
-    const text = value > 1 ? lastUnit.unit.plural : lastUnit.unit.singular
-    return [term, { ...lastUnit, text, gap: ' ' }]
+    const isOne = term.unit?.kind === 'exact' && term.text === term.unit.singular
+    const opensItem = index === 0 || is(terms[index - 1], 'comma', 'and', 'with', 'then', 'adds')
+    const isBare = isOne && opensItem && is(terms[index + 1], 'of')
+    return isBare ? [asDigit(term), { ...term, gap: ' ' }] : term
   })
 }
 
-/** Writes out the numbers and units that a cook leaves to be understood. */
-export const withImpliedAmounts = (terms: Term[]): Term[] =>
-  withUnitsRepeated(withOnesCounted(terms))
+function endOfFoodAndAmount(terms: Term[], start: number): number | undefined {
+  const foodAt = skip(terms, start, 'sort', 'state')
+  if (!is(terms[foodAt], 'food')) return undefined
+  const amount = quantityAt(terms, skip(terms, foodAt + 1, 'form', 'part'))
+  const counts = amount?.kind === 'count' && is(amount.terms[0], 'number', 'one')
+  return counts || amount?.kind === 'amount' ? amount.end : undefined
+}
+
+/** "Flour two cups sugar one cup": where a run of them begins with a food, each amount follows its own. */
+function withTrailingAmountsFenced(terms: Term[]): Term[] {
+  const fenced = new Set<Term | undefined>()
+  for (let index = 0; index < terms.length; index++) {
+    if (is(terms[index - 1], 'number', 'measure', 'of', 'size', ...IN_NAME)) continue
+    const ends: number[] = []
+    for (let end = endOfFoodAndAmount(terms, index); end; end = endOfFoodAndAmount(terms, end)) {
+      ends.push(end)
+    }
+    index = ends.pop() ?? index
+    const measuresNext =
+      is(terms[index], 'of', 'size', ...IN_NAME) || terms[index]?.roles.size === 0
+    if (!measuresNext) for (const end of ends) fenced.add(terms[end - 1])
+  }
+  return terms.flatMap((term) => (fenced.has(term) ? commaAfter([term]) : term))
+}
+
+function lacksUnit(terms: Term[], index: number, { kind }: CountedNoun): boolean {
+  const hasOf = is(terms[index + 1], 'of')
+  const food = terms[skip(terms, index + 1, 'of', 'sort', 'state')]
+  if (!is(terms[index], 'number') || !is(food, 'food') || is(food, 'measure')) return false
+  if (kind !== 'metric') return hasOf
+  const value = valueOf({ terms: terms.slice(index, index + 1) }) ?? 0
+  return (
+    hasOf || (value > MOST_COUNTED && !is(food, 'countable') && !is(terms[index - 1], 'setting'))
+  )
+}
+
+/** "Two cups of flour and one of sugar", "500 grams flour. And 350 water". */
+function withUnitsRepeated(utterances: Term[][]): Term[][] {
+  let last: Term | undefined
+  return utterances.map((terms) => {
+    if (!is(terms[skip(terms, 0, 'and')], 'number')) last = undefined
+    return terms.flatMap((term, index) => {
+      if (is(term, 'measure') && is(terms[index - 1], 'number', 'article')) last = term
+      if (!last?.unit || !lacksUnit(terms, index, last.unit)) return term
+      const text = (valueOf({ terms: [term] }) ?? 0) > 1 ? last.unit.plural : last.unit.singular
+      return [term, { ...last, text, gap: ' ', sentence: term.sentence }]
+    })
+  })
+}
+
+/** Writes out the numbers, units and commas that a cook leaves to be understood. */
+export const withImpliedAmounts = (utterances: Term[][]): Term[][] =>
+  withUnitsRepeated(utterances.map(withOnesCounted).map(withBareMeasuresCounted)).map(
+    withTrailingAmountsFenced
+  )

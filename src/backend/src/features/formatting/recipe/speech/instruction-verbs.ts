@@ -18,7 +18,7 @@ export type VerbPlace = {
 }
 
 /** "Chopped" is a verb in "she chopped", and none in "and chopped onions". */
-function hasInstructingForm({ verb, lead, next, previous }: VerbPlace): boolean {
+function hasInstructingForm({ verb, lead, before, next, previous }: VerbPlace): boolean {
   const hasPerson = has(lead, 'subject', 'teller')
   const continues = (form: Role): boolean =>
     is(previous, form) &&
@@ -31,13 +31,18 @@ function hasInstructingForm({ verb, lead, next, previous }: VerbPlace): boolean 
   if (is(verb, 'third')) return has(lead, 'teller') || continues('third')
   if (is(verb, 'ongoing')) return hasPerson || has(lead, 'helper', 'then') || continues('ongoing')
   if (hasPerson || has(lead, 'clitic') || continues('past')) return true
+  // Its cook has a name that we do not know, or goes unsaid: "Rosa rolled the dough".
+  const mayFollowCook = lead.length === 0 && (!before || before.roles.size === 0)
+  if (mayFollowCook && is(next, 'determiner', 'number') && !is(verb, 'fetches', 'makes'))
+    return true
   return has(lead, 'then') && !is(verb, 'state', 'sort', 'style') && !is(next, 'food')
 }
 
 function instructsAtOpening({ verb, lead, before, next }: VerbPlace): boolean {
   // A list would have a comma after the cream in "Cream butter and sugar".
-  const takesFood = !before && verb.sentence.punctuated && is(next, 'food')
-  if (takesFood && is(verb, 'mixes')) return true
+  const takesFood =
+    !is(before, 'food', 'part', 'form') && verb.sentence.punctuated && is(next, 'food')
+  if (is(verb, 'mixes') && (takesFood || (!before && is(next, 'number')))) return true
   if (is(verb, 'food', 'sort', 'state'))
     return is(next, 'determiner', 'pronoun') || (is(next, 'number') && !is(verb, 'food'))
   if (!is(verb, ...OTHER_MEANINGS)) return true
@@ -54,15 +59,22 @@ function instructsInRunOn({ verb, before, next, previous }: VerbPlace): boolean 
     is(before, 'food') && is(verb, 'part', 'form', 'measure', 'state') && !is(next, 'pronoun')
   const isLetBe =
     is(previous, 'general') &&
+    verb.text === verb.command &&
     is(verb, 'heats', 'rests', 'bakes') &&
     !is(next, 'pronoun', 'determiner')
   if (isGoverned || isInPhrase || isPartOfFood || isLetBe || is(verb, 'infinitive')) return false
 
   if (is(verb, 'makes') && is(next, 'shape')) return true
   if (is(next, ...OBJECT, 'infinitive')) return !is(verb, 'food') || is(next, 'pronoun')
-  if (is(verb, ...OTHER_MEANINGS))
-    return is(next, 'particle') && is(before, 'food', 'tool') && !is(verb, 'food')
-  return is(next, ...COMPLEMENTS) && !is(verb, 'fetches', 'makes', 'past')
+  if (is(verb, ...OTHER_MEANINGS)) {
+    const endsOther = is(before, 'food', 'tool') || (is(verb, 'adds') && !is(before, 'number'))
+    return is(next, 'particle') && endsOther && !is(verb, 'food')
+  }
+  // "Or the clams turn to rubber".
+  const isDoneByFood =
+    verb.sentence.punctuated && is(before, 'food') && is(verb, 'general') && !is(verb, 'adds')
+  if (isDoneByFood && !is(next, 'particle')) return false
+  return is(next, ...COMPLEMENTS, 'shape') && !is(verb, 'fetches', 'makes', 'past')
 }
 
 /** Whether the verb says what the cook does, and is no noun or part of a description. */
@@ -72,6 +84,10 @@ export function isInstruction(place: VerbPlace): boolean {
 
   const opensClause = !before || has(lead, 'and', 'then', 'opener', 'comma', 'forgot')
   if (!opensClause && is(before, 'condition', 'until', 'stop', 'like')) return false
+  // "Two sausages that I diced" only describes them.
+  const isRelative = !opensClause && is(before, 'relative')
+
+  if (isRelative && !is(verb, 'command', 'ongoing') && !is(next, ...OBJECT)) return false
   // "They chopped the greens" are cooks, and "they simmer" are foods.
   if (has(lead, 'thing')) return is(verb, 'past') && is(next, ...OBJECT)
   if (has(lead, 'subject', 'teller')) return true

@@ -36,11 +36,22 @@ function kindOfBareNumber(terms: readonly Term[], index: number): Quantity['kind
   return isCued && value >= OVEN_HEATS.least && value <= OVEN_HEATS.most ? 'heat' : 'count'
 }
 
+/** Past the minutes of "1 hour and 20 minutes" or "1h30". */
+function endOfHours(terms: readonly Term[], hourAt: number): number {
+  const numberAt = skip(terms, hourAt + 1, 'and')
+  const [number, unit] = [terms[numberAt], terms[numberAt + 1]]
+  if (!is(number, 'number')) return hourAt + 1
+  if (unit?.unit?.unit === 'minute') return numberAt + 2
+  const isMinutes = numberAt === hourAt + 1 && /^[1-5][05]$/.test(number?.text ?? '')
+  return isMinutes && !unit?.unit && !is(unit, 'food') ? numberAt + 1 : hourAt + 1
+}
+
 /** Past the rest of "400 g tin", "2 latas de 400 g", "1 inch piece" or "350 degrees F". */
 function endOfUnit(terms: readonly Term[], unitAt: number): number {
   const [unit, next, third, fourth] = terms.slice(unitAt, unitAt + 4)
   const kind = unit?.unit?.kind
   const nextKind = next?.unit?.kind
+  if (unit?.unit?.unit === 'hour') return endOfHours(terms, unitAt)
   if (kind === 'heat') return nextKind === 'heat' ? unitAt + 2 : unitAt + 1
   if (kind === 'size') return nextKind === 'cut' || nextKind === 'loose' ? unitAt + 2 : unitAt + 1
   if (kind === 'pack' && is(next, 'of') && is(third, 'number') && is(fourth, 'measure')) {

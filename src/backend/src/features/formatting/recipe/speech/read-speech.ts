@@ -1,7 +1,10 @@
 import type { Transcript } from '../../transcript'
 import type { RecipeLanguage } from '../languages/types'
+import { withAsidesLast } from './asides'
 import { type Clause, JOINERS } from './clause'
 import { withCorrections } from './corrections'
+import { withImpliedAmounts } from './implied-amounts'
+import { withNewFoods } from './new-foods'
 import { has, is, skipBack, type Term } from './term'
 import { toUtterances } from './utterances'
 import { readVerbFirst } from './verb-first'
@@ -23,6 +26,7 @@ function questionIn(terms: readonly Term[]): [start: number, end: number] | unde
     return [opening, opening + 1 + (answer < 0 ? asked.length : answer)]
   }
   if (terms.at(-1)?.text !== '?' || is(terms.at(-2), 'yes')) return undefined
+  if (opening < 0 && has(terms, 'forgot')) return undefined
   const start = skipBack(terms, opening, ...JOINERS)
   if (opening >= 0) return [start < opening ? start : 0, terms.length]
   return terms.length <= LONGEST_PLAIN_QUESTION ? [0, terms.length] : undefined
@@ -37,8 +41,12 @@ function isConfirmed(question: readonly Term[], answer: readonly Term[]): boolea
 }
 
 /** The speech as clauses: instructions, questions and other remarks, with corrections applied. */
-export function readSpeech({ sentences, lang }: Transcript, language: RecipeLanguage): Clause[] {
-  const utterances = withCorrections(toUtterances(sentences, lang, language), lang, language)
+export function readSpeech(transcript: Transcript, language: RecipeLanguage): Clause[] {
+  const { sentences, lang, lexicon } = transcript
+  const said = withNewFoods(toUtterances(sentences, lang, language), lexicon)
+  const utterances = withCorrections(withImpliedAmounts(said), lang, language).flatMap(
+    withAsidesLast
+  )
   const readClauses = language.verbPlace === 'first' ? readVerbFirst : readVerbLast
 
   return utterances.flatMap((utterance, place): Clause[] => {

@@ -3,7 +3,6 @@ import { phrasePattern } from '../../text/phrases'
 import { type Sentence, sourcesOf } from '../../transcript'
 import type { RecipeLanguage } from '../languages/types'
 import { Dictionary, type Entry, tokensIn } from './dictionary'
-import { withImpliedAmounts } from './implied-amounts'
 import { is, type Role, type Term } from './term'
 
 const NUMBER = new RegExp(`^${NUMERAL}`)
@@ -123,7 +122,7 @@ export function toUtterances(
   for (const sentence of mendCutAmounts(sentences, lang)) {
     const said = withoutFullStop(sentence.text.normalize('NFC').replaceAll('’', "'"))
     const plain = said.replace(mistaken, (words) => meant.get(words.toLowerCase()) ?? words)
-    const terms = withImpliedAmounts(termsOf(writeAmounts(plain, lang), sentence, dictionary))
+    const terms = termsOf(writeAmounts(plain, lang), sentence, dictionary)
     const previous = utterances.at(-1)
     if (previous && terms[0] && runsOn(previous, terms[0])) previous.push(...terms)
     else if (terms.length > 0) utterances.push(terms)

@@ -101,6 +101,7 @@ function instructionEnd(terms: readonly Term[], verb: number, limit: number): nu
   let awaitsVerb = false
   for (let index = verb + 1; index < limit; index++) {
     const term = terms[index]
+    if (index === verb + 1 && is(term, 'pronoun')) continue
     if (beginsThought(terms, index, verb)) {
       return Math.max(verb + 1, skipBack(terms, index, 'and', 'comma'))
     }
@@ -120,7 +121,8 @@ function frontedObject(terms: Term[], head: Head, rest: Term[]): Term[] {
     has(object, 'food', 'tool', 'component') &&
     !has(object, 'copula', 'subject', 'supply')
   const followsAtOnce =
-    has(lead, 'subject', 'teller', 'clitic') && !has(lead, 'and', 'then', 'opener')
+    (has(lead, 'subject', 'teller', 'clitic') || (is(lead[0], 'helper') && is(verb, 'rests'))) &&
+    !has(lead, 'and', 'then', 'opener')
   const objectAt = skip(
     rest,
     0,

@@ -16,7 +16,9 @@ function isFinite(terms: readonly Term[], index: number): boolean {
   const [before, term, next] = [terms[index - 1], terms[index], terms[index + 1]]
   if (!isVerb(term) || !is(term, 'command', 'past')) return false
   if (!is(term, 'infinitive', 'participle') || is(term, 'goesIn')) return true
-  return is(next, 'subject') || is(before, 'subject')
+  const sharesSubject =
+    is(before, 'and') && is(next, 'clitic', 'determiner') && has(terms.slice(0, index), 'subject')
+  return sharesSubject || is(next, 'subject') || is(before, 'subject')
 }
 
 function closesClause(clause: readonly Term[], progress: Progress): boolean {

@@ -3,16 +3,26 @@ import { has, is, type Term } from '../speech/term'
 import type { Heard } from '../telling'
 import { COOKING_VERBS, type Instruction } from './instruction'
 
+const LONGEST_ANCHOR = 7
+
+function saidUpTo({ clauses: [{ utterance, terms }] }: Instruction): Term[] {
+  return utterance.slice(0, utterance.indexOf(terms.at(-1) as Term) + 1)
+}
+
 /** Whether the cook says, in this utterance or just before it, that this comes late. */
-function wasForgotten({ clauses: [clause] }: Instruction, heard: readonly Heard[]): boolean {
-  const { utterance, terms } = clause
-  const upToHere = utterance.slice(0, utterance.indexOf(terms.at(-1) as Term) + 1)
+function wasForgotten(instruction: Instruction, heard: readonly Heard[]): boolean {
+  const [clause] = instruction.clauses
+  const { utterance } = clause
   const previous = heard[heard.indexOf(clause) - 1]?.utterance ?? []
   const isAnnounced =
     previous !== utterance &&
     has(previous, 'forgot') &&
+    !has(previous, 'justBefore') &&
     !previous.some((term) => is(term, ...COOKING_VERBS) && !is(term, 'food'))
-  return has(upToHere, 'forgot') || isAnnounced
+  return (
+    saidUpTo(instruction).some((term) => is(term, 'forgot') && !is(term, 'justBefore')) ||
+    isAnnounced
+  )
 }
 
 function sharesWith(terms: readonly Term[]): (instruction: Instruction) => boolean {
@@ -36,11 +46,32 @@ export function heatsOven({ words }: Instruction): boolean {
   )
 }
 
+const cooks = ({ words }: Instruction): boolean => has(words, 'heats', 'bakes', 'oven')
+
+/** Heating the oven, or soaking the beans overnight, when all the cooking has been told. */
+function preparesTooLate(
+  instruction: Instruction,
+  earlier: readonly Instruction[],
+  later: readonly Instruction[]
+): boolean {
+  const { words } = instruction
+  if (later.some((each) => cooks(each) || timesIn(each.words).length > 0)) return false
+  if (!heatsOven(instruction)) {
+    return has(words, 'soaks') && has(words, 'span') && has(words, 'food') && earlier.some(cooks)
+  }
+  const baking = earlier.filter((each) => has(each.words, 'bakes', 'oven'))
+  return (
+    baking.length > 0 &&
+    heatsIn(words).length > 0 &&
+    baking.every((each) => heatsIn(each.words).length === 0)
+  )
+}
+
 /** "Chill it before baking", when no baking is left. */
 function comesTooLate({ words }: Instruction, later: readonly Instruction[]): boolean {
   const beforeAt = words.findIndex((term) => is(term, 'before'))
   const anchor = words
-    .slice(beforeAt, beforeAt + 4)
+    .slice(beforeAt, beforeAt + LONGEST_ANCHOR)
     .filter((term) => is(term, 'heats', 'bakes', 'oven'))
   return beforeAt >= 0 && anchor.length > 0 && !later.some(sharesWith(anchor))
 }
@@ -49,17 +80,22 @@ function comesTooLate({ words }: Instruction, later: readonly Instruction[]): bo
 function placeOf(
   instruction: Instruction,
   earlier: readonly Instruction[],
-  isLate: boolean
+  later: readonly Instruction[],
+  heard: readonly Heard[]
 ): number {
   const { words, verb, clauses } = instruction
   const said = clauses[0].terms
-  if (has(said, 'beforehand')) return 0
-  if (!isLate) return -1
+  const withOpening = saidUpTo(instruction).slice(-said.length - 1)
+  if (has(withOpening, 'beforehand') || preparesTooLate(instruction, earlier, later)) return 0
+  if (has(withOpening, 'justBefore')) return earlier.length - 1
+  if (!wasForgotten(instruction, heard) && !comesTooLate(instruction, later)) return -1
 
   const anchor = words.findIndex((term) => is(term, 'before', 'condition', 'with'))
   const beforeAt = words.findIndex((term) => is(term, 'before'))
   const target = earlier.findIndex(sharesWith(words.slice(Math.max(anchor, beforeAt, 0))))
-  if (beforeAt >= 0 && target >= 0) return target
+  // "Rinse the beans before you add them" is placed by its own food.
+  const named = target >= 0 ? target : earlier.findIndex(sharesWith(words))
+  if (beforeAt >= 0 && named >= 0) return named
   if (has(said, 'first') || heatsOven(instruction)) return 0
   if (target < 0) return -1
   return anchor >= 0 || !verb || is(verb, 'adds') ? target + 1 : target
@@ -78,12 +114,7 @@ export function inCookingOrder(
     const place =
       moved && goesWithMoved
         ? ordered.indexOf(moved) + 1
-        : placeOf(
-            instruction,
-            ordered,
-            wasForgotten(instruction, heard) ||
-              comesTooLate(instruction, instructions.slice(index + 1))
-          )
+        : placeOf(instruction, ordered, instructions.slice(index + 1), heard)
     ordered.splice(place < 0 ? ordered.length : place, 0, instruction)
     moved = place < 0 ? undefined : instruction
   }

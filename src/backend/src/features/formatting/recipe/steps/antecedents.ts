@@ -1,8 +1,10 @@
 import { commaList, kitchenOf, type Lang } from '@hearleaf/contracts'
+import type { Sentence } from '../../transcript'
+import type { Mention } from '../ingredients/mentions'
 import type { Action } from '../speech/clause'
 import { has, is, type Term, textOf } from '../speech/term'
 import { type Heard, isListOfFoods } from '../telling'
-import { KITCHEN_THINGS } from './instruction'
+import { COOKING_VERBS, KITCHEN_THINGS } from './instruction'
 
 const MOST_MIXED_FOODS = 6
 const REACH_IN_CLAUSES = 3
@@ -26,7 +28,7 @@ function fetchedThing(between: readonly Heard[]): Term[] {
 }
 
 /** "You need two onions. Slice them." */
-function foodJustNamed(between: readonly Heard[], verb: Term): Term[] {
+function foodJustNamed(between: readonly Heard[], verb: Term, words: Term[]): Term[] {
   const clause = lastOfKitchen(between)
   const [food, another] = clause?.mentions ?? []
   if (!clause || !food?.amount || another || food.stance !== 'plain') return []
@@ -35,8 +37,10 @@ function foodJustNamed(between: readonly Heard[], verb: Term): Term[] {
     .slice(-REACH_IN_CLAUSES - 1)
     .some((other) => other !== clause && other.mentions.some(({ amount }) => amount))
   if (endsLongerList && food.amount.unit) return []
-  const isSetOut = isListOfFoods(clause) || has(clause.terms, 'supply')
-  return isSetOut && is(verb, 'works', 'rests') && !is(verb, 'mixes') ? food.phrase : []
+  const isMeasured = food.amount.unit !== undefined
+  const isSetOut = isMeasured || isListOfFoods(clause) || has(clause.terms, 'supply')
+  const takesOneFood = is(verb, ...COOKING_VERBS) && (!is(verb, 'mixes') || has(words, 'with'))
+  return isSetOut && takesOneFood && !clause.isOption && !clause.isQuestion ? food.phrase : []
 }
 
 /** "For the glaze you need sugar and lemon juice. Stir that together." */
@@ -46,7 +50,24 @@ function foodsOfNewPart(between: readonly Heard[], { sentence }: Term, lang: Lan
     .slice(start < 0 ? -MOST_MIXED_FOODS - 1 : start)
     .flatMap(({ mentions, isOption }) => (isOption ? [] : mentions))
     .filter(({ stance, amount }) => stance === 'plain' && amount)
-  const names = measured.map(({ terms }) => textOf(terms))
+  return listOf(measured, sentence, lang)
+}
+
+/** "That's ghee, cumin and garlic, you fry that." */
+function foodsJustListed(between: readonly Heard[], { sentence }: Term, lang: Lang): Term[] {
+  const clause = between.at(-1)
+  const endsWithFood = clause?.mentions.at(-1)?.terms.at(-1) === clause?.terms.at(-1)
+  if (!clause || !endsWithFood || clause.isOption || clause.terms[0]?.sentence !== sentence)
+    return []
+  return listOf(
+    clause.mentions.filter(({ stance }) => stance === 'plain'),
+    sentence,
+    lang
+  )
+}
+
+function listOf(foods: Mention[], sentence: Sentence, lang: Lang): Term[] {
+  const names = foods.map(({ terms }) => textOf(terms))
   if (names.length < 2 || names.length > MOST_MIXED_FOODS) return []
   const { the, and } = kitchenOf(lang).words
   const list = `${names.slice(0, -1).join(', ')} ${and} ${names.at(-1)}`
@@ -73,10 +94,10 @@ function pronounIn(words: Term[]): number | undefined {
 
 /**
  * Names what "it" stands for, where that was said outside any step and the reader could not know.
- * A wrong guess is worse than a pronoun, so it tries only three plain cases.
+ * A wrong guess is worse than a pronoun, so it tries only a few plain cases.
  */
 export function withAntecedent(
-  { verb, words, objectAt }: Action,
+  { verb, words, objectAt, lead }: Action,
   between: readonly Heard[],
   lang: Lang
 ): Term[] {
@@ -86,8 +107,9 @@ export function withAntecedent(
   const mixesAll = isObject && is(verb, 'mixes') && !has(words, 'food')
   const antecedent = [
     fetchedThing(between),
-    isObject ? foodJustNamed(between, verb) : [],
+    isObject ? foodJustNamed(between, verb, words) : [],
     mixesAll ? foodsOfNewPart(between, verb, lang) : [],
+    isObject && !has(lead, 'and', 'then') ? foodsJustListed(between, verb, lang) : [],
   ].find((terms) => terms.length > 0)
   return antecedent ? words.toSpliced(place, objectAt === undefined ? 1 : 0, ...antecedent) : words
 }

@@ -34,7 +34,11 @@ const onlyMoves = (rest: Term[]): boolean =>
 /** "Take the pan off the heat" is a step. "Take two eggs" only leads to one. */
 function fetchIsStep(clause: Heard, rest: Term[]): boolean {
   if (onlyMoves(rest) && is(rest[0], 'pronoun')) return true
-  if (has(rest, 'particle') && has(rest, 'tool', 'oven', 'shape')) return true
+  const changesThing = has(rest, 'particle') || is(rest.at(-1), 'state')
+  const hasObject = !is(rest[0], 'preposition') || is(rest[0], 'particle')
+  if (changesThing && hasObject && has(rest, 'tool', 'oven', 'shape')) return true
+  if (is(rest.at(-2), 'food') && is(rest.at(-1), 'particle')) return true
+  if (has(rest, 'each') && has(rest, 'measure') && has(rest, 'number')) return true
   const isMeasured = clause.mentions.some(({ amount }) => is(amount?.terms[0], 'number'))
   if (isMeasured && rest.some((term) => is(term, 'preposition') && !is(term, 'of'))) return true
   return isConcrete(clause) && (rest.some(isCookingVerb) || heatsIn(rest).length > 0)
@@ -52,14 +56,17 @@ export function isCookingAction(clause: Heard, action: Action): boolean {
   const { mentions } = clause
   if (mentions.length > 0 && mentions.every(({ stance }) => stance === 'refused')) return false
   const isMemory = has(lead, 'teller') || (has(lead, 'subject') && is(verb, 'past', 'ongoing'))
-  if (isNegated(action) && (isMemory || is(verb, 'fetches', 'makes'))) return false
+  if (isNegated(action) && (isMemory || is(verb, 'fetches', 'makes', 'serves'))) return false
 
   const rest = words.filter((term) => term.command !== verb.command)
   if (is(verb, 'makes')) return makingIsStep(clause, rest)
-  if (is(verb, 'fetches')) return fetchIsStep(clause, rest)
+  // A particle that joined its verb: "rausnehmen".
+  const hasMoved = rest.some(({ command }) => command?.endsWith(verb.command ?? verb.text))
+  if (is(verb, 'fetches')) return hasMoved || fetchIsStep(clause, rest)
   if (isConcrete(clause)) return true
   if (is(verb, 'general')) return rest.some(isCookingVerb) || onlyMoves(rest)
-  const hasObject = is(rest[skip(rest, 0, 'particle')], 'pronoun', 'determiner')
+  const object = rest[skip(rest, 0, 'particle')]
+  const hasObject = is(object, 'pronoun') || (is(object, 'determiner') && !has(lead, 'teller'))
   return hasObject || isMostlyKnown(rest) || has(rest, 'until', 'number')
 }
 

@@ -2,10 +2,10 @@ import { BEFORE_AMOUNT } from '../ingredients/later-remarks'
 import { type Action, asCommand, commaAfter, JOINERS, tidy } from '../speech/clause'
 import { heatsIn, timesIn } from '../speech/quantities'
 import { has, is, skip, type Term } from '../speech/term'
-import { type Heard, isListOfFoods, type Telling } from '../telling'
+import { foodListIn, type Heard, type Telling } from '../telling'
 import { withAntecedent } from './antecedents'
 import { isConcrete, isCookingAction, isCookingStatement } from './cooking-clauses'
-import { addingVerb, foodsOf, type Instruction } from './instruction'
+import { foodsOf, impliedVerb, type Instruction } from './instruction'
 import { polish } from './polish'
 import { asInstruction } from './statements'
 
@@ -25,6 +25,9 @@ function timingIn({ terms }: Heard, instructed: Term[]): Term[] {
     find(timing).some(({ start, end }) => start <= opening && !saysMore(timing[end])) &&
     find(instructed).length === 0
   const endsIt = is(timing[0], 'until') && !is(timing[0], 'stop') && !has(instructed, 'until')
+  // "Three hours at 300" is a step of its own, unless something was just put on to cook.
+  const isWhole = timesIn(timing).length > 0 && heatsIn(timing).length > 0
+  if (isWhole && !has(instructed, 'heats', 'bakes', 'oven')) return []
   return supplies(timesIn) || supplies(heatsIn) || endsIt ? timing : []
 }
 
@@ -38,6 +41,14 @@ const namesAmount = ({ mentions }: Heard): boolean => mentions.some(({ amount })
 /** "For the filling you need…" begins a list of foods that no step has reached yet. */
 const setsFoodsOut = (clause: Heard): boolean =>
   clause.part !== undefined || (has(clause.terms, 'supply') && namesAmount(clause))
+
+/** "Now the rice, two cups, you rinse it." */
+function isTopicOf(clause: Heard, next: Heard | undefined): boolean {
+  if (!next?.action || next.utterance !== clause.utterance) return false
+  const { lead, words } = next.action
+  const isOneFood = clause.mentions.length === 1 && namesAmount(clause)
+  return isOneFood && is(words[1], 'pronoun') && has(lead, 'subject') && !has(lead, 'and', 'then')
+}
 
 /** Walks through the telling, and keeps what the cook says to do. Each `take` tells whether it did. */
 class InstructionFinder {
@@ -82,7 +93,22 @@ class InstructionFinder {
     const standsAlone = isConcrete(clause) || has(words, 'food', 'tool')
     const hasBegun = this.instructions.length > 0 || this.between.slice(-REACH).some(namesAmount)
     const isUnderWay = is(action.verb, 'general') ? this.recent !== undefined : hasBegun
-    return (standsAlone || isUnderWay) && this.add(clause, words, action.verb)
+    if (!standsAlone && !isUnderWay) return false
+    this.takeFoodInHand(words)
+    return this.add(clause, words, action.verb)
+  }
+
+  /** "You get a head of cabbage, and cut out the core": no step would name the cabbage. */
+  private takeFoodInHand(next: Term[]): void {
+    const [clause, another] = this.between.slice(-REACH).filter(namesAmount)
+    if (!clause || another || clause.isQuestion || clause.isOption) return
+    const [food, second] = clause.mentions
+    if (!food?.amount?.unit || second || !has(clause.terms, 'supply', 'fetches')) return
+    const place = this.telling.heard.indexOf(clause)
+    if (!this.namesStrayFood(clause, place) || food.terms.some((term) => next.includes(term)))
+      return
+    const take = impliedVerb(this.telling.language.take, 'fetches', clause.terms[0] as Term)
+    this.addWithVerb(clause, take, food.phrase)
   }
 
   /** "How long do I bake it?" "Forty minutes." */
@@ -111,7 +137,10 @@ class InstructionFinder {
     const command = asInstruction(said, this.telling.language)
     if (!command) return isCookingStatement(clause) && this.add(clause, said)
     const verb = command.find((term) => is(term, 'verb'))
-    return this.add(clause, command, verb)
+    const words = verb
+      ? withAntecedent({ verb, words: command, lead: [] }, this.between, this.telling.lang)
+      : command
+    return this.add(clause, words, verb)
   }
 
   /** Foods named without a verb, once cooking has begun: "Then the eggs, one at a time." */
@@ -121,15 +150,17 @@ class InstructionFinder {
     const isUnderWay = this.recent || (this.instructions.length > 0 && has(terms, 'then', 'forgot'))
     if (!isUnderWay || [...this.between.slice(-2 * REACH), clause].some(setsFoodsOut)) return false
     if (!isNext && !this.namesStrayFood(clause, place)) return false
+    if (isTopicOf(clause, this.telling.heard[place + 1])) return false
 
-    if (!isListOfFoods(clause)) {
+    const list = foodListIn(clause)
+    if (!list) {
       const isMeasured = mentions.some(({ amount }) => is(amount?.terms[0], 'number'))
       return isMeasured && !has(terms, 'copula', 'teller') && this.add(clause, tidy(terms))
     }
-    const foods = tidy(terms.slice(skip(terms, 0, ...JOINERS, 'copula')))
     const wasAdding = is(this.recent?.verb, 'adds') && is(this.recent?.words.at(-1), 'food')
-    if (wasAdding && !isNext) return this.extend(clause, foods)
-    return this.addWithVerb(clause, addingVerb(this.telling.language.add, terms[0] as Term), foods)
+    if (wasAdding && !isNext && list.preface.length === 0) return this.extend(clause, list.foods)
+    const add = impliedVerb(this.telling.language.add, 'adds', terms[0] as Term)
+    return this.addWithVerb(clause, add, list.foods, commaAfter(list.preface))
   }
 
   /** Whether a clause names a food that no instruction has just used, and that none will. */
@@ -137,24 +168,38 @@ class InstructionFinder {
     const used = this.instructions.slice(-REACH).flatMap(foodsOf)
     return mentions
       .filter(({ stance }) => stance === 'plain')
-      .some(({ head }) => !used.includes(head) && (this.lastUses.get(head) ?? -1) < place)
+      .some(({ head, isMore, amount }) => {
+        const isUnused = !used.includes(head) && (this.lastUses.get(head) ?? -1) <= place
+        return isUnused || isMore || has(amount?.terms ?? [], 'again')
+      })
   }
 
   private add(clause: Heard, words: Term[], verb?: Term): boolean {
-    this.instructions.push({ clauses: [clause], words: polish(words, clause), verb })
+    this.instructions.push({
+      clauses: [clause],
+      words: polish(words, clause, this.telling.language),
+      verb,
+    })
     return true
   }
 
-  private addWithVerb(clause: Heard, verb: Term, rest: Term[]): boolean {
+  private addWithVerb(clause: Heard, verb: Term, rest: Term[], preface: Term[] = []): boolean {
     const isFirst = this.telling.language.verbPlace === 'first'
-    return this.add(clause, isFirst ? [verb, ...rest] : [...rest, verb], verb)
+    return this.add(
+      clause,
+      isFirst ? [...preface, verb, ...rest] : [...preface, ...rest, verb],
+      verb
+    )
   }
 
   private extend(clause: Heard, more: Term[]): boolean {
     const last = this.recent
     if (!last || last.words.length + more.length > LONGEST_INSTRUCTION) return false
     const needsComma = !is(more[0], 'and', 'preposition')
-    last.words = [...(needsComma ? commaAfter(last.words) : last.words), ...polish(more, clause)]
+    last.words = [
+      ...(needsComma ? commaAfter(last.words) : last.words),
+      ...polish(more, clause, this.telling.language),
+    ]
     last.clauses.push(clause)
     return true
   }

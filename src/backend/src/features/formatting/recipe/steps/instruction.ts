@@ -17,7 +17,7 @@ export const KITCHEN_THINGS: Role[] = ['food', 'tool', 'oven', 'component', 'sha
 export const foodsOf = ({ clauses }: Instruction): string[] =>
   clauses.flatMap(({ mentions }) => mentions.map(({ head }) => head))
 
-/** "Add" or "put", where the cook let a food go in without saying either. */
-export function addingVerb(command: string, { sentence }: Term): Term {
-  return { roles: new Set(['verb', 'adds']), text: command, command, gap: ' ', sentence }
+/** A verb that the cook left unsaid, such as the "add" of "then the eggs". */
+export function impliedVerb(command: string, kind: Role, { sentence }: Term): Term {
+  return { roles: new Set(['verb', kind]), text: command, command, gap: ' ', sentence }
 }

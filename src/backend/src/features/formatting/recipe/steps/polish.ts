@@ -1,3 +1,4 @@
+import type { RecipeLanguage } from '../languages/types'
 import { commaAfter, tidy } from '../speech/clause'
 import { is, type Role, skipBack, type Term } from '../speech/term'
 import type { Heard } from '../telling'
@@ -37,8 +38,18 @@ function withoutFirst(words: Term[]): Term[] {
   )
 }
 
+/** The "until it was soft" of a memory. */
+function inPresent(words: Term[], { present }: RecipeLanguage): Term[] {
+  const start = words.findIndex((term) => is(term, 'until', 'condition'))
+  return words.map((term, index) => {
+    const text =
+      start >= 0 && index > start && Object.hasOwn(present, term.text) && present[term.text]
+    return text ? { ...term, text } : term
+  })
+}
+
 /** The cook's words for one instruction, made fit to print. */
-export function polish(words: Term[], clause: Heard): Term[] {
-  const polished = withoutFirst(withoutChatter(withListCommas(words, clause)))
+export function polish(words: Term[], clause: Heard, language: RecipeLanguage): Term[] {
+  const polished = inPresent(withoutFirst(withoutChatter(withListCommas(words, clause))), language)
   return polished.slice(0, skipBack(polished, polished.length, 'comma'))
 }

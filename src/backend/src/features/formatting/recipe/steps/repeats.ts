@@ -72,7 +72,9 @@ function isRepeat(instruction: Instruction, kept: readonly Instruction[]): boole
     return true
   }
   // The other side of a pancake cooks for two minutes too, so only a food makes a distant repeat.
-  const candidates = foodsOf(instruction).length > 0 ? recent : recent.slice(-1)
+  const namesItsFood =
+    foodsOf(instruction).length > 0 && !(is(words[1], 'pronoun') && !is(words[1], 'determiner'))
+  const candidates = namesItsFood ? recent : recent.slice(-1)
   return candidates.some((earlier) => saysNoMoreThan(instruction, earlier))
 }
 

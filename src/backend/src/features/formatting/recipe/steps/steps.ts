@@ -45,6 +45,12 @@ function isSlight(chain: Chain): boolean {
   )
 }
 
+/** Nor is "take a cabbage". */
+const onlyFetches = (instructions: Instruction[]): boolean =>
+  instructions.every(
+    ({ verb, words }) => is(verb, 'fetches') && !has(words, 'particle', 'tool', 'oven')
+  )
+
 function runsOf<Item>(
   items: readonly Item[],
   goesOn: (run: Item[], next: Item) => boolean
@@ -70,7 +76,10 @@ function toSentence(chain: Chain, lang: Lang): string {
 
 export function toSteps(instructions: readonly Instruction[], lang: Lang): Step[] {
   const chains = runsOf(instructions, continues)
-  const steps = runsOf(chains, (step, next) => step.length < MOST_INSTRUCTIONS && isSlight(next))
+  const steps = runsOf(
+    chains,
+    (step, next) => onlyFetches(step.flat()) || (step.length < MOST_INSTRUCTIONS && isSlight(next))
+  )
   return steps.map((step, place) => {
     const words = wordsOf(step.flat())
     const sentences = sentencesOf(words)

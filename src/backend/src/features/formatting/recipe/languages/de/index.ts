@@ -24,10 +24,14 @@ const cues: Cues = {
   ]),
   warning: phrasePattern(['zu (?:lange|viel|heiß)|öffnen']),
   recall: phrasePattern(['gesagt|sagte']),
+  restating: phrasePattern(['sollten?|eigentlich|Entschuldigung']),
   lesson: phrasePattern([
     'Vorlesung|Experiment|Becherglas|Reagenzglas|Moleküle?|Gleichung|Reaktion',
   ]),
-  chatter: phrasePattern(['abonn\\p{L}+|Kanal|Videos?|Kommentare?n?|Rezept|Anweisungen']),
+  chatter: phrasePattern([
+    'abonn\\p{L}+|Kanal|Videos?|Kommentare?n?|Rezept|Anweisungen',
+    'Abo|(?:nächste|letzte)s? (?:Woche|Jahr)',
+  ]),
   naming: phrasePattern(
     ['(?:machen|mache|kochen|backen|Rezept für|das ist|zeige)(?: \\S+){0,3}', 'Omas|Mamas'],
     'end'
@@ -50,7 +54,15 @@ export const de: RecipeLanguage = {
   nounish: 'weich, weiche, kühl, kühle, teil, rolle, stelle, decke, koch, gar, mix',
   add: 'dazugeben',
   put: 'geben',
-  meant: { Teich: 'Teig' },
+  take: 'nehmen',
+  letting: {},
+  present: { war: 'ist', waren: 'sind' },
+  toServe: 'zum Servieren',
+  undecline: (text) =>
+    text
+      .replace(/(eier|äpfel|löffel|liter|nüsse|blätter|würste)n\b/gi, '$1')
+      .replace(/em (?=Öl|Wasser|Fett)/, 'es '),
+  meant: { Teich: 'Teig', 'dazu gibt es': 'wir servieren mit' },
   verbPlace: 'last',
   nounPlace: 'last',
   compounds: true,

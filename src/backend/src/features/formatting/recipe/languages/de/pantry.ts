@@ -10,12 +10,14 @@ const PRODUCE = `Artischocke, Aubergine, Avocado, Blumenkohl/Karfiol, Bohne, Bro
   Heidelbeere/Blaubeere, Himbeere, Johannisbeere, Kirsche, Limette, Mango, Orange, Pfirsich,
   Pflaume/Zwetschge, Preiselbeere, Quitte, Rhabarber, Rosine, Traube, Zitrone, Erdnuss/Erdnüsse,
   Haselnuss/Haselnüsse, Walnuss/Walnüsse, Nuss/Nüsse, Mandel, Kokos, Marone, Mohn, Pinienkern, Pistazie,
-  Sesam, Leinsamen, Sonnenblumenkern`
+  Sesam, Leinsamen, Sonnenblumenkern, Spitzkohl, Chinakohl, Feldsalat, Steckrübe, Schwarzwurzel,
+  Peperoni, Stachelbeere, Holunder, Mandarine`
 
 const MEAT_AND_FISH = `Fleisch, Hackfleisch/Hack/Gehacktes/Faschiertes, Rind, Schwein, Kalb, Lamm,
   Huhn/Hühner, Hähnchen, Pute, Ente, Gans, Kaninchen, Reh, Hirsch, Leber, Speck, Schinken, Kassler,
   Wurst/Würste, Würstchen, Bratwurst/Bratwürste, Mettwurst, Salami, Kotelett, Fisch, Forelle, Hering,
-  Matjes, Kabeljau, Karpfen, Lachs, Sardelle, Thunfisch, Zander, Garnele, Krabbe, Muschel, Tofu`
+  Matjes, Kabeljau, Karpfen, Lachs, Sardelle, Thunfisch, Zander, Garnele, Krabbe, Muschel, Tofu,
+  Tafelspitz, Eisbein, Haxe, Leberkäse, Seelachs, Rotbarsch, Scholle, Makrele`
 
 const STORE_CUPBOARD = `Ei/Eier, Eigelb/Dotter, Eiweiß/Eiklar, Milch, Butter, Margarine, Schmalz,
   Sahne/Rahm/Obers/Schlagsahne, Schmand, Sauerrahm, Crème fraîche, Quark/Topfen, Magerquark, Joghurt,
@@ -29,7 +31,8 @@ const STORE_CUPBOARD = `Ei/Eier, Eigelb/Dotter, Eiweiß/Eiklar, Milch, Butter, M
   Sojasoße/Sojasauce, Salz, Pfeffer, Muskat/Muskatnuss, Zimt, Nelke, Kümmel, Kreuzkümmel, Kurkuma, Curry,
   Safran, Vanille, Anis, Kardamom, Piment, Wacholder, Lorbeer, Petersilie, Schnittlauch, Dill, Majoran,
   Thymian, Rosmarin, Basilikum, Oregano, Salbei, Minze, Koriander, Liebstöckel, Bohnenkraut, Bärlauch,
-  Kresse, Kräuter, Zitronat, Orangeat`
+  Kresse, Kräuter, Zitronat, Orangeat, Ricotta, Kefir, Löffelbiskuit, Oblate, Nougat, Tortenguss,
+  Sahnesteif, Polenta, Hirse, Estragon, Kerbel, Beifuß`
 
 export const pantry: Pantry = {
   food: [PRODUCE, MEAT_AND_FISH, STORE_CUPBOARD].join(','),

@@ -20,7 +20,13 @@ const VEGETABLES = `artichoke, arugula/rocket, asparagus, aubergine/eggplant/bri
   ${each('# mushroom', 'button, oyster, chestnut')}, ${each('# cabbage', 'napa, savoy')},
   ${each('# lettuce/#', 'romaine, iceberg')}, butternut squash/butternut, pearl onion,
   ${each('# tomato', 'cherry, plum, roma, grape')}, ${each('# pea', 'snow, snap, split')},
-  ${each('# potato', 'russet, new, baking, yukon gold, waxy, floury')}`
+  ${each('# potato', 'russet, new, baking, yukon gold, waxy, floury')}, broccoli rabe/rapini,
+  gai lan/Chinese broccoli, choy sum, callaloo, mustard greens, turnip greens,
+  mixed greens/salad greens, cavolo nero, samphire, ramps, sunchoke, salsify, burdock,
+  bottle gourd/lauki, bitter gourd/karela, kabocha, acorn squash, nopal, pimiento/pimento,
+  pepperoncini, shishito, heart of palm/hearts of palm, mangetout, runner bean, string bean, cress,
+  microgreens, shiso, perilla, pandan, banana leaf, corn husk, breadfruit, ackee,
+  bird's eye chilli/bird's eye chili`
 
 const FRUITS_AND_NUTS = `apple, apricot, banana, berry, blackberry, blackcurrant, blueberry, cherry,
   clementine, coconut, cranberry, currant, dates, fig, gooseberry, grape, grapefruit, guava,
@@ -28,7 +34,11 @@ const FRUITS_AND_NUTS = `apple, apricot, banana, berry, blackberry, blackcurrant
   passion fruit, peach, pear, persimmon, pineapple, plum, pomegranate, prune, quince, raisin,
   raspberry, strawberry, sultana, tamarind, tangerine, watermelon, dried fruit, mixed peel, almond,
   cashew/cashew nut, chestnut, hazelnut, macadamia, nut, peanut/groundnut, pecan, pine nut,
-  pistachio, walnut, flaxseed/flax/linseed, chia, sesame, poppy seed, sunflower seed, barberry`
+  pistachio, walnut, flaxseed/flax/linseed, chia, sesame, poppy seed, sunflower seed, barberry,
+  cantaloupe, honeydew, kumquat, pomelo, yuzu, calamansi, elderberry, lingonberry, mulberry,
+  redcurrant, damson, satsuma, jujube, Brazil nut, candlenut, pumpkin seed/pepita, hemp seed,
+  egusi, kalamata olive, medjool dates, granny smith apple/granny smith, bramley apple,
+  maraschino cherry, glacé cherry`
 
 const MEAT_AND_FISH = `bacon, beef, brisket, chicken/hen, chorizo, duck, goat, goose, guanciale, ham,
   hamburger meat, hot dog, kidney, lamb, lardon, liver, meat, mince, mutton, oxtail, pancetta,
@@ -38,11 +48,15 @@ const MEAT_AND_FISH = `bacon, beef, brisket, chicken/hen, chorizo, duck, goat, g
   catfish, clam, cod, crab/crabmeat, crayfish/crawfish, eel, fish, haddock, hake, halibut, herring,
   lobster, mackerel, monkfish, mussel, octopus, oyster, prawn, salmon, sardine, scallop, seafood,
   shrimp, snapper, swordfish, tilapia, trout, tuna, bonito, snail, foie gras, tofu/bean curd, tempeh,
-  seitan`
+  seitan, gammon, speck, mortadella, soppressata, nduja, merguez, linguiça, frankfurter, chipolata,
+  spam, salt pork, fatback, giblets, gizzard, trotter, pheasant, partridge, bison, flank steak,
+  skirt steak, chuck steak, stew meat, beef stew meat, lox, kipper, pollock, plaice, flounder,
+  perch, pike, mahi mahi, grouper, branzino, whiting, saltfish, cuttlefish, cockle, langoustine,
+  conch, roe, caviar`
 
 const DAIRY = `butter, buttermilk, cheese, cream, crème fraîche, curd, egg, yolk egg/egg yolk/yolk,
   white egg/egg white/whites, ghee, ice-cream, kefir, labneh, lard, margarine, milk, paneer, shortening, suet,
-  dripping, yogurt/yoghurt, half-and-half,
+  dripping, yogurt/yoghurt, half-and-half/half-and-half cream,
   ${each('# cream', 'sour, heavy, double, single, whipping, heavy whipping, clotted')},
   ${each('# milk', 'condensed, sweetened condensed, evaporated, coconut, almond, oat, soy, skim')},
   ${each('# cheese', "cream, cottage, goat, goat's, blue, Swiss, American, jack")}, coconut cream,
@@ -51,7 +65,12 @@ const DAIRY = `butter, buttermilk, cheese, cream, crème fraîche, curd, egg, yo
     `cheddar, Parmesan, parmigiano, parmigiano reggiano, pecorino, romano, mozzarella, ricotta, feta,
     Gruyère, gouda, brie, mascarpone, provolone, halloumi, gorgonzola, fontina, emmental, manchego,
     monterey jack, cotija, queso fresco, stilton, burrata`
-  )}`
+  )},
+  schmaltz, tallow, crema, quark, skyr, khoya, Crisco, creamer, Velveeta, asiago cheese/asiago,
+  camembert cheese/camembert, comté cheese/comté, edam cheese/edam, havarti cheese/havarti,
+  kefalotyri cheese/kefalotyri, grana padano cheese/grana padano, muenster cheese/muenster,
+  pepper jack cheese/pepper jack, colby cheese/colby, roquefort cheese/roquefort,
+  taleggio cheese/taleggio`
 
 const GRAINS_AND_PULSES = `flour, barley, bran, bread, breadcrumb/bread crumb, panko, baguette, brioche,
   bun, ciabatta, cracker, crouton, bagel, english muffin, pita bread/pita/pitta, tortilla, sourdough,
@@ -71,7 +90,12 @@ const GRAINS_AND_PULSES = `flour, barley, bran, bread, breadcrumb/bread crumb, p
   ${each('# rice', 'jasmine, long grain, short grain, sushi, sticky, glutinous, wild')},
   ${each('# noodle', 'egg, rice, glass')}, ${each('# wrapper', 'wonton, dumpling, spring roll')},
   ${each('# bean', 'kidney, pinto, cannellini, navy, lima, fava, broad, mung, baked, refried')},
-  ${each('# dal', 'toor, urad, chana, moong, masoor')}, ${each('# bread', 'rye, sourdough')}`
+  ${each('# dal', 'toor, urad, chana, moong, masoor')}, ${each('# bread', 'rye, sourdough')},
+  freekeh, teff, amaranth, sorghum, kasha, poha, sago, garri, wheat germ, oyster cracker,
+  saltine cracker/saltine, pretzel, gingersnap, Oreo, wafer, amaretti, savoiardi, sponge finger,
+  pie shell, pizza dough, cake mix, lavash, bucatini, pappardelle, farfalle, orecchiette, ziti,
+  rotini, ditalini, tortellini, cannelloni, angel hair, butter bean, borlotti bean, adzuki bean,
+  haricot bean, pigeon pea, carnaroli rice/carnaroli`
 
 const HERBS_AND_SPICES = `salt, pepper, peppercorn, ajwain, allspice, anise/aniseed, star anise,
   asafoetida/hing, baharat, basil, bay leaf/bay, berbere, caraway, cardamom, cayenne/cayenne pepper,
@@ -82,7 +106,10 @@ const HERBS_AND_SPICES = `salt, pepper, peppercorn, ajwain, allspice, anise/anis
   sumac, tarragon, thyme, turmeric/haldi, vanilla, za'atar, bouquet garni, old bay, gochugaru, achiote,
   pepper-flake/red pepper flake/crushed red pepper/chilli flake/chili flake,
   ${each('# salt', 'sea, kosher, table, celery, garlic, rock, seasoned')},
-  ${each('# seasoning', 'Italian, Cajun, Creole, taco, poultry, jerk')}`
+  ${each('# seasoning', 'Italian, Cajun, Creole, taco, poultry, jerk')}, amchur/amchoor,
+  kasuri methi, kalonji, panch phoron, annatto, epazote, sazón, tajín, Aleppo pepper,
+  Sichuan pepper/Szechuan pepper, togarashi, furikake, dukkah, mahlab, mastic, lovage,
+  pumpkin spice/pumpkin pie spice, pickling spice, flaky salt`
 
 const STORE_CUPBOARD = `water/ice water/pasta water/cooking water, ice/ice cube, oil, cooking spray, vinegar, balsamic vinegar/balsamic,
   stock, broth, bouillon, stock-cube/bouillon cube, dashi, sugar, honey, jaggery, molasses, treacle,
@@ -107,7 +134,11 @@ const STORE_CUPBOARD = `water/ice water/pasta water/cooking water, ice/ice cube,
   icing-sugar/powdered sugar/confectioners sugar/confectioner's sugar,
   ${each('# syrup', 'maple, golden, corn, simple')}, ${each('# wine', 'rice, Shaoxing, cooking')},
   ${each('# sauce/#', 'soy, soya, Worcestershire, hoisin, sriracha, Tabasco, marinara')},
-  ${each('# sauce', 'hot, barbecue, BBQ, teriyaki, tartar, Worcester, pizza')}`
+  ${each('# sauce', 'hot, barbecue, BBQ, teriyaki, tartar, Worcester, pizza')},
+  seltzer, ginger-beer, ginger-ale, tonic water, tequila, gin, port wine, Cointreau, Grand Marnier,
+  triple sec, Kahlúa, Guinness, lemon curd, toffee, butterscotch, fondant, glucose, malt,
+  xanthan gum, citric acid, rennet, ponzu, kecap manis, chili crisp, Maggi, Marmite, aioli,
+  piccalilli, wholegrain mustard, salad dressing, brown sauce`
 
 export const FOODS = [
   VEGETABLES,

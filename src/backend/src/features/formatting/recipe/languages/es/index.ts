@@ -10,7 +10,7 @@ const ABOUT = '(?:(?:unos|unas|como) )*'
 const OPTIONS = [
   'también (?:se )?(?:puedes?|vale|sirve)',
   'puedes? (?:usar|sustituir|cambiar)',
-  'si no (?:tienes|hay|encuentras)',
+  'si no (?:tienes|tengo|hay|encuentras)|puedo usar',
   'si (?:lo )?prefieres',
   'opcional',
   'hay (?:quien|gente que)',
@@ -26,10 +26,14 @@ const cues: Cues = {
   ]),
   warning: phrasePattern(['pases|abras|dejes|toques|remuevas|tapes']),
   recall: phrasePattern(['dije|dicho']),
+  restating: phrasePattern(['deberían? ser|en realidad|perdón']),
   lesson: phrasePattern([
     'experimentos?|matraz|probeta|tubos? de ensayo|moléculas?|ecuación|reacción',
   ]),
-  chatter: phrasePattern(['suscr\\p{L}+|canal|v[ií]deos?|comentarios|receta|instrucciones']),
+  chatter: phrasePattern([
+    'suscr\\p{L}+|canal|v[ií]deos?|comentarios|receta|instrucciones',
+    'próxima semana|semana (?:pasada|que viene)|año pasado',
+  ]),
   naming: phrasePattern(
     [
       '(?:hacer|haces?|hacemos|hacía|preparar|preparamos|explicar|enseñar|receta de|llama)(?: \\S+){0,2}',
@@ -61,11 +65,16 @@ export const es: RecipeLanguage = {
     pinta, prueba, reserva, lámina, muela, saco, uso, sale, sala, horneo, adorno, espeso, espesa`,
   add: 'añadir',
   put: 'poner',
+  take: 'tomar',
+  letting: { eso: 'dejar', esto: 'dejar' },
+  present: { estaba: 'esté', estaban: 'estén', quedaba: 'quede', quedaban: 'queden' },
+  toServe: 'para servir',
   meant: {
     hechas: 'echas',
     hechamos: 'echamos',
     hechar: 'echar',
     coser: 'cocer',
+    'pasas por': 'pasa por',
     'y que se': 'y se',
   },
   verbPlace: 'first',

@@ -10,13 +10,17 @@ const PRODUCE = `acelga, aguacate/palta, ajo, alcachofa, apio, berenjena, berro,
   aceituna, alcaparra, albaricoque, arándano, cereza, ciruela, coco, dátil, frambuesa, fresa/frutilla,
   granada, guayaba, higo, lima, limón, mandarina, mango, manzana, maracuyá, melocotón/durazno, melón,
   membrillo, mora, naranja, papaya, pasas, pera, piña, plátano/banana, sandía, tamarindo, uva,
-  almendra, avellana, cacahuete/cacahuate/maní, castaña, nuez, piñón, pistacho, sésamo/ajonjolí`
+  almendra, avellana, cacahuete/cacahuate/maní, castaña, nuez, piñón, pistacho, sésamo/ajonjolí,
+  achicoria, calabaza de castilla, chirivía, grelo, jícama, malanga, ñame, rocoto, habanero,
+  pasilla, níspero, pomelo/toronja, kiwi`
 
 const MEAT_AND_FISH = `carne, cerdo/puerco, ternera, res, cordero, cabrito, conejo, pollo, gallina, pavo,
   pato, jamón, tocino, panceta, beicon/bacon, chorizo, morcilla, salchicha, longaniza, butifarra, lomo,
   solomillo, costilla, chuleta, pechuga, morcillo, hígado, callos, rabo de toro, chicharrón, pescado,
   atún, bonito, bacalao, merluza, rape, salmón, sardina, anchoa, boquerón, trucha, lubina, corvina,
-  gamba, camarón, langostino, cigala, calamar, sepia, pulpo, mejillón, almeja, cangrejo, marisco, tofu`
+  gamba, camarón, langostino, cigala, calamar, sepia, pulpo, mejillón, almeja, cangrejo, marisco, tofu,
+  cecina, sobrasada, lacón, chistorra, dorada, caballa, lenguado, mero, tilapia, huachinango,
+  vieira, berberecho`
 
 const STORE_CUPBOARD = `huevo, yema, clara, leche, nata, crema, mantequilla, manteca, margarina,
   yogur/yogurt, queso, requesón, parmesano, mozzarella, harina, maicena/fécula, sémola, pan,
@@ -30,7 +34,8 @@ const STORE_CUPBOARD = `huevo, yema, clara, leche, nata, crema, mantequilla, man
   epazote, salvia, crema de leche, leche de coco, manteca de cerdo, queso crema, azúcar glas,
   ${each('aceite de #', 'oliva, oliva virgen extra, girasol, maíz, sésamo, coco')},
   ${each('harina de #', 'trigo, maíz, fuerza, arroz, garbanzo, repostería')},
-  ${each('vinagre de #', 'vino, jerez, manzana')}`
+  ${each('vinagre de #', 'vino, jerez, manzana')}, panko, mascarpone, cuajada, cajeta, estragón,
+  mejorana, huacatay`
 
 export const pantry: Pantry = {
   food: [PRODUCE, MEAT_AND_FISH, STORE_CUPBOARD].join(','),
@@ -57,10 +62,10 @@ export const pantry: Pantry = {
   component: `masa, relleno, salsa, sofrito, majado, adobo, marinada, aliño, vinagreta, cobertura,
     glaseado, almíbar, caramelo, bechamel, base, guarnición`,
   shape: `mezcla, ingrediente, todo, líquido, verdura, especia, bola, bolita, hueco, capa, dado, cuadrito,
-    borde, lado, espuma, grasa, vuelta, punto de nieve`,
+    borde, lado, espuma, grasa, vuelta, punto de nieve, disco, círculo, cubo, juliana`,
   tool: `sartén, olla, cazuela, cacerola, cazo, paellera, comal, plancha, parrilla, fuego, lumbre, bol,
     cuenco, recipiente, plato, fuente, bandeja, charola, molde, batidora, licuadora, mortero, molcajete,
     colador, rodillo, cuchillo, tenedor, varilla, papel, paño, trapo, nevera, frigorífico, refrigerador,
-    heladera, congelador, microondas`,
+    heladera, congelador, microondas, fuego bajo`,
   oven: 'horno',
 }

@@ -3,24 +3,30 @@ import type { RecipeLanguage, Verbs } from '../types'
 
 export const verbs: Verbs = {
   adds: `añadir, agregar, echar, incorporar, verter, espolvorear, rociar, regar, sazonar, salar,
-    salpimentar, condimentar, aliñar, mezclar, integrar, poner, meter, colocar`,
-  mixes: 'mezclar, batir',
+    salpimentar, condimentar, aliñar, mezclar, integrar, poner, meter, colocar, vaciar, volcar,
+    esparcir, sumergir`,
+  mixes: 'mezclar, batir, licuar',
   heats: `asar, cocer, cocinar, hervir, freír, sofreír, rehogar, pochar, saltear, dorar, sellar, tostar, guisar,
-    estofar, calentar, derretir, fundir, reducir, cuajar, escaldar, espesar, caramelizar, acitronar`,
+    estofar, calentar, derretir, fundir, reducir, cuajar, escaldar, espesar, caramelizar, acitronar,
+    sancochar, blanquear, evaporar, recalentar, confitar, brasear`,
   bakes: 'hornear, gratinar',
-  rests:
-    'reposar, remojar, marinar, macerar, adobar, enfriar, refrigerar, congelar, levar, fermentar',
+  rests: `reposar, remojar, marinar, macerar, adobar, enfriar, refrigerar, congelar, levar, fermentar,
+    descansar, leudar`,
   works: `precalentar, picar, cortar, trocear, laminar, rebanar, partir, rallar, pelar, exprimir, machacar,
     majar, aplastar, moler, triturar, licuar, batir, montar, remover, revolver, tamizar, cernir, colar,
     escurrir, lavar, enjuagar, limpiar, secar, amasar, estirar, extender, formar, dividir, separar,
     cascar, pinchar, untar, engrasar, enharinar, rebozar, empanar, pintar, forrar, rellenar, enrollar,
     doblar, envolver, cubrir, tapar, destapar, voltear, retirar, reservar, apartar, disolver, desmenuzar,
-    deshebrar, desmoldar, repartir, rectificar, bañar, desalar`,
+    deshebrar, desmoldar, repartir, rectificar, bañar, desalar, desgranar, deshuesar, filetear,
+    despepitar, espumar, aplanar, moldear, apretar, frotar, embadurnar, barnizar, pincelar,
+    desmigar, pisar, procesar`,
   serves: 'servir, decorar, adornar, acompañar, emplatar',
   general: `poner, meter, colocar, dejar, sacar, quitar, dar, bajar, subir, apagar, encender, llevar, pasar,
     mover, probar, esperar, guardar, cerrar, seguir, coger, tomar, agarrar, usar`,
   fetches: 'coger, tomar, agarrar, usar',
   makes: 'hacer, preparar',
+  washes: 'lavar, enjuagar, escurrir',
+  soaks: 'remojar',
 }
 
 /** The stem where it is stressed, then any forms that no rule gives. */

@@ -9,7 +9,7 @@ const OPTIONS = [
   '(?:peux|peut|pouvez) (?:aussi|remplacer|utiliser)',
   "si (?:tu n'as|t'as|vous n'avez) pas",
   'si (?:tu préfères|vous préférez)',
-  'facultatif',
+  'facultatif|à la place$',
   'marche aussi',
   'certains',
 ]
@@ -24,8 +24,12 @@ const cues: Cues = {
   ]),
   warning: phrasePattern(['ouvre\\p{L}*|touche\\p{L}*|trop']),
   recall: phrasePattern(['dit']),
+  restating: phrasePattern(['devrait être|en fait|pardon']),
   lesson: phrasePattern(['bécher|éprouvette|tubes? à essai|molécules?|équation|réactions?']),
-  chatter: phrasePattern(['abonne\\p{L}*|chaîne|vidéos?|commentaires|recette|instructions']),
+  chatter: phrasePattern([
+    'abonne\\p{L}*|chaîne|vidéos?|commentaires|recette|instructions',
+    '(?:semaine|année) (?:prochaine|dernière)',
+  ]),
   naming: phrasePattern(
     [
       '(?:faire|fait|faisait|préparer|prépare|préparait|recette d[eu]s?|appelle|voici)(?: \\S+){0,2}',
@@ -36,10 +40,13 @@ const cues: Cues = {
   total: phrasePattern(['en tout|au total']),
   prep: phrasePattern(['de préparation']),
   serves: phrasePattern([`(${COUNT}) (?:personnes|portions|convives)`]),
-  makes: phrasePattern([`(?:ça (?:te |vous )?(?:fait|donne)|obtient) (?:environ )?(${COUNT})`]),
+  makes: phrasePattern([
+    `(?:ça (?:te |vous )?(?:fait|donne)|obtient) (?:environ )?(${COUNT})`,
+    `pour (${COUNT}) pièces`,
+  ]),
 }
 
-const plural = (word: string): string => word + (/(au|eu|ou)$/.test(word) ? 'x' : 's')
+const plural = (word: string): string => word + (/(au|eu|chou)$/.test(word) ? 'x' : 's')
 
 export const fr: RecipeLanguage = {
   pantry,
@@ -47,9 +54,13 @@ export const fr: RecipeLanguage = {
   cues,
   verbs,
   nounish: `tranche, tranches, forme, taille, coupe, place, porte, réserve, grille, filtre, sèche, pile,
-    cuit, fait, fonds, poche, presse`,
+    cuit, fait, fonds, poche, presse, poivrons`,
   add: 'ajouter',
   put: 'mettre',
+  take: 'prendre',
+  letting: { ça: 'laisser' },
+  present: { était: 'est', étaient: 'sont' },
+  toServe: 'pour servir',
   meant: {
     'la patte': 'la pâte',
     'du teint': 'du thym',

@@ -5,16 +5,18 @@ const PRODUCE = `ail, artichaut, asperge, aubergine, avocat, betterave, blette, 
   cèpe, champignon, champignon de Paris, chou, chou-fleur, concombre, cornichon, courge, courgette,
   cresson, échalote, endive, épinard, fenouil, fève, gingembre, girolle, gombo, haricot, igname, laitue,
   maïs, manioc, morille, navet, oignon, olive, oseille, panais, patate-douce, petits pois, piment,
-  poireau, poivron, pomme-de-terre/patate, potimarron, potiron, radis, roquette, tomate, truffe, câpre,
+  poireau, poivron/poivrons, pomme-de-terre/patate, potimarron, potiron, radis, roquette, tomate, truffe, câpre,
   abricot, ananas, banane, cassis, cerise, citron, clémentine, coing, datte, figue, fraise, framboise,
   mangue, melon, mirabelle, myrtille, orange, pamplemousse, pêche, poire, pomme, prune, pruneau, raisin,
-  rhubarbe, amande, cacahuète, châtaigne/marron, noisette, noix, noix-de-coco, pignon, pistache, sésame`
+  rhubarbe, amande, cacahuète, châtaigne/marron, noisette, noix, noix-de-coco, pignon, pistache, sésame,
+  mâche, salsifis, topinambour, butternut, pleurote, groseille, mûre, kiwi, nectarine, quetsche`
 
 const MEAT_AND_FISH = `viande, agneau, bœuf, canard, dinde, lapin, mouton, porc, poulet, poule, coq, veau,
   volaille, jambon, lard, lardon, bacon, saucisse, saucisson, chair à saucisse, chorizo, merguez, boudin,
   foie gras, magret, gigot, paleron, jarret, escalope, steak, os à moelle, poisson, anchois, cabillaud,
   colin, dorade, lotte, maquereau, merlu, morue, sardine, saumon, sole, thon, truite, calamar, crabe,
-  crevette, gambas, homard, huître, moules, palourde, Saint-Jacques, escargot, tofu`
+  crevette, gambas, homard, huître, moules, palourde, Saint-Jacques, escargot, tofu, pintade,
+  caille, andouille, gésier, bavette, lieu noir, rouget, raie, haddock, langoustine, seiche`
 
 const STORE_CUPBOARD = `œuf, jaunes, blancs, lait, beurre, margarine, crème, crème fraîche, yaourt, fromage,
   gruyère, comté, emmental, parmesan, mozzarella, reblochon, roquefort, camembert, chèvre, feta,
@@ -29,7 +31,8 @@ const STORE_CUPBOARD = `œuf, jaunes, blancs, lait, beurre, margarine, crème, c
   origan, sauge, bouquet garni, herbes de Provence, fines herbes, huile d'olive, huile d'arachide,
   ${each('huile de #', 'tournesol, colza, noix, sésame')}, ${each('vinaigre de #', 'vin, cidre')},
   ${each('farine de #', 'blé, sarrasin, riz, maïs')}, levure de boulanger,
-  ${each('pâte #', 'feuilletée, brisée, sablée')}`
+  ${each('pâte #', 'feuilletée, brisée, sablée')}, beaufort, cantal, munster, maroilles, saindoux,
+  spéculoos, polenta, tagliatelle, coquillette, armagnac, sarriette, genièvre, badiane`
 
 export const pantry: Pantry = {
   food: [PRODUCE, MEAT_AND_FISH, STORE_CUPBOARD].join(','),

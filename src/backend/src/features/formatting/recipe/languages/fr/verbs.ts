@@ -6,7 +6,8 @@ export const verbs: Verbs = {
     poivrer, sucrer, mélanger, mettre, remettre, déposer, disposer, plonger, jeter`,
   mixes: 'mélanger, fouetter',
   heats: `cuire, bouillir, frémir, mijoter, frire, revenir, rissoler, sauter, saisir, dorer, griller, suer,
-    braiser, pocher, blanchir, chauffer, réchauffer, fondre, réduire, épaissir, caraméliser, flamber`,
+    braiser, pocher, blanchir, chauffer, réchauffer, fondre, réduire, épaissir, caraméliser, flamber,
+    poêler, compoter, confire, torréfier, colorer, évaporer`,
   bakes: 'enfourner, rôtir, gratiner',
   rests:
     'reposer, lever, tremper, mariner, macérer, refroidir, tiédir, infuser, dégorger, réfrigérer',
@@ -16,12 +17,17 @@ export const verbs: Verbs = {
     abaisser, former, façonner, diviser, séparer, casser, piquer, beurrer, huiler, graisser, fariner, paner,
     badigeonner, frotter, foncer, garnir, farcir, remplir, rouler, plier, envelopper, filmer, couvrir,
     recouvrir, napper, retourner, retirer, enlever, réserver, délayer, diluer, déglacer, écumer,
-    démouler, répartir, émietter, rectifier`,
+    démouler, répartir, émietter, rectifier, désosser, effeuiller, équeuter,  concasser,
+    détailler, aplatir, enrober, tartiner, transvaser, lier, lisser, souder, chemiser, essorer,
+    décortiquer, vider`,
   serves: 'servir, décorer, dresser, accompagner',
   general: `mettre, remettre, jeter, faire, laisser, sortir, baisser, augmenter, éteindre, allumer, porter,
-    passer, placer, poser, tourner, goûter, attendre, garder, travailler, prendre, utiliser`,
+    passer, placer, poser, tourner, goûter, attendre, garder, travailler, prendre, utiliser,
+    ranger`,
   fetches: 'prendre, utiliser',
   makes: 'préparer',
+  washes: 'laver, rincer, égoutter',
+  soaks: 'tremper',
 }
 
 /** The stem of "vous", then the singular forms. */
@@ -48,7 +54,7 @@ export const conjugate: RecipeLanguage['conjugate'] = (verb) => {
   return {
     command: [...singulars, `${stem}ez`, `${soft}ons`],
     infinitive: [verb],
-    participle: [`${soft}ant`],
+    participle: [`${soft}ant`, ...['é', 'ée', 'és', 'ées'].map((ending) => stem + ending)],
     past: [`${soft}ais`, `${soft}ait`, `${soft}aient`],
   }
 }
