@@ -103,6 +103,17 @@ test('a message arrives in the original with the reason, and a failure is free u
   await expect.poll(problems).toEqual([null, 'out_of_translations', 'pair_unsupported'])
 })
 
+test('a message waits for a translator that is still loading', async () => {
+  const [sender, friend] = await twoFriends()
+  translator.isLoading = true
+  await write(sender, friend, 'Good morning.')
+  await expect.poll(() => translator.wasFoundLoading).toBe(true)
+  translator.isLoading = false
+  await expect
+    .poll(() => messagesOf(friend, sender))
+    .toMatchObject([{ translated: '[de] Good morning.' }])
+})
+
 test('a reader who changes language gets each translation once, at no further cost', async () => {
   const [sender, friend] = await twoFriends()
   const { id } = (await write(sender, friend, 'Good evening.')).body

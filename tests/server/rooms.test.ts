@@ -230,6 +230,16 @@ describe('talking', () => {
       .toEqual(['[it] First stop.', '[it] Second stop.', '[it] Third stop.'])
   })
 
+  test('a line waits for a translator that is still loading', async () => {
+    const { host, join } = await openRoom()
+    const socket = await (await join({ listenLang: 'de' })).listen()
+    translator.isLoading = true
+    await host.type('Mind the step.')
+    await expect.poll(() => translator.wasFoundLoading).toBe(true)
+    translator.isLoading = false
+    await expect.poll(() => shown(socket)).toEqual(['[de] Mind the step.'])
+  })
+
   test('a failed translation shows its reason, and can be tried again', async () => {
     const { host, join } = await openRoom()
     const guest = await join({ listenLang: 'de' })

@@ -11,14 +11,21 @@ export function watchedTranslator() {
   const languages = LANGUAGES.filter((lang) => lang !== 'sw')
   const translator = {
     ...canned,
-    pairs: () => [{ from: languages, to: languages, quality: translator.quality }],
+    status() {
+      if (!translator.isLoading) return canned.status()
+      translator.wasFoundLoading = true
+      return { state: 'preparing', detail: '' }
+    },
+    pairs: () =>
+      translator.isLoading ? [] : [{ from: languages, to: languages, quality: translator.quality }],
     async translate(request, demand) {
       if (translator.isDown) throw new Error('The translator is down')
       translator.calls.push(`${request.to} ${request.text}`)
       return canned.translate(request, demand)
     },
   }
-  beforeEach(() => void Object.assign(translator, { calls: [], isDown: false, quality: 'full' }))
+  const healthy = { isDown: false, isLoading: false, wasFoundLoading: false, quality: 'full' }
+  beforeEach(() => void Object.assign(translator, healthy, { calls: [] }))
   return translator
 }
 

@@ -16,6 +16,9 @@ import { Refusal } from '@/http/refusal'
 /** Anything longer was pasted, and must not hold up live speech. */
 const LONGEST_TURN = 500
 
+/** How soon a job that waits for the translator looks again. */
+export const WAITING_MS = 2000
+
 type Pair = { lang: Lang; targetLang: Lang }
 
 type Order = { userId: string; isFree: boolean; urgency?: Urgency; signal?: AbortSignal }
@@ -37,6 +40,11 @@ export class RenderingService {
     return (
       isUntried(stored) || isWorthRetrying(stored, this.translator.qualityFor(lang, targetLang))
     )
+  }
+
+  /** True while a worker that has just started may yet come to offer this pair. */
+  mustWait({ lang, targetLang }: Pair): boolean {
+    return this.translator.isPreparing() && !this.translator.qualityFor(lang, targetLang)
   }
 
   /** Where there is no translation to be had, the rendering says why. */

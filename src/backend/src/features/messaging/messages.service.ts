@@ -8,7 +8,7 @@ import {
 import { Injectable, type OnModuleInit } from '@nestjs/common'
 import * as z from 'zod'
 import { Database } from '@/database/database'
-import { isWhole, RenderingService } from '@/features/interpreter/rendering.service'
+import { isWhole, RenderingService, WAITING_MS } from '@/features/interpreter/rendering.service'
 import { UsersService } from '@/features/users/users.service'
 import { Refusal } from '@/http/refusal'
 import { type Job, Jobs } from '@/jobs/jobs'
@@ -113,6 +113,9 @@ export class MessagesService implements OnModuleInit {
   private async translate(id: string, signal?: AbortSignal): Promise<void> {
     const message = await this.messages.find(id)
     if (!message || !this.renderings.isWanted(message, message)) return
+    if (this.renderings.mustWait(message)) {
+      return this.jobs.add(TRANSLATE_MESSAGE, { id }, { key: id, delayMs: WAITING_MS })
+    }
     const { senderId, recipientId, isDue } = message
     const made = await this.renderings.make(message, { userId: senderId, isFree: !isDue, signal })
     await this.database.transaction(async () => {

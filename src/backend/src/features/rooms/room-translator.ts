@@ -2,7 +2,7 @@ import { idSchema, type Lang, langSchema } from '@hearleaf/contracts'
 import { Injectable, type OnModuleInit } from '@nestjs/common'
 import * as z from 'zod'
 import { Database } from '@/database/database'
-import { RenderingService } from '@/features/interpreter/rendering.service'
+import { RenderingService, WAITING_MS } from '@/features/interpreter/rendering.service'
 import { Refusal } from '@/http/refusal'
 import { type Job, Jobs } from '@/jobs/jobs'
 import { Bus } from '@/realtime/bus'
@@ -36,8 +36,16 @@ export class RoomTranslator implements OnModuleInit {
     this.jobs.handle(TRANSLATE_ROOM, (payload, { signal }) => this.catchUp(payload, signal))
   }
 
-  request({ id: roomId, hostId }: RoomRow, lang: Lang): Promise<void> {
-    return this.jobs.add(TRANSLATE_ROOM, { roomId, hostId, lang }, { key: `${roomId}:${lang}` })
+  request(
+    { id: roomId, hostId }: Pick<RoomRow, 'id' | 'hostId'>,
+    lang: Lang,
+    delayMs = 0
+  ): Promise<void> {
+    return this.jobs.add(
+      TRANSLATE_ROOM,
+      { roomId, hostId, lang },
+      { key: `${roomId}:${lang}`, delayMs }
+    )
   }
 
   /** The result goes to everyone who listens in the member's language. */
@@ -60,11 +68,17 @@ export class RoomTranslator implements OnModuleInit {
       const utterance = await this.utterances.nextUntranslated(roomId, lang)
       if (!utterance) return
       signal.throwIfAborted()
+      const source = { ...utterance, targetLang: lang }
+      if (this.renderings.mustWait(source)) {
+        return this.request({ id: roomId, hostId }, lang, WAITING_MS)
+      }
       const urgency = utterance.isFresh ? 'turn' : 'liveTranslation'
-      const rendering = await this.renderings.make(
-        { ...utterance, targetLang: lang },
-        { userId: hostId, isFree: true, urgency, signal }
-      )
+      const rendering = await this.renderings.make(source, {
+        userId: hostId,
+        isFree: true,
+        urgency,
+        signal,
+      })
       await this.database.transaction(async () => {
         await this.utterances.addRendering(utterance, lang, rendering)
         await this.bus.publish(ROOM_SIGNAL, roomId, { kind: 'utterance', id: utterance.id, lang })
