@@ -1,4 +1,5 @@
 import { joinSentences, type Lang } from '@hearleaf/contracts'
+import { gapsAfter, lengthOf } from './spans'
 import type { Heard, Span } from './speech-engine'
 
 /** A word's text begins with the space before it, in languages that write one. */
@@ -50,10 +51,19 @@ function punctuateByPauses(words: Word[], comma: string): Word[] {
   })
 }
 
+/** Now and then the model writes a whole window without punctuation or capitals. */
+function lacksPunctuation(words: Word[]): boolean {
+  return (
+    !words.some(({ text }) => PAUSE_MARK.test(text)) &&
+    gapsAfter(words, 0).some((pause) => lengthOf(pause) >= ENDING_PAUSE_MS.withoutFullStop)
+  )
+}
+
 function splitLong(words: Word[]): Word[][] {
   const startMs = words[0]!.startMs
   const lengthMs = words.at(-1)!.endMs - startMs
-  if (lengthMs <= LONGEST_SENTENCE_MS || words.length < 2) return [words]
+  if (words.length < 2) return [words]
+  if (lengthMs <= LONGEST_SENTENCE_MS && !lacksPunctuation(words)) return [words]
   const worths = words.slice(0, -1).map((word, i) => {
     const pauseMs = words[i + 1]!.startMs - word.endMs
     const share = (word.endMs - startMs) / lengthMs

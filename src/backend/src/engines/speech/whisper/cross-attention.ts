@@ -1,4 +1,4 @@
-import { ELEMENT_TYPES, type Graph, type Value } from '../../onnx/graph'
+import type { Graph, Value } from '../../onnx/graph'
 import { FAST_MAX_STEP, linear } from '../../onnx/layers'
 import { HEAD_SIZE } from './config'
 

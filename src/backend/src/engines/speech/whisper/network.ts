@@ -8,7 +8,12 @@ import { ENCODER_FRAME_MS, type WhisperConfig } from './config'
 export type Encoded = { audio: Record<string, Tensor>; frames: Int32Array }
 
 /** What follows the token in `row`: a score for every token, and where the model listened. */
-export type Prediction = { row: number; logits: Float32Array; attention: Float32Array }
+export type Prediction = {
+  row: number
+  logits: Float32Array
+  attention: Float32Array
+  focusMs: number
+}
 
 /**
  * Reads each token into the next row, as the continuation of the row `after`, so that texts can branch.
@@ -74,7 +79,7 @@ export class Network {
   }
 
   /** Starts a text about the audio. Only the newest reader can be used. */
-  reader({ audio }: Encoded): Reader {
+  reader({ audio, frames }: Encoded): Reader {
     const width = this.config.d_model
     const lineages: number[][] = []
     return async (tokens, asked = [...tokens.keys()]) => {
@@ -96,11 +101,11 @@ export class Network {
       for (const { name, rows } of this.pasts) {
         rows.set(outputs[name.replace('past', 'fresh')]!.data as Float32Array, first * width)
       }
-      return asked.map((index, i) => ({
-        row: first + index,
-        logits: rowOf(outputs.logits, i),
-        attention: rowOf(outputs.attention, i),
-      }))
+      return asked.map((index, i) => {
+        const attention = rowOf(outputs.attention, i)
+        const focusMs = frames[attention.indexOf(Math.max(...attention))]! * ENCODER_FRAME_MS
+        return { row: first + index, logits: rowOf(outputs.logits, i), attention, focusMs }
+      })
     }
   }
 }

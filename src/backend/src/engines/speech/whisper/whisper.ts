@@ -27,9 +27,6 @@ const WIDTH_OF_SMALL = 768
 
 const LAST_WORD_MS = 1200
 
-/** Scripts that Whisper spells out byte by byte need this many. */
-const MOST_TOKENS_A_SECOND = 30
-
 export class Whisper {
   private constructor(
     private readonly config: WhisperConfig,
@@ -59,7 +56,7 @@ export class Whisper {
     )
     const { tokens, ...outcome } = await generate(this.network.reader(encoded), this.config, {
       prompt: this.promptFor(lang),
-      limit: MOST_TOKENS_A_SECOND * (1 + lengthMs / 1000),
+      lengthMs,
       signal,
     })
     const written = toWords(tokens, encoded.frames, this.tokenizer)
