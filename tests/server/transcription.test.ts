@@ -126,6 +126,17 @@ describe('stored text', () => {
     expect(new Set(langs)).toEqual(new Set(['ru']))
   })
 
+  test('a change of language before any text starts the work again in that language', async () => {
+    const gate = holdWindows()
+    const note = await recorded(talk(3))
+    await expect.poll(() => gate.waiting).toHaveLength(1)
+    speech.transcribe = async ({ speech: [span], lang }) => [
+      { ...span, kind: 'speech', text: lang },
+    ]
+    await note.client.patch(note.path, { sourceLang: 'de' })
+    expect(textsOf(await note.transcript())).toEqual(['de'])
+  })
+
   test('an engine that keeps failing fails the note, and "Transcribe the rest" finishes it', async () => {
     speech.transcribe = () => Promise.reject(new Error('The worker died'))
     const note = await recorded(talk(3))

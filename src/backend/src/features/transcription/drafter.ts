@@ -1,5 +1,6 @@
 import type { Note } from '@hearleaf/contracts'
 import type { Log } from '@/config/log'
+import { gapsAfter, lengthOf } from '@/engines/speech/spans'
 import type { Span } from '@/engines/speech/speech-engine'
 import type { WatchersService } from '../live/watchers.service'
 import type { TranscriptService } from '../transcript/transcript.service'
@@ -8,8 +9,9 @@ import type { Tape } from './tape'
 
 export type DrafterServices = { transcript: TranscriptService; watchers: WatchersService; log: Log }
 
-/** How much an open phrase must grow to be drafted again. */
-const REDRAFT_MS = 1400
+/** An open phrase is drafted again when it has grown this much, or when the speaker takes a breath. */
+const REDRAFT_MS = 1600
+const BREATH_MS = 160
 
 const spokenPart = ({ speech }: Phrase): Span => ({
   startMs: speech[0]!.startMs,
@@ -18,7 +20,7 @@ const spokenPart = ({ speech }: Phrase): Span => ({
 
 /** Keeps a draft on screen for each phrase past the cursor. Under load it skips redrafts. */
 export class Drafter {
-  private readonly shown = new Map<number, Span & { ended: boolean }>()
+  private readonly shown = new Map<number, Span & { text: string; ended: boolean }>()
   private latest?: Note
   private working?: Promise<void>
 
@@ -37,7 +39,7 @@ export class Drafter {
       .finally(() => (this.working = undefined))
   }
 
-  async stopped(): Promise<void> {
+  async idle(): Promise<void> {
     await this.working
   }
 
@@ -59,7 +61,10 @@ export class Drafter {
     const { startMs, endMs } = spokenPart(phrase)
     const shown = this.shown.get(startMs)
     if (phrase.ended) return !shown?.ended || shown.endMs !== endMs
-    return endMs - (shown?.endMs ?? startMs) >= REDRAFT_MS
+    const shownMs = shown?.endMs ?? startMs
+    const isNewBreath = (pause: Span): boolean =>
+      pause.startMs > shownMs && lengthOf(pause) >= BREATH_MS
+    return endMs - shownMs >= REDRAFT_MS || gapsAfter(phrase.speech, phrase.endMs).some(isNewBreath)
   }
 
   private async show(note: Note, phrase: Phrase): Promise<void> {
@@ -67,7 +72,11 @@ export class Drafter {
     const { ended } = phrase
     const span = spokenPart(phrase)
     const demand = { urgency: 'draft', userId: note.userId, signal: this.signal } as const
-    const text = await this.tape.draft(phrase, note.sourceLang, demand)
+    const before = this.shown.get(span.startMs)
+    const text =
+      before?.endMs === span.endMs
+        ? before.text
+        : await this.tape.draft(phrase, note.sourceLang, demand)
     // A cursor that stops inside a phrase has the rest cut afresh, and the old drafts would repeat it.
     for (const { startMs, endMs } of this.shown.values()) {
       const overlaps = startMs !== span.startMs && startMs < span.endMs && endMs > span.startMs
@@ -75,7 +84,7 @@ export class Drafter {
       if (overlaps)
         await transcript.publishDraft(note, { startMs, endMs, text: '' }, { ended: false })
     }
-    this.shown.set(span.startMs, { ...span, ended })
+    this.shown.set(span.startMs, { ...span, text, ended })
     await transcript.publishDraft(note, { ...span, text }, { ended })
   }
 }

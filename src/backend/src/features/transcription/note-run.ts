@@ -43,6 +43,7 @@ export class NoteRun {
   private readonly drafter: Drafter
   private readonly beganLive: boolean
   private plannedMs: number
+  private isUpToDate = false
   /** A window's last sentence, kept back until the next window shows whether it goes on. */
   private held?: Heard
 
@@ -57,18 +58,19 @@ export class NoteRun {
     this.drafter = new Drafter(this.tape, services, this.ending.signal)
   }
 
-  /** Ends when the audio is used up or has stopped arriving, or when the note has moved on. */
-  async run(leaving: AbortSignal): Promise<void> {
+  /** True when all is done that can be for now, and false when the note changed under it. */
+  async run(leaving: AbortSignal): Promise<boolean> {
     setMaxListeners(0, leaving, this.ending.signal)
     const stopListening = this.services.signals.onWork(this.note.id, this.alarm.ring)
     leaving.addEventListener('abort', this.alarm.ring)
     try {
       while (await this.step()) leaving.throwIfAborted()
+      return this.isUpToDate
     } finally {
       this.ending.abort()
       stopListening()
       leaving.removeEventListener('abort', this.alarm.ring)
-      await this.drafter.stopped()
+      await this.drafter.idle()
     }
   }
 
@@ -89,7 +91,8 @@ export class NoteRun {
 
     const patienceMs = this.arrivals.patienceMs(pending, now)
     if (patienceMs === 0 && this.underway.length === 0) {
-      if (this.held) await this.commit(this.plannedMs, [this.held])
+      await this.drafter.idle()
+      this.isUpToDate = !this.held || (await this.commit(this.plannedMs, [this.held]))
       return false
     }
     await this.alarm.sleep(patienceMs || CHECK_EVERY_MS)

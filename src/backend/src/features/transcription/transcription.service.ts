@@ -76,7 +76,8 @@ export class TranscriptionService implements OnModuleInit {
     const { transcript, timeline, watchers, signals, log } = this
     const { speech } = this.engines
     try {
-      await new NoteRun(note, { transcript, timeline, watchers, signals, log, speech }).run(signal)
+      const run = new NoteRun(note, { transcript, timeline, watchers, signals, log, speech })
+      if (!(await run.run(signal))) await this.order({ noteId: note.id })
     } catch (err) {
       if (signal.aborted) return this.order(order)
       if (speech.status().state !== 'ready') return this.waitForEngine(note)
