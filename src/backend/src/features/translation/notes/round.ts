@@ -108,14 +108,8 @@ export class Round {
     this.waiting.sort((a, b) => rankOf(a, this.note) - rankOf(b, this.note))
     const size = this.note.state === 'stopped' ? BATCH_PIECES.stopped : BATCH_PIECES.live
     const batch = distinct(this.waiting.slice(0, size))
-    const madeBefore = await stored.findTexts(noteId, lang, keysOf(batch))
-    const unpaid = (pieces: Piece[]): number =>
-      chargedCharacters(pieces.filter(({ key }) => !madeBefore.has(key)))
-    await entitlements.require(
-      userId,
-      'translations',
-      costOf(this.state.tally, lang, unpaid(batch))
-    )
+    const cost = costOf(this.state.tally, lang, await this.unpaidCharacters(batch))
+    await entitlements.require(userId, 'translations', cost)
 
     const texts = await Promise.all(batch.map((piece) => this.translate(piece, quality, signal)))
     const made = batch.map(({ key }, at) => ({
@@ -127,7 +121,7 @@ export class Round {
     }))
     const trusted = batch.filter((_, at) => texts[at] !== null)
     await this.commit(async () => {
-      if (trusted.length > 0) await this.charge(unpaid(trusted))
+      if (trusted.length > 0) await this.charge(trusted)
       await stored.saveTexts(made)
       await this.show(made, { status: 'pending' })
     })
@@ -154,7 +148,15 @@ export class Round {
     )
   }
 
-  private async charge(characters: number): Promise<void> {
+  private async unpaidCharacters(pieces: Piece[]): Promise<number> {
+    const { noteId, targetLang } = this.state
+    const madeBefore = await this.services.stored.findTexts(noteId, targetLang, keysOf(pieces))
+    return chargedCharacters(pieces.filter(({ key }) => !madeBefore.has(key)))
+  }
+
+  /** It counts again under the lock, since a second run of the job may have stored the same batch. */
+  private async charge(pieces: Piece[]): Promise<void> {
+    const characters = await this.unpaidCharacters(pieces)
     const { tally, targetLang } = this.state
     const cost = costOf(tally, targetLang, characters)
     await this.services.entitlements.spend(this.note.userId, 'translations', cost)

@@ -5,7 +5,7 @@ import {
   type TranslationQuality,
   type UnitName,
 } from '@hearleaf/contracts'
-import { cuePattern } from '@/features/formatting/text/phrases'
+import { cuePattern, cueSource } from '@/features/formatting/text/phrases'
 import { addsNoNumber, keepsFractions, keepsNumbers } from './number-checks'
 import type { Check, Wording } from './wording'
 
@@ -18,6 +18,23 @@ const keepsSpoons: Check = (original, translation) => {
   const known = SPOONS.filter((spoon) => nouns.some(({ unit }) => unit === spoon))
   return known.every((spoon) => !has(original, spoon) || has(translation, spoon))
 }
+
+const UNITS = [
+  '% | percent | per cent | prozent | pour cent | por ciento | p[eo]r cento',
+  'm | m[eè]t(er[ns]?|res?|ros?|ri)',
+  'km | (k|ch|qu)il[oóô]m[eè]t\\p{L}+',
+  'cm | [cz]ent[ií]m[eè]t\\p{L}+',
+  'g | gr | gram\\p{L}{0,3}',
+  'kg | (k|ch|qu)il([oi]s?|ogram\\p{L}*)',
+  '€ | eur(os?)?',
+].map(cueSource)
+
+/** The models turn "20 feet" into "20 metros". */
+const addsNoUnit: Check = (original, translation) =>
+  UNITS.every((unit) => {
+    const isCounted = new RegExp(`\\d ?(?:${unit})(?!\\p{L})`, 'iu').test(translation.text)
+    return !isCounted || new RegExp(`(?<!\\p{L})(?:${unit})(?!\\p{L})`, 'iu').test(original.text)
+  })
 
 /** A microgram is no milligram. */
 const keepsMicro: Check = (original, translation) =>
@@ -80,6 +97,7 @@ export const CHECKS: Record<TranslationQuality, Check[]> = {
   basic: [
     ...FOR_EVERY_ENGINE,
     addsNoNumber,
+    addsNoUnit,
     keepsFractions,
     keepsMicro,
     keepsNegation,

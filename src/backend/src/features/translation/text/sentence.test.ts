@@ -27,6 +27,7 @@ describe('a basic translation', () => {
     ['a made-up number', 'de en', 'Wir sind viele.', 'We are 40.'],
     ['the hour', 'de en', 'Wir treffen uns um halb acht.', 'We meet at half eight.'],
     ['a unit', 'es en', 'Toma 20 µg al día.', 'Take 20 mg a day.'],
+    ['another unit', 'en es', 'It is 20 feet high.', 'Mide 20 metros de alto.'],
     ['a spoon', 'de en', 'Dazu kommen 2 EL Öl.', 'Add 2 EL of oil.'],
     ['a "not"', 'de en', 'Wir ziehen nicht um.', 'We are moving.'],
     ['a made-up "not"', 'fr en', 'Il en veut plus.', "He doesn't want it."],
