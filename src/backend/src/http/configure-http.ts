@@ -5,7 +5,7 @@ import type { Request, Response } from 'express'
 import helmet from 'helmet'
 import type { Logger } from 'pino'
 import { pinoHttp } from 'pino-http'
-import { logSerializers } from '@/config/log'
+import { describeError } from '@/config/describe-error'
 import type { Settings } from '@/config/settings'
 import { RefusalFilter } from './refusal.filter'
 import { createValidationPipe } from './validation.pipe'
@@ -23,7 +23,7 @@ export function configureHttp(app: NestExpressApplication, settings: Settings, l
       wrapSerializers: false,
       // Only the route's pattern is logged: addresses and headers can carry secrets.
       serializers: {
-        ...logSerializers,
+        err: describeError,
         req: ({ method }: Request) => ({ method }),
         res: ({ statusCode, req }: Response) => ({ statusCode, route: req.route?.path }),
       },

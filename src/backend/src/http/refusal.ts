@@ -1,7 +1,8 @@
 import { type ErrorBody, type ErrorCode, ERRORS } from '@hearleaf/contracts'
+import { Failure } from '@/config/failure'
 
 /** An answer that a client is meant to see, over HTTP or the socket. */
-export class Refusal extends Error {
+export class Refusal extends Failure {
   constructor(
     readonly code: ErrorCode,
     message: string = ERRORS[code][1]

@@ -1,6 +1,7 @@
 import { createTransport } from 'nodemailer'
 import * as z from 'zod'
 import { type Environment, parseEnvironment } from '@/config/environment'
+import { Failure } from '@/config/failure'
 
 export type Mail = { to: string; subject: string; text: string }
 
@@ -24,7 +25,7 @@ const environmentSchema = z
 export function createMailer(environment: Environment): Mailer {
   const { SMTP_URL, MAIL_FROM: from } = parseEnvironment(environmentSchema, environment)
   if (!SMTP_URL) {
-    return { isAvailable: false, send: () => Promise.reject(new Error('SMTP_URL is not set')) }
+    return { isAvailable: false, send: () => Promise.reject(new Failure('SMTP_URL is not set')) }
   }
   const transport = createTransport(SMTP_URL)
   return {
@@ -34,7 +35,7 @@ export function createMailer(environment: Environment): Mailer {
       const mail = { ...content, from, to: { name: '', address: to } }
       await transport.sendMail(mail).catch(({ code, responseCode = 'no reply' }) => {
         // A mail server's own message quotes the recipient.
-        throw new Error(`The mail server did not take a message (${code}, ${responseCode})`)
+        throw new Failure(`The mail server did not take a message (${code}, ${responseCode})`)
       })
     },
   }

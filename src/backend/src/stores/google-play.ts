@@ -1,6 +1,7 @@
 import { androidpublisher, type androidpublisher_v3, auth } from '@googleapis/androidpublisher'
 import { APP_ID, PRODUCTS } from '@hearleaf/contracts'
 import * as z from 'zod'
+import { Failure } from '@/config/failure'
 import { Refusal } from '@/http/refusal'
 import { packPayment, planPayment } from './google-payments'
 import type { Payment, Store } from './store'
@@ -42,7 +43,7 @@ function subjectOf(body: unknown): Subject | null {
 function explain({ status, code }: { status?: number; code?: string }): never {
   if (status && UNKNOWN_TOKEN.includes(status)) throw new Refusal('receipt_invalid')
   if (status === LONG_EXPIRED) throw new Refusal('receipt_expired')
-  throw new Error(`Google Play could not be asked (${status ?? code})`)
+  throw new Failure(`Google Play could not be asked (${status ?? code})`)
 }
 
 export function createGooglePlay({ api, push }: Options): Store {
