@@ -47,6 +47,9 @@ export async function startServer(settings: Settings, adapters: Adapters): Promi
     prepared: Promise.all(engines.map((engine) => engine.prepare())),
     async stop() {
       const http = app.getHttpServer()
+      // A client that keeps its connection busy would otherwise hold the server until the deadline.
+      http.maxRequestsPerSocket = 1
+      http.keepAliveTimeout = 1
       const deadline = setTimeout(() => http.closeAllConnections(), DRAIN_MS)
       await app.close()
       clearTimeout(deadline)

@@ -2,24 +2,38 @@ import { AsyncLocalStorage } from 'node:async_hooks'
 import { DrizzleQueryError } from 'drizzle-orm'
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres'
 import type { PgDatabase } from 'drizzle-orm/pg-core'
-import { DatabaseError, Pool } from 'pg'
+import { type ClientConfig, DatabaseError, Pool, type PoolClient } from 'pg'
 import type { Log } from '@/config/log'
 
 type Orm = PgDatabase<NodePgQueryResultHKT>
 
+/** For every connection, so that neither end waits for hours on a machine that has vanished. */
+export const connectionTo = (url: string): ClientConfig => ({
+  connectionString: url,
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  idle_in_transaction_session_timeout: 30_000,
+})
+
+const ormOn = (client: Pool | PoolClient): Orm => drizzle(client, { casing: 'snake_case' })
+
 export class Database {
   readonly pool: Pool
   private readonly root: Orm
+  private readonly orms = new WeakMap<PoolClient, Orm>()
+  private readonly queues = new Map<string, Promise<unknown>>()
   private readonly scope = new AsyncLocalStorage<{ open: Orm | null }>()
 
   constructor(url: string, log: Log) {
-    this.pool = new Pool({ connectionString: url, max: 16, connectionTimeoutMillis: 10_000 })
-    // Unheard, the error of a dropped connection would end the process. The pool replaces it.
+    this.pool = new Pool({ ...connectionTo(url), max: 16 })
     this.pool.on('connect', (client) => {
+      this.orms.set(client, ormOn(client))
+      // Unheard, the error of a dropped connection would end the process. The pool replaces it.
       client.on('error', (err) => log.warn({ err }, 'A database connection dropped'))
     })
     this.pool.on('error', () => {})
-    this.root = drizzle(this.pool, { casing: 'snake_case' })
+    this.root = ormOn(this.pool)
   }
 
   /** The surrounding transaction where there is one, and the pool otherwise. */
@@ -31,12 +45,29 @@ export class Database {
    * Commits all that `work` does through any repository, with the jobs that it adds and the events
    * that it publishes, or none of it. A nested call joins the outer transaction.
    */
-  transaction<T>(work: () => Promise<T>): Promise<T> {
-    if (this.scope.getStore()?.open) return work()
-    return this.root.transaction((open) => {
-      const scope: { open: Orm | null } = { open }
-      // A timer started inside inherits the scope, and must not use a connection that was given back.
-      return this.scope.run(scope, work).finally(() => (scope.open = null))
+  async transaction<T>(work: () => Promise<T>): Promise<T> {
+    if (this.orm !== this.root) return work()
+    // Drizzle would never give a connection back to the pool where BEGIN fails on it.
+    const client = await this.pool.connect()
+    try {
+      return await this.orms.get(client)!.transaction((open) => {
+        const scope: { open: Orm | null } = { open }
+        // A timer started inside inherits the scope, and must not use a connection that was given back.
+        return this.scope.run(scope, work).finally(() => (scope.open = null))
+      })
+    } finally {
+      client.release()
+    }
+  }
+
+  /** For transactions that take one lock: a crowd waits here, and not with every connection. */
+  queuedTransaction<T>(lock: string, work: () => Promise<T>): Promise<T> {
+    if (this.orm !== this.root) return work()
+    const begin = (): Promise<T> => this.transaction(work)
+    const turn = (this.queues.get(lock) ?? Promise.resolve()).then(begin, begin)
+    this.queues.set(lock, turn)
+    return turn.finally(() => {
+      if (this.queues.get(lock) === turn) this.queues.delete(lock)
     })
   }
 }

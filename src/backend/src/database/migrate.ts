@@ -4,9 +4,10 @@ import { Logger, runMigrations } from 'graphile-worker'
 import { Client } from 'pg'
 import { packagePath } from '@/config/package-path'
 import { SetupError } from '@/config/setup-error'
+import { connectionTo } from './database'
 
 export async function connectOrExplain(url: string): Promise<Client> {
-  const client = new Client({ connectionString: url, connectionTimeoutMillis: 10_000 })
+  const client = new Client(connectionTo(url))
   await client.connect().catch((cause: NodeJS.ErrnoException) => {
     throw new SetupError(
       `Cannot use PostgreSQL at ${client.host}:${client.port} (${cause.message || cause.code}): start it, or set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/NAME.`,

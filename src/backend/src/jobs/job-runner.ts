@@ -1,88 +1,93 @@
 import { EventEmitter } from 'node:events'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common'
-import { lt, sql } from 'drizzle-orm'
-import { Logger, makeWorkerUtils, run, type Runner, type WorkerEvents } from 'graphile-worker'
+import { run, type Runner, type WorkerEvents } from 'graphile-worker'
 import { Log } from '@/config/log'
 import { Settings } from '@/config/settings'
-import { Database } from '@/database/database'
 import { Jobs } from './jobs'
-import { workers } from './workers.table'
+import { WorkersRepository } from './workers.repository'
 
-/** Jobs mostly wait on engines, which have their own queues, so many can be open at once. */
-const OPEN_JOBS = 32
-const HEARTBEAT_MS = 4000
+/** Jobs mostly wait on engines, so many can be open. Each kind of long job keeps to its share. */
+const OPEN_JOBS = 128
+const HEARTBEAT_MS = 3000
+const RESTART_MS = 1000
+const TIDY_MS = 10 * 60_000
 
 @Injectable()
 export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
-  private runner?: Runner
-  private chores: Promise<void>[] = []
+  private readonly underWay: Promise<unknown>[] = []
   private readonly leaving = new AbortController()
 
   constructor(
     private readonly jobs: Jobs,
-    private readonly database: Database,
+    private readonly workers: WorkersRepository,
     private readonly settings: Settings,
     private readonly log: Log
   ) {}
 
-  async onApplicationBootstrap(): Promise<void> {
+  onApplicationBootstrap(): void {
     if (this.settings.role === 'api') return
-    const shared = {
-      pgPool: this.database.pool,
-      logger: new Logger(() => (_level, message) => this.log.debug(message)),
-    }
-    const events: WorkerEvents = new EventEmitter()
-    events.once('pool:create', ({ workerPool }) => {
-      this.jobs.every(HEARTBEAT_MS, () => this.beat(workerPool.id))
-    })
-    this.jobs.every(10 * 60_000, async () => {
-      const utils = await makeWorkerUtils(shared)
-      await utils
-        .cleanup({ tasks: ['DELETE_PERMAFAILED_JOBS', 'GC_JOB_QUEUES'] })
-        .finally(utils.release)
-    })
-    this.runner = await run({
-      ...shared,
-      events,
-      taskList: this.jobs.tasks,
-      parsedCronItems: [],
-      concurrency: OPEN_JOBS,
-      pollInterval: 1000,
-      noHandleSignals: true,
-      gracefulShutdownAbortTimeout: 1,
-    })
-    this.chores = this.jobs.chores.map(({ everyMs, work }) => this.repeat(everyMs, work))
+    EventEmitter.setMaxListeners(0, this.leaving.signal)
+    this.jobs.every(RESTART_MS, () => this.workWhileAlive())
+    this.jobs.every(TIDY_MS, () => this.jobs.tidy())
+    this.underWay.push(...this.jobs.chores.map(({ everyMs, work }) => this.repeat(everyMs, work)))
   }
 
   async onModuleDestroy(): Promise<void> {
     this.leaving.abort()
-    await Promise.all([this.runner?.stop(), ...this.chores])
+    while (this.underWay.length > 0) await this.underWay.shift()
   }
 
   private async repeat(everyMs: number, work: () => Promise<unknown>): Promise<void> {
-    const { signal } = this.leaving
-    while (!signal.aborted) {
+    while (!this.leaving.signal.aborted) {
       await work().catch((err: unknown) => this.log.warn({ err }, 'A periodic task failed'))
-      await sleep(everyMs, undefined, { signal }).catch(() => {})
+      await this.pause(everyMs)
     }
   }
 
-  /** graphile-worker leaves a killed process's jobs locked for four hours, so the living free them. */
-  private beat(id: string): Promise<void> {
-    return this.database.transaction(async () => {
-      const { orm } = this.database
-      await orm
-        .insert(workers)
-        .values({ id })
-        .onConflictDoUpdate({ target: workers.id, set: { seenAt: sql`now()` } })
-      const dead = await orm
-        .delete(workers)
-        .where(lt(workers.seenAt, sql`now() - interval '15 seconds'`))
-        .returning()
-      for (const worker of dead) {
-        await orm.execute(sql`select graphile_worker.force_unlock_workers(array[${worker.id}])`)
+  private pause(ms: number): Promise<void> {
+    return sleep(ms, undefined, { signal: this.leaving.signal }).catch(() => {})
+  }
+
+  /** After any trouble with PostgreSQL the worker gives up its jobs, and a new one takes its place. */
+  private async workWhileAlive(): Promise<void> {
+    const events: WorkerEvents = new EventEmitter()
+    const worker = { id: '', hasStopped: false }
+    events.once('pool:create', ({ workerPool }) => (worker.id = workerPool.id))
+    events.once('pool:gracefulShutdown', () => (worker.hasStopped = true))
+    const runner = await this.startRunner(events)
+    try {
+      await this.workers.add(worker.id)
+      while (!this.leaving.signal.aborted && !worker.hasStopped) {
+        if (!(await this.workers.keepAlive(worker.id))) return
+        await this.workers.freeJobsOfTheDead()
+        await this.pause(HEARTBEAT_MS)
       }
+    } finally {
+      // It rejects where the runner has stopped by itself.
+      this.underWay.push(runner.stop().catch(() => {}))
+    }
+  }
+
+  private startRunner(events: WorkerEvents): Promise<Runner> {
+    return run({
+      ...this.jobs.connection,
+      events,
+      taskList: this.jobs.tasks,
+      parsedCronItems: [],
+      concurrency: OPEN_JOBS,
+      pollInterval: 250,
+      noHandleSignals: true,
+      gracefulShutdownAbortTimeout: 1,
+      preset: {
+        worker: {
+          // One query looks for work, not one for each open place. A batch could hold two of one key.
+          localQueue: { size: 1 },
+          // Unbatched, a result that cannot be stored is an unhandled rejection, which ends the process.
+          completeJobBatchDelay: 0,
+          failJobBatchDelay: 0,
+        },
+      },
     })
   }
 }

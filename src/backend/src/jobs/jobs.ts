@@ -1,8 +1,16 @@
 import { Injectable } from '@nestjs/common'
 import { sql } from 'drizzle-orm'
-import type { TaskList } from 'graphile-worker'
+import {
+  type Job as JobRow,
+  Logger,
+  makeWorkerUtils,
+  type SharedOptions,
+  type TaskList,
+} from 'graphile-worker'
 import type * as z from 'zod'
+import { Failure } from '@/config/failure'
 import { Log } from '@/config/log'
+import { Settings } from '@/config/settings'
 import { Database } from '@/database/database'
 
 /** A kind of job. Payloads hold ids, never a user's words. */
@@ -24,16 +32,24 @@ type JobOptions = {
 
 type Chore = { everyMs: number; work: () => Promise<unknown> }
 
+/** Keeps `tidy` from removing the queue of a job that is not committed yet, which would never run. */
+const QUEUES_LOCK = sql`hashtext('job queues')`
+
 /** Where features declare their background work, and add to it. Only the worker role runs it. */
 @Injectable()
 export class Jobs {
   readonly tasks: TaskList = {}
   readonly chores: Chore[] = []
+  readonly connection: Pick<SharedOptions, 'pgPool' | 'logger'>
 
   constructor(
     private readonly database: Database,
+    private readonly settings: Settings,
     private readonly log: Log
-  ) {}
+  ) {
+    const logger = new Logger(() => (_level, message) => log.debug(message))
+    this.connection = { pgPool: database.pool, logger }
+  }
 
   /** Call in `onModuleInit`. A job can run twice, when its worker is taken for dead. */
   handle<Payload>(job: Job<Payload>, work: (payload: Payload, run: JobRun) => Promise<void>): void {
@@ -43,7 +59,7 @@ export class Jobs {
           signal,
           isLastAttempt: row.attempts >= row.max_attempts,
         })
-        return
+        return await this.requireHold(row)
       } catch (err) {
         if (!signal.aborted) this.log.error({ err, job: job.name }, 'A job failed')
       }
@@ -60,10 +76,42 @@ export class Jobs {
   /** Commits with the surrounding transaction. */
   async add<Payload>(job: Job<Payload>, payload: Payload, options: JobOptions): Promise<void> {
     const key = `${job.name}:${options.key}`
-    await this.database.orm.execute(sql`select graphile_worker.add_job(
-      ${job.name}, ${JSON.stringify(payload)}::json,
-      queue_name := ${key}, job_key := ${key},
-      run_at := now() + ${options.delayMs ?? 0} * interval '1 millisecond',
-      max_attempts := ${job.maxAttempts}, priority := ${options.priority ?? 0})`)
+    const { rows } = await this.database.orm.execute(sql`
+      select (graphile_worker.add_job(
+        ${job.name}, ${JSON.stringify(payload)}::json,
+        queue_name := ${key}, job_key := ${key},
+        run_at := now() + ${options.delayMs ?? 0} * interval '1 millisecond',
+        max_attempts := ${job.maxAttempts}, priority := ${options.priority ?? 0})).id
+      from pg_advisory_xact_lock_shared(${QUEUES_LOCK})`)
+    // Nothing is added where a worker takes the waiting job of this key at that very moment.
+    if (!rows[0]?.id) await this.add(job, payload, options)
+  }
+
+  /** Removes the waiting jobs of every kind that have one of these keys. */
+  async remove(keys: string[]): Promise<void> {
+    await this.database.orm.execute(sql`
+      select graphile_worker.remove_job(key) from graphile_worker.jobs
+      where split_part(key, ':', 2) = any(${sql.param(keys)})`)
+  }
+
+  /** Removes the jobs that failed for good, and the queues of the keys that have no job. */
+  async tidy(): Promise<void> {
+    // Its connection is its own, since all of the pool's may be waiting for the lock.
+    const { logger } = this.connection
+    const utils = await makeWorkerUtils({ logger, connectionString: this.settings.databaseUrl })
+    await this.database
+      .transaction(async () => {
+        await this.database.orm.execute(sql`select pg_advisory_xact_lock(${QUEUES_LOCK})`)
+        await utils.cleanup({ tasks: ['DELETE_PERMAFAILED_JOBS', 'GC_JOB_QUEUES'] })
+      })
+      .finally(utils.release)
+  }
+
+  /** Completing a job that another worker has taken over would leave its key locked for hours. */
+  private async requireHold({ id, locked_by: workerId }: JobRow): Promise<void> {
+    const { rowCount } = await this.database.orm.execute(
+      sql`select from graphile_worker.jobs where id = ${id} and locked_by = ${workerId}`
+    )
+    if (rowCount === 0) throw new Failure('Its worker was taken for dead')
   }
 }

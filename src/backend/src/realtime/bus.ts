@@ -5,7 +5,7 @@ import { Client } from 'pg'
 import type * as z from 'zod'
 import { Log } from '@/config/log'
 import { Settings } from '@/config/settings'
-import { Database } from '@/database/database'
+import { connectionTo, Database } from '@/database/database'
 
 /** A kind of event between servers. PostgreSQL caps a payload at 8,000 bytes, so send ids. */
 export type Topic<Payload> = { name: string; payload: z.ZodType<Payload> }
@@ -65,7 +65,7 @@ export class Bus implements OnModuleInit, OnApplicationShutdown {
   }
 
   private async listen(): Promise<void> {
-    const client = new Client({ connectionString: this.settings.databaseUrl, keepAlive: true })
+    const client = new Client(connectionTo(this.settings.databaseUrl))
     this.client = client
     client.on('error', (err) => this.log.warn({ err }, 'The event connection dropped'))
     client.on('notification', ({ payload = '[]' }) => {

@@ -40,7 +40,7 @@ export class NoteRecords {
   }
 
   withOwnerLock<T>(userId: string, work: () => Promise<T>): Promise<T> {
-    return this.database.transaction(async () => {
+    return this.database.queuedTransaction(userId, async () => {
       await this.notes.lockOwner(userId)
       return work()
     })
@@ -53,7 +53,7 @@ export class NoteRecords {
 
   /** For a job. Gives undefined where the note is gone. */
   change<T>(id: string, work: (record: NoteRecord) => Promise<T>): Promise<T | undefined> {
-    return this.database.transaction(async () => {
+    return this.database.queuedTransaction(id, async () => {
       await this.notes.lockOwnerOf(id)
       const record = await this.notes.find(id)
       return record && work(record)

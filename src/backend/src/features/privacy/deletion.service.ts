@@ -12,7 +12,6 @@ import { UsersService } from '@/features/users/users.service'
 import { type Job, Jobs } from '@/jobs/jobs'
 import { MediaStore } from '@/media/media-store'
 import { allNotesOf } from './all-notes'
-import { WaitingJobsRepository } from './waiting-jobs.repository'
 
 const REMOVE_MEDIA: Job<{ userId: string }> = {
   name: 'remove-account-media',
@@ -31,7 +30,6 @@ export class DeletionService implements OnModuleInit {
     private readonly signals: NoteSignals,
     private readonly media: MediaStore,
     private readonly jobs: Jobs,
-    private readonly waitingJobs: WaitingJobsRepository,
     private readonly log: Log
   ) {}
 
@@ -47,7 +45,7 @@ export class DeletionService implements OnModuleInit {
       for (const id of noteIds) await this.signals.publish(id, { kind: 'changed' })
       await this.sessions.endAllOf(userId)
       await this.users.remove(userId)
-      await this.waitingJobs.removeByKeys([...noteIds, ...deletedIds])
+      await this.jobs.remove([...noteIds, ...deletedIds])
       // It commits with the rows, so the files go even if their store is away or this server dies.
       // A job's key stays in the database for a while, so it is not the user's id.
       await this.jobs.add(REMOVE_MEDIA, { userId }, { key: randomUUID() })

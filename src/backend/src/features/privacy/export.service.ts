@@ -94,7 +94,7 @@ export class ExportService {
       translation: await this.translation.get(note.userId, note.id, 0),
     })
     yield { name: `${folder}/transcript.txt`, input: plainTranscript(segments, notice) }
-    if (note.audioMs === 0) return
+    if (!note.audioUrl) return
     const audio = await (await this.playback.get(note)).open()
     try {
       yield { name: `${folder}/audio.m4a`, input: audio }

@@ -17,7 +17,6 @@ import { ConversationsExport } from './conversations-export'
 import { DeletionService } from './deletion.service'
 import { ExportService } from './export.service'
 import { PrivacyController } from './privacy.controller'
-import { WaitingJobsRepository } from './waiting-jobs.repository'
 
 @Module({
   imports: [
@@ -37,6 +36,6 @@ import { WaitingJobsRepository } from './waiting-jobs.repository'
     VoicesModule,
   ],
   controllers: [PrivacyController],
-  providers: [ConversationsExport, DeletionService, ExportService, WaitingJobsRepository],
+  providers: [ConversationsExport, DeletionService, ExportService],
 })
 export class PrivacyModule {}

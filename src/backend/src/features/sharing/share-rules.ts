@@ -1,5 +1,5 @@
-import { randomBytes, randomInt } from 'node:crypto'
-import { CODE_ALPHABET, SHARE_CODE_LENGTH, SHARE_TOKEN_LENGTH } from '@hearleaf/contracts'
+import { randomBytes } from 'node:crypto'
+import { SHARE_CODE_LENGTH, SHARE_TOKEN_LENGTH } from '@hearleaf/contracts'
 
 /** How long after Stop an open page still gets text. */
 const LAST_TEXT_MS = 2 * 60_000
@@ -21,9 +21,3 @@ export const servesOpenPages = (
 
 /** Hexadecimal, since chat apps drop a dash or an underscore from the end of a link. */
 export const drawToken = (): string => randomBytes(SHARE_TOKEN_LENGTH / 2).toString('hex')
-
-export const drawCode = (): string =>
-  Array.from(
-    { length: SHARE_CODE_LENGTH },
-    () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]
-  ).join('')

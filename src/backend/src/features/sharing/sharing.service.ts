@@ -1,9 +1,9 @@
-import { LIMITS, type ResumePoint, type ShareSession } from '@hearleaf/contracts'
+import { LIMITS, type ResumePoint, SHARE_CODE_LENGTH, type ShareSession } from '@hearleaf/contracts'
 import { Injectable } from '@nestjs/common'
-import pLimit from 'p-limit'
 import * as z from 'zod'
 import { Settings } from '@/config/settings'
 import { AttemptsService } from '@/features/attempts/attempts.service'
+import { drawCode } from '@/features/attempts/draw-code'
 import { LiveService } from '@/features/live/live.service'
 import { Reader } from '@/features/live/reader'
 import { type Seat, WatchersService } from '@/features/live/watchers.service'
@@ -12,7 +12,7 @@ import { NoteRecords } from '@/features/notes/note-records'
 import { Refusal } from '@/http/refusal'
 import { Bus, type Topic } from '@/realtime/bus'
 import type { Peer } from '@/realtime/peer'
-import { drawCode, drawToken, servesOpenPages, takesVisitors } from './share-rules'
+import { drawToken, servesOpenPages, takesVisitors } from './share-rules'
 import { SharesRepository } from './shares.repository'
 import type { Share } from './shares.table'
 
@@ -25,9 +25,6 @@ export type Visit = ResumePoint & { token: string; pass?: string }
 
 @Injectable()
 export class SharingService {
-  /** A crowd waits here, and not on the note's lock with every database connection. */
-  private readonly door = pLimit(2)
-
   constructor(
     private readonly shares: SharesRepository,
     private readonly records: NoteRecords,
@@ -90,7 +87,7 @@ export class SharingService {
       `share:${share.id}`,
       this.bus.subscribe(SHARE_ENDED, share.id, { onEvent, onMissed: () => peer.close('failed') })
     )
-    const seat = await this.door(() => this.reserveSeat(share, visit))
+    const seat = await this.reserveSeat(share, visit)
     if (!seat) throw new Refusal('share_not_found')
     peer.send({ kind: 'admitted', pass: share.pass })
     await this.live.attach(reader, seat)
@@ -115,7 +112,7 @@ export class SharingService {
     const share = await this.shares.insert({
       noteId,
       token: drawToken(),
-      code: drawCode(),
+      code: drawCode(SHARE_CODE_LENGTH),
       expiresAt,
     })
     return share ?? this.create(noteId)
