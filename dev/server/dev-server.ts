@@ -5,6 +5,7 @@ import type { Environment } from '@hearleaf/backend/src/config/environment'
 import { createLog, type Log } from '@hearleaf/backend/src/config/log'
 import { readSettings } from '@hearleaf/backend/src/config/settings'
 import type { Engines } from '@hearleaf/backend/src/engines/engines'
+import { startFinder } from '@hearleaf/backend/src/features/formatting/finder'
 import type { Mail } from '@hearleaf/backend/src/mail/mailer'
 import { createMediaStore } from '@hearleaf/backend/src/media/create-media-store'
 import { requireFfmpeg } from '@hearleaf/backend/src/media/ffmpeg'
@@ -50,6 +51,7 @@ export async function startDevServer(
   const server = await startServer(settings, {
     log,
     engines: createEngines(process.env, log),
+    finder: startFinder(log),
     media: await createMediaStore(process.env),
     mailer: catcher.mailer,
     stores: { apple: testStore },

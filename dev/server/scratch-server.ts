@@ -8,6 +8,8 @@ import { createLog } from '@hearleaf/backend/src/config/log'
 import { readSettings } from '@hearleaf/backend/src/config/settings'
 import type { Engines } from '@hearleaf/backend/src/engines/engines'
 import { EntitlementsService } from '@hearleaf/backend/src/features/entitlements/entitlements.service'
+import { Finder } from '@hearleaf/backend/src/features/formatting/finder'
+import { createFinding } from '@hearleaf/backend/src/features/formatting/finding'
 import { createMailer } from '@hearleaf/backend/src/mail/mailer'
 import { type RunningServer, startServer } from '@hearleaf/backend/src/server'
 import { createFolderStore } from '@hearleaf/backend/src/media/folder-store'
@@ -109,6 +111,7 @@ export class ScratchServer {
     this.running = await startServer(settings, {
       log: createLog(settings.logLevel, { write }),
       engines: { ...createCannedEngines(), ...engines },
+      finder: new Finder({ run: createFinding(), close: async () => {} }),
       media: createFolderStore(this.mediaFolder),
       mailer: createMailer({}),
       stores: { apple: testStore },

@@ -2,10 +2,10 @@ import { readdirSync } from 'node:fs'
 import path from 'node:path'
 import { defineConfig } from 'vite'
 
-const engines = path.join(import.meta.dirname, 'src/engines')
-const workers = readdirSync(engines, { recursive: true, encoding: 'utf8' })
+const source = path.join(import.meta.dirname, 'src')
+const workers = readdirSync(source, { recursive: true, encoding: 'utf8' })
   .filter((file) => file.endsWith('.worker.ts'))
-  .map((file) => path.join(engines, file))
+  .map((file) => path.join(source, file))
 
 export default defineConfig({
   resolve: { tsconfigPaths: true },

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino'
 import type { Engines } from '@/engines/engines'
+import type { Finder } from '@/features/formatting/finder'
 import type { Mailer } from '@/mail/mailer'
 import type { MediaStore } from '@/media/media-store'
 import type { SignInProviders } from '@/sign-in/sign-in-providers'
@@ -9,6 +10,7 @@ import type { Stores } from '@/stores/store'
 export type Adapters = {
   log: Logger
   engines: Engines
+  finder: Finder
   media: MediaStore
   mailer: Mailer
   stores: Stores

@@ -9,6 +9,7 @@ import { AudioModule } from '@/features/audio/audio.module'
 import { AuthModule } from '@/features/auth/auth.module'
 import { ChatModule } from '@/features/chat/chat.module'
 import { EntitlementsModule } from '@/features/entitlements/entitlements.module'
+import { Finder } from '@/features/formatting/finder'
 import { FormattingModule } from '@/features/formatting/formatting.module'
 import { MessagingModule } from '@/features/messaging/messaging.module'
 import { NotesModule } from '@/features/notes/notes.module'
@@ -25,6 +26,7 @@ import { VoicesModule } from '@/features/voices/voices.module'
 import { AccessGuard } from '@/http/access.guard'
 import { JobRunner } from '@/jobs/job-runner'
 import { Jobs } from '@/jobs/jobs'
+import { WorkersRepository } from '@/jobs/workers.repository'
 import { Mailer } from '@/mail/mailer'
 import { MediaStore } from '@/media/media-store'
 import { Bus } from '@/realtime/bus'
@@ -62,6 +64,7 @@ export class ServerModule {
       { provide: Database, useValue: database },
       { provide: Log, useValue: adapters.log },
       { provide: Engines, useValue: adapters.engines },
+      { provide: Finder, useValue: adapters.finder },
       { provide: MediaStore, useValue: adapters.media },
       { provide: Mailer, useValue: adapters.mailer },
       { provide: Stores, useValue: adapters.stores },
@@ -78,6 +81,7 @@ export class ServerModule {
         ...forEveryFeature,
         JobRunner,
         SocketServer,
+        WorkersRepository,
         { provide: APP_GUARD, useClass: AccessGuard },
       ],
       exports: forEveryFeature,

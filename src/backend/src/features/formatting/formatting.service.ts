@@ -8,7 +8,8 @@ import { Refusal } from '@/http/refusal'
 import { DocumentsRepository } from './documents.repository'
 import { DocumentsService } from './documents.service'
 import type { StoredDocument } from './documents.table'
-import { findDocument, hasFinder } from './pipeline'
+import { Finder } from './finder'
+import { hasFinder } from './pipeline'
 import { basisOf, RunsService } from './runs.service'
 
 const awaitsText = (note: Note): boolean =>
@@ -40,6 +41,7 @@ export class FormattingService {
     private readonly documents: DocumentsService,
     private readonly engines: Engines,
     private readonly entitlements: EntitlementsService,
+    private readonly finder: Finder,
     private readonly notes: NotesService,
     private readonly runs: RunsService,
     private readonly stored: DocumentsRepository
@@ -57,10 +59,9 @@ export class FormattingService {
     const charge = nature === 'new' ? 1 : 0
     await this.entitlements.require(userId, 'formatRuns', charge)
 
-    const transcript = awaitsText(note)
-      ? undefined
-      : await this.runs.readTranscript(noteId, basisOf(note))
-    const found = transcript && findDocument(transcript, note.docType, hasModel)
+    const subject =
+      !awaitsText(note) && (await this.runs.subjectOf(noteId, basisOf(note), hasModel))
+    const found = subject && (await this.finder.find(userId, subject))
 
     // Finding holds no lock, so another request, or Clear, may have come between.
     const isStored = await this.notes.withLock(noteId, async (current) => {

@@ -8,14 +8,16 @@ import {
 } from '@hearleaf/contracts'
 import type { WordingEngine } from '@/engines/wording/wording-engine'
 import { Refusal } from '@/http/refusal'
-import type { DocumentType, Found } from './document-type'
+import type { DocumentType, Passage } from './document-type'
 import { DOCUMENT_TYPES } from './document-types'
 import type { Transcript } from './transcript'
-import { type Revision, wordPassage } from './wording/word-passage'
+import { wordPassage } from './wording/word-passage'
 
 const FEWEST_WORDS = 5
 
-export type FoundDocument = Found<DocumentBody> & {
+export type FoundDocument<Work = Passage<DocumentBody>> = {
+  body: DocumentBody
+  passages: Work[]
   /** False where only the model can fill the body, so it is worth nothing until it has. */
   standsAlone: boolean
 }
@@ -52,22 +54,21 @@ export function findDocument(
   return { body, passages: hasModel ? checkable : [], standsAlone }
 }
 
-export const firstDraft = ({ body, passages }: FoundDocument): Draft => ({
+export const firstDraft = ({ body, passages }: FoundDocument<unknown>): Draft => ({
   body,
   worded: false,
   progress: { total: passages.length, done: 0, failed: 0 },
 })
 
-/** Counts one more passage as done. Without a revision it failed, and its quotes stand. */
-export function advance({ body, worded, progress }: Draft, revision?: Revision): Draft {
-  const revised = revision?.(body) ?? body
+/** Counts one more passage as done. Without a revised body it failed, and its quotes stand. */
+export function advance({ body, worded, progress }: Draft, revised?: DocumentBody): Draft {
   return {
-    body: revised,
-    worded: worded || !isDeepStrictEqual(revised, body),
+    body: revised ?? body,
+    worded: worded || !isDeepStrictEqual(revised ?? body, body),
     progress: {
       ...progress,
       done: progress.done + 1,
-      failed: progress.failed + (revision ? 0 : 1),
+      failed: progress.failed + (revised ? 0 : 1),
     },
   }
 }
@@ -82,8 +83,10 @@ export async function formatTranscript(
   const demand = { urgency: 'wording', userId: 'server' } as const
   let draft = firstDraft(found)
   for (const passage of found.passages) {
-    const revision = wordPassage(passage, transcript.lexicon, engine, demand)
-    draft = advance(draft, await revision.catch(() => undefined))
+    const revision = await wordPassage(passage, transcript.lexicon, engine, demand).catch(
+      () => null
+    )
+    draft = advance(draft, revision?.(draft.body))
   }
   requireContent(draft.body)
   return draft

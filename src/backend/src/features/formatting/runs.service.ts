@@ -8,8 +8,8 @@ import { TranscriptService } from '@/features/transcript/transcript.service'
 import { type Job, Jobs } from '@/jobs/jobs'
 import { DocumentsService } from './documents.service'
 import type { Basis, Run, StoredDocument } from './documents.table'
+import type { Subject } from './finding'
 import { type Draft, firstDraft, type FoundDocument, requireContent } from './pipeline'
-import { toTranscript, type Transcript } from './transcript'
 
 export const FORMAT_JOB: Job<{ noteId: string; waitedMs: number }> = {
   name: 'format',
@@ -49,15 +49,19 @@ export class RunsService {
     private readonly transcripts: TranscriptService
   ) {}
 
-  async readTranscript(noteId: string, basis: Basis): Promise<Transcript> {
+  async subjectOf(noteId: string, basis: Basis, hasModel: boolean): Promise<Subject> {
     const segments = await this.transcripts.segments(noteId)
-    return toTranscript({
+    const spoken = segments.filter(
+      ({ kind, index }) => kind === 'speech' && index <= basis.lastIndex
+    )
+    const recording = {
       lang: basis.sourceLang,
-      segments: segments.filter(({ kind, index }) => kind === 'speech' && index <= basis.lastIndex),
+      segments: spoken.map(({ index, startMs, endMs, text }) => ({ index, startMs, endMs, text })),
       recordedAt: new Date(basis.createdAt),
       timeZone: basis.timeZone,
       marks: basis.marks,
-    })
+    }
+    return { recording, docType: basis.docType, hasModel }
   }
 
   /** Opens a run that begins once the transcript is finished. */
@@ -70,7 +74,7 @@ export class RunsService {
   async begin(
     note: Note,
     earlier: StoredDocument | undefined,
-    found: FoundDocument,
+    found: FoundDocument<unknown>,
     charge: 0 | 1
   ): Promise<void> {
     const stored = opened(note, earlier, basisOf(note))

@@ -1,0 +1,4 @@
+import { serve } from '@/engines/pool/serve'
+import { createFinding } from './finding'
+
+serve(async () => createFinding())
