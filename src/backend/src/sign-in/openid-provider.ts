@@ -18,6 +18,7 @@ export type Registration = z.infer<typeof registrationSchema>
 const claimsSchema = z.object({
   iss: z.string(),
   sub: z.string(),
+  auth_time: z.number().optional(),
   email: z.string().optional(),
   // Apple sends a string.
   email_verified: z
@@ -73,6 +74,7 @@ export function createOpenIdProvider(
         subject: claims.sub,
         email: claims.email_verified ? claims.email : undefined,
         name: claims.preferred_username,
+        signedInAt: claims.auth_time && claims.auth_time * 1000,
       }
     },
   }

@@ -1,5 +1,12 @@
 /** Who signed in, in the provider's words. `email` is there only if the provider has verified it. */
-export type ProviderProfile = { issuer: string; subject: string; email?: string; name?: string }
+export type ProviderProfile = {
+  issuer: string
+  subject: string
+  email?: string
+  name?: string
+  /** When the provider last asked who this is, in epoch milliseconds. Not every provider tells. */
+  signedInAt?: number
+}
 
 /** The secrets of one sign-in, known only to the server. */
 export type Handshake = { state: string; nonce: string; verifier: string }

@@ -73,12 +73,14 @@ export class ProviderVisitsService implements OnModuleInit {
     const visit = await this.stored.takeVisit(parameters.get('state') ?? '')
     if (!visit) throw new Refusal('provider_failed')
     const answer = new URL(`${this.callbackUrl}?${parameters}`)
+    const profile = await this.providerNamed(visit.provider).profileFrom(answer, visit)
+    const wasAskedAfresh = addMinutes(profile.signedInAt ?? Date.now(), VISIT_MINUTES) > new Date()
     const code = drawSecret()
     await this.stored.addGrant({
       code,
-      profile: await this.providerNamed(visit.provider).profileFrom(answer, visit),
+      profile,
       challenge: visit.challenge,
-      isProof: visit.isProof,
+      isProof: visit.isProof && wasAskedAfresh,
       expiresAt: addMinutes(new Date(), GRANT_MINUTES),
     })
     return code
