@@ -32,7 +32,7 @@ export class RoomFeed {
   private readonly inOrder = pLimit(1)
   private readonly timer: NodeJS.Timeout
   private readonly unsubscribe: () => void
-  private isReviewWaiting = false
+  private readonly news: RoomSignal[] = []
 
   constructor(
     private readonly roomId: string,
@@ -65,16 +65,15 @@ export class RoomFeed {
     return [...this.listeners].filter(({ knownRoom }) => knownRoom)
   }
 
+  /** Signals that come while the feed is busy are handled together, so a burst builds no queue. */
   private onSignal(signal: RoomSignal): void {
-    if (signal.kind === 'utterance') {
-      void this.enqueue(() => this.deliver(signal.id, signal.lang))
-    } else if (!this.isReviewWaiting) {
-      this.isReviewWaiting = true
-      void this.enqueue(() => {
-        this.isReviewWaiting = false
-        return this.review(this.caughtUp)
-      })
-    }
+    this.news.push(signal)
+    if (this.news.length > 1) return
+    void this.enqueue(async () => {
+      const news = this.news.splice(0)
+      if (news.some(({ kind }) => kind === 'changed')) await this.review(this.caughtUp)
+      await this.deliver(news.filter((signal) => signal.kind === 'utterance'))
+    })
   }
 
   private async enqueue(work: () => Promise<void>): Promise<void> {
@@ -104,15 +103,20 @@ export class RoomFeed {
     await this.review([listener])
   }
 
-  private async deliver(id: string, onlyIn?: Lang): Promise<void> {
-    const { utterances } = this.sources
-    const listeners = this.caughtUp.filter(({ member }) => !onlyIn || member.listenLang === onlyIn)
-    const row = listeners.length > 0 && (await utterances.findById(this.roomId, id))
-    if (!row) return
-    const renderings = await utterances.renderingsOf(row)
-    for (const { peer, member } of listeners) {
-      const rendering = renderings.get(member.listenLang) ?? NO_RENDERING
-      peer.send({ kind: 'utterance', utterance: toUtterance({ ...row, ...rendering }, member) })
+  private async deliver(news: { id: string; lang?: Lang }[]): Promise<void> {
+    if (news.length === 0) return
+    const ids = news.map(({ id }) => id)
+    for (const { row, renderings } of await this.sources.utterances.withRenderings(
+      this.roomId,
+      ids
+    )) {
+      const languages = new Set(news.filter(({ id }) => id === row.id).map(({ lang }) => lang))
+      const isNewToAll = languages.has(undefined)
+      for (const { peer, member } of this.caughtUp) {
+        if (!isNewToAll && !languages.has(member.listenLang)) continue
+        const rendering = renderings.get(member.listenLang) ?? NO_RENDERING
+        peer.send({ kind: 'utterance', utterance: toUtterance({ ...row, ...rendering }, member) })
+      }
     }
   }
 

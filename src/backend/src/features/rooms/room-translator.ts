@@ -52,9 +52,10 @@ export class RoomTranslator implements OnModuleInit {
   retry({ roomId, listenLang: lang }: Member, id: string): Promise<void> {
     return this.database.transaction(async () => {
       const room = await this.rooms.lock(roomId)
-      const utterance = await this.utterances.findById(roomId, id)
-      if (!room || !utterance) throw new Refusal('not_found')
-      const stored = (await this.utterances.renderingsOf(utterance)).get(lang)
+      const [found] = await this.utterances.withRenderings(roomId, [id])
+      if (!room || !found) throw new Refusal('not_found')
+      const { row: utterance, renderings } = found
+      const stored = renderings.get(lang)
       if (stored && this.renderings.isWanted({ ...utterance, targetLang: lang }, stored)) {
         await this.utterances.removeRendering(utterance, lang)
         await this.request(room, lang)

@@ -1,6 +1,6 @@
 import type { Lang, Rendering, Utterance } from '@hearleaf/contracts'
 import { Injectable } from '@nestjs/common'
-import { and, desc, eq, getTableColumns, gt, isNull, ne, type SQL, sql } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns, gt, inArray, isNull, ne, type SQL, sql } from 'drizzle-orm'
 import { Database } from '@/database/database'
 import {
   type Member,
@@ -13,6 +13,8 @@ type Place = Pick<UtteranceRow, 'roomId' | 'index'>
 
 /** An utterance with its translation into one language. */
 export type Translated = UtteranceRow & Rendering
+
+type InEveryLanguage = { row: UtteranceRow; renderings: Map<Lang, Rendering> }
 
 export const toUtterance = (
   { userId, memberId, takenMs, at, ...utterance }: Translated,
@@ -94,12 +96,20 @@ export class UtterancesRepository {
     return row
   }
 
-  async renderingsOf(place: Place): Promise<Map<Lang, Rendering>> {
-    const rows = await this.database.orm
-      .select({ lang: translations.lang, ...RENDERING })
-      .from(translations)
-      .where(isTranslationOf(place))
-    return new Map(rows.map(({ lang, ...rendering }) => [lang, rendering]))
+  /** In the order in which they were said. */
+  async withRenderings(roomId: string, ids: string[]): Promise<InEveryLanguage[]> {
+    const joined = await this.database.orm
+      .select({ row: utterances, lang: translations.lang, ...RENDERING })
+      .from(utterances)
+      .leftJoin(translations, isTranslationOf(utterances))
+      .where(and(eq(utterances.roomId, roomId), inArray(utterances.id, ids)))
+      .orderBy(utterances.index)
+    const found = new Map<string, InEveryLanguage>()
+    for (const { row, lang, ...rendering } of joined) {
+      if (!found.has(row.id)) found.set(row.id, { row, renderings: new Map() })
+      if (lang) found.get(row.id)!.renderings.set(lang, rendering)
+    }
+    return [...found.values()]
   }
 
   async addRendering({ roomId, index }: Place, lang: Lang, rendering: Rendering): Promise<void> {
