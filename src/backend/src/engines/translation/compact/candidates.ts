@@ -1,7 +1,7 @@
 import { englishNameOf } from '@hearleaf/contracts'
 import type { Demand } from '../../engine'
 import type { Direction } from '../translation-engine'
-import { fillInLetters, respell, restoreSpelling } from './letters'
+import { fillInLetters, respell, restoreSpelling, spellForModel } from './letters'
 import type { T5Answer, T5Call } from './t5/t5'
 
 export type CompactModels = {
@@ -42,7 +42,7 @@ export async function propose(
   demand: Demand
 ): Promise<Candidate[]> {
   const { from, to, original, hinted, beams } = request
-  const prompt = `translate ${englishNameOf(from)} to ${englishNameOf(to)}: ${respell(hinted)}`
+  const prompt = `translate ${englishNameOf(from)} to ${englishNameOf(to)}: ${spellForModel(hinted, from)}`
   const [written, wanted] = await Promise.all([
     models.write(request, { prompt, beams }, demand),
     models.meaningsOf([...new Set([original, hinted])], demand),

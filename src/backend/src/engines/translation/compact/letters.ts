@@ -19,6 +19,10 @@ export function respell(text: string): string {
   })
 }
 
+/** The model learnt Portuguese with those letters missing. It knows "n_o", and takes "nao" for no "not". */
+export const spellForModel = (text: string, lang: Lang): string =>
+  lang === 'pt' ? text.replace(/(?!Não)[\p{Lu}µμ]\p{L}*/gu, respell) : respell(text)
+
 /** T5 reads a sentence in capitals letter by letter, and understands little of it. */
 export function withoutShouting(sentence: string, lang: Lang): string {
   const isShouted = !/\p{Ll}/u.test(sentence) && /\p{Lu}{5}|\p{Lu} \p{Lu}/u.test(sentence)
