@@ -19,21 +19,33 @@ function statusOf(full: EngineStatus, compact?: EngineStatus): EngineStatus {
 
 /** The full translator where it is ready, and the compact one for quick drafts or in its place. */
 export function createTranslationEngine(context: EngineContext): TranslationEngine {
-  const given = parseEnvironment(environmentSchema, context.environment)
+  const { COMPACT_TRANSLATOR: size } = parseEnvironment(environmentSchema, context.environment)
   const full = createFullTranslator(context)
   let compact: TranslationEngine | undefined
+  let prepared: Promise<void> | undefined
   let isClosed = false
+
+  async function prepareCompact(flanSize: keyof typeof FLAN_T5): Promise<boolean> {
+    await compact?.close()
+    if (isClosed) return false
+    compact = createCompactTranslator(context, FLAN_T5[flanSize])
+    await compact.prepare()
+    return compact.status().state === 'ready'
+  }
+
+  async function prepare(): Promise<void> {
+    await full.prepare()
+    if (size === 'off') return
+    if (size) await prepareCompact(size)
+    // Beside the full translator it only takes drafts, which are worth no large download.
+    else if (full.status().state === 'ready' || !(await prepareCompact('large'))) {
+      await prepareCompact('base')
+    }
+  }
 
   return {
     status: () => statusOf(full.status(), compact?.status()),
-    async prepare() {
-      await full.prepare()
-      // Beside the full translator it only takes drafts, which are worth no large download.
-      const size = given.COMPACT_TRANSLATOR ?? (full.status().state === 'ready' ? 'base' : 'large')
-      if (isClosed || size === 'off') return
-      compact ??= createCompactTranslator(context, FLAN_T5[size])
-      await compact.prepare()
-    },
+    prepare: () => (prepared ??= prepare()),
     pairs: () => [...full.pairs(), ...(compact?.pairs() ?? [])],
     translate: (request, demand) =>
       (request.quality === 'basic' && compact ? compact : full).translate(request, demand),
