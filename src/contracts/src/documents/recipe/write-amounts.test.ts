@@ -34,6 +34,13 @@ const CASES = {
     ['one or two eggs', '1–2 eggs'],
     ['a minute or two', '1–2 minutes'],
     ['another cup of flour', '1 more cup of flour'],
+    ['point five litres or .5 kg', '0.5 litres or 0.5 kg'],
+    ['one point two five kilos', '1.25 kg'],
+    ['twelve hundred grams', '1200 g'],
+    ['a quarter to a half cup', '¼–½ cup'],
+    ['a scant half cup', '½ scant cup'],
+    ['two 6 ounce salmon fillets', '2 × 6 ounce salmon fillets'],
+    ['at this point two cups', 'at this point 2 cups'],
     ['a 9x13 pan', 'a 9 × 13 pan'],
   ],
   es: [
@@ -50,6 +57,7 @@ const CASES = {
     ["trois quarts d'heure", '¾ heure'],
     ['une heure et demie', '1½ heure'],
     ['une cuillère à soupe', '1 cuillère à soupe'],
+    ['un kilo cinq de pommes', '1,5 kg de pommes'],
     ['1 000 grammes', '1000 g'],
   ],
   de: [
@@ -59,6 +67,8 @@ const CASES = {
     ['anderthalb Tassen', '1½ Tassen'],
     ['einen halben TL und einen EL', '½ TL und 1 EL'],
     ['eine Dreiviertelstunde', '¾ Stunde'],
+    ['ein Kilo zweihundert Mehl', '1,2 kg Mehl'],
+    ['zwei 400-Gramm-Dosen', '2 × 400 g Dosen'],
     ['zwei bis drei Eier', '2–3 Eier'],
   ],
 }
@@ -75,6 +85,7 @@ test.each([
   'a handful of almonds',
   'cut it in half and add half the sugar',
   'add a third egg',
+  'as thick as a pound coin',
   "it's even better",
   'this one goes in a bowl, one at a time',
   'turn it down from 200 to 180',

@@ -37,11 +37,13 @@ const FRACTIONS: Rule[] = [
     '(?:<articles> )??(<fractions>)',
     ([word = ''], { words }) => words.fractions[word.toLowerCase()],
   ],
-  // point five, one point two five
+  // point five litres, but not "at this point five eggs"
+  ['(?<!(?:\\d|<the>|<articles>|<zero>) )(?=<point> (?:[27] ?)?5 (?:<metric>|lit[re]))', '0 '],
+  // zero point five, one point two five
   [
-    '(?:(\\d+|<articles>) |<zero> )?<point> (\\d+(?: \\d)*)(?= <unit>)',
-    ([whole = '0', decimals = ''], { lang }) =>
-      `${/\d/.test(whole) ? whole : 1}${decimalMark(lang)}${decimals.replaceAll(' ', '')}`,
+    '(?:(\\d+)|(<articles>)|<zero>) <point> (\\d+(?: \\d)*)(?= <unit>)',
+    ([whole, one, decimals = ''], { lang }) =>
+      `${whole ?? (one ? 1 : 0)}${decimalMark(lang)}${decimals.replaceAll(' ', '')}`,
   ],
   // one and a half
   [
@@ -52,7 +54,7 @@ const FRACTIONS: Rule[] = [
   ['(?<![\\d/])(\\d\\d?) <and> (\\d/\\d)', '$1 $2'],
   // a cup and a half, but not "a cup and a half teaspoon of salt"
   [
-    '(?:(\\d+) |<articles> )?(<unit>) <and> (?:(\\d|<articles>) )?(<parts>)(?![ -](?:<of> )?(?:<articles> )?<measure>|[ -](?:<articles> )?<food>| <the>)',
+    '(?:(\\d+) |<articles> )?(<unit>) <and> (?:(\\d|<articles>) )?(<parts>)(?![ -](?:<of> )?(?:<articles> )?<measure>|[ -](?:<articles> )?<food>|(?<!<articles> <parts>) <the>)',
     ([whole = '1', unit = '', count, part = ''], kitchen) => {
       const value = fractionOf(count, part, kitchen).add(whole)
       return `${writeFraction(value)} ${kitchen.agree(unit, value)}`
@@ -80,7 +82,7 @@ const FRACTIONS: Rule[] = [
   ['([¼-¾⅓-⅞]) (?:<of> )?<articles> (?=<noun>)', '$1 '],
   // a quarter to half a cup
   [
-    '(?<!<into> )(?:(\\d|<articles>) )?(<parts>)(?= <to> (?:[¼-¾⅓-⅞1]|<ones>) <unit>)',
+    '(?<!<into> )(?:(\\d|<articles>) )?(<parts>)(?= <to> (?:[¼-¾⅓-⅞1]|<ones>) <measure>)',
     ([count, part = ''], kitchen) => writeFraction(fractionOf(count, part, kitchen)),
   ],
   // a scant half cup

@@ -54,8 +54,7 @@ function toCard(telling: Telling, title: Term[], listed: Listed[], steps: Step[]
 }
 
 export function findRecipe(transcript: Transcript): Found<RecipeBody> {
-  const { lang } = transcript
-  const language = RECIPE_LANGUAGES[lang]
+  const language = RECIPE_LANGUAGES[transcript.lang]
   if (!language) return { body: EMPTY_CARD, passages: readRecipe(transcript) }
 
   const telling = listenTo(transcript, language)
@@ -65,7 +64,7 @@ export function findRecipe(transcript: Transcript): Found<RecipeBody> {
   const listed = listIngredients(telling, instructions)
   if (!isRecipe(telling, listed, instructions)) return { body: EMPTY_CARD, passages: [] }
 
-  const steps = toSteps(instructions, lang)
+  const steps = toSteps(instructions, telling)
   return {
     body: toCard(telling, title, listed, steps),
     passages: steps.map((step) => rewordStep(step, telling)),

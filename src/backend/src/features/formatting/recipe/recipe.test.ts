@@ -90,6 +90,23 @@ describe('amounts', () => {
     ])
   })
 
+  test.each([
+    [
+      'mix flour two cups onions three milk half a cup then bake it',
+      ['2 cups | flour', '3 | onions', '½ cup | milk'],
+    ],
+    ['Melt 200 grams of chocolate. And 175 of butter.', ['200 g | chocolate', '175 g | butter']],
+    ['Mix flour and butter, 50 grams each.', ['50 g | flour', '50 g | butter']],
+    ['Mix 200 grams of flour with 60 almonds.', ['200 g | flour', '60 | almonds']],
+    [
+      'Fry two tins of tomatoes, 400 grams each, with tablespoon of oil.',
+      ['2 × 400 g tins | tomatoes', '1 tablespoon | oil'],
+    ],
+    ['Mix a cup of almonds, or pecans, with an egg.', ['1 cup | almonds or pecans', '1 | egg']],
+  ])('each amount reaches its own food: %s', (speech, lines) => {
+    expect(cook(speech).ingredients).toEqual(lines)
+  })
+
   test('any spoken amount reaches the card exactly, tidy or not', () => {
     const WORDS = 'two three four five six seven eight nine'.split(' ')
     const digit = fc.integer({ min: 2, max: 9 })
@@ -149,6 +166,14 @@ describe('second thoughts', () => {
       '3 cups | flour',
     ],
     ['Add two cups of flour, wait three minutes, and stir.', '2 cups | flour'],
+    ['Add two cups of flour.\nNo wait.\nThree.', '3 cups | flour'],
+    ['Add two cups of flour. Three cups, sorry.', '3 cups | flour'],
+    ['Add two cups of flour. Not two, three.', '3 cups | flour'],
+    ['Add two cups of flour. Knead it. The flour should be three cups.', '3 cups | flour'],
+    ["Add 1 cup flour, no, that's a 2, 2 cups flour.", '2 cups | flour'],
+    ['Add a tablespoon of salt. Teaspoon, not tablespoon.', '1 teaspoon | salt'],
+    ['Add half a cup of honey, no, not honey, maple syrup.', '½ cup | maple syrup'],
+    ['Add a teaspoon of baking soda. Sorry, baking powder.', '1 teaspoon | baking powder'],
   ])('%s', (speech, line) => {
     expect(cook(`Beat four eggs.\n${speech}`).ingredients).toEqual(['4 | eggs', line])
   })
@@ -160,6 +185,29 @@ describe('second thoughts', () => {
     expect(steps.join(' ')).toMatch(/10 minutes.*5 minutes/)
   })
 
+  test('a pause is no correction', () => {
+    const { steps } = cook(
+      'Simmer the rice in milk for 20 minutes. Hold on. 5 minutes before the end, add the sugar.'
+    )
+    expect(steps[0]).toBe('Simmer the rice in milk for 20 minutes.')
+  })
+
+  test.each([
+    'Oh, and the beans need to soak overnight first.',
+    'But first, soak the beans overnight.',
+    'Did I mention you soak the beans overnight?',
+  ])('soaking comes first: %s', (afterthought) => {
+    const { steps } = cook(`Fry the onions. Add the beans. Simmer for an hour. ${afterthought}`)
+    expect(steps[0]).toBe('Soak the beans overnight.')
+  })
+
+  test('a cake that soaks overnight is baked first', () => {
+    const { steps } = cook(
+      'Bake the flour and eggs for 20 minutes. Soak the cake in milk overnight.'
+    )
+    expect(steps.at(-1)).toBe('Soak the cake in milk overnight.')
+  })
+
   test('afterthoughts move to where they are done', () => {
     const { steps } = cook(`Fry the onions. Add the beans. Bake for an hour.
       I should have said, sprinkle it with cheese before you bake it.
@@ -168,8 +216,7 @@ describe('second thoughts', () => {
     expect(steps).toEqual([
       'Soak the beans overnight.',
       'Fry the onions.',
-      'Add a bay leaf with the onions.',
-      'Add the beans.',
+      'Add a bay leaf with the onions. Add the beans.',
       'Sprinkle it with cheese before you bake it.',
       'Bake for an hour.',
     ])
@@ -185,6 +232,24 @@ describe('steps', () => {
       'Sear the beef in lard.',
       'Pour in the stock and let it simmer for 2 hours.',
     ])
+  })
+
+  test.each([
+    [
+      'She added an egg, some cream, that was her secret, and a cup of water.',
+      'Add an egg, some cream, and 1 cup of water.',
+    ],
+    ["I've got four slices of bacon. Fry them in oil.", 'Fry 4 slices of bacon in oil.'],
+    [
+      "Fry the onions. When they're soft, a glass of wine.",
+      "When they're soft, add a glass of wine.",
+    ],
+    [
+      'She kneaded the flour with water. It had to rest until it was soft, an hour.',
+      'Let it rest until it is soft, an hour.',
+    ],
+  ])('what was said in passing becomes a step: %s', (speech, step) => {
+    expect(cook(speech).steps.at(-1)).toBe(step)
   })
 
   test("a listener's questions and echoes are no steps", () => {
@@ -257,6 +322,27 @@ describe('the card', () => {
     expect(tips).toEqual(['You can use pears.', 'It keeps for 3 days.'])
     expect(alsoHeard).toEqual(['The drive to the orchard was 2 hours.', 'cheddar'])
     expect(openQuestions(body)).toMatchObject([{ kind: 'amounts', items: ['sugar'] }])
+  })
+
+  test('lists no rinsing water, and asks no amount of a seasoning or a side', () => {
+    const { body, ingredients, alsoHeard } = cook(`Rinse a cup of lentils in cold water.
+      Boil them for 20 minutes with cumin and salt to taste. Serve with warm bread. It serves two.
+      See you next week for roast beef.`)
+    expect(ingredients).toEqual([
+      '1 cup | lentils',
+      'cumin, to taste',
+      'salt, to taste',
+      'warm bread, to serve',
+    ])
+    expect(openQuestions(body)).toEqual([])
+    expect(alsoHeard).toEqual([])
+  })
+
+  test('gives no cooking time that is only a part of the whole', () => {
+    const { facts } = cook(
+      'Simmer the lamb in stock for an hour. Add the prunes and give it 20 minutes more.'
+    )
+    expect(facts).toEqual({})
   })
 
   test('takes no title from words that it does not know', () => {

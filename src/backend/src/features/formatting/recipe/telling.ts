@@ -44,8 +44,8 @@ export function listenTo(transcript: Transcript, language: RecipeLanguage): Tell
       isChatter: (cues.chatter.test(text) || chatsOn) && !has(terms, 'number'),
     })
   }
-  // "That makes thirty" measures no food.
-  applyLaterRemarks(heard.filter(({ text }) => !cues.makes.test(text)))
+  // "That makes thirty" and "it serves two" measure no food.
+  applyLaterRemarks(heard.filter(({ text }) => !cues.makes.test(text) && !cues.serves.test(text)))
   return { lang: transcript.lang, language, heard }
 }
 

@@ -45,7 +45,7 @@ function candidatesIn({ terms, action }: Heard, place: number, telling: Telling)
     const before = terms[skipBack(terms, start, 'of', 'article') - 1]
     // "My spring roll video" was about another dish.
     const isElsewhere = telling.language.cues.chatter.test(terms[end]?.text ?? '')
-    if (isElsewhere || is(before, 'number', 'measure', 'like', 'with')) return []
+    if (isElsewhere || is(before, 'number', 'measure', 'shape', 'like', 'with')) return []
 
     const isNamed = telling.language.cues.naming.test(textOf(terms.slice(0, start)))
     const isDish = is(term, 'dish') && (isNamed || isEarly || !is(term, 'food', 'verb'))

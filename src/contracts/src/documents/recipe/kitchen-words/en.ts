@@ -106,7 +106,7 @@ export const en: KitchenWords = {
   zero: 'zero, nought',
   point: 'point',
   into: 'into, cut in, it in, them in',
-  the: 'the, of the',
+  the: 'the, this, that, of the',
   settings: 'at, gas, mark, step, speed, number, setting, level',
   equipment: `pan, pot, saucepan, skillet, dish, bowl, mould, mold, casserole, baking dish, baking pan,
     loaf tin, loaf pan, cake tin, cake pan, muffin tin, muffin pan, bundt pan, dutch oven, basin,

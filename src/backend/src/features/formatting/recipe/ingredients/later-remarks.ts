@@ -43,6 +43,15 @@ function closingAmount({ terms, mentions, action }: Mentioning): Quantity | unde
 const isClaimed = (amount: Quantity, later: Mention[]): boolean =>
   later.some((mention) => textOf(mention.amount?.terms ?? []) === textOf(amount.terms))
 
+/** "Two" fits onions, but no butter. */
+function mayBeCounted({ terms, words }: Mention, { isAnswer }: Clause): boolean {
+  if (has(terms, 'staple', 'potent')) return false
+  const isPlural = terms.some(
+    (term) => is(term, 'food') && !words.join(' ').includes(term.text.toLowerCase())
+  )
+  return isAnswer || isPlural || has(terms, 'countable', 'part')
+}
+
 /** "It has to be boiling." */
 function loneNote({ terms }: Mentioning): Term[] {
   const start = skip(terms, 0, ...BEFORE_AMOUNT)
@@ -76,8 +85,7 @@ export function applyLaterRemarks(clauses: readonly Mentioning[]): void {
     const mention = mentionsBetween(place - REACH_IN_CLAUSES, place).at(-1)
     if (clause.action || mention?.stance !== 'plain') return
     const amount = loneAmount(clause)
-    const isCounted = !has(mention.terms, 'staple', 'potent')
-    const fits = amount?.kind === 'amount' || isCounted
+    const fits = amount?.kind === 'amount' || mayBeCounted(mention, clause)
     const isUnmeasured = !mention.amount || is(mention.amount.terms[0], 'vague')
     const next = clauses[place + 1]
     const echoes = next && !next.action && !is(next.terms[0], 'and', 'then') ? next.mentions : []

@@ -11,7 +11,6 @@ export type Use = Mention & {
   group?: string
 }
 
-const FOODS_IN_A_LIST = 3
 /** Clauses before the first instruction and after the last that still count as cooking. */
 const MARGIN = 2
 
@@ -19,6 +18,16 @@ const MARGIN = 2
 function namesSupplies({ terms, mentions: [first] }: Heard): boolean {
   const start = terms.findIndex((term) => term === first?.phrase[0])
   return has(termsBefore(terms, start, 2), 'supply', 'fetches') && !is(terms[start - 1], 'with')
+}
+
+/** Nobody tells a story about salt, grated ginger or olive oil. They do about coffee. */
+function soundsLikeCooking(mention: Mention, { terms, mentions }: Heard): boolean {
+  const isHandled = terms.some(
+    (term) => is(term, ...COOKING_VERBS, 'number') && !is(term, 'food', 'nounish', 'state')
+  )
+  if (isHandled || mentions.length > 1 || has(mention.terms, 'staple', 'potent')) return true
+  const isDescribed = mention.words.length > 1 || mention.terms.length > 1
+  return isDescribed && !has(terms, 'teller')
 }
 
 /** Outside the steps, a food counts if it is measured, listed, or named in the midst of cooking. */
@@ -29,15 +38,7 @@ function isNeeded(mention: Mention, clause: Heard, isWhileCooking: boolean): boo
   if (mention.amount || has(mention.note, 'toTaste') || isListOfFoods(clause)) return true
   if (clause.isChatter) return false
   if (namesSupplies(clause)) return true
-  const isHandled = clause.terms.some(
-    (term) => is(term, ...COOKING_VERBS, 'number') && !is(term, 'food', 'nounish', 'state')
-  )
-  const isOnlyForCooking =
-    !has(clause.terms, 'teller') &&
-    (has(mention.terms, 'staple', 'potent') || mention.words.length > 1)
-  return (
-    isWhileCooking && (isHandled || isOnlyForCooking || clause.mentions.length >= FOODS_IN_A_LIST)
-  )
+  return isWhileCooking && soundsLikeCooking(mention, clause)
 }
 
 /** "The meat" and "the herbs" mostly stand for foods that have their own names. */

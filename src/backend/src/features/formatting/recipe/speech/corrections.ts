@@ -80,8 +80,9 @@ class Corrector {
     const quantity = offeredAt(terms, next, isSure)
     const saysToWait = !isSure && has(cues, 'verb') && quantity?.kind === 'time'
     if (saysToWait) return cueAt
+    const isFencedNo = start < cueAt && has(cues, 'without') && is(terms[cueAt + 1], 'comma')
     if (quantity) this.correctQuantity(this.saidAt(terms, quantity), start, isSure)
-    else if (isSure || (start < cueAt && is(terms[cueAt + 1], 'comma'))) {
+    else if (isSure || isFencedNo) {
       this.correctFood(terms, start, skip(terms, cueAt, ...CUE, 'determiner'))
     }
     return terms.length < length ? start : cueAt
@@ -139,7 +140,8 @@ class Corrector {
   private correctRestated(terms: Term[]): boolean {
     const [quantity, another] = quantitiesIn(terms)
     if (!quantity || another || quantity.end < terms.length) return false
-    if (!this.language.cues.restating.test(textOf(terms))) return false
+    const isAnotherUse = has(terms, 'component', 'again', 'adds', 'heats')
+    if (isAnotherUse || !this.language.cues.restating.test(textOf(terms))) return false
     const right = { utterance: terms, quantity, food: foodsIn(terms, this.language)[0] }
     const wrong = this.saidBefore([], 0, REACH.named).find((said) => haveSameFood(said, right))
     if (!wrong || (quantity.unit && quantity.unit.unit !== wrong.quantity.unit?.unit)) return false
@@ -208,7 +210,7 @@ class Corrector {
     const said = cueStart === 0 && right?.end === terms.length ? (this.done.at(-1) ?? []) : terms
     const wrongEnd = said === terms ? cueStart : said.length
     const wrong = foodsIn(said, this.language).find(({ end }) => end === wrongEnd)
-    if (!right || !wrong) return
+    if (!right || !wrong || is(terms[right.end], 'copula', 'goesIn')) return
     const name = terms.splice(cueStart, right.end - cueStart).slice(next - cueStart)
     said.splice(wrong.start, wrong.end - wrong.start, ...name)
   }

@@ -18,8 +18,7 @@ function nounLastAt(terms: readonly Term[], index: number): FoodPhrase {
   const start = skipBack(terms, index, 'sort')
   let end = index + 1
   while (
-    is(terms[end], 'form', 'part') &&
-    !is(terms[end], 'countable') &&
+    (is(terms[end], 'form') || (is(terms[end], 'part') && !is(terms[end], 'countable'))) &&
     !(is(terms[end], 'verb') && is(terms[end + 1], 'pronoun'))
   ) {
     end++

@@ -1,7 +1,7 @@
 import type { CountedNoun } from '@hearleaf/contracts'
 import { commaAfter } from './clause'
 import { quantityAt, valueOf } from './quantities'
-import { has, is, type Role, skip, skipBack, type Term } from './term'
+import { has, is, type Role, skip, type Term } from './term'
 
 const MOST_COUNTED = 48
 const IN_NAME: Role[] = ['food', 'sort', 'state', 'form', 'part']
@@ -36,6 +36,15 @@ function withBareMeasuresCounted(terms: Term[]): Term[] {
   })
 }
 
+/** Recognisers write a comma for a pause: "a pound of ground, beef". */
+function withNamesUnbroken(terms: Term[]): Term[] {
+  return terms.filter((term, index) => {
+    const [measure, word] = [terms[index - 2], terms[index - 1]]
+    const awaitsFood = is(measure, 'of', 'number') && is(word, 'sort', 'state') && !is(word, 'food')
+    return !(is(term, 'comma') && awaitsFood && is(terms[skip(terms, index + 1, 'sort')], 'food'))
+  })
+}
+
 function endOfFoodAndAmount(terms: Term[], start: number): number | undefined {
   const foodAt = skip(terms, start, 'sort', 'state')
   if (!is(terms[foodAt], 'food')) return undefined
@@ -67,9 +76,8 @@ function lacksUnit(terms: Term[], index: number, { kind }: CountedNoun): boolean
   if (!is(terms[index], 'number') || !is(food, 'food') || is(food, 'measure')) return false
   if (kind !== 'metric') return hasOf
   const value = valueOf({ terms: terms.slice(index, index + 1) }) ?? 0
-  return (
-    hasOf || (value > MOST_COUNTED && !is(food, 'countable') && !is(terms[index - 1], 'setting'))
-  )
+  const isCounted = value <= MOST_COUNTED || is(food, 'countable')
+  return hasOf || (!isCounted && !has(terms.slice(0, index), 'of'))
 }
 
 /** "Two cups of flour and one of sugar", "500 grams flour. And 350 water". */
@@ -87,7 +95,10 @@ function withUnitsRepeated(utterances: Term[][]): Term[][] {
 }
 
 /** Writes out the numbers, units and commas that a cook leaves to be understood. */
-export const withImpliedAmounts = (utterances: Term[][]): Term[][] =>
-  withUnitsRepeated(utterances.map(withOnesCounted).map(withBareMeasuresCounted)).map(
-    withTrailingAmountsFenced
-  )
+export function withImpliedAmounts(utterances: Term[][]): Term[][] {
+  const counted = utterances
+    .map(withNamesUnbroken)
+    .map(withOnesCounted)
+    .map(withBareMeasuresCounted)
+  return withUnitsRepeated(counted).map(withTrailingAmountsFenced)
+}

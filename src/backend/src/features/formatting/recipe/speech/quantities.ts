@@ -40,7 +40,7 @@ function kindOfBareNumber(terms: readonly Term[], index: number): Quantity['kind
 function endOfHours(terms: readonly Term[], hourAt: number): number {
   const numberAt = skip(terms, hourAt + 1, 'and')
   const [number, unit] = [terms[numberAt], terms[numberAt + 1]]
-  if (!is(number, 'number')) return hourAt + 1
+  if (!is(number, 'number') || is(terms[numberAt + 2], 'before')) return hourAt + 1
   if (unit?.unit?.unit === 'minute') return numberAt + 2
   const isMinutes = numberAt === hourAt + 1 && /^[1-5][05]$/.test(number?.text ?? '')
   return isMinutes && !unit?.unit && !is(unit, 'food') ? numberAt + 1 : hourAt + 1

@@ -17,7 +17,7 @@ function wasForgotten(instruction: Instruction, heard: readonly Heard[]): boolea
   const isAnnounced =
     previous !== utterance &&
     has(previous, 'forgot') &&
-    !has(previous, 'justBefore') &&
+    !has(previous, 'justBefore', 'number') &&
     !previous.some((term) => is(term, ...COOKING_VERBS) && !is(term, 'food'))
   return (
     saidUpTo(instruction).some((term) => is(term, 'forgot') && !is(term, 'justBefore')) ||
@@ -57,7 +57,8 @@ function preparesTooLate(
   const { words } = instruction
   if (later.some((each) => cooks(each) || timesIn(each.words).length > 0)) return false
   if (!heatsOven(instruction)) {
-    return has(words, 'soaks') && has(words, 'span') && has(words, 'food') && earlier.some(cooks)
+    const isRaw = has(words, 'food') && !has(words, 'dish', 'component', 'pronoun')
+    return isRaw && has(words, 'soaks') && has(words, 'span') && earlier.some(cooks)
   }
   const baking = earlier.filter((each) => has(each.words, 'bakes', 'oven'))
   return (

@@ -1,6 +1,7 @@
 import { commaList, kitchenOf, type Lang } from '@hearleaf/contracts'
 import type { Sentence } from '../../transcript'
 import type { Mention } from '../ingredients/mentions'
+import { standsForOthers } from '../ingredients/uses'
 import type { Action } from '../speech/clause'
 import { has, is, type Term, textOf } from '../speech/term'
 import { type Heard, isListOfFoods } from '../telling'
@@ -30,7 +31,7 @@ function fetchedThing(between: readonly Heard[]): Term[] {
 /** "You need two onions. Slice them." */
 function foodJustNamed(between: readonly Heard[], verb: Term, words: Term[]): Term[] {
   const clause = lastOfKitchen(between)
-  const [food, another] = clause?.mentions ?? []
+  const [food, another] = clause?.mentions.filter((each) => !standsForOthers(each)) ?? []
   if (!clause || !food?.amount || another || food.stance !== 'plain') return []
   if (food.isAnswered) return food.amount.unit ? [] : [...food.amount.terms, ...food.terms]
   const endsLongerList = between

@@ -1,10 +1,10 @@
 import { BEFORE_AMOUNT } from '../ingredients/later-remarks'
-import { type Action, asCommand, commaAfter, JOINERS, tidy } from '../speech/clause'
-import { heatsIn, timesIn } from '../speech/quantities'
+import { type Action, asCommand, commaAfter, tidy } from '../speech/clause'
 import { has, is, skip, type Term } from '../speech/term'
 import { foodListIn, type Heard, type Telling } from '../telling'
 import { withAntecedent } from './antecedents'
 import { isConcrete, isCookingAction, isCookingStatement } from './cooking-clauses'
+import { measures, timingIn } from './details'
 import { foodsOf, impliedVerb, type Instruction } from './instruction'
 import { polish } from './polish'
 import { asInstruction } from './statements'
@@ -12,29 +12,6 @@ import { asInstruction } from './statements'
 /** How many clauses later a remark can still belong to an instruction. */
 const REACH = 5
 const LONGEST_INSTRUCTION = 60
-
-/** "Ten minutes passed" says more than a time, and so adds none. */
-const saysMore = (term?: Term): boolean =>
-  term?.roles.size === 0 || (is(term, 'past') && !is(term, 'command'))
-
-/** What a remark adds to the instruction before it: "That'll take about ten minutes". */
-function timingIn({ terms }: Heard, instructed: Term[]): Term[] {
-  const timing = tidy(terms.slice(terms.findIndex((term) => is(term, 'takes')) + 1))
-  const opening = skip(timing, 0, 'about', 'preposition', 'manner')
-  const supplies = (find: typeof timesIn): boolean =>
-    find(timing).some(({ start, end }) => start <= opening && !saysMore(timing[end])) &&
-    find(instructed).length === 0
-  const endsIt = is(timing[0], 'until') && !is(timing[0], 'stop') && !has(instructed, 'until')
-  // "Three hours at 300" is a step of its own, unless something was just put on to cook.
-  const isWhole = timesIn(timing).length > 0 && heatsIn(timing).length > 0
-  if (isWhole && !has(instructed, 'heats', 'bakes', 'oven')) return []
-  return supplies(timesIn) || supplies(heatsIn) || endsIt ? timing : []
-}
-
-/** Whether a remark holds the amount of the food that an instruction ends with: "Four tablespoons." */
-function measures({ terms }: Heard, { clauses: [{ mentions }] }: Instruction): boolean {
-  return terms.some((term) => term === mentions.at(-1)?.amount?.terms[0])
-}
 
 const namesAmount = ({ mentions }: Heard): boolean => mentions.some(({ amount }) => amount)
 
@@ -94,12 +71,12 @@ class InstructionFinder {
     const hasBegun = this.instructions.length > 0 || this.between.slice(-REACH).some(namesAmount)
     const isUnderWay = is(action.verb, 'general') ? this.recent !== undefined : hasBegun
     if (!standsAlone && !isUnderWay) return false
-    this.takeFoodInHand(words)
+    this.addFoodInHand(words)
     return this.add(clause, words, action.verb)
   }
 
   /** "You get a head of cabbage, and cut out the core": no step would name the cabbage. */
-  private takeFoodInHand(next: Term[]): void {
+  private addFoodInHand(next: Term[]): void {
     const [clause, another] = this.between.slice(-REACH).filter(namesAmount)
     if (!clause || another || clause.isQuestion || clause.isOption) return
     const [food, second] = clause.mentions

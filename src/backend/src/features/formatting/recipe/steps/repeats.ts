@@ -39,7 +39,8 @@ function saysNoMoreThan(instruction: Instruction, other: Instruction): boolean {
 function describes(instruction: Instruction, recent: readonly Instruction[]): boolean {
   const [{ terms, utterance }] = instruction.clauses
   if (!has(terms, 'copula') || has(terms, 'goesIn')) return false
-  if (instruction.verb && !is(utterance[0], 'yes')) return false
+  const isTimed = settingsIn(instruction.words).length > 0
+  if (instruction.verb && !isTimed && !is(utterance[0], 'yes')) return false
   const isOvenOn = recent.some(heatsOven) && heatsOven(instruction) && has(terms, 'passive')
   return isOvenOn || (factsOf(instruction).length > 0 && addsNoFact(instruction, recent))
 }

@@ -1,11 +1,14 @@
 import { capitalise, type Lang, type Line } from '@hearleaf/contracts'
 import { type Sentence, sourcesOf } from '../../transcript'
+import type { RecipeLanguage } from '../languages/types'
 import { JOINERS } from '../speech/clause'
 import { settingsIn } from '../speech/quantities'
 import { has, is, sentencesOf, skip, type Term, textOf } from '../speech/term'
+import type { Telling } from '../telling'
 import { type Instruction, KITCHEN_THINGS } from './instruction'
 
 const MOST_TERMS = 20
+const MOST_TERMS_OF_ADDITIONS = 40
 const MOST_INSTRUCTIONS = 3
 const SHORT = 5
 
@@ -51,6 +54,21 @@ const onlyFetches = (instructions: Instruction[]): boolean =>
     ({ verb, words }) => is(verb, 'fetches') && !has(words, 'particle', 'tool', 'oven')
   )
 
+/** "Add the flour. Add the sugar." are one step, up to what a cook takes in at a glance. */
+function areAdditions(instructions: Instruction[], { add }: RecipeLanguage): boolean {
+  const words = wordsOf(instructions)
+  return (
+    instructions.every((each) => each.words.slice(0, 2).some(({ command }) => command === add)) &&
+    words.length <= MOST_TERMS_OF_ADDITIONS &&
+    settingsIn(words).length === 0
+  )
+}
+
+function joinsStep(step: Chain[], next: Chain, language: RecipeLanguage): boolean {
+  if (onlyFetches(step.flat()) || areAdditions([...step.flat(), ...next], language)) return true
+  return step.length < MOST_INSTRUCTIONS && isSlight(next)
+}
+
 function runsOf<Item>(
   items: readonly Item[],
   goesOn: (run: Item[], next: Item) => boolean
@@ -74,12 +92,9 @@ function toSentence(chain: Chain, lang: Lang): string {
   return `${pieces.join('')}.`
 }
 
-export function toSteps(instructions: readonly Instruction[], lang: Lang): Step[] {
+export function toSteps(instructions: readonly Instruction[], { lang, language }: Telling): Step[] {
   const chains = runsOf(instructions, continues)
-  const steps = runsOf(
-    chains,
-    (step, next) => onlyFetches(step.flat()) || (step.length < MOST_INSTRUCTIONS && isSlight(next))
-  )
+  const steps = runsOf(chains, (step, next) => joinsStep(step, next, language))
   return steps.map((step, place) => {
     const words = wordsOf(step.flat())
     const sentences = sentencesOf(words)

@@ -66,6 +66,7 @@ const DAIRY = `butter, buttermilk, cheese, cream, crème fraîche, curd, egg, yo
     Gruyère, gouda, brie, mascarpone, provolone, halloumi, gorgonzola, fontina, emmental, manchego,
     monterey jack, cotija, queso fresco, stilton, burrata`
   )},
+  farmer's cheese/farmers cheese,
   schmaltz, tallow, crema, quark, skyr, khoya, Crisco, creamer, Velveeta, asiago cheese/asiago,
   camembert cheese/camembert, comté cheese/comté, edam cheese/edam, havarti cheese/havarti,
   kefalotyri cheese/kefalotyri, grana padano cheese/grana padano, muenster cheese/muenster,
@@ -103,7 +104,8 @@ const HERBS_AND_SPICES = `salt, pepper, peppercorn, ajwain, allspice, anise/anis
   curry paste, ginger garlic paste, dill, fenugreek/methi, five spice, herb, herbes de provence, juniper berry, lavender,
   lime-leaf/kaffir lime leaf, mace, marjoram, masala, garam masala, chaat masala/chat masala, mint,
   mixed spice, MSG, nigella, nutmeg, oregano, paprika, parsley, ras el hanout, rosemary, saffron, sage,
-  sumac, tarragon, thyme, turmeric/haldi, vanilla, za'atar, bouquet garni, old bay, gochugaru, achiote,
+  sumac, tarragon, thyme, turmeric/haldi, vanilla/vanilla flavor/vanilla flavour,
+  za'atar, bouquet garni, old bay, gochugaru, achiote,
   pepper-flake/red pepper flake/crushed red pepper/chilli flake/chili flake,
   ${each('# salt', 'sea, kosher, table, celery, garlic, rock, seasoned')},
   ${each('# seasoning', 'Italian, Cajun, Creole, taco, poultry, jerk')}, amchur/amchoor,

@@ -127,6 +127,7 @@ export const en: RecipeLanguage = {
     'teaspoon of time': 'teaspoon of thyme',
     'serves for people': 'serves four people',
     'clothes of': 'cloves of',
+    'stocks of celery': 'stalks of celery',
     'need the dough for': 'knead the dough for',
     'need the dough on': 'knead the dough on',
     'need the dough until': 'knead the dough until',

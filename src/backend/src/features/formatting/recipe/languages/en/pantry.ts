@@ -21,7 +21,8 @@ export const pantry: Pantry = {
     fried, steamed, blanched, soaked, drained, rinsed, washed, cracked, crumbled, flaked, slivered,
     squeezed, juiced, zested, separated, thawed, trimmed, torn, low-fat, full-fat, low sodium,
     organic, homemade, mild, sharp, mature, crusty, hard-cooked, soft-boiled, day old, skin-on,
-    deveined, shelled, cored, stemmed, julienned, caramelized, sautéed, unbleached, free-range`,
+    deveined, shelled, cored, stemmed, julienned, caramelized, sautéed, unbleached, free-range,
+    split`,
   generic: 'meat, herb, seafood, nut, berry',
   unsure:
     'mince, digestive, bay, ice, dates, rocket, squash, liver, kidney, sage, sprinkles, hen, goat, stout, relish, ale',
@@ -63,7 +64,7 @@ export const pantry: Pantry = {
   shape: `mixture, ingredient, everything, liquid, juices, fat, vegetable, veggie, veg, spice, seasoning,
     ball, patty, circle, round, disc, log, rectangle, ring, quarter, half, layer, paste, puree, hole,
     a well, wells, slit, cross, edge, skin, stem, core, crumb, peak, roux, slurry, batch, side, foam,
-    lump, mound, sausage shape, triangle, cylinder, parcel`,
+    lump, mound, sausage shape, triangle, cylinder, parcel, egg wash`,
   tool: `pan, frying pan, saucepan, skillet, wok, pot, stockpot, dutch oven, cooker, slow cooker,
     pressure cooker, instant pot, steamer, fryer, air fryer, griddle, grill, broiler, barbecue,
     microwave, stove, hob, burner, flame, fire, gas, heat, temperature, thermometer, bowl, plate,
