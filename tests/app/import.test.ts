@@ -2,7 +2,7 @@ import { expect, test } from 'vitest'
 import { cannedSentence } from '../../dev/server/canned/speech'
 import { openPhone } from '../support/app'
 import { encoded, minutesLeft, saying } from '../support/notes'
-import { inspect } from '../support/reading'
+import { inspect, positionOf } from '../support/reading'
 import { serverForFile } from '../support/server'
 
 const server = await serverForFile()
@@ -34,7 +34,7 @@ test('each kind of file, and a second of the same name, becomes a note of its ow
     await phone.text(cannedSentence(n)).waitFor()
   }
   await phone.button('Play').click()
-  await expect.poll(phone.playingMs).not.toBeNull()
+  await expect.poll(() => positionOf(phone)).toBeGreaterThan(0)
   expect((await account.get('/sync')).body.notes.map(({ title }) => title)).toEqual(
     FILES.map(() => 'talk')
   )

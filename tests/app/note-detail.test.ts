@@ -1,16 +1,21 @@
 import { expect, test } from 'vitest'
 import { openPhone } from '../support/app'
 import { WITHOUT_SPEECH } from '../support/notes'
-import { inspect, isInView, openNote, outputOf, scrollTo, share } from '../support/reading'
+import {
+  inspect,
+  isInView,
+  openNote,
+  outputOf,
+  positionOf,
+  scrollTo,
+  share,
+} from '../support/reading'
 import { addNote, scriptOf, SENTENCE_MS } from '../support/scripts'
 import { serverForFile } from '../support/server'
 
 const server = await serverForFile(WITHOUT_SPEECH)
 
 const LECTURE = scriptOf('lecture')
-
-const positionOf = async (phone) =>
-  Number(await phone.role('slider', 'Position').getAttribute('aria-valuenow'))
 
 test('the player seeks, skips and speeds up, and the text follows it until the reader scrolls', async () => {
   const { note, phone } = await openNote(server, LECTURE, {

@@ -1,6 +1,14 @@
 import { expect, test } from 'vitest'
 import { WITHOUT_SPEECH } from '../support/notes'
-import { documentOf, inspect, openNote, outputOf, scrollTo, share } from '../support/reading'
+import {
+  documentOf,
+  inspect,
+  openNote,
+  outputOf,
+  positionOf,
+  scrollTo,
+  share,
+} from '../support/reading'
 import { scriptOf } from '../support/scripts'
 import { serverForFile } from '../support/server'
 
@@ -18,7 +26,7 @@ const CAKE = [
 test('a card scales its amounts, keeps its ticks, and is cooked from step by step', async () => {
   const { note, phone } = await openNote(server, scriptOf('recipe'), RECIPE)
   await phone.button('250 g red lentils').click()
-  await expect.poll(phone.playingMs).toBeGreaterThanOrEqual(8000)
+  await expect.poll(() => positionOf(phone)).toBeGreaterThan(8000)
   await phone.role('checkbox', 'red lentils').click()
   await expect.poll(async () => (await documentOf(note)).body.ingredients[0].done).toBe(true)
   await phone.button('Make more').click()

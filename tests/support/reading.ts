@@ -16,6 +16,9 @@ export async function openNote(server, sentences, options) {
 
 export const documentOf = async (note) => (await note.client.get(`${note.path}/formatted`)).body
 
+export const positionOf = async (phone) =>
+  Number(await phone.role('slider', 'Position').getAttribute('aria-valuenow'))
+
 /** Holds a finger on a line until its menu has opened. */
 export async function longPress(phone, line) {
   await line.hover()

@@ -69,7 +69,7 @@ export function FormatProblem(): ReactNode {
 
   const { confirmed, body, refusal } = document
   const retry = { label: t('common.retry'), onPress: format }
-  const seePlans = { label: t('notes.seePlans'), onPress: () => navigation.navigate('Plans') }
+  const seePlans = { label: t('common.seePlans'), onPress: () => navigation.navigate('Plans') }
   const changeType = { label: t('detail.menu.changeType'), onPress: () => actions.changeType(note) }
   const remedies: Partial<Record<ErrorCode, Remedy>> = {
     format_failed: retry,

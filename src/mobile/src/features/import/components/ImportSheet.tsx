@@ -70,7 +70,7 @@ export function ImportSheet({ file, onClose }: { file: PickedFile; onClose(): vo
       footer={<SubmitButton form={form} label={t('detail.import.confirm')} />}
     >
       <Field
-        label={t('notes.rename.label')}
+        label={t('documents.fields.title')}
         {...form.field('title')}
         enterKeyHint="done"
         onSubmitEditing={undefined}

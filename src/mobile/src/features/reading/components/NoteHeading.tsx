@@ -15,7 +15,7 @@ export function NoteHeading(): ReactNode {
   const { note } = useReading()
   return (
     <Touchable
-      accessibilityHint={t('notes.rename.action')}
+      accessibilityHint={t('notes.rename')}
       onPress={() => void actions.rename(note)}
       style={styles.heading}
     >

@@ -100,7 +100,7 @@ export function TranslationPanel(): ReactNode {
             : t('detail.translation.from', { language: ownNameOf(note.sourceLang) })
         }
         action={{
-          label: t(`detail.translation.${showsOriginal ? 'hideOriginal' : 'showOriginal'}`),
+          label: t(showsOriginal ? 'common.hideOriginal' : 'common.showOriginal'),
           onPress: () => choose({ showsOriginal: !showsOriginal }),
         }}
       />

@@ -32,7 +32,7 @@ export function useNoteMenu(): () => void {
         icon: Pencil,
         run: () => choose({ tab: 'formatted', isEditing: true }),
       },
-      { label: t('notes.rename.action'), icon: TextCursorInput, run: () => actions.rename(note) },
+      { label: t('notes.rename'), icon: TextCursorInput, run: () => actions.rename(note) },
       {
         label: t('detail.menu.changeType'),
         icon: DOC_TYPE_ICONS[note.docType],
@@ -52,12 +52,12 @@ export function useNoteMenu(): () => void {
         },
       mayHaveText &&
         note.durationMs > 0 && {
-          label: t('notes.clear.action'),
+          label: t('common.clear'),
           icon: Eraser,
           run: () => actions.clear(note),
         },
       {
-        label: t('notes.delete.action'),
+        label: t('common.delete'),
         icon: Trash,
         destructive: true,
         run: async () => (await actions.delete(note)) && navigation.goBack(),
