@@ -10,13 +10,10 @@ declare module 'i18next' {
 
 const LOCALES = import.meta.glob<typeof en>('./locales/*.json', { import: 'default' })
 
-const fileOf = (lang: string): string => `./locales/${lang}.json`
-
 /** Fetches the reader's language, and no other. */
 export async function createI18n(preferred: readonly string[]): Promise<I18n> {
-  const wanted = pickUiLanguage(preferred)
-  const lng = fileOf(wanted) in LOCALES ? wanted : 'en'
-  const translation = await LOCALES[fileOf(lng)]!()
+  const lng = pickUiLanguage(preferred)
+  const translation = await LOCALES[`./locales/${lng}.json`]!()
   const i18n = createInstance()
   await i18n.init({
     lng,

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next'
 import type { core } from 'zod'
 import { ApiError } from '@/api/api-error'
-import { en } from './locales/en'
+import en from './locales/en.json'
 
 /** One sentence on what went wrong, for anything that was thrown. */
 export function errorMessage(t: TFunction, error: unknown): string {

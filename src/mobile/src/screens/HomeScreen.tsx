@@ -30,7 +30,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
           />
           <IconButton
             icon={Settings}
-            label={t('home.settings')}
+            label={t('settings.title')}
             onPress={() => navigation.navigate('Settings')}
           />
         </>

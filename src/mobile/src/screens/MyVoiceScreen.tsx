@@ -23,7 +23,7 @@ export function MyVoiceScreen(): ReactNode {
   const setup = useMyVoiceSetup()
 
   const page = (body: ReactNode, footer?: ReactNode): ReactNode => (
-    <Screen title={t('voice.mine.title')} footer={footer}>
+    <Screen title={t('settings.voice.names.myvoice')} footer={footer}>
       {setup.error ? <Banner tint="danger" message={errorMessage(t, setup.error)} /> : null}
       {body}
     </Screen>

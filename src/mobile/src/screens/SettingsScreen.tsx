@@ -15,7 +15,7 @@ export function SettingsScreen(): ReactNode {
       <Section title={t('settings.display')}>
         <DisplayRows />
       </Section>
-      <Section title={t('settings.languages')}>
+      <Section title={t('languages.title')}>
         <OwnLanguageFields />
       </Section>
       <Section title={t('settings.voice.title')}>

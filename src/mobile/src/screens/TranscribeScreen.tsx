@@ -32,7 +32,7 @@ export function TranscribeScreen({ navigation }: ScreenProps<'Transcribe'>): Rea
   )
   return (
     <Screen
-      title={note && isCramped ? undefined : t('recording.title')}
+      title={note && isCramped ? undefined : t('home.modes.transcribe')}
       scroll={false}
       actions={<TranscribeActions note={note} />}
       footer={note ? <RecordingControls note={note} /> : recordButton}

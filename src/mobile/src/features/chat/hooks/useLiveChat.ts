@@ -48,7 +48,7 @@ export function useLiveChat(): ChatView {
     const isConfirmed = await dialogs.confirm({
       title: t('chat.clear.title'),
       message: t('chat.clear.message'),
-      confirmLabel: t('chat.clear.confirm'),
+      confirmLabel: t('common.clear'),
       destructive: true,
     })
     if (isConfirmed) await Promise.all([chat.clear(), speaker.stop()])

@@ -55,7 +55,7 @@ function useAdvice(note: LocalNote, status: NoteStatus): Advice {
         message: t('notes.status.out_of_minutes.message', { time: clockTime(note.transcribedMs) }),
         action: hasMinutes
           ? { label: t('notes.transcribe.rest.action'), onPress: transcribeRest }
-          : { label: t('notes.seePlans'), onPress: () => navigation.navigate('Plans') },
+          : { label: t('common.seePlans'), onPress: () => navigation.navigate('Plans') },
       }
     case 'offline':
       return { message: t(note.isRecordedHere ? 'notes.status.savedHere' : 'notes.status.follows') }

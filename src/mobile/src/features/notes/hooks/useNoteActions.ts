@@ -55,15 +55,15 @@ export function useNoteActions(): NoteActions {
     dialogs.confirm({
       title: t(`notes.${action}.title`),
       message: t(`notes.${action}.message`),
-      confirmLabel: t(`notes.${action}.action`),
+      confirmLabel: t(`common.${action}`),
       destructive: true,
     })
 
   return {
     async rename(note) {
       const title = await dialogs.prompt({
-        title: t('notes.rename.action'),
-        field: { label: t('notes.rename.label') },
+        title: t('notes.rename'),
+        field: { label: t('documents.fields.title') },
         initialValue: note.title,
         schema: noteInputSchema.shape.title,
         onSubmit: (typed) => editor.change(note.id, { title: typed }),

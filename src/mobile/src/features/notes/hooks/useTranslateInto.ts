@@ -24,7 +24,7 @@ export function useTranslateInto(noteId: string): TranslateInto {
     return dialogs.confirm({
       title: t('detail.translation.cost.title', { language: ownNameOf(lang) }),
       message: t('detail.translation.cost.message', { count: translations }),
-      confirmLabel: t('detail.translation.cost.confirm'),
+      confirmLabel: t('translate.action'),
     })
   }
 

@@ -49,7 +49,7 @@ function LiveText({ note }: { note: LocalNote }): ReactNode {
       <Scroll>
         <EmptyState
           icon={AudioLines}
-          title={t(note.rawCleared ? 'recording.empty.cleared' : 'recording.empty.title')}
+          title={t(note.rawCleared ? 'recording.empty.cleared' : 'detail.empty.waiting.title')}
           message={t(isKeepingUp ? 'recording.empty.live' : 'recording.empty.later')}
         />
       </Scroll>

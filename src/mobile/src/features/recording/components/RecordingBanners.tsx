@@ -39,7 +39,7 @@ export function MinutesBanner(): ReactNode {
       icon={Hourglass}
       title={count > 0 ? t('recording.minutes.left', { count }) : t('recording.minutes.none')}
       message={t('recording.minutes.message')}
-      action={{ label: t('notes.seePlans'), onPress: () => navigation.navigate('Plans') }}
+      action={{ label: t('common.seePlans'), onPress: () => navigation.navigate('Plans') }}
     />
   )
 }

@@ -52,7 +52,7 @@ function TranslationSwitch({ setup, changeLanguages }: SetupForm): ReactNode {
   function detail(): string | undefined {
     if (offer === 'none') return t('recording.translation.unsupported')
     if (isOn && !isOnline) return t('common.waitingForConnection')
-    if (isOn && offer === 'basic') return t('recording.translation.basic')
+    if (isOn && offer === 'basic') return t('languages.remarks.basic')
   }
 
   function toggle(translate: boolean): void {
@@ -71,7 +71,7 @@ function TranslationSwitch({ setup, changeLanguages }: SetupForm): ReactNode {
       />
       {isChoosing && (
         <LanguageSheet
-          title={t('recording.translation.into')}
+          title={t('languages.to')}
           from={setup.sourceLang}
           value={setup.targetLang}
           onChoose={(targetLang) => changeLanguages({ targetLang, translate: true })}

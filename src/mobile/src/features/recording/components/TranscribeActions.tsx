@@ -29,13 +29,13 @@ export function TranscribeActions({ note }: { note: LocalNote | undefined }): Re
       <LaptopButton noteId={note?.id} />
       <IconButton
         icon={Eraser}
-        label={t('notes.clear.action')}
+        label={t('common.clear')}
         disabled={!note}
         onPress={() => note && void actions.clear(note)}
       />
       <IconButton
         icon={Trash}
-        label={t('notes.delete.action')}
+        label={t('common.delete')}
         disabled={!note}
         onPress={() => void deleteAndLeave()}
       />

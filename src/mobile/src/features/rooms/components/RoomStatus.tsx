@@ -58,7 +58,7 @@ function RoomFacts({
         />
       </Inline>
       {hearsOthers && (
-        <Switch label={t('rooms.autoRead')} value={autoRead} onChange={setAutoRead} />
+        <Switch label={t('settings.autoRead')} value={autoRead} onChange={setAutoRead} />
       )}
     </Stack>
   )

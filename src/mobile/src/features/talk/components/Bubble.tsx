@@ -68,7 +68,7 @@ export function Bubble({
           {hasToggle && (
             <Touchable onPress={() => setShowsOriginal(!showsOriginal)} style={styles.toggle}>
               <Text variant="caption" weight="medium" tone="accent">
-                {t(showsOriginal ? 'talk.hideOriginal' : 'talk.showOriginal')}
+                {t(showsOriginal ? 'common.hideOriginal' : 'common.showOriginal')}
               </Text>
             </Touchable>
           )}

@@ -11,7 +11,7 @@ export function NoTranslationsBanner(): ReactNode {
   return (
     <Banner
       message={t('errors.out_of_translations')}
-      action={{ label: t('talk.seePlans'), onPress: () => navigation.navigate('Plans') }}
+      action={{ label: t('common.seePlans'), onPress: () => navigation.navigate('Plans') }}
     />
   )
 }

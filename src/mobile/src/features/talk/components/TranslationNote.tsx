@@ -27,7 +27,7 @@ export function TranslationNote({ line, onRetry }: Props): ReactNode {
   if (isPending || isUntried(line)) {
     return (
       <Text variant="caption" tone="muted">
-        {t('talk.translating')}
+        {t('notes.untranslated.pending')}
       </Text>
     )
   }

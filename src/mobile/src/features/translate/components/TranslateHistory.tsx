@@ -31,7 +31,7 @@ export const TranslateHistory = memo(function TranslateHistory({
     const isConfirmed = await dialogs.confirm({
       title: t('translate.clear.title'),
       message: t('translate.clear.message'),
-      confirmLabel: t('translate.clear.confirm'),
+      confirmLabel: t('common.clear'),
       destructive: true,
     })
     if (isConfirmed) await translations.clear()
