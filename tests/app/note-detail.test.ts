@@ -51,8 +51,10 @@ test('the player seeks, skips and speeds up, and the text follows it until the r
   await phone.set({ airplane: true })
   await phone.button('Play').click()
   await phone.page.mouse.move(180, 400)
-  await phone.page.mouse.wheel(0, -5000)
+  // The list ignores a turn of the wheel that it hears of only once the top has been reached.
+  await phone.page.mouse.wheel(0, -60)
   await phone.button('Follow along').waitFor()
+  await phone.page.mouse.wheel(0, -5000)
   await expect.poll(() => isInView(phone.text(LECTURE[0]))).toBe(true)
   const leftAtMs = await positionOf(phone)
   await expect.poll(phone.playingMs).toBeGreaterThan(leftAtMs + SENTENCE_MS)
