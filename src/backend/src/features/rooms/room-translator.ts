@@ -6,6 +6,7 @@ import { RenderingService, WAITING_MS } from '@/features/interpreter/rendering.s
 import { Refusal } from '@/http/refusal'
 import { type Job, Jobs } from '@/jobs/jobs'
 import { Bus } from '@/realtime/bus'
+import { MembersRepository } from './members.repository'
 import { ROOM_SIGNAL } from './room-signal'
 import { RoomsRepository } from './rooms.repository'
 import type { Member, RoomRow } from './rooms.table'
@@ -20,11 +21,22 @@ const TRANSLATE_ROOM: Job<Payload> = {
   maxAttempts: 10,
 }
 
+/**
+ * Adds the job of each language by itself. A transaction that added them all could deadlock with
+ * a worker that is completing several.
+ */
+const SPREAD_ROOM: Job<Omit<Payload, 'lang'>> = {
+  name: 'spread-room',
+  payload: payloadSchema.omit({ lang: true }),
+  maxAttempts: 10,
+}
+
 /** One job at a time serves each language of a room, so nothing is translated twice. It is free. */
 @Injectable()
 export class RoomTranslator implements OnModuleInit {
   constructor(
     private readonly utterances: UtterancesRepository,
+    private readonly members: MembersRepository,
     private readonly rooms: RoomsRepository,
     private readonly renderings: RenderingService,
     private readonly database: Database,
@@ -34,6 +46,14 @@ export class RoomTranslator implements OnModuleInit {
 
   onModuleInit(): void {
     this.jobs.handle(TRANSLATE_ROOM, (payload, { signal }) => this.catchUp(payload, signal))
+    this.jobs.handle(SPREAD_ROOM, async ({ roomId: id, hostId }) => {
+      const languages = await this.members.languagesOf(id)
+      await Promise.all(languages.map((lang) => this.request({ id, hostId }, lang)))
+    })
+  }
+
+  requestAll({ id: roomId, hostId }: RoomRow): Promise<void> {
+    return this.jobs.add(SPREAD_ROOM, { roomId, hostId }, { key: roomId })
   }
 
   request(

@@ -113,9 +113,7 @@ export class UtterancesService {
       takenMs,
     })
     await this.bus.publish(ROOM_SIGNAL, room.id, { kind: 'utterance', id })
-    for (const lang of await this.members.languagesOf(room.id)) {
-      if (lang !== member.listenLang) await this.translator.request(room, lang)
-    }
+    await this.translator.requestAll(room)
     return { index, takenMs }
   }
 }
