@@ -18,6 +18,7 @@ test.each([
   ['en', 'Take vitamin C. | It helps. So do I. Really.', 4],
   ['en', 'Well... I think so.', 1],
   ['en', 'no punctuation | at all', 2],
+  ['en', 'They tried, but... | My turn.', 2],
   ['en', 'Let me think | about that.', 1],
   ['de', 'Wir treffen uns am 3. Mai. Es sind 20. | Gut.', 3],
   ['hi', 'नमस्ते। आप कैसे हैं?', 2],

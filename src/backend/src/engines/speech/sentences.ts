@@ -32,7 +32,7 @@ export function breaksBetween(word: Word, next: Word, lang: Lang): boolean {
   const pauseMs = next.startMs - word.endMs
   const goesOnInLowerCase = /^ ?\p{Ll}/u.test(next.text)
   if (!endsSentence(text)) {
-    const goesOn = goesOnInLowerCase || PAUSE_MARK.test(text)
+    const goesOn = goesOnInLowerCase || (PAUSE_MARK.test(text) && !text.endsWith('...'))
     return pauseMs >= (goesOn ? ENDING_PAUSE_MS.inMidSentence : ENDING_PAUSE_MS.withoutFullStop)
   }
   const isOrdinal = DOTTED_ORDINALS.includes(lang) && /^\d{1,2}\.$/.test(text)

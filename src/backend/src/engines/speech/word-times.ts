@@ -1,8 +1,9 @@
-import type { Word } from './sentences'
+import { endsSentence, type Word } from './sentences'
 import type { Span } from './speech-engine'
 
 /** How far a word can reach beyond the moments at which the model heard it. */
 const REACH_MS = 700
+const SHORTEST_WORD_MS = 120
 
 function nearest(speech: Span[], atMs: number): Span {
   const distance = ({ startMs, endMs }: Span): number => Math.max(startMs - atMs, atMs - endMs)
@@ -14,8 +15,14 @@ function nearest(speech: Span[], atMs: number): Span {
  * to a pause a word begins or ends where the voice does.
  */
 export function fitToSpeech(words: Word[], speech: Span[]): Word[] {
-  const placed = words.map((word) => {
-    const span = nearest(speech, (word.startMs + word.endMs) / 2)
+  let earliestMs = 0
+  const placed = words.map((word, i) => {
+    const heardMs = Math.max(earliestMs, (word.startMs + word.endMs) / 2)
+    // The model can foresee a sentence's first word from the pause before it.
+    const opensSentence = endsSentence(words[i - 1]?.text ?? '') && !endsSentence(word.text)
+    const ahead = opensSentence && speech.find(({ endMs }) => endMs > heardMs + SHORTEST_WORD_MS)
+    const span = ahead || nearest(speech, heardMs)
+    earliestMs = span.startMs
     const inside = (atMs: number): number => Math.min(Math.max(atMs, span.startMs), span.endMs)
     return { span, text: word.text, startMs: inside(word.startMs), endMs: inside(word.endMs) }
   })

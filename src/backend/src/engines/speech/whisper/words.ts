@@ -11,8 +11,11 @@ const UNSPACED_LETTER =
   /^(?=\p{L})[\p{sc=Han}\p{sc=Hira}\p{sc=Kana}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmr}\p{sc=Mymr}]/u
 
 const isSpoken = (text: string): boolean => /[\p{L}\p{N}]/u.test(text)
-const beginsWord = (text: string): boolean =>
-  /^ (?![.,:;!?»%])/.test(text) || UNSPACED_LETTER.test(text)
+
+function beginsWord(text: string, previous: Word): boolean {
+  if (/^ (?![.,:;!?»%])/.test(text) || UNSPACED_LETTER.test(text)) return true
+  return /[。，、！？]$/.test(previous.text) && /^[\p{L}\p{N}\p{Ps}\p{Pi}]/u.test(text)
+}
 
 /** Joins tokens that hold only some of a character's bytes. */
 function toPieces(tokens: Token[], tokenizer: Tokenizer): Piece[] {
@@ -38,7 +41,8 @@ export function toWords(tokens: Token[], frames: Int32Array, tokenizer: Tokenize
   const words: Word[] = []
   let opening = ''
   for (const { text } of pieces) {
-    const current = opening || beginsWord(text) ? undefined : words.at(-1)
+    const last = words.at(-1)
+    const current = last && !opening && !beginsWord(text, last) ? last : undefined
     if (current) current.text += text
     else opening += text
     if (!isSpoken(text)) continue
