@@ -41,6 +41,14 @@ function withFields<Target extends object>(
   return Object.fromEntries(merged.filter(([, value]) => value !== null)) as Target
 }
 
+/** Parses the body's own fields alone, since parsing every line for each edit could take seconds. */
+function withOwnFields(body: DocumentBody, fields: Fields): DocumentBody {
+  const lists = [...listsOf(body)].filter(([name]) => name in body)
+  const emptied = Object.fromEntries(lists.map(([name]) => [name, []]))
+  const parsed = documentBodySchema.parse({ ...withFields(body, fields, ['kind']), ...emptied })
+  return { ...parsed, ...Object.fromEntries(lists) }
+}
+
 /** Parses an entry with the schema of its list, which also drops the fields of any other list. */
 function fitted(body: DocumentBody, list: string, entry: Entry): Entry {
   const others = [...listsOf(body).keys()].filter((name) => name in body && name !== 'sections')
@@ -73,10 +81,7 @@ const firstSource = ({ sources }: Entry): number =>
   Array.isArray(sources) ? Number(sources[0]) : NaN
 
 function applyEdit(body: DocumentBody, edit: DocumentEdit): DocumentBody {
-  if (edit.kind === 'change' && edit.id === undefined) {
-    const fixed = ['kind', ...listsOf(body).keys()]
-    return documentBodySchema.parse(withFields(body, edit.fields, fixed))
-  }
+  if (edit.kind === 'change' && edit.id === undefined) return withOwnFields(body, edit.fields)
   const found = findEntry(body, edit.id ?? '')
   if (edit.kind === 'add') {
     if (found || edit.id in body) return body

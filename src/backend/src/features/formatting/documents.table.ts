@@ -7,8 +7,8 @@ import type {
   Lang,
   Note,
 } from '@hearleaf/contracts'
-import { boolean, integer, json, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
-import { notes } from '../notes/notes.table'
+import { boolean, integer, json, jsonb, pgTable, text } from 'drizzle-orm/pg-core'
+import { noteReference } from '../notes/notes.table'
 
 /** All of a note that a document depends on. The same basis always finds the same document. */
 export type Basis = Pick<
@@ -26,9 +26,7 @@ export type Run = {
 }
 
 export const documents = pgTable('documents', {
-  noteId: uuid()
-    .primaryKey()
-    .references(() => notes.id, { onDelete: 'cascade' }),
+  noteId: noteReference().primaryKey(),
   docType: text().$type<DocType>().notNull(),
   lang: text().$type<Lang>().notNull(),
   /** Not `jsonb`, which would sort the fields out of their reading order. */

@@ -77,7 +77,7 @@ export class FormatJob implements OnModuleInit {
   }
 
   private async begin(note: Note, stored: StoredDocument): Promise<void> {
-    const hasModel = this.engines.wording.status().state === 'ready'
+    const hasModel = this.runs.hasModelFor(note)
     const subject = await this.runs.subjectOf(note.id, basisOf(note), hasModel)
     const found = await this.finder.find(note.userId, subject)
     await this.whilePending(stored, (_, current) => this.runs.begin(note, current, found, 1))

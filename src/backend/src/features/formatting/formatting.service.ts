@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from 'node:util'
 import type { FormattedDoc, Note } from '@hearleaf/contracts'
 import { Injectable } from '@nestjs/common'
-import { Engines } from '@/engines/engines'
 import { EntitlementsService } from '@/features/entitlements/entitlements.service'
 import { NotesService } from '@/features/notes/notes.service'
 import { Refusal } from '@/http/refusal'
@@ -39,7 +38,6 @@ function natureOf(
 export class FormattingService {
   constructor(
     private readonly documents: DocumentsService,
-    private readonly engines: Engines,
     private readonly entitlements: EntitlementsService,
     private readonly finder: Finder,
     private readonly notes: NotesService,
@@ -53,7 +51,7 @@ export class FormattingService {
     if (plan === 'free') throw new Refusal('plan_required')
 
     const earlier = await this.stored.find(noteId)
-    const hasModel = this.engines.wording.status().state === 'ready'
+    const hasModel = this.runs.hasModelFor(note)
     const nature = natureOf(note, earlier, hasModel)
     if (nature === 'repeat') return this.documents.get(userId, noteId)
     const charge = nature === 'new' ? 1 : 0

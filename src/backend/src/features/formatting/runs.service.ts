@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { type FormatFailure, type Note } from '@hearleaf/contracts'
 import { Injectable } from '@nestjs/common'
 import * as z from 'zod'
+import { Engines } from '@/engines/engines'
 import { EntitlementsService } from '@/features/entitlements/entitlements.service'
 import { NotesService } from '@/features/notes/notes.service'
 import { TranscriptService } from '@/features/transcript/transcript.service'
@@ -9,7 +10,7 @@ import { type Job, Jobs } from '@/jobs/jobs'
 import { DocumentsService } from './documents.service'
 import type { Basis, Run, StoredDocument } from './documents.table'
 import type { Subject } from './finding'
-import { type Draft, firstDraft, type FoundDocument, requireContent } from './pipeline'
+import { type Draft, firstDraft, type FoundDocument, hasFinder, requireContent } from './pipeline'
 
 export const FORMAT_JOB: Job<{ noteId: string; waitedMs: number }> = {
   name: 'format',
@@ -43,11 +44,18 @@ function opened(note: Note, earlier: StoredDocument | undefined, basis?: Basis):
 export class RunsService {
   constructor(
     private readonly documents: DocumentsService,
+    private readonly engines: Engines,
     private readonly entitlements: EntitlementsService,
     private readonly jobs: Jobs,
     private readonly notes: NotesService,
     private readonly transcripts: TranscriptService
   ) {}
+
+  /** A model that is still on its way is worth waiting for only where nothing else can format. */
+  hasModelFor({ docType, sourceLang }: Note): boolean {
+    const { state } = this.engines.wording.status()
+    return state === 'ready' || (state === 'preparing' && !hasFinder(docType, sourceLang))
+  }
 
   async subjectOf(noteId: string, basis: Basis, hasModel: boolean): Promise<Subject> {
     const segments = await this.transcripts.segments(noteId)

@@ -1,5 +1,14 @@
 import type { Lang, Preferences } from '@hearleaf/contracts'
-import { boolean, doublePrecision, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core'
+import type { NotNull } from 'drizzle-orm'
+import {
+  boolean,
+  doublePrecision,
+  pgTable,
+  type PgUUIDBuilderInitial,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core'
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
@@ -15,6 +24,12 @@ export const users = pgTable('users', {
   autoRead: boolean().notNull().default(false),
   createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
 })
+
+/** The column of a row that belongs to a user, and goes with the account. */
+export const userReference = (): NotNull<PgUUIDBuilderInitial<''>> =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' })
 
 export type UserRow = typeof users.$inferSelect
 export type NewUser = typeof users.$inferInsert

@@ -20,7 +20,11 @@ export class VoicesService {
   async speak(userId: string, request: SpeakRequest, signal: AbortSignal): Promise<Buffer> {
     const { voice, text, lang } = request
     const engine = voice === 'myvoice' ? this.engines.myVoice : this.engines.premiumVoice
-    if (!engine.languages().includes(lang)) throw new Refusal('voice_unsupported')
+    if (!engine.languages().includes(lang)) {
+      throw new Refusal(
+        engine.status().state === 'preparing' ? 'voice_failed' : 'voice_unsupported'
+      )
+    }
     const reading = voice === 'myvoice' ? await this.myVoice.readingOf(userId) : undefined
     const characters = countCodePoints(text)
     await this.entitlements.require(userId, 'premiumVoiceChars', characters)
