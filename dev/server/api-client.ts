@@ -19,7 +19,11 @@ export type ClientSocket = {
   send(request: SocketRequest | Uint8Array): void
 }
 
-type Call = (path: string, body?: unknown, headers?: Record<string, string>) => Promise<Answer>
+export type Call = (
+  path: string,
+  body?: unknown,
+  headers?: Record<string, string>
+) => Promise<Answer>
 
 /** Calls the API as an outside program would. Bytes go as they are, and any other body as JSON. */
 export class ApiClient {
@@ -33,6 +37,26 @@ export class ApiClient {
     readonly url: string,
     readonly token?: string
   ) {}
+
+  async request(method: string, ...[path, body, headers]: Parameters<Call>): Promise<Answer> {
+    const isJson = body !== undefined && !(body instanceof Uint8Array)
+    const response = await fetch(this.url + path, {
+      method,
+      headers: {
+        ...this.authorization(),
+        ...(isJson && { 'content-type': 'application/json' }),
+        ...headers,
+      },
+      body: isJson ? JSON.stringify(body) : (body as Uint8Array | undefined),
+      redirect: 'manual',
+    })
+    const givesJson = response.headers.get('content-type')?.startsWith('application/json')
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: givesJson ? await response.json() : Buffer.from(await response.arrayBuffer()),
+    }
+  }
 
   async openSocket(): Promise<ClientSocket> {
     const raw = new WebSocket(this.url + SOCKET_PATH, { headers: this.authorization() })
@@ -54,24 +78,6 @@ export class ApiClient {
   }
 
   private caller(method: string): Call {
-    return async (path, body, headers) => {
-      const isJson = body !== undefined && !(body instanceof Uint8Array)
-      const response = await fetch(this.url + path, {
-        method,
-        headers: {
-          ...this.authorization(),
-          ...(isJson && { 'content-type': 'application/json' }),
-          ...headers,
-        },
-        body: isJson ? JSON.stringify(body) : (body as Uint8Array | undefined),
-        redirect: 'manual',
-      })
-      const givesJson = response.headers.get('content-type')?.startsWith('application/json')
-      return {
-        status: response.status,
-        headers: response.headers,
-        body: givesJson ? await response.json() : Buffer.from(await response.arrayBuffer()),
-      }
-    }
+    return (...call) => this.request(method, ...call)
   }
 }

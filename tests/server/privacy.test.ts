@@ -160,7 +160,7 @@ test('a transcript phrase and a share token are in no log line, also when things
   await socket.closed
 
   const { premiumVoice, translation } = server.app.get(Engines)
-  const misread = (request) => JSON.parse(`${PLANTED}${JSON.stringify(request)}`)
+  const misread = (request) => Promise.reject(new Error(`Cannot read ${JSON.stringify(request)}`))
   const translate = (input) =>
     account.post('/translations', { input, sourceLang: 'en', targetLang: 'fr' })
   const repairs = [

@@ -10,15 +10,13 @@ import { inScratchFolder } from '@hearleaf/backend/src/media/scratch-folder'
 import { applyNoteEvent, EMPTY_TRANSCRIPT, writeWav } from '@hearleaf/contracts'
 import { onTestFinished } from 'vitest'
 import { bytesOf } from '../../dev/server/api-note'
-import { cannedTone, createCannedSpeech } from '../../dev/server/canned/speech'
-import { joinPcm, pcmFrom, silence } from '../../dev/server/pcm'
+import { createCannedSpeech } from '../../dev/server/canned/speech'
+import { pcmFrom } from '../../dev/server/pcm'
 import { ScratchServer } from '../../dev/server/scratch-server'
 
-export const wavOf = (pcm) => writeWav(bytesOf(pcm))
+export { saying } from '../../dev/server/canned/speech'
 
-/** Each numbered sentence takes 3 seconds: its tone for two, between half seconds of silence. */
-export const saying = (...numbers) =>
-  joinPcm(numbers.flatMap((n) => [silence(500), cannedTone(n, 2000), silence(500)]))
+export const wavOf = (pcm) => writeWav(bytesOf(pcm))
 
 /** The numbers of the canned sentences, and the kinds of the other segments. */
 export const pointsOf = (segments) =>

@@ -5,6 +5,7 @@ import {
   type SpeechRequest,
 } from '@hearleaf/backend/src/engines/speech/speech-engine'
 import { LANGUAGES, SAMPLE_RATE, SAMPLES_PER_MS } from '@hearleaf/contracts'
+import { joinPcm, silence } from '../pcm'
 import { alwaysReady } from './ready'
 
 const SENTENCES = [
@@ -37,6 +38,12 @@ export function cannedTone(n: number, lengthMs: number): Int16Array {
   const step = (2 * Math.PI * cannedPitch(n)) / SAMPLE_RATE
   return new Int16Array(lengthMs * SAMPLES_PER_MS).map((_, i) => 8000 * Math.sin(step * i))
 }
+
+export const SENTENCE_MS = 3000
+
+/** Each numbered sentence is its tone, between half seconds of silence. */
+export const saying = (...numbers: number[]): Int16Array =>
+  joinPcm(numbers.flatMap((n) => [silence(500), cannedTone(n, SENTENCE_MS - 1000), silence(500)]))
 
 /** Counts waves in the middle of the sound, away from the edges that codecs smear. */
 function pitchOf(sound: Float32Array): number {

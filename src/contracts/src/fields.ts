@@ -2,7 +2,8 @@ import * as z from 'zod'
 
 export const idSchema = z.guid().toLowerCase()
 
-export const timestampSchema = z.iso.datetime({ offset: true })
+/** PostgreSQL refuses the year 0, and the year 10000 to which an offset can carry a time. */
+export const timestampSchema = z.iso.datetime({ offset: true }).regex(/^[1-8]/, 'year_out_of_range')
 
 /** A count, an index or a position in milliseconds. It fits PostgreSQL's `integer`. */
 export const countSchema = z.int32().min(0)

@@ -16,6 +16,7 @@ const TIDY_MS = 10 * 60_000
 @Injectable()
 export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly underWay: Promise<unknown>[] = []
+  private readonly stoppedIds: string[] = []
   private readonly leaving = new AbortController()
 
   constructor(
@@ -60,12 +61,13 @@ export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
       await this.workers.add(worker.id)
       while (!this.leaving.signal.aborted && !worker.hasStopped) {
         if (!(await this.workers.keepAlive(worker.id))) return
-        await this.workers.freeJobsOfTheDead()
+        await this.workers.freeJobsOfTheDead(this.stoppedIds.splice(0))
         await this.pause(HEARTBEAT_MS)
       }
     } finally {
       // It rejects where the runner has stopped by itself.
-      this.underWay.push(runner.stop().catch(() => {}))
+      runner.stop().catch(() => {})
+      this.underWay.push(runner.promise.then(() => this.stoppedIds.push(worker.id)))
     }
   }
 

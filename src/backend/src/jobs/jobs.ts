@@ -73,7 +73,7 @@ export class Jobs {
     this.chores.push({ everyMs, work })
   }
 
-  /** Commits with the surrounding transaction. */
+  /** Commits with the surrounding transaction. One that adds many can deadlock with their endings. */
   async add<Payload>(job: Job<Payload>, payload: Payload, options: JobOptions): Promise<void> {
     const key = `${job.name}:${options.key}`
     const { rows } = await this.database.orm.execute(sql`

@@ -24,11 +24,11 @@ export class WorkersRepository {
   }
 
   /** graphile-worker would leave them locked for four hours. */
-  async freeJobsOfTheDead(): Promise<void> {
+  async freeJobsOfTheDead(knownDead: string[]): Promise<void> {
     const { orm } = this.database
     await orm.delete(workers).where(lt(workers.seenAt, ALIVE_SINCE))
     await orm.execute(sql`select graphile_worker.force_unlock_workers(array(
       select locked_by from graphile_worker.jobs where locked_at < ${ALIVE_SINCE}
-      except select id from ${workers}))`)
+      except select id from ${workers}) || ${sql.param(knownDead)}::text[])`)
   }
 }
