@@ -8,9 +8,11 @@ import { SetupError } from '@/config/setup-error'
 import { Database } from '@/database/database'
 import { migrateDatabase } from '@/database/migrate'
 import { configureHttp } from '@/http/configure-http'
+import { removeAbandonedScratchFolders } from '@/media/scratch-folder'
 import { ServerModule } from '@/server.module'
 
 const DRAIN_MS = 10_000
+const SWEEP_MS = 10 * 60_000
 
 export type RunningServer = {
   app: INestApplication
@@ -41,11 +43,16 @@ export async function startServer(settings: Settings, adapters: Adapters): Promi
     })
   }
 
+  const sweeper = setInterval(removeAbandonedScratchFolders, SWEEP_MS)
   const engines = Object.values({ ...adapters.engines })
   return {
     app,
-    prepared: Promise.all(engines.map((engine) => engine.prepare())),
+    // Speech goes first, so that its download need not share the line with the larger ones.
+    prepared: adapters.engines.speech
+      .prepare()
+      .then(() => Promise.all(engines.map((engine) => engine.prepare()))),
     async stop() {
+      clearInterval(sweeper)
       const http = app.getHttpServer()
       // A client that keeps its connection busy would otherwise hold the server until the deadline.
       http.maxRequestsPerSocket = 1

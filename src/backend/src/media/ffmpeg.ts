@@ -1,6 +1,7 @@
 import { type ChildProcessWithoutNullStreams, spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { SAMPLE_RATE } from '@hearleaf/contracts'
+import { Failure } from '@/config/failure'
 import { SetupError } from '@/config/setup-error'
 
 /** ffmpeg's exit code after SIGINT or SIGTERM. */
@@ -30,8 +31,8 @@ export function convert(
   // A program that gives up closes its input early. Its exit code tells the rest.
   child.stdin.on('error', () => {})
   const finished = once(child, 'close').then(([code]) => {
-    if (code === null || code === INTERRUPTED) throw new Error(`${program} was killed`)
-    if (messages.includes('No space left on device')) throw new Error('The disk is full')
+    if (code === null || code === INTERRUPTED) throw new Failure(`${program} was killed`)
+    if (messages.includes('No space left on device')) throw new Failure('The disk is full')
     return { succeeded: code === 0, messages }
   })
   // Callers may still be feeding the program when it fails.

@@ -1,3 +1,4 @@
+import { Failure } from '@/config/failure'
 import { convert, PCM_ARGUMENTS } from './ffmpeg'
 
 /** MP4 lists every frame, so players seek in it exactly. The list goes first, for streaming. */
@@ -45,5 +46,5 @@ export async function encodePcm(
 ): Promise<void> {
   const codec = ['-c:a', 'aac', '-aac_coder', 'fast', '-b:a', '40k']
   const args = [...PCM_ARGUMENTS, '-i', 'pipe:0', ...codec, ...outputArguments(file)]
-  if (!(await feed(args, pcm, signal))) throw new Error('ffmpeg could not encode AAC')
+  if (!(await feed(args, pcm, signal))) throw new Failure('ffmpeg could not encode AAC')
 }

@@ -6,6 +6,7 @@ import type { Readable } from 'node:stream'
 import { isDeepStrictEqual } from 'node:util'
 import { idSchema, SAMPLE_RATE } from '@hearleaf/contracts'
 import { Injectable, type OnApplicationShutdown, type OnModuleInit } from '@nestjs/common'
+import pLimit from 'p-limit'
 import * as z from 'zod'
 import { NoteMediaService } from '@/features/notes/note-media.service'
 import type { NoteKey, NoteRecord } from '@/features/notes/note-record'
@@ -39,6 +40,8 @@ const nameOf = (file: PlaybackFile): string => `${folderOf(file)}/audio.m4a`
 export class PlaybackService implements OnModuleInit, OnApplicationShutdown {
   private readonly underWay = new Map<string, Promise<PlaybackFile>>()
   private readonly leaving = new AbortController()
+  /** Short notes have places of their own, so that none waits for a long one. */
+  private readonly encoders = { short: pLimit(2), long: pLimit(2) }
 
   constructor(
     private readonly audio: AudioRepository,
@@ -84,8 +87,10 @@ export class PlaybackService implements OnModuleInit, OnApplicationShutdown {
     const stored = await this.audio.findPlaybackFile(record.id)
     if (stored && stored.samples >= record.samplesPlaced) return stored
     const key = `${record.id}:${record.samplesPlaced}`
+    const inTurn = this.encoders[record.samplesPlaced < PREPARED_FROM_SAMPLES ? 'short' : 'long']
     const making =
-      this.underWay.get(key) ?? this.make(record, signal).finally(() => this.underWay.delete(key))
+      this.underWay.get(key) ??
+      inTurn(() => this.make(record, signal)).finally(() => this.underWay.delete(key))
     this.underWay.set(key, making)
     return making
   }
