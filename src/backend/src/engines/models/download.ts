@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto'
 import { createReadStream } from 'node:fs'
 import { open, rename, rm } from 'node:fs/promises'
 import { pipeline } from 'node:stream/promises'
+import { Failure } from '@/config/failure'
 
 type Download = {
   url: string
@@ -31,7 +32,7 @@ export async function download(request: Download): Promise<void> {
     })
     if (!response.ok || !response.body) {
       if (response.status === 416) await file.truncate(0)
-      throw new Error(`HTTP ${response.status}`)
+      throw new Failure(`HTTP ${response.status}`)
     }
     let bytes = response.status === 206 ? resumeAt : 0
     const totalBytes = bytes + Number(response.headers.get('content-length'))
@@ -47,7 +48,7 @@ export async function download(request: Download): Promise<void> {
   }
   if (sha256 && sha256 !== (await hashOf(partial))) {
     await rm(partial)
-    throw new Error('wrong checksum')
+    throw new Failure('wrong checksum')
   }
   await rename(partial, target)
 }

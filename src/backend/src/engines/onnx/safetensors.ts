@@ -1,5 +1,6 @@
 import { closeSync, openSync, readSync } from 'node:fs'
 import * as z from 'zod'
+import { Failure } from '@/config/failure'
 
 export type Weight = { shape: number[]; values: Float32Array }
 
@@ -13,7 +14,8 @@ function readBytes(file: string, position: number, length: number): ArrayBuffer 
   const bytes = new Uint8Array(length)
   const handle = openSync(file, 'r')
   try {
-    if (readSync(handle, bytes, 0, length, position) < length) throw new Error(`${file} is cut off`)
+    if (readSync(handle, bytes, 0, length, position) < length)
+      throw new Failure(`${file} is cut off`)
   } finally {
     closeSync(handle)
   }
@@ -52,7 +54,7 @@ export class Safetensors {
   }
 
   read(name: string): Weight {
-    if (!this.has(name)) throw new Error(`The model has no weight named ${name}`)
+    if (!this.has(name)) throw new Failure(`The model has no weight named ${name}`)
     const { dtype, shape, data_offsets } = entrySchema.parse(this.index[name])
     const [start, end] = data_offsets
     const bytes = readBytes(this.file, this.dataStart + start, end - start)

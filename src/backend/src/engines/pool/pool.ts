@@ -1,3 +1,4 @@
+import { Failure } from '@/config/failure'
 import type { Log } from '@/config/log'
 import type { Demand } from '../engine'
 import { Schedule } from './schedule'
@@ -70,7 +71,7 @@ export class Pool {
   private async run(kind: Kind, input: unknown, demand: Demand): Promise<unknown> {
     const { signal } = demand
     signal?.throwIfAborted()
-    if (kind.closed) throw new Error('The engine is closed')
+    if (kind.closed) throw new Failure('The engine is closed')
     this.schedule.notice(demand, performance.now())
     let withdraw = (): void => {}
     return new Promise((resolve, reject) => {
@@ -91,7 +92,7 @@ export class Pool {
   private async close(kind: Kind): Promise<void> {
     kind.closed = true
     for (const call of this.waiting) {
-      if (call.kind === kind) this.withdraw(call, new Error('The engine is closed'))
+      if (call.kind === kind) this.withdraw(call, new Failure('The engine is closed'))
     }
     await Promise.all(this.membersOf(kind).map((member) => this.dismiss(member)))
   }
@@ -153,7 +154,7 @@ export class Pool {
     if (outcome.kind === 'done') return call.resolve(outcome.output)
     const { entry, closed } = call.kind
     if (outcome.kind === 'failed' || call.isRetry || closed || call.demand.signal?.aborted) {
-      return call.reject(new Error(`The ${entry} worker ${outcome.kind}: ${outcome.reason}`))
+      return call.reject(new Failure(`The ${entry} worker ${outcome.kind}: ${outcome.reason}`))
     }
     this.log.warn({ worker: entry, reason: outcome.reason }, 'An engine process died')
     call.isRetry = true

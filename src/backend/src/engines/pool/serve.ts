@@ -1,3 +1,5 @@
+import { describeError } from '@/config/describe-error'
+
 export type WorkerCall = {
   /** Fires when the caller no longer wants the answer. */
   signal: AbortSignal
@@ -15,7 +17,7 @@ export type ToWorker<Setup = unknown, Input = unknown> =
 
 export type FromWorker = { kind: 'done'; output: unknown } | { kind: 'failed'; reason: string }
 
-/** The last line of a `*.worker.ts` file. The messages of errors reach the server's log. */
+/** The last line of a `*.worker.ts` file. */
 export function serve<Setup, Input, Output>(load: Worker<Setup, Input, Output>): void {
   let handle: Awaited<ReturnType<typeof load>> | undefined
   let current = new AbortController()
@@ -26,8 +28,9 @@ export function serve<Setup, Input, Output>(load: Worker<Setup, Input, Output>):
       handle ??= await load(setup)
       return { kind: 'done', output: await handle(input, { signal: current.signal, cores }) }
     } catch (error) {
-      // A parse error quotes its input, which may be a user's words.
-      return { kind: 'failed', reason: error instanceof SyntaxError ? error.name : String(error) }
+      // The reason reaches the log, and only loading is sure to have seen no user's words.
+      const reason = handle ? JSON.stringify(describeError(error)) : String(error)
+      return { kind: 'failed', reason }
     }
   }
 

@@ -1,5 +1,6 @@
 import { joinSentences, type Lang, SAMPLE_RATE, writeWav } from '@hearleaf/contracts'
 import * as z from 'zod'
+import { Failure } from '@/config/failure'
 import type { Attempt } from './attempt'
 import { stylePromptOf, whisperCodeOf } from './languages'
 import type { Word } from './sentences'
@@ -60,7 +61,7 @@ export async function listenOn(
     headers: apiKey ? { authorization: `Bearer ${apiKey}` } : {},
     signal: AbortSignal.any([signal, AbortSignal.timeout(TIMEOUT_MS)]),
   })
-  if (!response.ok) throw new Error(`The speech server answered ${response.status}`)
+  if (!response.ok) throw new Failure(`The speech server answered ${response.status}`)
   const reply = replySchema.parse(await response.json())
   const untimed = { start: 0, end: samples.length / SAMPLE_RATE, text: reply.text }
   const segments: Segment[] = reply.segments?.length ? reply.segments : [untimed]

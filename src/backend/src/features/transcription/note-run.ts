@@ -1,5 +1,6 @@
 import { setMaxListeners } from 'node:events'
 import type { Note } from '@hearleaf/contracts'
+import { Failure } from '@/config/failure'
 import type { Demand, Urgency } from '@/engines/engine'
 import { lengthOf } from '@/engines/speech/spans'
 import { type Heard, KEPT_PAUSE_MS, type SpeechEngine } from '@/engines/speech/speech-engine'
@@ -19,7 +20,7 @@ export type RunServices = DrafterServices & {
   signals: NoteSignals
 }
 
-export class RecognitionFailure extends Error {}
+export class RecognitionFailure extends Failure {}
 
 type Underway = { window: Window; outcome?: Heard[] | RecognitionFailure }
 
