@@ -111,6 +111,7 @@ CREATE TABLE "documents" (
 	"failure" text,
 	"worded" boolean NOT NULL,
 	"edited" boolean NOT NULL,
+	"edition" integer NOT NULL,
 	"version" integer NOT NULL,
 	"run" jsonb NOT NULL
 );
@@ -205,6 +206,10 @@ CREATE TABLE "notes" (
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
 	"stopped_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "deleted_accounts" (
+	"id_hash" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "purchases" (
