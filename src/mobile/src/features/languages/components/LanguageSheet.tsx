@@ -1,4 +1,4 @@
-import { englishNameOf, type Lang, LANGUAGES, ownNameOf } from '@hearleaf/contracts'
+import { type Lang, LANGUAGES, ownNameOf } from '@hearleaf/contracts'
 import Search from 'lucide-react-native/icons/search'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -54,8 +54,10 @@ export function LanguageSheet({
   const [query, setQuery] = useState('')
 
   const remarksOf = (lang: Lang): Remark[] => remarksOn(lang, use, capabilities)
+  const localNameOf = (lang: Lang): string => t(`languages.names.${lang}`)
   const recent = [...new Set([value, ...(picked ?? []), nativeLang])]
-  const lines = arrangeLanguages({ languages, recent, query, remarksOf }).flatMap((section) => {
+  const sections = arrangeLanguages({ languages, recent, query, remarksOf, localNameOf })
+  const lines = sections.flatMap((section) => {
     const rows = section.languages.map((key): Line => ({ kind: 'language', key }))
     if (!section.name) return rows
     return [{ kind: 'heading', key: t(`languages.${section.name}`) } satisfies Line, ...rows]
@@ -68,7 +70,7 @@ export function LanguageSheet({
         label={ownNameOf(lang)}
         lang={lang}
         detail={format.facts(
-          englishNameOf(lang) !== ownNameOf(lang) && englishNameOf(lang),
+          localNameOf(lang) !== ownNameOf(lang) && localNameOf(lang),
           ...remarks.map((remark) => t(`languages.remarks.${remark}`))
         )}
         detailTone={remarks.length > 0 ? 'waiting' : 'muted'}

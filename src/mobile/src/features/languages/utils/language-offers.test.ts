@@ -1,5 +1,6 @@
 import { LANGUAGES } from '@hearleaf/contracts'
 import { expect, test } from 'vitest'
+import { createI18n } from '../../../i18n/create-i18n'
 import { arrangeLanguages, remarksOn } from './language-offers'
 
 const server = {
@@ -54,7 +55,16 @@ test.each([
   ['TÜRKÇE', 'tr'],
   ['en', 'en'],
   ['(.*', undefined],
+  ['spanisch', 'es'],
+  ['franzosisch', 'fr'],
 ])('searching for "%s" finds %s first', (query, lang) => {
-  const [found] = arrangeLanguages({ languages: LANGUAGES, recent: [], query, remarksOf: () => [] })
+  const { t } = createI18n('de')
+  const [found] = arrangeLanguages({
+    languages: LANGUAGES,
+    recent: [],
+    query,
+    remarksOf: () => [],
+    localNameOf: (named) => t(`languages.names.${named}`),
+  })
   expect(found.languages[0]).toBe(lang)
 })

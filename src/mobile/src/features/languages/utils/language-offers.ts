@@ -51,8 +51,9 @@ export function remarksOn(lang: Lang, use: LanguageUse, capabilities?: Capabilit
 }
 
 /** Names that start with the query come before those that only contain it. */
-function search(languages: Lang[], query: string): Lang[] {
-  const namesOf = (lang: Lang): string[] => [ownNameOf(lang), englishNameOf(lang)].map(fold)
+function search(languages: Lang[], query: string, localNameOf: (lang: Lang) => string): Lang[] {
+  const namesOf = (lang: Lang): string[] =>
+    [ownNameOf(lang), englishNameOf(lang), localNameOf(lang)].map(fold)
   const starting = languages.filter((lang) => namesOf(lang).some((name) => name.startsWith(query)))
   const containing = languages.filter((lang) => namesOf(lang).some((name) => name.includes(query)))
   return [...new Set([...starting, ...containing])]
@@ -63,14 +64,16 @@ export function arrangeLanguages(options: {
   recent: readonly Lang[]
   query: string
   remarksOf(lang: Lang): Remark[]
+  /** The name in the interface's language. */
+  localNameOf(lang: Lang): string
 }): LanguageSection[] {
-  const { recent, remarksOf } = options
+  const { recent, remarksOf, localNameOf } = options
   const languages = options.languages
     .map((lang) => ({ lang, name: fold(ownNameOf(lang)) }))
     .sort((a, b) => (a.name < b.name ? -1 : 1))
     .map(({ lang }) => lang)
   const query = fold(options.query).trim()
-  if (query) return [{ name: null, languages: search(languages, query) }]
+  if (query) return [{ name: null, languages: search(languages, query, localNameOf) }]
 
   const others = languages.filter((lang) => !recent.includes(lang))
   const isLimited = (lang: Lang): boolean =>
