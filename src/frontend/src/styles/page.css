@@ -46,12 +46,17 @@ body {
 
     h1 {
       flex: 1 1 8rem;
+      min-width: 0;
       max-width: max-content;
       margin-inline: 4px auto;
-      overflow: hidden;
       color: var(--muted);
       font: inherit;
       font-size: 1.1875rem;
+    }
+
+    bdi {
+      display: block;
+      overflow: hidden;
       text-overflow: ellipsis;
       white-space: nowrap;
     }

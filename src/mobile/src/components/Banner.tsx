@@ -6,6 +6,7 @@ import { View } from 'react-native'
 import { makeStyles } from '@/theme/make-styles'
 import { SPACE } from '@/theme/metrics'
 import { type Tint, TINTS } from '@/theme/palettes'
+import { useTheme } from '@/theme/theme'
 import { Card } from './Card'
 import { Icon } from './Icon'
 import { IconButton } from './IconButton'
@@ -31,10 +32,11 @@ export function Banner({
 }: Props): ReactNode {
   const { t } = useTranslation()
   const styles = useStyles()
+  const { isCramped } = useTheme()
   const { ink } = TINTS[tint]
   return (
     <Card tint={tint} style={styles.banner}>
-      {icon && <Icon icon={icon} size={20} tone={ink} />}
+      {icon && !isCramped && <Icon icon={icon} size={20} tone={ink} />}
       <View style={styles.content}>
         <View
           role={tint === 'danger' ? 'alert' : 'status'}

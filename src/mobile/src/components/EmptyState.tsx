@@ -73,7 +73,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.md,
-    padding: SPACE.xl,
+    paddingVertical: SPACE.xl,
+    paddingHorizontal: SPACE.md,
   },
   words: { alignSelf: 'stretch', gap: SPACE.xs },
 })

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
+import { makeStyles } from '@/theme/make-styles'
 import { SPACE, TARGET } from '@/theme/metrics'
 import { IconButton } from './IconButton'
 import { Text } from './Text'
@@ -18,12 +19,13 @@ export type HeaderProps = {
 export function Header({ title, actions, masthead }: HeaderProps): ReactNode {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const styles = useStyles()
   return (
     <View style={styles.header}>
       {masthead ? (
         <View style={[styles.lead, styles.masthead]}>{masthead}</View>
       ) : (
-        <View style={styles.lead}>
+        <View style={[styles.lead, Boolean(title) && styles.titled]}>
           <IconButton
             icon={ChevronLeft}
             size={24}
@@ -43,7 +45,7 @@ export function Header({ title, actions, masthead }: HeaderProps): ReactNode {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ scale }) => ({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: SPACE.xs },
   lead: {
     flexDirection: 'row',
@@ -52,7 +54,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: TARGET,
   },
+  titled: { flexGrow: 1, flexBasis: TARGET + 120 * scale },
   title: { minWidth: 0 },
   masthead: { paddingStart: SPACE.md },
-  actions: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
-})
+  actions: { flexDirection: 'row', alignItems: 'center', marginStart: 'auto' },
+}))

@@ -28,6 +28,12 @@ test('a date without a time is the same day everywhere', () => {
   expect(formatAt(0).calendarDay('2027-01-08')).toMatch(/^Fri,? 8 Jan$/)
 })
 
+test('a name of the other direction is kept apart from the time after it', () => {
+  expect(formatAt(0).facts('Lucía', false, '9:15')).toBe('Lucía · 9:15')
+  expect(formatAt(0).facts('سارة', '9:15')).toBe('سارة\u200E · 9:15')
+  expect(formatAt(0, 'ar').facts('Lucía', '9:15')).toMatch('Lucía\u200F · 9:15')
+})
+
 test("the device's region is used only with its own language", () => {
   expect(localeFor('en', ['de-AT', 'en-GB'])).toBe('en-GB')
   expect(localeFor('fr', ['de-AT', 'en-GB'])).toBe('fr')

@@ -1,7 +1,9 @@
-import { type Lang, matchLanguage } from '@hearleaf/contracts'
+import { directionOf, type Lang, matchLanguage } from '@hearleaf/contracts'
 import type { TFunction } from 'i18next'
 
 type Moment = Date | string | number
+
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF]/
 
 export type Format = {
   number(value: number): string
@@ -41,6 +43,12 @@ export function createFormat(locale: string, t: TFunction, now: () => Date): For
   })
   const times = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' })
 
+  /** Without a mark, a name of the other direction would pull the number after it to its side. */
+  function keptApart(fact: string): string {
+    if (directionOf(matchLanguage(locale)!) === 'rtl') return `${fact}\u200F`
+    return RIGHT_TO_LEFT_LETTER.test(fact) ? `${fact}\u200E` : fact
+  }
+
   function isDaysAgo(moment: Moment, days: number): boolean {
     const day = now()
     day.setDate(day.getDate() - days)
@@ -78,7 +86,7 @@ export function createFormat(locale: string, t: TFunction, now: () => Date): For
       if (minutes === 0) return t('common.duration.hours', { hours })
       return t('common.duration.hoursAndMinutes', { hours, minutes })
     },
-    facts: (...facts) => facts.filter(Boolean).join(' · '),
+    facts: (...facts) => facts.flatMap((fact) => (fact ? [keptApart(fact)] : [])).join(' · '),
   }
   return format
 }

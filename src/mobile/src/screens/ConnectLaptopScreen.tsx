@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/EmptyState'
 import { Screen } from '@/components/Screen'
 import { useRecordedNote } from '@/features/recording/hooks/useRecording'
 import { ShareActions } from '@/features/sharing/components/ShareActions'
-import { ShareDetails } from '@/features/sharing/components/ShareDetails'
+import { ReadShareButton, ShareDetails } from '@/features/sharing/components/ShareDetails'
 import { useShare } from '@/features/sharing/hooks/useShare'
 import type { ScreenProps } from '@/navigation/stack'
 
@@ -14,7 +14,11 @@ export function ConnectLaptopScreen({ navigation }: ScreenProps<'ConnectLaptop'>
   const note = useRecordedNote()
   const share = useShare(note?.id)
   return (
-    <Screen title={t('sharing.title')} footer={share && <ShareActions share={share} />}>
+    <Screen
+      title={t('sharing.title')}
+      actions={share && <ReadShareButton share={share} />}
+      footer={share && <ShareActions share={share} />}
+    >
       {note ? (
         <ShareDetails note={note} />
       ) : (

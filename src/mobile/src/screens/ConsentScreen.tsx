@@ -12,6 +12,7 @@ import { Screen } from '@/components/Screen'
 import { Text } from '@/components/Text'
 import { MedicalBanner } from '@/features/notes/components/MedicalBanner'
 import { CONSENT_POINTS, useConsent } from '@/features/recording/hooks/useConsent'
+import { ReadScreenButton } from '@/features/voice/components/ReadScreenButton'
 import type { ScreenProps } from '@/navigation/stack'
 
 const ICONS = { ask: Users, server: Server, draft: FilePen }
@@ -19,10 +20,11 @@ const ICONS = { ask: Users, server: Server, draft: FilePen }
 export function ConsentScreen({ route }: ScreenProps<'Consent'>): ReactNode {
   const { t } = useTranslation()
   const [isTicked, setTicked] = useState(false)
-  const { agree, isSaving } = useConsent(route.params?.noteId)
+  const { wording, agree, isSaving } = useConsent(route.params?.noteId)
   return (
     <Screen
       title={t('recording.consent.title')}
+      actions={<ReadScreenButton lines={wording} />}
       footer={
         <Button label={t('common.continue')} disabled={!isTicked} busy={isSaving} onPress={agree} />
       }

@@ -5,12 +5,8 @@ import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { EmptyState, ErrorState, LoadingState } from '@/components/EmptyState'
 import { Screen } from '@/components/Screen'
-import {
-  VoiceAgreement,
-  VoiceReading,
-  VoiceRecorder,
-  VoiceTerms,
-} from '@/features/voice/components/MyVoiceSteps'
+import { VoiceReading, VoiceRecorder } from '@/features/voice/components/MyVoiceSteps'
+import { VoiceConsentPage } from '@/features/voice/components/VoiceConsentPage'
 import { useMyVoice } from '@/features/voice/hooks/useMyVoice'
 import { useMyVoiceSetup } from '@/features/voice/hooks/useMyVoiceSetup'
 import { errorMessage } from '@/i18n/messages'
@@ -46,5 +42,5 @@ export function MyVoiceScreen(): ReactNode {
     return page(<EmptyState icon={AudioLines} title={t('voice.mine.unavailable')} />)
   if (setup.prompt)
     return page(<VoiceReading prompt={setup.prompt} />, <VoiceRecorder setup={setup} />)
-  return page(<VoiceTerms />, <VoiceAgreement setup={setup} />)
+  return <VoiceConsentPage setup={setup} />
 }

@@ -6,13 +6,17 @@ import { useOnline } from '@/core/context'
 import { useEntitlement } from '@/features/plans/api/entitlement'
 import { CurrentPlan } from '@/features/plans/components/CurrentPlan'
 import { Offers } from '@/features/plans/components/Offers'
+import { ReadPlansButton } from '@/features/plans/components/ReadPlansButton'
 
 export function PlansScreen(): ReactNode {
   const { t } = useTranslation()
   const entitlement = useEntitlement()
   const online = useOnline()
   return (
-    <Screen title={t('plans.title')}>
+    <Screen
+      title={t('plans.title')}
+      actions={entitlement && <ReadPlansButton entitlement={entitlement} />}
+    >
       {entitlement ? (
         <>
           <CurrentPlan entitlement={entitlement} />

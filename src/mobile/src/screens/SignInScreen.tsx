@@ -16,7 +16,7 @@ export function SignInScreen(): ReactNode {
   const { t } = useTranslation()
   const session = useSession()
   // In large text, the opening words would push the form out of view.
-  const hasRoom = useTheme().scale < 1.5
+  const hasRoom = !useTheme().isCramped
   const form = useEntryForm()
   const enterWithGrant = useProviderEntry()
   return (

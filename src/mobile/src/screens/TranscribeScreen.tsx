@@ -7,16 +7,16 @@ import { LiveNote } from '@/features/recording/components/LiveNote'
 import { NextRecording } from '@/features/recording/components/NextRecording'
 import { RecordingControls } from '@/features/recording/components/RecordingControls'
 import { TranscribeActions } from '@/features/recording/components/TranscribeActions'
-import { useIsCramped } from '@/features/recording/hooks/useIsCramped'
 import { useRecordedNote } from '@/features/recording/hooks/useRecording'
 import { useStart } from '@/features/recording/hooks/useStart'
 import { useTranscribeVisit } from '@/features/recording/hooks/useTranscribeVisit'
 import type { ScreenProps } from '@/navigation/stack'
+import { useTheme } from '@/theme/theme'
 
 export function TranscribeScreen({ navigation }: ScreenProps<'Transcribe'>): ReactNode {
   const { t } = useTranslation()
   const note = useRecordedNote()
-  const isCramped = useIsCramped()
+  const { isCramped } = useTheme()
   const { start, isStarting, refusal } = useStart()
   useTranscribeVisit((noteId) => navigation.replace('NoteDetail', { noteId }))
 

@@ -7,9 +7,6 @@ export const TARGET = 48
 
 export const MAX_TEXT_SCALE = 2
 
-/** From this text size on, what stands beside or above a text has to make way for it. */
-export const CROWDED_SCALE = 1.4
-
 export const WEIGHTS = { regular: '400', medium: '500', bold: '600' } as const
 
 export const TYPE = {

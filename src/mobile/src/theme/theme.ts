@@ -3,11 +3,15 @@ import { createContext, use } from 'react'
 import { MAX_TEXT_SCALE } from './metrics'
 import { type Palette, PALETTES } from './palettes'
 
+const ROOMY_SCALE = 1.3
+
 export type Theme = {
   colors: Palette
   dark: boolean
   /** What every text size is multiplied by, from 1 to 2. */
   scale: number
+  /** With text this large, controls and ornaments make way for the words. */
+  isCramped: boolean
   /** The interface's language and its direction. */
   lang: Lang
   direction: 'ltr' | 'rtl'
@@ -20,6 +24,7 @@ export function createTheme({ dark, highContrast, scale, lang }: Choices): Theme
     colors: PALETTES[dark ? 'dark' : 'light'][highContrast ? 'high' : 'normal'],
     dark,
     scale: Math.min(scale, MAX_TEXT_SCALE),
+    isCramped: scale > ROOMY_SCALE,
     lang,
     direction: directionOf(lang),
   }

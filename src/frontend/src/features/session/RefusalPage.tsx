@@ -11,9 +11,15 @@ export function RefusalPage({ cause }: { cause: 'notFound' | 'full' }): ReactNod
       <div className="centered">
         <h1>{t(`refusal.${cause}.heading`)}</h1>
         <p>{t(`refusal.${cause}.text`, { limit: LIMITS.shareViewers })}</p>
-        <a className="button primary" href="/">
-          {t('refusal.enterCode')}
-        </a>
+        {cause === 'full' ? (
+          <button className="button primary" onClick={() => location.reload()}>
+            {t('refusal.retry')}
+          </button>
+        ) : (
+          <a className="button primary" href="/">
+            {t('refusal.enterCode')}
+          </a>
+        )}
       </div>
     </Page>
   )

@@ -27,8 +27,8 @@ export function SessionPage({ token }: { token: string }): ReactNode {
   return (
     <Page
       heading={
-        <h1 dir="auto" title={title}>
-          {title}
+        <h1 title={title}>
+          <bdi>{title}</bdi>
         </h1>
       }
       status={<StatusChip status={status} />}

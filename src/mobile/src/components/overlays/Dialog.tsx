@@ -45,8 +45,13 @@ export function Dialog({ title, message, actions, onClose, children }: Props): R
   )
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.xl },
+const useStyles = makeStyles(({ colors, isCramped }) => ({
+  centre: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: isCramped ? SPACE.sm : SPACE.xl,
+  },
   dialog: {
     flexShrink: 1,
     width: '100%',

@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react'
+import { Fragment, type ReactNode, useEffect } from 'react'
 import { Modal, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { Window } from '../Window'
@@ -10,6 +10,10 @@ export function OverlayHost(): ReactNode {
   const { store } = useOverlays()
   const { layers, questions, modal } = useStore(store)
   const top = layers.at(-1)
+
+  // The error screen takes an open modal away, and iOS then never reports that it has left.
+  useEffect(() => () => store.setState({ modal: 'hidden' }), [store])
+
   return (
     <>
       {questions.map(({ id, content }) => (

@@ -84,7 +84,7 @@ export function ChatPane({ view, side, isTitled, onType }: Props): ReactNode {
           label={t('talk.typeIn', { language })}
           lang={setup.lang}
           value={draft}
-          placeholder={isHeard ? t('talk.listening') : t('talk.typeIn', { language })}
+          isListening={isHeard}
           readOnly={isTalking}
           onFocus={onType}
           onChangeText={(text) => chat.drafts.setState({ [side]: text })}

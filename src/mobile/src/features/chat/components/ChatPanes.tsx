@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Divider } from '@/components/Layout'
 import { Tabs } from '@/components/Tabs'
 import { useKeyboardOpen } from '@/components/useKeyboardOpen'
-import { useIsCramped } from '@/features/recording/hooks/useIsCramped'
+import { useTheme } from '@/theme/theme'
 import type { ChatView } from '../hooks/useLiveChat'
 import { ChatPane } from './ChatPane'
 
@@ -15,7 +15,7 @@ const SIDES: ChatSide[] = ['b', 'a']
 export function ChatPanes({ view }: { view: ChatView }): ReactNode {
   const { t } = useTranslation()
   const isTyping = useKeyboardOpen()
-  const isCramped = useIsCramped()
+  const { isCramped } = useTheme()
   const [active, setActive] = useState<ChatSide>('a')
 
   function handOver(side: ChatSide): void {

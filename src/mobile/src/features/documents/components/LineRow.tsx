@@ -15,7 +15,7 @@ import {
 } from '@/features/reading/components/RowParts'
 import { useReading } from '@/features/reading/hooks/useReading'
 import { makeStyles } from '@/theme/make-styles'
-import { CROWDED_SCALE, SPACE, TARGET, TYPE } from '@/theme/metrics'
+import { SPACE, TARGET, TYPE } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
 import { useEdits } from '../hooks/useEdits'
 import { useLineMenu } from '../hooks/useLineMenu'
@@ -62,7 +62,7 @@ export function LineRow({
   const playLine = usePlayLine()
   const { line, startMs, lang } = passage
   const plays = !isEditing && startMs !== undefined
-  const isTimeBelow = useTheme().scale >= CROWDED_SCALE && !trailing
+  const isTimeBelow = useTheme().isCramped && !trailing
   const time = plays && (
     <Text variant="small" tone="accent" lang={lang}>
       {clockTime(startMs)}

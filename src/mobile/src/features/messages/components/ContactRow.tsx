@@ -18,6 +18,7 @@ import { useAccount } from '@/features/account/hooks/useAccount'
 import { useFormat } from '@/i18n/useFormat'
 import { makeStyles } from '@/theme/make-styles'
 import { SPACE } from '@/theme/metrics'
+import { useTheme } from '@/theme/theme'
 import { useContactMenu } from '../hooks/useContactMenu'
 import { UnreadBadge } from './UnreadBadge'
 
@@ -26,13 +27,14 @@ const ICONS = { incoming: UserPlus, pending: Clock, blocked: Ban }
 export function ContactRow({ contact }: { contact: Contact }): ReactNode {
   const navigation = useNavigation()
   const format = useFormat()
+  const { isCramped } = useTheme()
   const { friendId, username, status, lang, lastMessageAt, unread } = contact
   if (status !== 'accepted') return <StrangerRow contact={contact} status={status} />
   return (
     <Row
       bold
-      opens
-      leading={<IconTile icon={UserRound} />}
+      opens={!isCramped}
+      leading={!isCramped && <IconTile icon={UserRound} />}
       title={username}
       titleLines={2}
       detail={format.facts(

@@ -7,23 +7,22 @@ import { Card } from '@/components/Card'
 import { Inline, Stack } from '@/components/Layout'
 import { Text } from '@/components/Text'
 import { UsageBar } from '@/components/UsageBar'
-import { useFormat } from '@/i18n/useFormat'
 import { useManageSubscription } from '../hooks/useManageSubscription'
+import { usePlanWords } from '../hooks/usePlanWords'
 import { type Usage, usageOf } from '../utils/allowances'
 
 export function CurrentPlan({ entitlement }: { entitlement: Entitlement }): ReactNode {
   const { t } = useTranslation()
-  const format = useFormat()
+  const words = usePlanWords()
   const manage = useManageSubscription()
-  const { plan, periodEnd, subscription } = entitlement
-  const renewal = subscription?.renewal ?? (plan === 'free' ? 'resets' : 'ends')
+  const isOverdue = entitlement.subscription?.renewal === 'overdue'
   return (
     <Card>
       <Stack>
         <Stack gap="none">
-          <Text variant="title">{t('plans.current', { plan: t(`plans.names.${plan}`) })}</Text>
-          <Text variant="caption" tone={renewal === 'overdue' ? 'waiting' : 'muted'}>
-            {t(`plans.renewal.${renewal}`, { date: format.fullDate(periodEnd) })}
+          <Text variant="title">{words.title(entitlement.plan)}</Text>
+          <Text variant="caption" tone={isOverdue ? 'waiting' : 'muted'}>
+            {words.renewal(entitlement)}
           </Text>
         </Stack>
         {ALLOWANCES.map((allowance) => (
@@ -40,7 +39,7 @@ export function CurrentPlan({ entitlement }: { entitlement: Entitlement }): Reac
 }
 
 function Meter({ name, left, total }: Usage & { name: string }): ReactNode {
-  const { t } = useTranslation()
+  const words = usePlanWords()
   const isIncluded = total > 0
   return (
     <Stack gap="xs" accessible>
@@ -49,7 +48,7 @@ function Meter({ name, left, total }: Usage & { name: string }): ReactNode {
           {name}
         </Text>
         <Text variant="caption" tone={isIncluded && left === 0 ? 'waiting' : 'muted'}>
-          {isIncluded ? t('plans.left', { left, total }) : t('plans.notIncluded')}
+          {words.left({ left, total })}
         </Text>
       </Inline>
       {isIncluded && <UsageBar fraction={left / total} />}

@@ -1,4 +1,4 @@
-import { type Allowance, ALLOWANCES, PACK_SIZES, type Plan, PLANS } from '@hearleaf/contracts'
+import type { Allowance, Plan } from '@hearleaf/contracts'
 import Check from 'lucide-react-native/icons/check'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -8,9 +8,9 @@ import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
 import { Inline, Stack } from '@/components/Layout'
 import { Text } from '@/components/Text'
-import { useCapabilities } from '@/features/languages/api/capabilities'
 import { makeStyles } from '@/theme/make-styles'
 import { SPACE } from '@/theme/metrics'
+import { usePlanWords } from '../hooks/usePlanWords'
 
 export type OfferAction = Pick<ButtonProps, 'busy' | 'disabled' | 'onPress'>
 
@@ -20,14 +20,8 @@ type PackProps = Sale & { allowance: Allowance; needsPlan: boolean }
 
 export function PlanOffer({ plan, price, isCurrent, action }: PlanProps): ReactNode {
   const { t } = useTranslation()
-  const hasMyVoiceEngine = Boolean(useCapabilities()?.voices.myvoice.length)
-  const { monthly, hostsRooms, myVoice } = PLANS[plan]
   const name = t(`plans.names.${plan}`)
-  const benefits: string[] = ALLOWANCES.map((allowance) =>
-    t(`plans.amounts.${allowance}`, { count: monthly[allowance] })
-  )
-  if (hostsRooms) benefits.push(t('plans.hostsRooms'))
-  if (myVoice && hasMyVoiceEngine) benefits.push(t('plans.myVoice'))
+  const benefits = usePlanWords().benefits(plan)
   return (
     <Card>
       <Stack>
@@ -55,7 +49,7 @@ export function PlanOffer({ plan, price, isCurrent, action }: PlanProps): ReactN
 export function PackOffer({ allowance, price, needsPlan, action }: PackProps): ReactNode {
   const { t } = useTranslation()
   const styles = useStyles()
-  const amount = t(`plans.amounts.${allowance}`, { count: PACK_SIZES[allowance] })
+  const amount = usePlanWords().pack(allowance)
   return (
     <Inline wrap style={styles.pack}>
       <Stack gap="none" style={styles.amount}>

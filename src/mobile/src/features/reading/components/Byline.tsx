@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ComponentProps, ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
 import { Chip } from '@/components/Chip'
 import { Icon } from '@/components/Icon'
 import { Inline } from '@/components/Layout'
 import { Text } from '@/components/Text'
+import { makeStyles } from '@/theme/make-styles'
 import { SPACE, TARGET } from '@/theme/metrics'
 import type { Tone } from '@/theme/palettes'
 
@@ -12,20 +12,21 @@ type Props = { icon: LucideIcon; text: string; tone?: Tone; action?: ComponentPr
 
 /** Says where a page's words came from. */
 export function Byline({ icon, text, tone = 'muted', action }: Props): ReactNode {
+  const styles = useStyles()
   return (
-    <Inline style={styles.byline}>
-      <Inline fill>
+    <Inline wrap="tight" style={styles.byline}>
+      <Inline style={styles.words}>
         <Icon icon={icon} size={14} tone={tone} />
         <Text variant="caption" tone={tone}>
           {text}
         </Text>
       </Inline>
-      {action && <Chip kind="tag" tone="accent" {...action} style={styles.action} />}
+      {action && <Chip kind="tag" tone="accent" {...action} />}
     </Inline>
   )
 }
 
-const styles = StyleSheet.create({
-  byline: { minHeight: TARGET, marginVertical: -SPACE.xs },
-  action: { maxWidth: '50%' },
-})
+const useStyles = makeStyles(({ scale }) => ({
+  byline: { minHeight: TARGET, marginVertical: -SPACE.xs, alignContent: 'center' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * scale },
+}))

@@ -12,7 +12,7 @@ import { NoteStatusBanner } from '@/features/notes/components/NoteStatusBanner'
 import { EarlyEndBanner } from '@/features/recording/components/RecordingNotices'
 import { isTranslated } from '@/features/recording/hooks/useLiveTranslation'
 import { FindBar } from '@/features/search/components/FindBar'
-import { CROWDED_SCALE, SPACE } from '@/theme/metrics'
+import { SPACE } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
 import { TABS } from '../hooks/usePage'
 import { useReading } from '../hooks/useReading'
@@ -26,7 +26,7 @@ export function NoteBody(): ReactNode {
   const { t } = useTranslation()
   const { note, isMedical, choices, choose, find, speaker } = useReading()
   const importStatus = useImportStatus(note.id)
-  const isCrowded = useTheme().scale >= CROWDED_SCALE
+  const { isCramped } = useTheme()
   const isFinding = find.query !== null
 
   if (importStatus) {
@@ -44,8 +44,8 @@ export function NoteBody(): ReactNode {
     <>
       <Stack gutter gap="xs">
         {isFinding && <FindBar find={find} />}
-        {!isCrowded && heading}
-        {!isCrowded && banner}
+        {!isCramped && heading}
+        {!isCramped && banner}
         <Tabs
           tabs={TABS.map((value) => ({ value, label: t(`detail.tabs.${value}`) }))}
           value={choices.tab}
@@ -56,8 +56,8 @@ export function NoteBody(): ReactNode {
         />
       </Stack>
       <TabContent>
-        {isCrowded && heading}
-        {isCrowded && banner}
+        {isCramped && heading}
+        {isCramped && banner}
       </TabContent>
     </>
   )

@@ -46,5 +46,10 @@ export function PassageList({ header }: { header: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACE.sm, paddingHorizontal: ROW_INSET, paddingTop: SPACE.sm },
+  header: {
+    gap: SPACE.sm,
+    paddingHorizontal: ROW_INSET,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xs,
+  },
 })

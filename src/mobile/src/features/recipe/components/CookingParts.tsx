@@ -1,3 +1,4 @@
+import { directionOf } from '@hearleaf/contracts'
 import { useNavigation } from '@react-navigation/native'
 import Pause from 'lucide-react-native/icons/pause'
 import Play from 'lucide-react-native/icons/play'
@@ -69,7 +70,8 @@ export function CookingStep({ cooking: { step, ingredients, place, count } }: Pr
           </Inline>
         </Stack>
         {ingredients.length > 0 && (
-          <Card style={styles.ingredients}>
+          <Card style={[styles.ingredients, { direction: directionOf(step.lang) }]}>
+            <Text variant="heading">{t('recipe.lists.ingredients')}</Text>
             {ingredients.map((passage) => (
               <IngredientRow key={passage.key} passage={passage} />
             ))}
@@ -109,6 +111,6 @@ const styles = StyleSheet.create({
   progress: { paddingTop: SPACE.sm },
   // Tall enough for most steps, so that the ingredients stay in their place.
   step: { minHeight: 280, paddingTop: SPACE.md },
-  ingredients: { gap: 0, paddingVertical: SPACE.xs },
+  ingredients: { gap: 0, paddingBottom: SPACE.xs },
   large: { minHeight: 64 },
 })

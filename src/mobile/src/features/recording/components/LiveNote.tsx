@@ -11,17 +11,20 @@ import { useNoteTranslation } from '@/features/notes/hooks/useNoteTranslation'
 import { keyOfLine, type TranscriptLine, useTranscript } from '@/features/notes/hooks/useTranscript'
 import type { LocalNote } from '@/features/notes/store/local-note'
 import { SPACE } from '@/theme/metrics'
-import { useIsCramped } from '../hooks/useIsCramped'
+import { useTheme } from '@/theme/theme'
 import { useLiveTranslation } from '../hooks/useLiveTranslation'
 import { RecordingBanners } from './RecordingBanners'
 import { NoteSetupControls } from './SetupControls'
 
 /** The body of Transcribe while a note is being recorded. */
 export function LiveNote({ note }: { note: LocalNote }): ReactNode {
-  const isCramped = useIsCramped()
+  const { isCramped } = useTheme()
   return (
     <>
-      <Scroll style={styles.controls} contentContainerStyle={styles.controlsContent}>
+      <Scroll
+        style={[styles.controls, isCramped && styles.tall]}
+        contentContainerStyle={styles.controlsContent}
+      >
         {!isCramped && <NoteSetupControls note={note} />}
         <RecordingBanners note={note} />
       </Scroll>
@@ -76,5 +79,6 @@ function LiveText({ note }: { note: LocalNote }): ReactNode {
 const styles = StyleSheet.create({
   // Many banners scroll by themselves, and leave the transcript its share.
   controls: { flexGrow: 0, maxHeight: '55%' },
+  tall: { maxHeight: '80%' },
   controlsContent: { gap: SPACE.sm, paddingTop: 0, paddingBottom: SPACE.xs },
 })

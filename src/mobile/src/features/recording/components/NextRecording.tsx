@@ -33,7 +33,7 @@ export function NextRecording({ refusal }: { refusal: StartRefusal | null }): Re
     <Scroll contentContainerStyle={styles.content}>
       <SetupControls form={form} />
       <MinutesBanner />
-      {form.setup.docType === 'medical' && <MedicalBanner />}
+      {form.setup.docType === 'medical' && !refusal && <MedicalBanner />}
       {refusal ? (
         <Refusal refusal={refusal} />
       ) : (

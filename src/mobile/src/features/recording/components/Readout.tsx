@@ -6,16 +6,18 @@ import { useStore } from 'zustand'
 import { Inline, Stack } from '@/components/Layout'
 import { Text } from '@/components/Text'
 import { useAccount } from '@/features/account/hooks/useAccount'
-import { SPACE } from '@/theme/metrics'
-import { useIsCramped } from '../hooks/useIsCramped'
+import type { LocalNote } from '@/features/notes/store/local-note'
+import { SPACE, TARGET } from '@/theme/metrics'
+import { useTheme } from '@/theme/theme'
 import { LevelMeter } from './LevelMeter'
 import { PhaseLabel } from './PhaseLabel'
+import { ReadTranscriptButton } from './ReadTranscriptButton'
 
-/** The state, length and level of the recording in progress. */
-export function Readout(): ReactNode {
+/** The state, length and level of the recording in progress. A pause lets its text be read. */
+export function Readout({ note }: { note: LocalNote }): ReactNode {
   const { t } = useTranslation()
   const view = useStore(useAccount().recorder.store)
-  const isCramped = useIsCramped()
+  const { isCramped } = useTheme()
   if (!view) return null
 
   const { phase, positionMs, levels } = view
@@ -24,11 +26,13 @@ export function Readout(): ReactNode {
       {clockTime(positionMs)}
     </Text>
   )
+  const readAloud = phase === 'paused' && <ReadTranscriptButton note={note} />
   if (isCramped) {
     return (
       <Inline justify="space-between" wrap style={styles.readout}>
         <PhaseLabel phase={phase} text={t(`recording.phase.${phase}`)} />
         {timer}
+        {readAloud}
       </Inline>
     )
   }
@@ -39,12 +43,15 @@ export function Readout(): ReactNode {
         phase={phase}
         text={t(isSettled ? `recording.savedPhase.${phase}` : `recording.phase.${phase}`)}
       />
-      <Inline justify="space-between" wrap>
+      <Inline justify="space-between" wrap style={styles.timerLine}>
         {timer}
-        <LevelMeter levels={levels} isLive={phase === 'recording'} />
+        {readAloud || <LevelMeter levels={levels} isLive={phase === 'recording'} />}
       </Inline>
     </Stack>
   )
 }
 
-const styles = StyleSheet.create({ readout: { paddingHorizontal: SPACE.sm, paddingTop: SPACE.xs } })
+const styles = StyleSheet.create({
+  readout: { paddingHorizontal: SPACE.sm, paddingTop: SPACE.xs },
+  timerLine: { minHeight: TARGET },
+})

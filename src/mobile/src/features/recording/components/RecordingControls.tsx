@@ -13,7 +13,7 @@ import { useToast } from '@/components/overlays/useToast'
 import { useAccount } from '@/features/account/hooks/useAccount'
 import type { LocalNote } from '@/features/notes/store/local-note'
 import { MARK_ICONS } from '@/features/notes/utils/marks'
-import { useIsCramped } from '../hooks/useIsCramped'
+import { useTheme } from '@/theme/theme'
 import { useRecording } from '../hooks/useRecording'
 import { Readout } from './Readout'
 
@@ -25,7 +25,7 @@ export function RecordingControls({ note }: { note: LocalNote }): ReactNode {
   const toast = useToast()
   const { recorder, services } = useAccount()
   const phase = useRecording('phase')
-  const isCramped = useIsCramped()
+  const { isCramped } = useTheme()
   const isSaving = phase === 'saving'
 
   function mark(kind: Mark['kind']): void {
@@ -48,7 +48,7 @@ export function RecordingControls({ note }: { note: LocalNote }): ReactNode {
 
   return (
     <>
-      <Readout />
+      <Readout note={note} />
       {!isCramped && meetingMarks && <Inline wrap>{meetingMarks}</Inline>}
       <Inline wrap align="stretch">
         <IconButton kind="neutral" {...marking('bookmark')} />
@@ -83,7 +83,7 @@ export function RecordingControls({ note }: { note: LocalNote }): ReactNode {
 }
 
 function Control({ filledIcon, ...props }: ControlProps): ReactNode {
-  if (useIsCramped()) return <IconButton {...props} filled={filledIcon} style={styles.grow} />
+  if (useTheme().isCramped) return <IconButton {...props} filled={filledIcon} style={styles.grow} />
   return <Button {...props} filledIcon={filledIcon} grow />
 }
 

@@ -9,7 +9,7 @@ import { Sheet } from '@/components/overlays/Sheet'
 import { useNoteActions } from '@/features/notes/hooks/useNoteActions'
 import type { LocalNote } from '@/features/notes/store/local-note'
 import { LaptopButton } from '@/features/sharing/components/LaptopButton'
-import { useIsCramped } from '../hooks/useIsCramped'
+import { useTheme } from '@/theme/theme'
 import { NoteSetupControls } from './SetupControls'
 
 /** The header's buttons. Clear and Delete wait for a note to act on. */
@@ -17,7 +17,7 @@ export function TranscribeActions({ note }: { note: LocalNote | undefined }): Re
   const { t } = useTranslation()
   const navigation = useNavigation()
   const actions = useNoteActions()
-  const isCramped = useIsCramped()
+  const { isCramped } = useTheme()
 
   async function deleteAndLeave(): Promise<void> {
     if (note && (await actions.delete(note))) navigation.goBack()

@@ -18,6 +18,8 @@ import { Screen } from '@/components/Screen'
 import { Text } from '@/components/Text'
 import { useCopy } from '@/components/useCopy'
 import { useApi } from '@/features/auth/hooks/useSession'
+import { ReadScreenButton } from '@/features/voice/components/ReadScreenButton'
+import { spellOut } from '@/features/voice/utils/spell-out'
 import { SPACE } from '@/theme/metrics'
 import { useVisit } from '../hooks/useVisit'
 import { EndRoomButton } from './EndRoomButton'
@@ -47,6 +49,7 @@ export function LobbyPage({ admission, onStarted, onEnded }: Props): ReactNode {
   return (
     <Screen
       title={t(`home.modes.${room.kind}`)}
+      actions={<ReadScreenButton lines={[t('rooms.host.share'), spellOut(room.code)]} />}
       footer={
         <Inline wrap>
           <EndRoomButton visit={visit} />

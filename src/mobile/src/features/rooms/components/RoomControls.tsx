@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { useToast } from '@/components/overlays/useToast'
 import { useKeyboardOpen } from '@/components/useKeyboardOpen'
-import { useIsCramped } from '@/features/recording/hooks/useIsCramped'
 import { Composer } from '@/features/talk/components/Composer'
 import { TalkButton } from '@/features/talk/components/TalkButton'
 import type { Take } from '@/features/talk/store/take'
+import { useTheme } from '@/theme/theme'
 import type { LiveRoom } from '../hooks/useLiveRoom'
 
 export function RoomControls({ live: { visit, talk } }: { live: LiveRoom }): ReactNode {
   const { t } = useTranslation()
   const toast = useToast()
   const isTyping = useKeyboardOpen()
-  const isCramped = useIsCramped()
+  const { isCramped } = useTheme()
   const isListening = useStore(talk.store, (state) => state.isListening)
   const [draft, setDraft] = useState('')
   const { listenLang } = visit.admission
@@ -36,6 +36,7 @@ export function RoomControls({ live: { visit, talk } }: { live: LiveRoom }): Rea
         lang={listenLang}
         value={draft}
         readOnly={isCramped && isListening}
+        isListening={isCramped && isListening}
         talkButton={isCramped && talkButton}
         onChangeText={setDraft}
         onSend={(words) => visit.sendTyped(words)}

@@ -12,6 +12,7 @@ import { Text } from '@/components/Text'
 import { useCopy } from '@/components/useCopy'
 import { useKeyboardOpen } from '@/components/useKeyboardOpen'
 import { useFormat } from '@/i18n/useFormat'
+import { useTheme } from '@/theme/theme'
 import type { LiveRoom } from '../hooks/useLiveRoom'
 
 export function RoomStatus({ live }: { live: LiveRoom }): ReactNode {
@@ -42,13 +43,17 @@ function RoomFacts({
   const { t } = useTranslation()
   const format = useFormat()
   const copy = useCopy()
+  const { isCramped } = useTheme()
   const { listenLang, isHost } = visit.admission
   const hearsOthers = room.kind === 'party' || !isHost
   return (
     <Stack gap="none">
       <Inline wrap gap="none" justify="space-between">
         <Text variant="caption" tone="muted">
-          {format.facts(t('rooms.people', { count: room.memberCount }), ownNameOf(listenLang))}
+          {format.facts(
+            t('rooms.people', { count: room.memberCount }),
+            !isCramped && ownNameOf(listenLang)
+          )}
         </Text>
         <Chip
           icon={Copy}

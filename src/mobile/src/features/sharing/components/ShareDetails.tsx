@@ -11,17 +11,24 @@ import { EmptyState, ErrorState, LoadingState } from '@/components/EmptyState'
 import { IconButton } from '@/components/IconButton'
 import { IconTile } from '@/components/IconTile'
 import { Inline, Stack } from '@/components/Layout'
-import { useToast } from '@/components/overlays/useToast'
 import { Row } from '@/components/Row'
 import { Text } from '@/components/Text'
+import { useCopy } from '@/components/useCopy'
 import { useOnline } from '@/core/context'
 import type { LocalNote } from '@/features/notes/store/local-note'
-import { useServices } from '@/services/context'
+import { ReadScreenButton } from '@/features/voice/components/ReadScreenButton'
+import { spellOut } from '@/features/voice/utils/spell-out'
 import { SPACE } from '@/theme/metrics'
 import { useOpenShare, useShare } from '../hooks/useShare'
 
 /** The viewer's front page, as short as someone can type it. */
 const frontPageOf = (url: string): string => url.replace(/^https:\/\//, '').replace(/\/?#.*/, '')
+
+export function ReadShareButton({ share: { url, code } }: { share: ShareSession }): ReactNode {
+  const { t } = useTranslation()
+  const lines = [t('sharing.code.open'), frontPageOf(url), t('sharing.code.title'), spellOut(code)]
+  return <ReadScreenButton lines={lines} />
+}
 
 export function ShareDetails({ note }: { note: LocalNote }): ReactNode {
   const { t } = useTranslation()
@@ -56,10 +63,7 @@ export function ShareDetails({ note }: { note: LocalNote }): ReactNode {
 
 function Ways({ share: { url, code } }: { share: ShareSession }): ReactNode {
   const { t } = useTranslation()
-  const toast = useToast()
-  const { exchange } = useServices()
-  const copy = (): void =>
-    void exchange.copyText(url).then(() => toast.show(t('common.copied')), toast.error)
+  const copy = useCopy()
   return (
     <>
       <Stack gap="sm">
@@ -85,7 +89,12 @@ function Ways({ share: { url, code } }: { share: ShareSession }): ReactNode {
                 {url}
               </Text>
             </Stack>
-            <IconButton icon={Copy} kind="plain" label={t('sharing.link.copy')} onPress={copy} />
+            <IconButton
+              icon={Copy}
+              kind="plain"
+              label={t('sharing.link.copy')}
+              onPress={() => copy(url)}
+            />
           </Inline>
         </Card>
       </Stack>

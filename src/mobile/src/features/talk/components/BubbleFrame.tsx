@@ -23,8 +23,8 @@ export function BubbleFrame({ isOutgoing, caption, children }: Props): ReactNode
   )
 }
 
-const useStyles = makeStyles(({ scale }) => ({
+const useStyles = makeStyles(({ isCramped }) => ({
   row: { paddingTop: SPACE.sm },
   caption: { maxWidth: '100%', paddingHorizontal: SPACE.xs },
-  bubble: { maxWidth: scale > 1.3 ? '100%' : '90%', borderRadius: RADIUS.lg },
+  bubble: { maxWidth: isCramped ? '100%' : '90%', borderRadius: RADIUS.lg },
 }))

@@ -5,25 +5,28 @@ import { useTranslation } from 'react-i18next'
 import { Field, type FieldProps } from '@/components/Field'
 import { IconButton } from '@/components/IconButton'
 import { Inline, Stack } from '@/components/Layout'
+import { useTheme } from '@/theme/theme'
 import { useWords } from '../hooks/useWords'
 
 /** About what fits a line of the box. */
 const LINE_LENGTH = 30
 const MOST_LINES = 4
 
-type Props = Pick<FieldProps, 'label' | 'placeholder' | 'readOnly' | 'onFocus'> & {
+type Props = Pick<FieldProps, 'label' | 'readOnly' | 'onFocus'> & {
   lang: Lang
   value: string
+  isListening?: boolean
   onChangeText(text: string): void
   onSend(words: string): void
   /** Takes the place of Send while the box is empty. */
   talkButton?: ReactNode
 }
 
-export function Composer({ onSend, talkButton, ...field }: Props): ReactNode {
+export function Composer({ onSend, talkButton, isListening, ...field }: Props): ReactNode {
   const { t } = useTranslation()
   const { value, onChangeText } = field
   const { words, error } = useWords(value)
+  const invitation = useTheme().isCramped ? t('messages.composer') : field.label
   const isLong = value.length > LINE_LENGTH || value.includes('\n')
 
   function send(): void {
@@ -35,7 +38,14 @@ export function Composer({ onSend, talkButton, ...field }: Props): ReactNode {
   return (
     <Inline align="flex-start">
       <Stack fill>
-        <Field {...field} compact multiline numberOfLines={isLong ? MOST_LINES : 1} error={error} />
+        <Field
+          {...field}
+          compact
+          multiline
+          placeholder={isListening ? t('talk.listening') : invitation}
+          numberOfLines={isLong ? MOST_LINES : 1}
+          error={error}
+        />
       </Stack>
       {talkButton && !value ? (
         talkButton

@@ -14,6 +14,7 @@ import { MY_VOICE_KEY } from './useMyVoice'
 export const VOICE_CONSENT_POINTS = ['kept', 'own', 'remove'] as const
 
 export type MyVoiceSetup = {
+  terms: string[]
   /** What to read aloud, once consent has been given. */
   prompt: VoicePrompt | null
   isBusy: boolean
@@ -34,12 +35,13 @@ export function useMyVoiceSetup(): MyVoiceSetup {
     onError: (failure) => failedWith(failure, 'voice_prompt_expired') && setPrompt(null),
   })
 
+  const terms = [
+    ...VOICE_CONSENT_POINTS.map((point) => t(`voice.mine.${point}.message`)),
+    t('voice.mine.agreed'),
+  ]
+
   async function agree(): Promise<void> {
-    const points = VOICE_CONSENT_POINTS.map((point) => t(`voice.mine.${point}.message`))
-    const consent = {
-      agreedAt: new Date().toISOString(),
-      text: [...points, t('voice.mine.agreed')].join('\n'),
-    }
+    const consent = { agreedAt: new Date().toISOString(), text: terms.join('\n') }
     setPrompt(await api.post('/me/voice/prompt', consent, voicePromptSchema))
   }
 
@@ -63,6 +65,7 @@ export function useMyVoiceSetup(): MyVoiceSetup {
   }
 
   return {
+    terms,
     prompt,
     isBusy: isPending,
     error,
