@@ -35,6 +35,8 @@ export class Database {
   }
 
   static async open(connection: SqlConnection): Promise<Database> {
+    // Android gives SQLite no folder for temporary files, which a large delete or update needs.
+    await connection.query('pragma temp_store = memory', [])
     const database = new Database(connection)
     await database.migrate()
     // Off until now, since a migration that rebuilds a table must not set off its cascades.

@@ -28,8 +28,9 @@ export function createPlayer(root: string): Player {
     let positioned = false
 
     sound.setSubscriptionDuration(TICK_SECONDS)
-    sound.addPlayBackListener(({ currentPosition }) => {
-      if (positioned && current === track) onProgress(currentPosition)
+    sound.addPlayBackListener(({ currentPosition, duration }) => {
+      // When a call stops the playback, iOS first claims to have reached the end of the file.
+      if (positioned && current === track && currentPosition < duration) onProgress(currentPosition)
     })
     sound.addPlaybackEndListener(() => {
       track.paused = true

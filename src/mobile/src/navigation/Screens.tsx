@@ -11,6 +11,9 @@ import { recordingRoutes } from './routes/recording'
 import { guestRoutes, talkRoutes } from './routes/talk'
 import { RootStack } from './stack'
 
+// From iOS 26, a drag anywhere would go back, even one along the player's slider.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false }
+
 const STAGES = {
   guest: signInRoutes,
   newcomer: <RootStack.Screen name="Welcome" component={WelcomeScreen} />,
@@ -41,7 +44,7 @@ export function Screens(): ReactNode {
 
   if (!stage) return null
   return (
-    <RootStack.Navigator screenOptions={{ headerShown: false }}>
+    <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
       {STAGES[stage]}
       <RootStack.Group navigationKey={stage}>{guestRoutes}</RootStack.Group>
     </RootStack.Navigator>
