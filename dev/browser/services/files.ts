@@ -35,15 +35,18 @@ export function createFiles(controls: Controls, { files }: Disk): Files {
     },
 
     async download({ path, url, headers, signal, onProgress }) {
-      const { status, data } = await axios.get<ArrayBuffer>(url, {
+      const answer = await axios.get<ArrayBuffer>(url, {
         headers,
         signal,
         responseType: 'arraybuffer',
         validateStatus: null,
         onDownloadProgress: ({ progress }) => onProgress?.(progress ?? 0),
       })
-      if (status === 200) await write(path, new Uint8Array(data))
-      return { status }
+      const { status, data } = answer
+      const contentType = String(answer.headers['content-type'])
+      if (status !== 200) return { status, contentType, body: new TextDecoder().decode(data) }
+      await write(path, new Uint8Array(data))
+      return { status, contentType, body: '' }
     },
   }
 }

@@ -50,6 +50,11 @@ test.each([
   expect(refused).toEqual(refusedTokens)
 })
 
+test("a proxy's size limit is a refusal, which is not tried again", async () => {
+  const { api } = await clientAnswered(413, '<html>Request Entity Too Large</html>')
+  await expect(api.get('/', receiptSchema)).rejects.toMatchObject({ code: 'too_large' })
+})
+
 test('nothing is sent for an account that has no token', async () => {
   const { api, requests } = await clientAnswered(204, '', null)
   await expect(api.get('/', noContent)).rejects.toMatchObject({ code: 'unauthorized' })

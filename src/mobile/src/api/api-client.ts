@@ -1,14 +1,16 @@
-import { errorBodySchema, ERRORS, type ErrorCode } from '@hearleaf/contracts'
+import { errorBodySchema } from '@hearleaf/contracts'
 import axios from 'axios'
 import * as z from 'zod'
-import type { Files, Transfer } from '@/services/storage'
+import type { Answer, Files, Transfer } from '@/services/storage'
 import { ApiError } from './api-error'
 import type { Connection } from './connection'
 import { parseJson } from './parse-json'
 
 const TIMEOUT_MS = 20_000
 const NO_CONTENT = 204
-const DOWNLOAD_REFUSALS: ErrorCode[] = ['unauthorized', 'not_found', 'internal']
+const TOO_LARGE = 413
+/** Stands in for an answer whose body is a file. */
+const FILE_RECEIVED: Answer = { status: NO_CONTENT, body: '' }
 
 /** The schema of a route that answers 204. */
 export const noContent = z.void()
@@ -34,7 +36,6 @@ export type RequestOptions = {
 
 type FileTransfer = Omit<Transfer, 'url' | 'headers'> & { headers?: Transfer['headers'] }
 type Target = Pick<Transfer, 'url' | 'headers'>
-type Answer = { status: number; body: string }
 type Call = <Result>(
   path: string,
   body: unknown,
@@ -68,14 +69,13 @@ export class ApiClient {
     )
   }
 
-  /** A download has no body to read, so its refusals are told apart by their status. */
-  download(path: string, file: FileTransfer): Promise<void> {
+  /** Only its type tells the file from a Wi-Fi login page. */
+  download(path: string, mimeType: string, file: FileTransfer): Promise<void> {
     return this.exchange(path, noContent, file, async (target) => {
-      const { status } = await this.transport.files.download({ ...file, ...target })
-      const code = DOWNLOAD_REFUSALS.find((refusal) => ERRORS[refusal][0] === status)
-      return status === 200
-        ? { status: NO_CONTENT, body: '' }
-        : { status, body: JSON.stringify({ code, message: '' }) }
+      const answer = await this.transport.files.download({ ...file, ...target })
+      return answer.status === 200 && answer.contentType.startsWith(mimeType)
+        ? FILE_RECEIVED
+        : answer
     })
   }
 
@@ -93,7 +93,7 @@ export class ApiClient {
       bytes = new Uint8Array(answer.data)
       // Hermes has no TextDecoder, and a refusal is a short text in ASCII.
       return String(answer.headers['content-type']).startsWith('audio/')
-        ? { status: NO_CONTENT, body: '' }
+        ? FILE_RECEIVED
         : { status: answer.status, body: String.fromCharCode(...bytes.subarray(0, 1000)) }
     })
     return bytes
@@ -148,6 +148,8 @@ const refusalSchema = errorBodySchema.extend({
 })
 
 function readAnswer<Result>({ status, body }: Answer, schema: z.ZodType<Result>): Result {
+  // A proxy's own limit is a refusal too, or a large import would be sent again for ever.
+  if (status === TOO_LARGE && !parseJson(body)) throw new ApiError('too_large')
   if (status >= 300) throw new ApiError(refusalSchema.parse(parseJson(body)).code)
   return schema.parse(status === NO_CONTENT ? undefined : JSON.parse(body))
 }

@@ -1,9 +1,12 @@
 import * as fs from '@dr.pogodin/react-native-fs'
-import type { Transfer } from '@/services/storage'
+import type { Answer, Files, Transfer } from '@/services/storage'
 
 const CONNECT_TIMEOUT_MS = 15_000
 const READ_TIMEOUT_MS = 60_000
 const PROGRESS_INTERVAL_MS = 200
+
+const contentTypeIn = (headers?: Record<string, string>): string =>
+  new Headers(headers).get('content-type') ?? ''
 
 /** Rejects at the abort itself, since a stalled transfer may not notice that it was stopped. */
 function untilAborted<T>(work: Promise<T>, stop: () => void, signal?: AbortSignal): Promise<T> {
@@ -18,10 +21,10 @@ function untilAborted<T>(work: Promise<T>, stop: () => void, signal?: AbortSigna
   })
 }
 
-export async function upload(transfer: Transfer): Promise<{ status: number; body: string }> {
+export async function upload(transfer: Transfer): Promise<Answer> {
   const { path, url, headers, signal, onProgress } = transfer
   // iOS replaces the Content-Type header with the file's type.
-  const filetype = new Headers(headers).get('content-type') ?? 'application/octet-stream'
+  const filetype = contentTypeIn(headers)
 
   const { jobId, promise } = fs.uploadFiles({
     toUrl: url,
@@ -46,7 +49,7 @@ export async function upload(transfer: Transfer): Promise<{ status: number; body
   return { status: statusCode, body }
 }
 
-export function download(transfer: Transfer): Promise<{ status: number }> {
+export function download(transfer: Transfer): ReturnType<Files['download']> {
   const { path, url, headers, signal, onProgress } = transfer
 
   return new Promise((resolve, reject) => {
@@ -65,7 +68,9 @@ export function download(transfer: Transfer): Promise<{ status: number }> {
       resumable: () => reject(new Error('The download was cut off')),
     })
     untilAborted(promise, () => fs.stopDownload(jobId), signal)
-      .then(({ statusCode }) => resolve({ status: statusCode }))
+      .then(({ statusCode: status, body, headers: received }) =>
+        resolve({ status, body: body ?? '', contentType: contentTypeIn(received) })
+      )
       .catch(reject)
   })
 }

@@ -6,6 +6,8 @@ export type Transfer = {
   onProgress?(fraction: number): void
 }
 
+export type Answer = { status: number; body: string }
+
 /** Paths are relative to the app's own folder, which can move when iOS updates the app. */
 export type Files = {
   /** Null where there is no such file. */
@@ -22,8 +24,9 @@ export type Files = {
   makeFolder(path: string): Promise<void>
   freeBytes(): Promise<number>
   /** Sends the file as the body of a PUT. Rejects only when no answer came. */
-  upload(transfer: Transfer): Promise<{ status: number; body: string }>
-  download(transfer: Transfer): Promise<{ status: number }>
+  upload(transfer: Transfer): Promise<Answer>
+  /** Only a success is written to the file, and only a refusal has a `body`. */
+  download(transfer: Transfer): Promise<Answer & { contentType: string }>
 }
 
 export type SqlValue = string | number | null

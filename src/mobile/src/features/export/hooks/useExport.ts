@@ -1,6 +1,7 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js'
 import { useCopy } from '@/components/useCopy'
 import { useAccount } from '@/features/account/hooks/useAccount'
+import { SERVER_AUDIO_TYPE } from '@/features/playback/store/note-audio'
 import { usePageTitle } from '@/features/reading/hooks/usePageTitle'
 import { useReading } from '@/features/reading/hooks/useReading'
 import { type View, writePage } from '@/features/reading/utils/page'
@@ -56,7 +57,8 @@ export function useExport(): Export {
     },
     async shareAudio() {
       const path = await player.audio.serverFile()
-      if (path) await exchange.shareFile({ path, name: `${title}.m4a`, mimeType: 'audio/mp4' })
+      if (path)
+        await exchange.shareFile({ path, name: `${title}.m4a`, mimeType: SERVER_AUDIO_TYPE })
     },
   }
 }

@@ -1,5 +1,5 @@
 import { idSchema, noteSchema } from '@hearleaf/contracts'
-import { z } from 'zod'
+import * as z from 'zod'
 import type { Account } from '@/features/account/account'
 import { defineOperation } from '@/features/sync/operation'
 
@@ -18,9 +18,13 @@ export const uploadImport = defineOperation({
       headers: { 'Content-Type': 'application/octet-stream' },
       onProgress: (fraction: number) => account.imports.progress.setState({ [noteId]: fraction }),
     }
-    const note = await account.api.upload(`/notes/${noteId}/import`, file, noteSchema)
+    // Where only the answer was lost, a sync says so, and the file need not travel again.
+    const hasArrived = Boolean(account.notes.get(noteId)?.audioMs)
+    const note = hasArrived
+      ? null
+      : await account.api.upload(`/notes/${noteId}/import`, file, noteSchema)
     return async (transaction) => {
-      await account.notes.accept(transaction, note)
+      if (note) await account.notes.accept(transaction, note)
       // The server's copy is what plays: it is smaller, and in a format that every phone knows.
       transaction.afterCommit(() => {
         account.services.files.remove(path).catch((error) => account.report(error))

@@ -1,7 +1,12 @@
 import { createStore } from 'zustand/vanilla'
-import { ApiError } from '@/api/api-error'
+import { ApiError, failedWith } from '@/api/api-error'
 import type { Account } from '@/features/account/account'
 import { type AudioSpan, readAudioSpans } from '@/features/recording/capture/local-audio'
+
+export const SERVER_AUDIO_TYPE = 'audio/mp4'
+
+/** A request that fails only after this long has timed out, on the phone or at a proxy. */
+const TIMED_OUT_MS = 25_000
 
 /** Finds a note's audio on this phone, and fetches it where the note was made elsewhere. */
 export class NoteAudio {
@@ -46,7 +51,7 @@ export class NoteAudio {
   }
 
   private async fetch(signal: AbortSignal): Promise<string> {
-    const { api, notes, services } = this.account
+    const { notes, services } = this.account
     const audioMs = notes.get(this.noteId)?.audioMs
     if (!audioMs) throw new ApiError('no_audio')
     const folder = `${this.account.noteFolder(this.noteId)}/download`
@@ -54,15 +59,34 @@ export class NoteAudio {
     const path = `${folder}/${audioMs}.m4a`
     if (await services.files.size(path)) return path
 
-    const onProgress = (fraction: number): void => {
-      if (this.download) this.progress.setState(fraction, true)
-    }
-    onProgress(0)
+    this.progress.setState(0, true)
     const partial = `${folder}/partial`
     await services.files.remove(folder)
     await services.files.makeFolder(folder)
-    await api.download(`/notes/${this.noteId}/audio`, { path: partial, signal, onProgress })
+    await this.downloadTo(partial, signal)
     await services.files.move(partial, path)
     return path
+  }
+
+  /** The server may need minutes to make a long note's file, and carries on after a timeout. */
+  private async downloadTo(path: string, signal: AbortSignal): Promise<void> {
+    const { api, clock, socket } = this.account
+    const askedAt = clock.now()
+    let hasBegun = false
+    const onProgress = (fraction: number): void => {
+      hasBegun = true
+      if (this.download) this.progress.setState(fraction, true)
+    }
+    try {
+      await api.download(`/notes/${this.noteId}/audio`, SERVER_AUDIO_TYPE, {
+        path,
+        signal,
+        onProgress,
+      })
+    } catch (error) {
+      const hasTimedOut = failedWith(error, 'offline') && clock.now() - askedAt >= TIMED_OUT_MS
+      if (!hasTimedOut || hasBegun || !socket.isOpen || signal.aborted) throw error
+      await this.downloadTo(path, signal)
+    }
   }
 }
