@@ -31,6 +31,7 @@ async function format(file?: string, type?: string): Promise<FormattedDoc> {
       status: 'done',
       failure: null,
       isDraft: docType === 'medical',
+      edition: 1,
       edited: false,
       version: 1,
     })

@@ -5,7 +5,7 @@ import { notesWith } from '../../src/mobile/src/features/search/store/search-ind
 import { searchNotes } from '../../src/mobile/src/features/search/store/search-notes'
 import { termsOf } from '../../src/mobile/src/features/search/utils/terms'
 import { WITHOUT_SPEECH } from '../support/notes'
-import { phoneFor } from '../support/phone'
+import { documentOn, phoneFor } from '../support/phone'
 import { addNote, scriptOf } from '../support/scripts'
 import { serverForFile } from '../support/server'
 
@@ -71,13 +71,13 @@ test('an edit is found before it is sent, and Clear empties the index at once', 
 
   phone.setAirplaneMode(true)
   const line = { kind: 'add', id: 'own', list: 'hints', fields: { text: 'Bring a calculator' } }
-  await documents.edit(notes.get(id), [line])
+  await documents.edit(notes.get(id), await documentOn(phone, id), [line])
   expect(await search(phone, 'calculator')).toHaveLength(1)
   phone.setAirplaneMode(false)
   await phone.until(async () => (await indexed('calculator')).has(id))
 
   phone.setAirplaneMode(true)
-  await documents.format(notes.get(id))
+  await documents.format(notes.get(id), await documentOn(phone, id))
   await editor.clear(id)
   expect([...(await indexed('aquifer')), ...(await search(phone, 'calculator'))]).toEqual([])
   phone.setAirplaneMode(false)

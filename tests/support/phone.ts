@@ -1,6 +1,8 @@
 import { expect, onTestFinished } from 'vitest'
 import { cannedLecture } from '../../bench/simulation/lecture'
 import { SimulatedPhone } from '../../dev/simulation/simulated-phone'
+import { readDocument } from '../../src/mobile/src/features/documents/store/held-document'
+import { toLocalDocument } from '../../src/mobile/src/features/documents/store/local-document'
 
 export const PLATFORMS = ['ios', 'android']
 
@@ -16,6 +18,13 @@ export async function phoneFor(server, account, platform = 'ios') {
   })
   await phone.signIn(account)
   return phone
+}
+
+/** The formatted document as the phone would show it. */
+export async function documentOn(phone, noteId) {
+  const { database, notes, outbox } = phone.account
+  const held = await database.read((sql) => readDocument(sql, noteId))
+  return toLocalDocument(notes.get(noteId), held, outbox.store.getState()[noteId])
 }
 
 export const viewOf = (phone) => phone.account.recorder.store.getState()

@@ -18,6 +18,7 @@ export type DocumentBody = z.infer<typeof documentBodySchema>
 
 export const DOCUMENT_ERRORS = {
   document_not_found: [404, 'This note has no formatted document.'],
+  document_replaced: [409, 'The note has been formatted again since these edits were made.'],
   document_too_long: [413, 'A document may hold at most 5,000 lines.'],
   not_enough_speech: [422, 'Not enough speech to format.'],
   no_recipe_found: [422, 'No recipe was found in this recording.'],
@@ -54,7 +55,13 @@ export const formattedDocSchema = z.object({
   worded: z.boolean(),
   /** The user has changed it, so formatting again should ask first. */
   edited: z.boolean(),
+  /** Counts the bodies that formatting has made. A line's id means nothing in another edition. */
+  edition: countSchema,
   version: countSchema,
 })
 export type FormattedDoc = z.infer<typeof formattedDocSchema>
 export type FormatFailure = NonNullable<FormattedDoc['failure']>
+
+/** `POST /notes/:id/format`. With the `edition` that it is to replace, a late request is harmless. */
+export const formatRequestSchema = z.object({ edition: countSchema.optional() })
+export type FormatRequest = z.infer<typeof formatRequestSchema>

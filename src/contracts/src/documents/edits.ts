@@ -1,4 +1,5 @@
 import * as z from 'zod'
+import { countSchema } from '../fields'
 import { type DocumentBody, documentBodySchema } from './document'
 import { lineIdSchema } from './line'
 import { type Entry, findEntry, listsOf, mainFieldOf, withList } from './lists'
@@ -25,7 +26,11 @@ export const documentEditSchema = z.discriminatedUnion('kind', [
 export type DocumentEdit = z.infer<typeof documentEditSchema>
 
 /** `POST /notes/:id/formatted/edits` */
-export const documentEditsSchema = z.object({ edits: z.array(documentEditSchema).min(1).max(200) })
+export const documentEditsSchema = z.object({
+  edits: z.array(documentEditSchema).min(1).max(200),
+  /** The edition that they were made to. Any other refuses them. */
+  edition: countSchema.optional(),
+})
 export type DocumentEdits = z.infer<typeof documentEditsSchema>
 
 type Fields = z.infer<typeof fieldsSchema>

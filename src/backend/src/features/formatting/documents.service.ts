@@ -3,6 +3,7 @@ import {
   applyEdits,
   type DocumentBody,
   type DocumentEdit,
+  type DocumentEdits,
   type FormattedDoc,
   listsOf,
   MOST_DOCUMENT_LINES,
@@ -72,11 +73,17 @@ export class DocumentsService implements OnModuleInit {
     return document
   }
 
-  async edit(userId: string, noteId: string, edits: DocumentEdit[]): Promise<FormattedDoc> {
+  async edit(
+    userId: string,
+    noteId: string,
+    { edits, edition }: DocumentEdits
+  ): Promise<FormattedDoc> {
     await this.notes.get(userId, noteId)
     await this.notes.withLock(noteId, async (note) => {
       const stored = await this.documents.find(noteId)
       if (!stored?.body) throw new Refusal('document_not_found')
+      if (edition !== undefined && edition !== stored.edition)
+        throw new Refusal('document_replaced')
       const body = edited(stored.body, edits)
       if (isDeepStrictEqual(body, stored.body)) return
       await this.save(note, { ...stored, body, edited: true })

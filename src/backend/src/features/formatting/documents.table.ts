@@ -36,6 +36,7 @@ export const documents = pgTable('documents', {
   failure: text().$type<FormatFailure>(),
   worded: boolean().notNull(),
   edited: boolean().notNull(),
+  edition: integer().notNull(),
   version: integer().notNull(),
   run: jsonb().$type<Run>().notNull(),
 })

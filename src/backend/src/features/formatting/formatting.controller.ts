@@ -1,6 +1,8 @@
 import {
   type DocumentEdits,
   documentEditsSchema,
+  type FormatRequest,
+  formatRequestSchema,
   type FormattedDoc,
   formattedDocSchema,
 } from '@hearleaf/contracts'
@@ -21,8 +23,12 @@ export class FormattingController {
 
   @Post('format')
   @Gives(formattedDocSchema)
-  format(@UserId() userId: string, @NoteId() id: string): Promise<FormattedDoc> {
-    return this.formatting.format(userId, id)
+  format(
+    @UserId() userId: string,
+    @NoteId() id: string,
+    @Body({ schema: formatRequestSchema.default({}) }) { edition }: FormatRequest
+  ): Promise<FormattedDoc> {
+    return this.formatting.format(userId, id, edition)
   }
 
   @Get('formatted')
@@ -36,8 +42,8 @@ export class FormattingController {
   edit(
     @UserId() userId: string,
     @NoteId() id: string,
-    @Body({ schema: documentEditsSchema }) { edits }: DocumentEdits
+    @Body({ schema: documentEditsSchema }) request: DocumentEdits
   ): Promise<FormattedDoc> {
-    return this.documents.edit(userId, id, edits)
+    return this.documents.edit(userId, id, request)
   }
 }

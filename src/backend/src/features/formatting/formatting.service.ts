@@ -45,7 +45,7 @@ export class FormattingService {
     private readonly stored: DocumentsRepository
   ) {}
 
-  async format(userId: string, noteId: string): Promise<FormattedDoc> {
+  async format(userId: string, noteId: string, replacedEdition?: number): Promise<FormattedDoc> {
     const note = await this.notes.get(userId, noteId)
     const { plan } = await this.entitlements.get(userId)
     if (plan === 'free') throw new Refusal('plan_required')
@@ -53,7 +53,8 @@ export class FormattingService {
     const earlier = await this.stored.find(noteId)
     const hasModel = this.runs.hasModelFor(note)
     const nature = natureOf(note, earlier, hasModel)
-    if (nature === 'repeat') return this.documents.get(userId, noteId)
+    const isLate = replacedEdition !== undefined && replacedEdition < (earlier?.edition ?? 0)
+    if (nature === 'repeat' || isLate) return this.documents.get(userId, noteId)
     const charge = nature === 'new' ? 1 : 0
     await this.entitlements.require(userId, 'formatRuns', charge)
 
@@ -69,6 +70,8 @@ export class FormattingService {
       await (found ? this.runs.begin(note, earlier, found, charge) : this.runs.wait(note, earlier))
       return true
     })
-    return isStored ? this.documents.get(userId, noteId) : this.format(userId, noteId)
+    return isStored
+      ? this.documents.get(userId, noteId)
+      : this.format(userId, noteId, replacedEdition)
   }
 }

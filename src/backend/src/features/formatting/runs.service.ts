@@ -33,7 +33,7 @@ export function basisOf(note: Note): Basis {
 /** A new run. The earlier body stays, with its edits, until the run has one to replace it. */
 function opened(note: Note, earlier: StoredDocument | undefined, basis?: Basis): Unsaved {
   const { id: noteId, docType, sourceLang: lang } = note
-  const blank = { noteId, docType, lang, body: null, worded: false, edited: false }
+  const blank = { noteId, docType, lang, body: null, worded: false, edited: false, edition: 0 }
   const run: Run = { id: randomUUID(), basis }
   const kept = earlier?.body ? earlier : blank
   return { ...kept, status: 'pending', progress: NO_PROGRESS, failure: null, run }
@@ -142,6 +142,7 @@ export class RunsService {
       lang: basis.sourceLang,
       status: statusOf(draft),
       edited: false,
+      edition: stored.edition + 1,
       run: { id, basis },
     })
     if ('title' in draft.body && draft.body.title) {

@@ -7,14 +7,15 @@ import {
   formattedDocSchema,
   idSchema,
 } from '@hearleaf/contracts'
-import { z } from 'zod'
+import * as z from 'zod'
 import { failedWith } from '@/api/api-error'
 import type { Account } from '@/features/account/account'
 import type { LocalNote } from '@/features/notes/store/local-note'
 import { defineOperation, type Settle } from '@/features/sync/operation'
 import { acceptDocument, holdDocument } from '../store/held-document'
 
-const aboutText = z.object({ noteId: idSchema, revision: countSchema })
+/** What the user was looking at: the transcript's revision, and the document's edition or 0. */
+const aboutText = z.object({ noteId: idSchema, revision: countSchema, edition: countSchema })
 export type AboutText = z.infer<typeof aboutText>
 
 /** False once the text that a request was about has been cleared, transcribed again or deleted. */
@@ -46,7 +47,12 @@ export const formatNote = defineOperation({
   payload: aboutText,
   send: (account, about, signal) =>
     exchange(account, about, () =>
-      account.api.post(`/notes/${about.noteId}/format`, undefined, formattedDocSchema, { signal })
+      account.api.post(
+        `/notes/${about.noteId}/format`,
+        { edition: about.edition },
+        formattedDocSchema,
+        { signal }
+      )
     ).catch((error) => {
       // Tried for ever, a transcript that the server cannot format would hold up the note's audio.
       if (!failedWith(error, 'internal', 'format_failed')) throw error
@@ -57,11 +63,11 @@ export const formatNote = defineOperation({
 
 export const editDocument = defineOperation<AboutText & DocumentEdits>({
   kind: 'document.edit',
-  payload: aboutText.extend(documentEditsSchema.shape),
+  payload: documentEditsSchema.extend(aboutText.shape),
   send(account, { edits, ...about }, signal) {
     const path = `/notes/${about.noteId}/formatted/edits`
     return exchange(account, about, () =>
-      account.api.post(path, { edits }, formattedDocSchema, { signal })
+      account.api.post(path, { edits, edition: about.edition }, formattedDocSchema, { signal })
     )
   },
   undo: showRefusal,

@@ -22,7 +22,9 @@ export function useAddFromSpeech(): (segment: Segment) => MenuItem[] {
     const { list, heading, lines } = section
     const before = lines.find(({ sources: [first = -1] }) => first > index)?.id
     const fields = { [mainFieldOf(list)]: lineTextSchema.parse(text), sources: [index] }
-    await account.documents.edit(note, [{ kind: 'add', id: account.newId(), list, before, fields }])
+    await account.documents.edit(note, document, [
+      { kind: 'add', id: account.newId(), list, before, fields },
+    ])
     toast.show(t('documents.addedTo', { heading }))
   }
 

@@ -21,7 +21,8 @@ export function useEdits(): Edits {
   const overlays = useOverlays()
   const toast = useToast()
   const { note, document } = useReading()
-  const save = (edits: DocumentEdit[]): Promise<void> => account.documents.edit(note, edits)
+  const save = (edits: DocumentEdit[]): Promise<void> =>
+    account.documents.edit(note, document, edits)
   const apply: Edits['apply'] = (...edits) => void save(edits).catch(toast.error)
 
   function openForm(

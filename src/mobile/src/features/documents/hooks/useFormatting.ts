@@ -24,7 +24,7 @@ export function useFormatting(): { needsPlan: boolean; format(): void } {
     }
     if (isEdited && !(await dialogs.confirm(question))) return
     choose({ tab: 'formatted' })
-    await documents.format(note)
+    await documents.format(note, document)
   }
 
   return { needsPlan, format: () => attempt(() => void format().catch(toast.error)) }

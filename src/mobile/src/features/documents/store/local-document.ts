@@ -33,7 +33,9 @@ export function toLocalDocument(
       .map(({ payload }) => operation.payload.parse(payload))
       .filter((payload) => stillStands(note, payload))
 
-  const edits = unsent(editDocument).flatMap((payload) => payload.edits)
+  const edits = unsent(editDocument)
+    .filter(({ edition }) => edition === document?.edition)
+    .flatMap((payload) => payload.edits)
   return {
     confirmed: document,
     body: document?.body ? applyEdits(document.body, edits) : null,

@@ -36,11 +36,11 @@ export function useOwnerMenu({ id, owner }: OutlineLine): () => void {
   const dialogs = useDialogs()
   const showMenu = useMenu()
   const toast = useToast()
-  const { note, source } = useReading()
+  const { note, document, source } = useReading()
   const title = t('meeting.owner.title')
 
   const assign = (name: string | null): Promise<void> =>
-    account.documents.edit(note, [{ kind: 'change', id, fields: { owner: name } }])
+    account.documents.edit(note, document, [{ kind: 'change', id, fields: { owner: name } }])
 
   const askForName = (): Promise<unknown> =>
     dialogs.prompt({
