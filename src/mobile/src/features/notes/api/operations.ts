@@ -3,27 +3,27 @@ import * as z from 'zod'
 import { noContent } from '@/api/api-client'
 import { failedWith } from '@/api/api-error'
 import { defineOperation } from '@/features/sync/operation'
-import type { NoteChanges } from '../store/notes.table'
+import { stillUnsent } from '../store/unsent-changes'
 
 const aboutNote = z.object({ noteId: idSchema })
-
-/** What changed again while `sent` was on its way. */
-function stillUnsent(changes: NoteChanges, sent: NoteChanges): NoteChanges {
-  const differs = ([field, value]: [string, unknown]): boolean =>
-    JSON.stringify(value) !== JSON.stringify(sent[field as keyof NoteChanges])
-  return Object.fromEntries(Object.entries(changes).filter(differs))
-}
 
 /** Sends whatever is unsent when its turn comes, so the first of many does the work of all. */
 export const saveNote = defineOperation({
   kind: 'note.save',
   payload: aboutNote,
-  async send({ api, notes }, { noteId }, signal) {
+  async send({ api, database, notes }, { noteId }, signal) {
+    const path = `/notes/${noteId}`
+    const known = notes.get(noteId)
+    if (known?.isOnServer && known.changes.marks) {
+      // Another phone's marks must be in the list before it replaces the server's.
+      const latest = await api.get(path, noteSchema, { signal })
+      await database.write((transaction) => notes.accept(transaction, latest))
+    }
+
     const note = notes.get(noteId)
     if (!note) return
     const { changes, isOnServer } = note
     if (isOnServer && Object.keys(changes).length === 0) return
-    const path = `/notes/${noteId}`
     const whole = { ...note, consent: note.consent ?? undefined }
     const saved = isOnServer
       ? await api.patch(path, changes, noteSchema, { signal })

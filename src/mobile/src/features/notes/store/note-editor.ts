@@ -52,14 +52,13 @@ export class NoteEditor {
 
   /** Removes all text. The audio up to this moment stays, and yields none. */
   clear(noteId: string): Promise<void> {
-    const { database, notes, outbox, recorder } = this.account
+    const { database, notes, outbox } = this.account
     const id = this.account.newId()
     return database.write(async (transaction) => {
-      const ownMs = recorder.recordingOf(noteId)?.positionMs ?? notes.get(noteId)?.savedMs
+      const atMs = this.endOfAudio(noteId)
       if (!(await notes.update(transaction, noteId, () => ({ pendingClear: id })))) return
       await notes.forgetParts(transaction, noteId)
-      // Without audio of our own, the server knows best where it ends.
-      await outbox.add(transaction, noteId, clearNote, { noteId, id, atMs: ownMs || undefined })
+      await outbox.add(transaction, noteId, clearNote, { noteId, id, atMs })
     })
   }
 
@@ -97,5 +96,15 @@ export class NoteEditor {
     await database.write((transaction) =>
       notes.update(transaction, noteId, () => ({ earlyEnd: null }))
     )
+  }
+
+  /** Undefined leaves it to the server, which knows best how far another phone has got by now. */
+  private endOfAudio(noteId: string): number | undefined {
+    const { core, notes, recorder } = this.account
+    const note = notes.get(noteId)
+    const ownMs = recorder.recordingOf(noteId)?.positionMs ?? note?.savedMs
+    if (ownMs) return ownMs
+    // A Clear that has to wait must not take with it what that phone records meanwhile.
+    return core.connection.store.getState().online ? undefined : note?.durationMs
   }
 }
