@@ -106,9 +106,68 @@ test('a note deleted offline stays gone through a restart', async () => {
   expect((await account.get(`/notes/${noteId}`)).status).toBe(404)
 })
 
-test('wiping an account removes its database and its audio', async () => {
+test('bookmarks that two phones make apart are all kept', async () => {
+  const { account, phone, noteId } = await phoneWithNote()
+  const bookmarks = (...times) => ({ marks: times.map((atMs) => ({ kind: 'bookmark', atMs })) })
+  await phone.account.editor.change(noteId, bookmarks(1, 2))
+  await untilSettled(phone)
+
+  phone.setAirplaneMode(true)
+  await phone.account.editor.change(noteId, bookmarks(2, 3))
+  await account.patch(`/notes/${noteId}`, bookmarks(1, 4))
+  phone.setAirplaneMode(false)
+  await untilSettled(phone)
+  expect((await account.get(`/notes/${noteId}`)).body).toMatchObject(bookmarks(3, 4))
+})
+
+test("a second phone's offline Clear leaves what was recorded after it", async () => {
+  const account = await server.signUp()
+  const [phone, second] = [await phoneFor(server, account), await phoneFor(server, account)]
+  const noteId = await phone.record()
+  await phone.pass(SENTENCE_MS)
+  await phone.account.recorder.current.pause()
+  await second.until(() => second.account.notes.get(noteId)?.audioMs === SENTENCE_MS)
+
+  second.setAirplaneMode(true)
+  await second.until(() => !second.accounts.core.connection.store.getState().online)
+  await second.account.editor.clear(noteId)
+  await phone.account.recorder.resume()
+  await phone.pass(SENTENCE_MS)
+  await phone.account.recorder.stop()
+  await untilSettled(phone)
+  second.setAirplaneMode(false)
+  await untilSettled(second)
+  expect(await segmentsOnPhone(second, noteId)).toMatchObject([{ text: cannedSentence(1) }])
+})
+
+test('signing out during a recording ends its link', async () => {
+  const account = await server.signUp()
+  const phone = await phoneFor(server, account)
+  const noteId = await phone.record()
+  await phone.pass(SENTENCE_MS)
+  await phone.until(() => phone.account.notes.get(noteId).isOnServer, 0)
+  const { code } = (await account.post(`/notes/${noteId}/share`)).body
+  await phone.account.signOut()
+  expect((await server.stranger.post('/shares/lookup', { code })).status).toBe(404)
+})
+
+test('an account that is deleted elsewhere leaves the phone', async () => {
   const { account, phone } = await phoneWithNote()
-  await phone.accounts.core.session.signOut()
-  await phone.accounts.wipe(account.user.id)
-  expect([phone.databases.names, phone.disk.paths]).toEqual([[], []])
+  await account.delete('/me', { password: account.password })
+  await phone.until(() => phone.databases.names.length === 0)
+  expect(phone.disk.paths).toEqual([])
+  expect(phone.accounts.core.session.store.getState()).toEqual({ kind: 'signedOut' })
+})
+
+test('of the accounts that have used a phone, a start removes only the deleted one', async () => {
+  const [deleted, kept, current] = await Promise.all([0, 1, 2].map(() => server.signUp()))
+  const phone = await phoneFor(server, deleted)
+  await phone.signIn(kept)
+  await phone.signIn(current)
+  phone.process.die()
+  await deleted.delete('/me', { password: deleted.password })
+  await phone.launch()
+  await phone.until(() => phone.databases.names.length < 3)
+  expect(phone.databases.names).toEqual([kept, current].map(({ user }) => `account-${user.id}`))
+  expect(phone.account.userId).toBe(current.user.id)
 })

@@ -48,8 +48,9 @@ test('after an account is deleted, no table and no file holds anything of it', a
   const filled = await tablesHolding('')
   const ours = await query(server, `select tablename from pg_tables where schemaname = 'public'`)
   const names = ours.map(({ tablename }) => tablename).sort()
-  // A new table fails here until useEveryFeature fills it. These two last only for a sign-in.
+  // A new table fails here until useEveryFeature fills it. Sign-in rows last only a moment.
   expect(names.filter((name) => !filled.includes(name))).toEqual([
+    'deleted_accounts',
     'sign_in_grants',
     'sign_in_visits',
   ])
@@ -70,7 +71,11 @@ test('after an account is deleted, no table and no file holds anything of it', a
   expect((await friend.get('/rooms')).body.rooms).toHaveLength(1)
   await friend.delete('/me', { password: friend.password })
   const left = await tablesHolding('')
-  expect(left.filter((name) => names.includes(name))).toEqual(['attempts', 'workers'])
+  expect(left.filter((name) => names.includes(name))).toEqual([
+    'attempts',
+    'deleted_accounts',
+    'workers',
+  ])
 })
 
 test('a wrong password deletes nothing and leaves the user signed in, ten times over', async () => {

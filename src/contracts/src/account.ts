@@ -129,6 +129,10 @@ export const identityProofSchema = z.union(
 )
 export type IdentityProof = z.infer<typeof identityProofSchema>
 
+/** `GET /deleted-accounts/:id`. An account that the server merely does not know is not deleted. */
+export const deletionStatusSchema = z.object({ isDeleted: z.boolean() })
+export type DeletionStatus = z.infer<typeof deletionStatusSchema>
+
 export const ACCOUNT_ERRORS = {
   wrong_credentials: [401, 'The email or the password is wrong.'],
   email_taken: [409, 'An account with this email exists already.'],

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { type IdentityProof, idSchema } from '@hearleaf/contracts'
+import { type DeletionStatus, type IdentityProof, idSchema } from '@hearleaf/contracts'
 import { Injectable, type OnModuleInit } from '@nestjs/common'
 import * as z from 'zod'
 import { Log } from '@/config/log'
@@ -12,6 +12,7 @@ import { UsersService } from '@/features/users/users.service'
 import { type Job, Jobs } from '@/jobs/jobs'
 import { MediaStore } from '@/media/media-store'
 import { allNotesOf } from './all-notes'
+import { DeletedAccountsRepository } from './deleted-accounts.repository'
 
 const REMOVE_MEDIA: Job<{ userId: string }> = {
   name: 'remove-account-media',
@@ -22,6 +23,7 @@ const REMOVE_MEDIA: Job<{ userId: string }> = {
 @Injectable()
 export class DeletionService implements OnModuleInit {
   constructor(
+    private readonly deleted: DeletedAccountsRepository,
     private readonly auth: AuthService,
     private readonly sessions: SessionsService,
     private readonly users: UsersService,
@@ -37,6 +39,10 @@ export class DeletionService implements OnModuleInit {
     this.jobs.handle(REMOVE_MEDIA, ({ userId }) => this.media.removeUnder(userId))
   }
 
+  async statusOf(userId: string): Promise<DeletionStatus> {
+    return { isDeleted: await this.deleted.has(userId) }
+  }
+
   async deleteAccount(userId: string, proof: IdentityProof): Promise<void> {
     await this.auth.requireProof(userId, proof)
     await this.records.withOwnerLock(userId, async () => {
@@ -45,6 +51,7 @@ export class DeletionService implements OnModuleInit {
       for (const id of noteIds) await this.signals.publish(id, { kind: 'changed' })
       await this.sessions.endAllOf(userId)
       await this.users.remove(userId)
+      await this.deleted.add(userId)
       await this.jobs.remove([...noteIds, ...deletedIds])
       // It commits with the rows, so the files go even if their store is away or this server dies.
       // A job's key stays in the database for a while, so it is not the user's id.

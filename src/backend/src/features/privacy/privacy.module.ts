@@ -14,6 +14,8 @@ import { TranslationModule } from '@/features/translation/translation.module'
 import { UsersModule } from '@/features/users/users.module'
 import { VoicesModule } from '@/features/voices/voices.module'
 import { ConversationsExport } from './conversations-export'
+import { DeletedAccountsController } from './deleted-accounts.controller'
+import { DeletedAccountsRepository } from './deleted-accounts.repository'
 import { DeletionService } from './deletion.service'
 import { ExportService } from './export.service'
 import { PrivacyController } from './privacy.controller'
@@ -35,7 +37,7 @@ import { PrivacyController } from './privacy.controller'
     UsersModule,
     VoicesModule,
   ],
-  controllers: [PrivacyController],
-  providers: [ConversationsExport, DeletionService, ExportService],
+  controllers: [DeletedAccountsController, PrivacyController],
+  providers: [ConversationsExport, DeletedAccountsRepository, DeletionService, ExportService],
 })
 export class PrivacyModule {}

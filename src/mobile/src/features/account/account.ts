@@ -24,10 +24,10 @@ import { Translations } from '@/features/translate/store/translations'
 import type { Clock } from '@/services/clock'
 import { newId } from '@/services/new-id'
 import type { Services } from '@/services/types'
+import { databaseNameOf, folderOf } from './held-accounts'
 import { NOTE_PARTS, OPERATIONS } from './registry'
 
-export const databaseNameOf = (userId: string): string => `account-${userId}`
-export const folderOf = (userId: string): string => `accounts/${userId}`
+const LAST_REQUESTS_MS = 3000
 
 type Surroundings = { core: Core; clock: Clock; arbiter: AudioArbiter }
 
@@ -129,6 +129,14 @@ export class Account {
     if (token === null) return this.socket.disconnect()
     this.socket.connect(token)
     this.hurry()
+  }
+
+  /** A recording stops while there is still a token to say so with, since that ends its link. */
+  async signOut(): Promise<void> {
+    const noteId = this.recorder.current?.noteId
+    await this.recorder.stop()
+    if (noteId) await this.outbox.untilRequestsAreSent(noteId, LAST_REQUESTS_MS)
+    await this.core.session.signOut()
   }
 
   async close(): Promise<void> {

@@ -1,10 +1,12 @@
 import pLimit from 'p-limit'
 import { createStore } from 'zustand/vanilla'
+import { ApiError } from '@/api/api-error'
 import type { Core } from '@/core/core'
 import { AudioArbiter } from '@/features/recording/store/audio-arbiter'
 import { RetryingTask } from '@/features/sync/retrying-task'
 import { type Clock, systemClock } from '@/services/clock'
-import { Account, databaseNameOf, folderOf } from './account'
+import { Account } from './account'
+import { HeldAccounts } from './held-accounts'
 
 type AccountsState = { account: Account | null; failure: unknown }
 
@@ -16,35 +18,55 @@ export class Accounts {
   readonly store = createStore<AccountsState>(() => ({ account: null, failure: null }))
   readonly arbiter = new AudioArbiter()
   private readonly turns = pLimit(1)
+  private readonly held: HeldAccounts
 
   constructor(
     readonly core: Core,
     readonly clock: Clock = systemClock
-  ) {}
-
-  start(): void {
-    const report = (failure: unknown): void => this.store.setState({ failure })
-    const following = new RetryingTask({ clock: this.clock, report }, () =>
-      this.turns(() => this.followSession())
-    )
-    this.core.session.store.subscribe(() => following.request())
-    following.request()
+  ) {
+    this.held = new HeldAccounts(core)
   }
 
-  /** Removes all of an account from this phone. Sign it out first. */
+  start(): void {
+    const { crashes } = this.core.services
+    this.withEachSession(
+      () => this.turns(() => this.followSession()),
+      (failure) => this.store.setState({ failure })
+    )
+    this.withEachSession(
+      () => this.wipeDeleted(),
+      (error) => error instanceof ApiError || crashes.report(error)
+    )
+  }
+
+  /** Signs an account out, and removes all of it from this phone. */
   wipe(userId: string): Promise<void> {
-    const { databases, files } = this.core.services
     return this.turns(async () => {
+      const session = this.core.session.store.getState()
+      if ('user' in session && session.user.id === userId) await this.core.session.signOut()
       if (this.store.getState().account?.userId === userId) await this.switchTo(null)
-      await files.remove(folderOf(userId))
-      await databases.remove(databaseNameOf(userId))
+      await this.held.erase(userId)
     })
+  }
+
+  private withEachSession(work: () => Promise<void>, report: (error: unknown) => void): void {
+    const task = new RetryingTask({ clock: this.clock, report }, work)
+    this.core.session.store.subscribe(() => task.request())
+    task.request()
+  }
+
+  /** An account may have been deleted from another phone. */
+  private async wipeDeleted(): Promise<void> {
+    if (this.core.session.store.getState().kind === 'restoring') return
+    for (const userId of await this.held.findDeleted()) await this.wipe(userId)
   }
 
   private async followSession(): Promise<void> {
     const session = this.core.session.store.getState()
     const account = await this.switchTo('user' in session ? session.user.id : null)
-    account?.setToken(session.kind === 'signedIn' ? session.token : null)
+    if (!account) return
+    account.setToken(this.core.session.tokenOf(account.userId))
+    await this.held.add(account.userId)
   }
 
   private async switchTo(userId: string | null): Promise<Account | null> {

@@ -7,7 +7,7 @@ export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation()
   const dialogs = useDialogs()
   const account = useAccount()
-  const { core, recorder } = account
+  const { recorder } = account
 
   const confirm = (): Promise<boolean> =>
     dialogs.confirm({
@@ -18,6 +18,6 @@ export function useSignOut(): () => Promise<void> {
     })
 
   return async () => {
-    if (!account.hasUnsentAudio() || (await confirm())) await core.session.signOut()
+    if (!account.hasUnsentAudio() || (await confirm())) await account.signOut()
   }
 }

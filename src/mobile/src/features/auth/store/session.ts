@@ -54,13 +54,16 @@ export class Session {
     }
   }
 
+  /** Null unless this user is signed in. */
+  tokenOf(userId: string): string | null {
+    const state = this.store.getState()
+    return state.kind === 'signedIn' && state.user.id === userId ? state.token : null
+  }
+
   /** A client that only ever carries this user's token, whoever signs in later. */
   apiFor(userId: string): ApiClient {
     return this.publicApi.withCredentials({
-      token: () => {
-        const state = this.store.getState()
-        return state.kind === 'signedIn' && state.user.id === userId ? state.token : null
-      },
+      token: () => this.tokenOf(userId),
       onRefused: (token) => this.expire(token),
     })
   }

@@ -1,8 +1,8 @@
 import type { IdentityProof } from '@hearleaf/contracts'
 import { noContent } from '@/api/api-client'
-import { type Account, folderOf } from '@/features/account/account'
+import type { Account } from '@/features/account/account'
 import type { Accounts } from '@/features/account/accounts'
-import { entitlementQuery } from '@/features/plans/api/entitlement'
+import { folderOf } from '@/features/account/held-accounts'
 
 /** An export outlives its screen, so other screens find it by this key. */
 export const EXPORT_KEY = ['export']
@@ -13,10 +13,11 @@ const DELETION_MS = 5 * 60_000
 export async function exportAccount({ api, services, userId }: Account): Promise<void> {
   const { exchange, files } = services
   const path = `${folderOf(userId)}/export.zip`
+  const mimeType = 'application/zip'
   await files.makeFolder(folderOf(userId))
   try {
-    await api.download('/me/export', { path })
-    await exchange.shareFile({ path, name: 'Hearleaf.zip', mimeType: 'application/zip' })
+    await api.download('/me/export', mimeType, { path })
+    await exchange.shareFile({ path, name: 'Hearleaf.zip', mimeType })
   } finally {
     await files.remove(path)
   }
@@ -33,11 +34,8 @@ export async function deleteAccount(
   try {
     await api.delete('/me', proof, noContent, { timeoutMs: DELETION_MS })
   } catch (error) {
-    const session = core.session.store.getState()
-    if (session.kind === 'signedIn' && session.user.id === userId) account.setToken(session.token)
+    account.setToken(core.session.tokenOf(userId))
     throw error
   }
-  await core.session.signOut()
-  await entitlementQuery(core, userId).forget()
   await accounts.wipe(userId)
 }
