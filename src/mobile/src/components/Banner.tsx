@@ -87,5 +87,5 @@ const useStyles = makeStyles(({ scale }) => ({
   fullLine: { flexBasis: '100%' },
   action: { maxWidth: '100%', marginVertical: -SPACE.xs },
   actionLabel: { textDecorationLine: 'underline' },
-  dismiss: { marginEnd: -SPACE.md },
+  dismiss: { alignSelf: 'flex-start', marginEnd: -SPACE.md },
 }))

@@ -9,6 +9,7 @@ import { Row, type RowProps } from './Row'
 const THUMB = 22
 const TRAVEL = 18
 const RIM = 3
+const OUTLINE = 2
 
 type Props = Pick<RowProps, 'detail' | 'detailTone' | 'disabled' | 'divided'> & {
   label: string
@@ -37,7 +38,7 @@ export function Switch({ label, value, onChange, ...row }: Props): ReactNode {
               transitionDuration: 120,
             }}
           >
-            <View style={styles.thumb} />
+            <View style={[styles.thumb, !value && styles.restingThumb]} />
           </Animated.View>
         </View>
       }
@@ -48,10 +49,13 @@ export function Switch({ label, value, onChange, ...row }: Props): ReactNode {
 const useStyles = makeStyles(({ colors }) => ({
   track: {
     width: THUMB + TRAVEL + 2 * RIM,
-    padding: RIM,
+    padding: RIM - OUTLINE,
+    borderWidth: OUTLINE,
+    borderColor: colors.border,
     borderRadius: RADIUS.pill,
-    backgroundColor: colors.border,
+    backgroundColor: colors.card,
   },
-  on: { backgroundColor: colors.accent },
+  on: { borderColor: colors.accent, backgroundColor: colors.accent },
   thumb: { height: THUMB, borderRadius: RADIUS.pill, backgroundColor: colors.inverse },
+  restingThumb: { backgroundColor: colors.border, transform: [{ scale: 0.75 }] },
 }))

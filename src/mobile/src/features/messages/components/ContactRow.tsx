@@ -56,6 +56,7 @@ function StrangerRow({
 }): ReactNode {
   const { t } = useTranslation()
   const styles = useStyles()
+  const { isCramped } = useTheme()
   const toast = useToast()
   const showMenu = useContactMenu()
   const { contacts } = useAccount()
@@ -72,7 +73,7 @@ function StrangerRow({
         <Row
           bold
           divided={false}
-          leading={<IconTile icon={ICONS[status]} />}
+          leading={!isCramped && <IconTile icon={ICONS[status]} />}
           title={username}
           titleLines={2}
           trailing={
