@@ -3,6 +3,7 @@ import { APP_GUARD } from '@nestjs/core'
 import type { Adapters } from '@/adapters'
 import { Log } from '@/config/log'
 import { Settings } from '@/config/settings'
+import { Signer } from '@/config/signer'
 import { Database } from '@/database/database'
 import { Engines } from '@/engines/engines'
 import { AudioModule } from '@/features/audio/audio.module'
@@ -71,6 +72,7 @@ export class ServerModule {
       { provide: SignInProviders, useValue: adapters.signInProviders },
       Bus,
       Jobs,
+      Signer,
       SocketRoutes,
       UserEvents,
     ]

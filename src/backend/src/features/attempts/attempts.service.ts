@@ -1,8 +1,7 @@
-import { createHmac } from 'node:crypto'
 import { Injectable } from '@nestjs/common'
 import { getTableName } from 'drizzle-orm'
 import { RateLimiterPostgres } from 'rate-limiter-flexible'
-import { Settings } from '@/config/settings'
+import { Signer } from '@/config/signer'
 import { Database } from '@/database/database'
 import { Refusal } from '@/http/refusal'
 import { attempts } from './attempts.table'
@@ -33,7 +32,7 @@ export class AttemptsService {
 
   constructor(
     database: Database,
-    private readonly settings: Settings
+    private readonly signer: Signer
   ) {
     this.counter = new RateLimiterPostgres({
       storeClient: database.pool,
@@ -63,6 +62,6 @@ export class AttemptsService {
 
   /** Keys hold emails and network addresses, which are not to be stored. */
   private disguise(key: string): string {
-    return createHmac('sha256', this.settings.sessionSecret).update(key).digest('base64url')
+    return this.signer.digestOf(key)
   }
 }

@@ -14,14 +14,12 @@ import { ApiBody, ApiConsumes, ApiOkResponse, ApiProduces } from '@nestjs/swagge
 import type { Request, Response } from 'express'
 import { NoteId } from '@/features/notes/note-id'
 import { Access, UserId } from '@/http/access'
-import { Gives } from '@/http/gives'
+import { BYTES, Gives } from '@/http/gives'
 import { readUpload } from '@/media/upload'
 import { ChunksService } from './chunks.service'
 import { ImportService } from './import.service'
 import { PlaybackService } from './playback.service'
 import { sendPlayable } from './send-playable'
-
-const BYTES = { schema: { type: 'string', format: 'binary' } }
 
 @Controller('notes/:id')
 @Access('user')

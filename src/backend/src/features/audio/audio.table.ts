@@ -1,18 +1,8 @@
 import type { Gap } from '@hearleaf/contracts'
-import {
-  customType,
-  index,
-  integer,
-  jsonb,
-  pgTable,
-  primaryKey,
-  text,
-  uuid,
-} from 'drizzle-orm/pg-core'
+import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
+import { bytea } from '../../database/bytea'
 import type { AudioFormat } from '../../media/encoded-audio'
 import { noteReference } from '../notes/notes.table'
-
-const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' })
 
 /** The record of a note's audio. An imported file's sound is its note's only chunk. */
 export const chunks = pgTable(

@@ -1,14 +1,12 @@
 import { index, pgTable, timestamp, uuid } from 'drizzle-orm/pg-core'
-import { users } from '../users/users.table'
+import { userReference } from '../users/users.table'
 
 /** A token is good only while its row is here. */
 export const sessions = pgTable(
   'sessions',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: userReference(),
     usedAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   },
   (table) => [index().on(table.userId)]

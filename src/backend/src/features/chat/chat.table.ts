@@ -1,11 +1,7 @@
 import type { ChatSide } from '@hearleaf/contracts'
 import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
-import {
-  langColumn,
-  momentColumn,
-  renderingColumns,
-  userReference,
-} from '../interpreter/columns.table'
+import { langColumn, momentColumn, renderingColumns } from '../interpreter/columns.table'
+import { userReference } from '../users/users.table'
 
 export const chatSessions = pgTable(
   'chat_sessions',

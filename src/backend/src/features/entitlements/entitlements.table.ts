@@ -1,11 +1,9 @@
 import type { Amounts, Plan, Subscription } from '@hearleaf/contracts'
-import { jsonb, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core'
-import { users } from '../users/users.table'
+import { jsonb, pgTable, text, timestamp } from 'drizzle-orm/pg-core'
+import { userReference } from '../users/users.table'
 
 export const entitlements = pgTable('entitlements', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  userId: userReference().primaryKey(),
   plan: text().$type<Plan>().notNull(),
   /** A paid plan that is not renewed by then falls back to the free one. */
   periodEnd: timestamp({ withTimezone: true }).notNull(),

@@ -3,19 +3,11 @@ import type { $Type, HasDefault, NotNull } from 'drizzle-orm'
 import {
   type PgTextBuilderInitial,
   type PgTimestampBuilderInitial,
-  type PgUUIDBuilderInitial,
   text,
   timestamp,
-  uuid,
 } from 'drizzle-orm/pg-core'
-import { users } from '../users/users.table'
 
 type TextOf<Value> = $Type<PgTextBuilderInitial<'', [string, ...string[]]>, Value>
-
-export const userReference = (): NotNull<PgUUIDBuilderInitial<''>> =>
-  uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' })
 
 export const langColumn = (): NotNull<TextOf<Lang>> => text().$type<Lang>().notNull()
 

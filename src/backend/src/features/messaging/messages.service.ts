@@ -150,7 +150,7 @@ export class MessagesService implements OnModuleInit {
     work: (conversation: Conversation) => Promise<Result>
   ): Promise<Result> {
     await this.contacts.requireFriends(userId, friendId)
-    return this.database.transaction(async () => {
+    return this.database.queuedTransaction(userId + friendId, async () => {
       const conversation = await this.conversations.lock(userId, friendId)
       // A block may have come in while this waited for the lock.
       await this.contacts.requireFriends(userId, friendId)

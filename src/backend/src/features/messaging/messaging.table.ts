@@ -9,12 +9,8 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core'
-import {
-  langColumn,
-  momentColumn,
-  renderingColumns,
-  userReference,
-} from '../interpreter/columns.table'
+import { langColumn, momentColumn, renderingColumns } from '../interpreter/columns.table'
+import { userReference } from '../users/users.table'
 
 /** Where one user stands towards another. Friends have an `accepted` row each. */
 export const friendships = pgTable(

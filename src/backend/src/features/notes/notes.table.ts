@@ -21,7 +21,7 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core'
-import { users } from '../users/users.table'
+import { userReference } from '../users/users.table'
 
 /** Numbers the changes that phones sync. One is drawn only under the owner's lock, so they commit in order. */
 export const noteChanges = pgSequence('note_changes')
@@ -31,9 +31,7 @@ export const notes = pgTable(
   'notes',
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: userReference(),
     title: text().notNull(),
     docType: text().$type<DocType>().notNull(),
     sourceLang: text().$type<Lang>().notNull(),
@@ -91,9 +89,7 @@ export const noteReference = (): NotNull<PgUUIDBuilderInitial<''>> =>
 export const deletedNotes = pgTable(
   'deleted_notes',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: userReference(),
     id: uuid().notNull(),
     change: bigint({ mode: 'number' }).notNull().default(nextChange),
   },

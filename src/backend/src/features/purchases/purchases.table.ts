@@ -1,6 +1,6 @@
 import type { ProductId, StoreName, Subscription } from '@hearleaf/contracts'
-import { index, integer, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core'
-import { users } from '../users/users.table'
+import { index, integer, pgTable, primaryKey, text, timestamp } from 'drizzle-orm/pg-core'
+import { userReference } from '../users/users.table'
 
 /** The latest report on each payment. `Payment` in stores/store.ts describes the columns. */
 export const purchases = pgTable(
@@ -8,9 +8,7 @@ export const purchases = pgTable(
   {
     store: text().$type<StoreName>().notNull(),
     id: text().notNull(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: userReference(),
     productId: text().$type<ProductId>().notNull(),
     units: integer().notNull(),
     paidAt: timestamp({ withTimezone: true }).notNull(),

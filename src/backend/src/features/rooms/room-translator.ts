@@ -70,7 +70,7 @@ export class RoomTranslator implements OnModuleInit {
 
   /** The result goes to everyone who listens in the member's language. */
   retry({ roomId, listenLang: lang }: Member, id: string): Promise<void> {
-    return this.database.transaction(async () => {
+    return this.database.queuedTransaction(roomId, async () => {
       const room = await this.rooms.lock(roomId)
       const [found] = await this.utterances.withRenderings(roomId, [id])
       if (!room || !found) throw new Refusal('not_found')

@@ -72,7 +72,7 @@ export class RoomsService implements OnModuleInit {
 
   /** Runs `work` in a transaction that holds the lock of a room that has not ended. */
   whileRunning<Result>(id: string, work: (room: RoomRow) => Promise<Result>): Promise<Result> {
-    return this.database.transaction(async () => {
+    return this.database.queuedTransaction(id, async () => {
       const room = await this.rooms.lock(id)
       if (!room || room.state === 'ended') throw new Refusal('room_ended')
       return work(room)

@@ -10,13 +10,8 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core'
-import {
-  langColumn,
-  momentColumn,
-  renderingColumns,
-  userReference,
-} from '../interpreter/columns.table'
-import { users } from '../users/users.table'
+import { langColumn, momentColumn, renderingColumns } from '../interpreter/columns.table'
+import { userReference, users } from '../users/users.table'
 
 /** Seats, utterances and charges change under their room's lock. */
 export const rooms = pgTable(

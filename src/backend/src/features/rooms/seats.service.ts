@@ -1,9 +1,6 @@
-import { createSecretKey, type KeyObject } from 'node:crypto'
 import { type Admission, type JoinRoom, LIMITS, type RoomKind } from '@hearleaf/contracts'
 import { Injectable } from '@nestjs/common'
-import { jwtVerify, SignJWT } from 'jose'
-import pLimit from 'p-limit'
-import { Settings } from '@/config/settings'
+import { Signer } from '@/config/signer'
 import { AttemptsService } from '@/features/attempts/attempts.service'
 import { Refusal } from '@/http/refusal'
 import { Bus } from '@/realtime/bus'
@@ -15,8 +12,6 @@ import { RoomsService, toRoom } from './rooms.service'
 import type { Member, RoomRow } from './rooms.table'
 
 export type { Member }
-
-const AUDIENCE = 'room'
 
 /** A whole tour group shares one address, and mistypes. */
 const WRONG_CODES_PER_ADDRESS = 600
@@ -40,10 +35,6 @@ function isSeatOf({ userId, guestId, memberId }: Claim, member: Member): boolean
 /** Who is in a room, and the tokens that prove it. */
 @Injectable()
 export class SeatsService {
-  private readonly key: KeyObject
-  /** A crowd waits here, and not on the room's lock with every database connection. */
-  private readonly door = pLimit(2)
-
   constructor(
     private readonly members: MembersRepository,
     private readonly rows: RoomsRepository,
@@ -51,18 +42,14 @@ export class SeatsService {
     private readonly translator: RoomTranslator,
     private readonly attempts: AttemptsService,
     private readonly bus: Bus,
-    settings: Settings
-  ) {
-    this.key = createSecretKey(settings.sessionSecret, 'utf8')
-  }
+    private readonly signer: Signer
+  ) {}
 
-  join(request: JoinRoom, { userId, token, address }: Visitor): Promise<Admission> {
-    return this.door(async () => {
-      const limits = { [`room-code:${address}`]: WRONG_CODES_PER_ADDRESS }
-      const { id } = await this.attempts.limitFailures(limits, () => this.lookUp(request.code))
-      const claim = { ...request, userId, memberId: (await this.holderOf(token))?.id }
-      return this.rooms.whileRunning(id, (room) => this.admit(room, claim))
-    })
+  async join(request: JoinRoom, { userId, token, address }: Visitor): Promise<Admission> {
+    const limits = { [`room-code:${address}`]: WRONG_CODES_PER_ADDRESS }
+    const { id } = await this.attempts.limitFailures(limits, () => this.lookUp(request.code))
+    const claim = { ...request, userId, memberId: (await this.holderOf(token))?.id }
+    return this.rooms.whileRunning(id, (room) => this.admit(room, claim))
   }
 
   /** The host keeps their seat until the room ends. */
@@ -74,10 +61,8 @@ export class SeatsService {
   }
 
   async holderOf(token: string | undefined): Promise<Member | undefined> {
-    if (!token) return undefined
-    const rules = { algorithms: ['HS256'], audience: AUDIENCE }
-    const verified = await jwtVerify(token, this.key, rules).catch(() => null)
-    return verified?.payload.sub ? this.members.find(verified.payload.sub) : undefined
+    const id = token && (await this.signer.idIn('room', token))
+    return id ? this.members.find(id) : undefined
   }
 
   private async lookUp(code: string): Promise<RoomRow> {
@@ -104,7 +89,7 @@ export class SeatsService {
     await this.bus.publish(ROOM_SIGNAL, room.id, { kind: 'changed' })
     return {
       room: toRoom(room, await this.members.count(room.id)),
-      token: await this.tokenFor(member),
+      token: await this.signer.tokenFor('room', member.id),
       listenLang,
       isHost: member.userId === room.hostId,
     }
@@ -115,13 +100,5 @@ export class SeatsService {
     const absent = await this.members.longestAbsentFrom(room)
     if (!absent) throw new Refusal(`${room.kind}_full`)
     await this.members.remove(absent.id)
-  }
-
-  private tokenFor({ id }: Member): Promise<string> {
-    return new SignJWT()
-      .setProtectedHeader({ alg: 'HS256' })
-      .setAudience(AUDIENCE)
-      .setSubject(id)
-      .sign(this.key)
   }
 }

@@ -1,10 +1,6 @@
 import { index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core'
-import {
-  langColumn,
-  momentColumn,
-  renderingColumns,
-  userReference,
-} from '../interpreter/columns.table'
+import { langColumn, momentColumn, renderingColumns } from '../interpreter/columns.table'
+import { userReference } from '../users/users.table'
 
 export const translationItems = pgTable(
   'translation_items',

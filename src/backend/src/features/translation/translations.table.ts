@@ -1,15 +1,13 @@
 import type { Lang, NoteTranslation, TranslationQuality } from '@hearleaf/contracts'
-import { integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
-import { notes } from '../notes/notes.table'
+import { integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core'
+import { noteReference } from '../notes/notes.table'
 
 /** How many characters of the transcript went into each language. The first came with the minutes. */
 export type Tally = { lang: Lang; characters: number }[]
 
 /** How far each note's translation into its target language has got. */
 export const noteTranslations = pgTable('note_translations', {
-  noteId: uuid()
-    .primaryKey()
-    .references(() => notes.id, { onDelete: 'cascade' }),
+  noteId: noteReference().primaryKey(),
   sourceLang: text().$type<Lang>().notNull(),
   targetLang: text().$type<Lang>().notNull(),
   status: text().$type<NoteTranslation['status']>().notNull(),
@@ -27,9 +25,7 @@ export type TranslationState = typeof noteTranslations.$inferSelect
 export const translatedTexts = pgTable(
   'translated_texts',
   {
-    noteId: uuid()
-      .notNull()
-      .references(() => notes.id, { onDelete: 'cascade' }),
+    noteId: noteReference(),
     lang: text().$type<Lang>().notNull(),
     /** A hash of the original. */
     key: text().notNull(),

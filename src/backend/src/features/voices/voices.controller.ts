@@ -14,12 +14,10 @@ import { Body, Controller, Delete, Get, Post, Put, Req, Res } from '@nestjs/comm
 import { ApiBody, ApiConsumes, ApiOkResponse, ApiProduces } from '@nestjs/swagger'
 import type { Request, Response } from 'express'
 import { Access, UserId } from '@/http/access'
-import { Gives } from '@/http/gives'
+import { BYTES, Gives } from '@/http/gives'
 import { readUpload } from '@/media/upload'
 import { MyVoiceService } from './my-voice.service'
 import { VoicesService } from './voices.service'
-
-const BYTES = { schema: { type: 'string', format: 'binary' } }
 
 @Controller()
 @Access('user')

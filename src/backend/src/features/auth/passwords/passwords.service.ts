@@ -1,4 +1,3 @@
-import { createHmac } from 'node:crypto'
 import {
   idSchema,
   type PasswordChange,
@@ -9,7 +8,7 @@ import {
 import { Injectable, type OnModuleInit } from '@nestjs/common'
 import { addMinutes } from 'date-fns/addMinutes'
 import * as z from 'zod'
-import { Settings } from '@/config/settings'
+import { Signer } from '@/config/signer'
 import { Database } from '@/database/database'
 import { AttemptsService, emailLimits } from '@/features/attempts/attempts.service'
 import { drawCode } from '@/features/attempts/draw-code'
@@ -41,7 +40,7 @@ export class PasswordsService implements OnModuleInit {
     private readonly mailer: Mailer,
     private readonly jobs: Jobs,
     private readonly database: Database,
-    private readonly settings: Settings
+    private readonly signer: Signer
   ) {}
 
   onModuleInit(): void {
@@ -95,7 +94,6 @@ export class PasswordsService implements OnModuleInit {
   }
 
   private digestOf(email: string, code = ''): string {
-    const hmac = createHmac('sha256', this.settings.sessionSecret)
-    return hmac.update(`reset code of ${email} ${code}`).digest('base64url')
+    return this.signer.digestOf(`reset code of ${email} ${code}`)
   }
 }

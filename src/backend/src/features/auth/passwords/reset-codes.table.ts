@@ -1,11 +1,9 @@
-import { pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core'
-import { users } from '../../users/users.table'
+import { pgTable, text, timestamp } from 'drizzle-orm/pg-core'
+import { userReference } from '../../users/users.table'
 
 /** Only an account's newest code is good. */
 export const resetCodes = pgTable('reset_codes', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  userId: userReference().primaryKey(),
   /** A keyed hash of the address and the code. */
   digest: text().notNull().unique(),
   expiresAt: timestamp({ withTimezone: true }).notNull(),
