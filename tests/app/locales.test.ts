@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs'
 import path from 'node:path'
-import { UI_LANGUAGES } from '@hearleaf/contracts'
+import { ERRORS, UI_LANGUAGES } from '@hearleaf/contracts'
 import { describe, expect, test } from 'vitest'
 
 const PLURAL_ENDING = /_(zero|one|two|few|many|other)$/
@@ -65,4 +65,11 @@ describe.each([
       .filter((key) => !used.some((pattern) => pattern.test(key)))
     expect(unused).toEqual([])
   })
+})
+
+test('the app has no sentence for an error code that the server lacks', () => {
+  const codes = stringsOf('src/mobile/src', 'en').flatMap(
+    ([key]) => key.match(/^errors\.([a-z]+_[a-z_]+)$/)?.[1] ?? []
+  )
+  expect(codes.filter((code) => !(code in ERRORS))).toEqual([])
 })

@@ -51,7 +51,9 @@ export function remarksOn(lang: Lang, use: LanguageUse, capabilities?: Capabilit
 }
 
 /** Names that start with the query come before those that only contain it. */
-function search(languages: Lang[], query: string, localNameOf: (lang: Lang) => string): Lang[] {
+function search(languages: Lang[], typed: string, localNameOf: (lang: Lang) => string): Lang[] {
+  const query = fold(typed).trim()
+  if (!query) return []
   const namesOf = (lang: Lang): string[] =>
     [ownNameOf(lang), englishNameOf(lang), localNameOf(lang)].map(fold)
   const starting = languages.filter((lang) => namesOf(lang).some((name) => name.startsWith(query)))
@@ -67,13 +69,12 @@ export function arrangeLanguages(options: {
   /** The name in the interface's language. */
   localNameOf(lang: Lang): string
 }): LanguageSection[] {
-  const { recent, remarksOf, localNameOf } = options
+  const { recent, query, remarksOf, localNameOf } = options
   const languages = options.languages
     .map((lang) => ({ lang, name: fold(ownNameOf(lang)) }))
     .sort((a, b) => (a.name < b.name ? -1 : 1))
     .map(({ lang }) => lang)
-  const query = fold(options.query).trim()
-  if (query) return [{ name: null, languages: search(languages, query, localNameOf) }]
+  if (query.trim()) return [{ name: null, languages: search(languages, query, localNameOf) }]
 
   const others = languages.filter((lang) => !recent.includes(lang))
   const isLimited = (lang: Lang): boolean =>

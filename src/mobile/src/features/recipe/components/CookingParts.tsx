@@ -19,6 +19,7 @@ import { usePlayLine } from '@/features/documents/hooks/usePlayLine'
 import { TranslationNote } from '@/features/reading/components/RowParts'
 import { useReading } from '@/features/reading/hooks/useReading'
 import { SPACE } from '@/theme/metrics'
+import { languageProps } from '@/theme/typography'
 import type { Cooking } from '../hooks/useCooking'
 import { IngredientRow } from './RecipeRows'
 
@@ -70,8 +71,13 @@ export function CookingStep({ cooking: { step, ingredients, place, count } }: Pr
           </Inline>
         </Stack>
         {ingredients.length > 0 && (
-          <Card style={[styles.ingredients, { direction: directionOf(step.lang) }]}>
-            <Text variant="heading">{t('recipe.lists.ingredients')}</Text>
+          <Card
+            {...languageProps(step.lang)}
+            style={[styles.ingredients, { direction: directionOf(step.lang) }]}
+          >
+            <Inline>
+              <Text variant="heading">{t('recipe.lists.ingredients')}</Text>
+            </Inline>
             {ingredients.map((passage) => (
               <IngredientRow key={passage.key} passage={passage} />
             ))}
