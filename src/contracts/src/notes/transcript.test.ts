@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { applyNoteEvent, EMPTY_TRANSCRIPT, resumePointOf } from './transcript'
+import { applyNoteEvent, EMPTY_TRANSCRIPT, resumePointOf, shownTranslation } from './transcript'
 
 const final = (index, fields = {}, revision = 0) => ({
   kind: 'segment',
@@ -29,6 +29,15 @@ test('a draft grows in place, and gives way to its final text', () => {
   const drafted = after([draft(0, 'li'), draft(1000, 'next'), draft(0, 'line')])
   expect(texts(drafted)).toEqual(['line', 'next'])
   expect(texts(after([final(0), draft(0, 'late')], drafted))).toEqual(['line 0', 'next'])
+})
+
+test("a draft's translation stays on screen until the final text has its own", () => {
+  const translated = draft(0, 'line')
+  translated.segment.translated = 'Zeile'
+  const replaced = after([progress({ targetLang: 'de' }), translated, final(0), final(1)])
+  expect(replaced.segments.map(shownTranslation)).toEqual(['Zeile', null])
+  const settled = after([final(0, { translated: 'Zeile 0' })], replaced)
+  expect(settled.segments.map(shownTranslation)).toEqual(['Zeile 0', null])
 })
 
 test('a draft goes when it is withdrawn, or when the cursor passes it without text', () => {

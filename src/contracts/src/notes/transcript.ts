@@ -1,13 +1,20 @@
+import { joinSentences } from '../languages'
 import type { SocketEvent } from '../socket'
 import type { LiveStatus, NoteProgress, ResumePoint } from './events'
 import type { Draft, Segment } from './segment'
+
+/** Final text keeps the translation of the drafts that it replaced, to show until its own comes. */
+type LiveSegment = Segment & { draftTranslation?: string }
+
+export const shownTranslation = (line: LiveSegment | Draft): string | null =>
+  line.translated ?? (line.final ? (line.draftTranslation ?? null) : null)
 
 /** One note as a live reader sees it. Rows that did not change keep their identity. */
 export type LiveTranscript = {
   revision: number
   translationVersion: number
   transcribedMs: number
-  segments: readonly Segment[]
+  segments: readonly LiveSegment[]
   drafts: readonly Draft[]
   note: NoteProgress | null
   status: LiveStatus | null
@@ -55,10 +62,20 @@ function advancedTo(transcript: LiveTranscript, ms: number): LiveTranscript {
   return { ...transcript, transcribedMs, drafts: draftsAhead(transcript.drafts, transcribedMs) }
 }
 
-function withText(transcript: LiveTranscript, text: Segment | Draft): LiveTranscript {
+function replacingDrafts(segment: Segment, { drafts, note }: LiveTranscript): LiveSegment {
+  const ahead = draftsAhead(drafts, segment.endMs)
+  const texts = drafts.flatMap((draft) => (ahead.includes(draft) ? [] : (draft.translated ?? [])))
+  if (!note || segment.kind !== 'speech' || texts.length === 0) return segment
+  return { ...segment, draftTranslation: joinSentences(texts, note.targetLang) }
+}
+
+export function withText(transcript: LiveTranscript, text: Segment | Draft): LiveTranscript {
   const { segments, drafts, transcribedMs } = transcript
   return text.final
-    ? advancedTo({ ...transcript, segments: withSegment(segments, text) }, text.endMs)
+    ? advancedTo(
+        { ...transcript, segments: withSegment(segments, replacingDrafts(text, transcript)) },
+        text.endMs
+      )
     : { ...transcript, drafts: draftsAhead(withDraft(drafts, text), transcribedMs) }
 }
 

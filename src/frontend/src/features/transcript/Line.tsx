@@ -1,4 +1,11 @@
-import { clockTime, directionOf, type Draft, type Lang, type Segment } from '@hearleaf/contracts'
+import {
+  clockTime,
+  directionOf,
+  type Draft,
+  type Lang,
+  type Segment,
+  shownTranslation,
+} from '@hearleaf/contracts'
 import { Keyboard, MicOff, Phone } from 'lucide-react'
 import { memo, type ReactNode } from 'react'
 import { useI18n } from '@/i18n/useI18n'
@@ -58,7 +65,9 @@ export const Line = memo(function Line({
       ) : (
         <Remark line={line} />
       )}
-      {targetLang && <Spoken className="translated" lang={targetLang} text={line.translated} />}
+      {targetLang && (
+        <Spoken className="translated" lang={targetLang} text={shownTranslation(line)} />
+      )}
     </div>
   )
 })

@@ -1,4 +1,4 @@
-import { clockTime, type Lang } from '@hearleaf/contracts'
+import { clockTime, type Lang, shownTranslation } from '@hearleaf/contracts'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -32,6 +32,7 @@ export const TranscriptRow = memo(function TranscriptRow({
   const { t } = useTranslation()
   if (line.kind === 'gap') return <GapMarker gap={line} />
   const isSpeech = line.kind === 'speech'
+  const translation = shownTranslation(line)
   return (
     <View testID={line.final ? 'segment' : 'draft'} style={styles.row}>
       <Inline>
@@ -49,12 +50,12 @@ export const TranscriptRow = memo(function TranscriptRow({
           {t('notes.unclear')}
         </Text>
       )}
-      {translationLang && line.translated ? (
+      {translationLang && translation ? (
         <Text tone="accent" lang={translationLang}>
-          {line.translated}
+          {translation}
         </Text>
       ) : null}
-      {untranslated && isSpeech && line.final && !line.translated && (
+      {untranslated && isSpeech && line.final && !translation && (
         <Text tone="muted">{t(`notes.untranslated.${untranslated}`)}</Text>
       )}
     </View>

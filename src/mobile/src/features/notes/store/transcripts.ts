@@ -1,12 +1,12 @@
 import {
   applyNoteEvent,
-  draftsAhead,
   EMPTY_TRANSCRIPT,
   type LiveTranscript,
   type NoteTranslation,
   resumePointOf,
   type Segment,
   type SocketEvent,
+  withText,
 } from '@hearleaf/contracts'
 import { createStore } from 'zustand/vanilla'
 import type { Account } from '@/features/account/account'
@@ -66,25 +66,23 @@ export class Transcripts {
   append(noteId: string, revision: number, segments: readonly Segment[]): void {
     this.change(noteId, revision, (transcript) => {
       const { after } = resumePointOf(transcript)
-      const added = segments.filter(({ index }) => index > after)
-      const last = added.at(-1)
-      if (!last) return transcript
-      const drafts = draftsAhead(transcript.drafts, last.endMs)
-      return { ...transcript, drafts, segments: [...transcript.segments, ...added] }
+      return segments.filter(({ index }) => index > after).reduce(withText, transcript)
     })
   }
 
   translate(noteId: string, translation: NoteTranslation, isWhole: boolean): void {
     const texts = new Map(translation.segments.map(({ index, text }) => [index, text]))
-    const withText = (segment: Segment): Segment => {
+    const withTranslation = (segment: Segment) => {
       if (!isWhole && !texts.has(segment.index)) return segment
       const translated = texts.get(segment.index) ?? null
-      return translated === segment.translated ? segment : { ...segment, translated }
+      return translated === segment.translated
+        ? segment
+        : { ...segment, translated, draftTranslation: undefined }
     }
     this.change(noteId, translation.revision, (transcript) =>
       transcript.translationVersion > translation.version
         ? transcript
-        : { ...transcript, segments: transcript.segments.map(withText) }
+        : { ...transcript, segments: transcript.segments.map(withTranslation) }
     )
   }
 
