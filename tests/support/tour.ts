@@ -12,8 +12,12 @@ const TRAITS = {
 /** A look is an interface language and any of the above, as in TOUR=en.wide,ar.dark.contrast. */
 export const TOURED_LOOKS = (process.env.TOUR ?? 'de.large').split(',')
 
-/** A control's name has no soft hyphens. */
-const literally = (name) => name.replaceAll('\u00ad', '').replace(/[$()*+.?[\\\]^{|}]/g, '\\$&')
+/** A control's name has no soft hyphens, and only plain spaces. */
+const literally = (name) =>
+  name
+    .replaceAll('\u00ad', '')
+    .replace(/\s/g, ' ')
+    .replace(/[$()*+.?[\\\]^{|}]/g, '\\$&')
 
 /** The words that reach beyond the left or the right edge of the screen. */
 function wordsCutOff() {
