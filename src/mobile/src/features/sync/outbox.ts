@@ -92,6 +92,20 @@ export class Outbox {
     return this.nextRequest(lane) !== undefined
   }
 
+  /** Gives up waiting after `patienceMs`. */
+  untilRequestsAreSent(lane: string, patienceMs: number): Promise<void> {
+    if (!this.hasRequests(lane)) return Promise.resolve()
+    return new Promise((resolve) => {
+      const unsubscribe = this.store.subscribe(() => this.hasRequests(lane) || finish())
+      const callOff = this.account.clock.after(patienceMs, finish)
+      function finish(): void {
+        unsubscribe()
+        callOff()
+        resolve()
+      }
+    })
+  }
+
   hasUploads(): boolean {
     const entries = Object.values(this.store.getState()).flat()
     return entries.some((entry) => this.isUpload(entry))
