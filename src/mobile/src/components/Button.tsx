@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { RADIUS, SPACE } from '@/theme/metrics'
+import { useTheme } from '@/theme/theme'
 import { type ButtonKind, useButtonLook } from './button-kinds'
 import { Icon } from './Icon'
 import { Spinner } from './Spinner'
@@ -35,6 +36,7 @@ export function Button({
   ...props
 }: ButtonProps): ReactNode {
   const { surface, ink } = useButtonLook(kind)
+  const { isCramped } = useTheme()
   return (
     <Touchable
       {...props}
@@ -43,7 +45,7 @@ export function Button({
       style={[styles.button, surface, grow && styles.grow, style]}
     >
       {busy && <Spinner tone={ink} />}
-      {!busy && icon && (
+      {!busy && !isCramped && icon && (
         <Icon icon={icon} size={20} tone={ink} filled={filledIcon} directional={directionalIcon} />
       )}
       <Text weight="bold" tone={ink} centered>

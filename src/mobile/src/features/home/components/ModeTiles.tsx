@@ -68,7 +68,7 @@ function Tile({ icon, label, badge, onPress }: TileProps): ReactNode {
   const styles = useStyles()
   return (
     <Card onPress={onPress} style={styles.tile}>
-      <Text variant="caption" weight="bold">
+      <Text variant="caption" weight="bold" style={styles.label}>
         {label}
       </Text>
       <Inline wrap gap="xs" justify="space-between">
@@ -85,6 +85,8 @@ function columnsAt(scale: number): number {
 }
 
 const useStyles = makeStyles(({ scale }) => ({
+  // A long word may run into the padding rather than break.
+  label: { marginEnd: columnsAt(scale) > 1 ? -SPACE.sm : 0 },
   tile: {
     flexGrow: 1,
     flexBasis: `${90 / columnsAt(scale)}%`,

@@ -78,7 +78,7 @@ function LiveText({ note }: { note: LocalNote }): ReactNode {
 
 const styles = StyleSheet.create({
   // Many banners scroll by themselves, and leave the transcript its share.
-  controls: { flexGrow: 0, maxHeight: '55%' },
+  controls: { flexGrow: 0, flexShrink: 0, maxHeight: '55%' },
   tall: { maxHeight: '80%' },
   controlsContent: { gap: SPACE.sm, paddingTop: 0, paddingBottom: SPACE.xs },
 })

@@ -13,6 +13,7 @@ import { useToast } from '@/components/overlays/useToast'
 import { useAccount } from '@/features/account/hooks/useAccount'
 import type { LocalNote } from '@/features/notes/store/local-note'
 import { MARK_ICONS } from '@/features/notes/utils/marks'
+import { SPACE } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
 import { useRecording } from '../hooks/useRecording'
 import { Readout } from './Readout'
@@ -84,7 +85,7 @@ export function RecordingControls({ note }: { note: LocalNote }): ReactNode {
 
 function Control({ filledIcon, ...props }: ControlProps): ReactNode {
   if (useTheme().isCramped) return <IconButton {...props} filled={filledIcon} style={styles.grow} />
-  return <Button {...props} filledIcon={filledIcon} grow />
+  return <Button {...props} filledIcon={filledIcon} style={styles.grow} />
 }
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1 } })
+const styles = StyleSheet.create({ grow: { flexGrow: 1, paddingHorizontal: SPACE.sm } })
