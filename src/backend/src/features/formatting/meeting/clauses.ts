@@ -1,9 +1,12 @@
 import type { Lexicon } from '../text/lexicon'
+import { sumOf } from '../text/ranking'
 import type { Sentence } from '../transcript'
 import type { Cue, MeetingLanguage } from './languages/language'
-import { splitRunOn } from './moves/breaks'
-import { People, type Person } from './people'
-import { type Value, valuesIn } from './values'
+import type { Punctuation } from './model/model'
+import { type Token, tokensOf } from './model/tokens'
+import { People, type Person } from './speech/people'
+import { shortened, utterancesIn } from './speech/utterances'
+import { type Value, valuesIn } from './speech/values'
 
 /** A sentence, or a part of one that is a matter of its own, with all that its words show. */
 export type Clause = {
@@ -12,6 +15,7 @@ export type Clause = {
   text: string
   /** The text without its lead-in. */
   core: string
+  tokens: Token[]
   leadInCues: Set<Cue>
   cues: Set<Cue>
   /** The stems that say what it is about. */
@@ -20,6 +24,8 @@ export type Clause = {
   dropped: Set<string>[]
   values: Value[]
   asks: boolean
+  /** The speaker broke off before its end. */
+  isCutOff: boolean
   addressed?: Person
   doer?: Person
   thanked?: Person
@@ -27,6 +33,7 @@ export type Clause = {
   due?: string
 }
 
+const FINISHED = /(?<!\.)[.?!]\P{L}?$/u
 const FEWEST_CLAUSE_WORDS = 3
 const OWN_MATTER: Cue[] = ['promise', 'future', 'request', 'plan', 'settled', 'instead']
 
@@ -37,46 +44,50 @@ export class ClauseReader {
 
   constructor(
     readonly lexicon: Lexicon,
-    readonly language: MeetingLanguage
+    private readonly language: MeetingLanguage,
+    private readonly punctuation: Punctuation
   ) {
     this.people = new People(lexicon, language.phrasing)
     this.lightStems = new Set([...language.phrasing.lightWords].map((word) => lexicon.stem(word)))
   }
 
-  clausesOf(sentence: Sentence): Clause[] {
-    const whole = this.respelled(sentence.text)
-    const runs = sentence.punctuated
-      ? [whole]
-      : splitRunOn(whole, this.lexicon).flatMap((run) => this.splitOffReply(run))
-    const parts = runs.flatMap((run) => this.split(run))
-    return parts.map((text, place) => this.read(text, sentence, `${sentence.id}.${place}`))
+  clausesOf(sentences: readonly Sentence[]): Clause[] {
+    const usualWords = sumOf(sentences.map(({ size }) => size)) / sentences.length
+    return sentences.flatMap((sentence) =>
+      this.utterancesIn(sentence, usualWords)
+        .flatMap((utterance) => this.partsOf(utterance, sentence))
+        .map((part, place) => ({ ...part, id: `${sentence.id}.${place}` }))
+    )
   }
 
   /** Reads a sentence as one clause, however many it holds. */
   whole(sentence: Sentence): Clause {
-    return this.read(this.respelled(sentence.text), sentence, sentence.id)
+    const text = this.utterancesIn(sentence, 0).join(' ')
+    return { ...this.read(text, sentence), id: sentence.id, isCutOff: false }
   }
 
   subjectOf(text: string): Set<string> {
     const stems = this.lexicon.contentStems(text.replace(/'s(?!\p{L})/gu, ''))
-    return new Set(stems.filter((stem) => !this.lightStems.has(stem)))
+    const noun = this.language.phrasing.lightNoun?.exec(text)?.[0] ?? ''
+    return new Set(
+      stems.filter((stem) => !this.lightStems.has(stem) || stem === this.lexicon.stem(noun))
+    )
   }
 
   valuesIn(text: string): Value[] {
     return valuesIn(text, this.lexicon, this.language.deadlines)
   }
 
-  private respelled(text: string): string {
-    const { respellings } = this.language.phrasing
-    return respellings.reduce(
-      (result, [wrong, right]) => result.replace(wrong, right),
-      text.replaceAll('’', "'")
-    )
+  private utterancesIn(sentence: Sentence, usualWords: number): string[] {
+    return utterancesIn(sentence, usualWords, this.lexicon, this.language, this.punctuation)
   }
 
-  private splitOffReply(run: string): string[] {
-    const { shortReply } = this.language.phrasing
-    return shortReply ? run.split(shortReply).filter(Boolean) : [run]
+  private partsOf(utterance: string, sentence: Sentence): Omit<Clause, 'id'>[] {
+    const texts = shortened(utterance, this.language).flatMap((text) => this.split(text))
+    return texts.map((text) => ({
+      ...this.read(text, sentence),
+      isCutOff: text === texts.at(-1) && !FINISHED.test(text),
+    }))
   }
 
   private split(text: string): string[] {
@@ -100,16 +111,16 @@ export class ClauseReader {
     return !this.cuesOf(second).has('promise') || OWN_MATTER.some((cue) => cues.has(cue))
   }
 
-  private read(text: string, sentence: Sentence, id: string): Clause {
+  private read(text: string, sentence: Sentence): Omit<Clause, 'id' | 'isCutOff'> {
     const { phrasing, deadlines } = this.language
     const core = text.replace(phrasing.leadIn, '')
     const named = (patterns: RegExp[]): Person | undefined =>
       this.people.find(core, patterns, sentence.punctuated)
     return {
-      id,
       sentence,
       text,
       core,
+      tokens: tokensOf(core, this.lexicon),
       leadInCues: this.cuesOf(text.slice(0, text.length - core.length)),
       cues: this.cuesOf(core),
       subject: this.subjectOf(core),
@@ -145,6 +156,13 @@ export class ClauseReader {
 
 export const shared = (first: ReadonlySet<string>, second: ReadonlySet<string>): string[] =>
   [...first].filter((stem) => second.has(stem))
+
+/** Whether a clause has a cue anywhere, its lead-in included. */
+export const says = ({ cues, leadInCues }: Clause, cue: Cue): boolean =>
+  cues.has(cue) || leadInCues.has(cue)
+
+export const namesDay = ({ values }: Clause): boolean =>
+  values.some(({ kind }) => kind !== 'number')
 
 /** "Okay, ..." and "..., then" wind a matter up. */
 export const concludes = ({ leadInCues, cues }: Clause): boolean =>

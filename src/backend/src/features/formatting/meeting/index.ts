@@ -29,12 +29,11 @@ export const meeting: DocumentType<MeetingBody> = {
   find(transcript) {
     const language = MEETING_LANGUAGES.get(transcript.lang)
     if (!language) return leaveToModel(transcript)
-    const talk = readTalk(transcript)
-    const discussion = new Discussion(talk, language)
+    const discussion = new Discussion(readTalk(transcript), language)
     const findings = findItems(discussion)
     const body: MeetingBody = {
       kind: 'meeting',
-      ...overviewOf(findings.sure, discussion, talk),
+      ...overviewOf(findings.sure, discussion),
       ...listsOf(findings, transcript, discussion),
     }
     return { body, passages: passagesFor(findings, transcript) }

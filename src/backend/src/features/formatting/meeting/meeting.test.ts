@@ -68,9 +68,9 @@ describe('the lists', () => {
     const body = minutes([
       'we decided to move the offsite to october john can you send the agenda by monday yes i will we still dont know if the director is coming',
     ])
-    expect(texts(body.decisions)).toEqual(['Move the offsite to october.'])
+    expect(texts(body.decisions)).toEqual(['Move the offsite to October.'])
     expect(body.actions).toMatchObject([
-      { task: 'Send the agenda', owner: 'John', due: 'by monday' },
+      { task: 'Send the agenda', owner: 'John', due: 'by Monday' },
     ])
     expect(body.followUps).toHaveLength(1)
   })
@@ -140,7 +140,7 @@ describe('a decision that changes', () => {
       'the demo went well',
       'make it wednesday ana will tell sales',
     ])
-    expect(listed(body)).toEqual(['We ship wednesday.', 'Tell sales'])
+    expect(listed(body)).toEqual(['We ship Wednesday.', 'Tell sales'])
   })
 
   test('leaves the other decisions standing', () => {

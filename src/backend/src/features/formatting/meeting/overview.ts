@@ -1,130 +1,111 @@
 import { capitalise, type Line, type MeetingBody } from '@hearleaf/contracts'
-import type { KeyPhrase, Mention } from '../lecture/key-phrases'
-import type { Talk } from '../lecture/talk'
-import { labelOf, listTopics, sharesWord, type Topic } from '../lecture/topics'
+import { bestOf } from '../text/ranking'
 import { sourcesOf } from '../transcript'
 import type { Discussion } from './discussion'
 import type { Item } from './items/item'
-import { quoteOf } from './lines/context'
+import { quoteOf, subjectOpenedBy } from './lines/context'
 import { trimmed } from './lines/line'
 import type { Turn } from './moves/turn'
+import type { Thing } from './speech/things'
 
-const TOPICS = { title: 2, summary: 5 }
-const OPENING_TURNS = { purpose: 40, headline: 8 }
-const MOST_HEADLINE_WORDS = 6
+type Subject = Thing & { weight: number }
 
-/** Stems that pass for nouns and name no subject: people, deadlines and murmurs. */
-function nonSubjects({ turns, lexicon }: Discussion): Set<string> {
-  const words = turns.flatMap(({ addressed, doer, thanked, due, text, core }) => [
-    ...[addressed, doer, thanked].map((person) => person?.name),
-    core ? due : text,
-  ])
-  return new Set(lexicon.contentStems(words.join(' ')))
+const SUBJECTS = { title: 2, summary: 5, leastWeight: 1.1 }
+const WEIGHT = { heading: 3, decisions: 0.8, followUps: 0.4, actions: 0 }
+const OPENING_TURNS = 40
+const MOST_TITLE_WORDS = 7
+
+/** A thing weighs more when it is named in full, in rare words, and again and again. */
+function weighed(thing: Thing, bonus: number, discussion: Discussion): Subject {
+  const { stems, article } = thing
+  const uses = Math.min(...stems.map((stem) => discussion.usesOf(stem)))
+  const rarity = Math.max(...stems.map((stem) => discussion.keynessOf(stem)))
+  const fullness = 0.9 * Number(stems.length > 1) + 0.7 * Number(Boolean(article))
+  return { ...thing, weight: bonus + fullness + 0.5 * Math.log2(uses) + 0.6 * rarity }
 }
 
-/** The noun phrases that the items speak of, the weightiest first. */
-function topicsOf(
-  items: Item[],
-  purpose: Turn | undefined,
-  discussion: Discussion,
-  talk: Talk
-): Topic[] {
-  const excluded = nonSubjects(discussion)
-  const stemsOf = (texts: { text: string }[]): Set<string> =>
-    new Set(texts.flatMap(({ text }) => discussion.nounsIn(text)))
-  const minuted = stemsOf(items)
-  const decided = stemsOf(items.filter(({ list }) => list === 'decisions'))
-  const announced = stemsOf(purpose ? [purpose] : [])
-  const followsArticle = ({ sentence, start }: Mention): boolean =>
-    talk.words[sentence.position]?.findLast((word) => word.start < start)?.kind === 'article'
+/** What was announced as a subject, and the chief thing that each item names, the weightiest first. */
+function subjectsOf(items: Item[], discussion: Discussion): Subject[] {
+  const announced = discussion.turns
+    .flatMap((turn) => subjectOpenedBy(turn, discussion) ?? [])
+    .map((thing) => weighed(thing, WEIGHT.heading, discussion))
+  const minuted = items.flatMap(({ anchor, context, text, list }) => {
+    const said = discussion.subjectOf(`${text} ${context?.core ?? ''}`)
+    const named = [anchor, context ?? anchor]
+      .flatMap((turn) => discussion.thingsIn(turn))
+      .filter(({ stems }) => stems.some((stem) => said.has(stem)))
+      .map((thing) => weighed(thing, WEIGHT[list], discussion))
+    return bestOf(named, ({ weight }) => weight) ?? []
+  })
 
-  function scoreOf({ stems, mentions }: KeyPhrase): number {
-    const isIn = (set: Set<string>): number => Number(stems.every((stem) => set.has(stem)))
-    const isNoun =
-      discussion.isNoun(stems.at(-1) ?? '') && !stems.some((stem) => excluded.has(stem))
-    if (discussion.cues.chairing.test(stems.join(' '))) return 0
-    const isSurelyNoun = mentions.length > 1 || mentions.some(followsArticle)
-    if (!isNoun || !isSurelyNoun || !(isIn(minuted) || isIn(announced) || mentions.length > 2))
-      return 0
-    const presence = Math.log2(1 + mentions.length) * Math.min(2, stems.length) ** 0.7
-    return presence + isIn(decided) + 3 * isIn(announced)
+  const subjects: Subject[] = []
+  for (const subject of [...announced, ...minuted].sort((a, b) => b.weight - a.weight)) {
+    const isNew = !subjects.some(({ stems }) => stems.some((stem) => subject.stems.includes(stem)))
+    if (isNew && subject.weight >= SUBJECTS.leastWeight) subjects.push(subject)
   }
-
-  const phrases = new Set(talk.mentions.flat().map(({ phrase }) => phrase))
-  const scored = [...phrases].map((phrase) => ({
-    phrase,
-    mentions: phrase.mentions,
-    score: scoreOf(phrase),
-  }))
-  const topics: Topic[] = []
-  for (const topic of scored.filter(({ score }) => score > 0).sort((a, b) => b.score - a.score)) {
-    const isNew = !topics.some((other) => sharesWord(topic, other))
-    if (isNew && topics.length < TOPICS.summary) topics.push(topic)
-  }
-  return topics
+  return subjects.slice(0, SUBJECTS.summary)
 }
 
-/** "Right, the office move." */
-function headlineOf(discussion: Discussion, talk: Talk): string | undefined {
-  for (const { core, text, asks, sentence, cues } of discussion.turns.slice(
-    0,
-    OPENING_TURNS.headline
-  )) {
-    if (text === core || asks || cues.has('topic')) continue
-    const [phrase = ''] = trimmed(core, discussion).split(', ')
-    const start = sentence.text.indexOf(phrase)
-    const words =
-      talk.words[sentence.position]?.filter(
-        (word) => word.start >= start && word.start < start + phrase.length
-      ) ?? []
-    const isNounPhrase = words.at(-1)?.role === 'noun' && !words.some(({ role }) => role === 'verb')
-    const fits =
-      words[0]?.kind === 'article' ? words.length <= MOST_HEADLINE_WORDS : words.length === 2
-    if (isNounPhrase && fits && discussion.subjectOf(phrase).size >= 2)
-      return capitalise(phrase, talk.lang)
-  }
+/** Without the capital that it had only for opening its sentence. German nouns keep theirs. */
+function nameOf({ name, sentence }: Thing, { lexicon: { lang } }: Discussion): string {
+  if (lang === 'de') return capitalise(name, lang)
+  const opensSentence = sentence.text.startsWith(name) && !/^.+\p{Lu}/u.test(name)
+  return opensSentence ? name.toLowerCase() : name
 }
 
-/** "Today we're going to plan the spring launch." */
-function objectOf({ core }: Turn, discussion: Discussion): string | undefined {
-  const object = trimmed(core.split(discussion.phrasing.purpose)[1] ?? '', discussion)
-  const fits =
-    discussion.lexicon.words(object).length <= MOST_HEADLINE_WORDS &&
-    discussion.subjectOf(object).size >= 2
-  return fits ? capitalise(object, discussion.lexicon.lang) : undefined
+function withArticle(thing: Thing, discussion: Discussion): string {
+  const { article = '' } = thing
+  const name = nameOf(thing, discussion)
+  if (!discussion.phrasing.definite?.test(article)) return name
+  return article.endsWith("'") ? article + name : `${article} ${name}`
+}
+
+/** "A, B and C", in the order in which they came up. */
+function listed(subjects: Subject[], write: typeof nameOf, discussion: Discussion): string {
+  const inOrder = [...subjects].sort((a, b) => a.sentence.position - b.sentence.position)
+  const names = inOrder.map((subject) => write(subject, discussion))
+  return new Intl.ListFormat(discussion.lexicon.lang).format(names)
 }
 
 function purposeOf({ turns, phrasing }: Discussion): Turn | undefined {
-  const opening = turns.slice(0, OPENING_TURNS.purpose)
-  return opening.find(({ core, subject }) => subject.size >= 2 && phrasing.purpose.test(core))
+  const opening = turns.slice(0, OPENING_TURNS)
+  return opening.find(
+    ({ core, subject, isCutOff }) => subject.size >= 2 && !isCutOff && phrasing.purpose.test(core)
+  )
 }
 
-/** What the meeting was for, where someone said so, and the subjects that came to something. */
+/** "The spring launch", from "Today we're going to plan the spring launch." */
+function objectOf({ core }: Turn, discussion: Discussion): string | undefined {
+  const [rest = ''] = core.split(discussion.phrasing.purpose)[1]?.split(', ') ?? []
+  const object = trimmed(rest, discussion)
+  const fits =
+    discussion.lexicon.words(object).length <= MOST_TITLE_WORDS &&
+    discussion.nounsIn(object).length > 0
+  return fits ? object : undefined
+}
+
+/** What the meeting was for, where someone said so, and the subjects that it took up. */
 export function overviewOf(
   items: Item[],
-  discussion: Discussion,
-  talk: Talk
+  discussion: Discussion
 ): Pick<MeetingBody, 'title' | 'summary'> {
   const purpose = purposeOf(discussion)
-  const topics = topicsOf(items, purpose, discussion, talk)
+  const subjects = subjectsOf(items, discussion)
   const summary: Line[] = []
   if (purpose) {
-    summary.push({
-      id: 'summary-purpose',
-      text: quoteOf(purpose, discussion),
-      sources: purpose.sentence.sources,
-    })
+    const text = quoteOf(purpose, discussion)
+    summary.push({ id: 'summary-purpose', text, sources: purpose.sentence.sources })
   }
-  if (topics.length > 0) {
-    const text = talk.cues.overview.replace('%', () => listTopics(topics, talk))
-    const sources = sourcesOf(topics.flatMap(({ mentions }) => mentions[0]?.sentence ?? []))
+  const further = subjects.filter(({ stems }) => !stems.every((stem) => purpose?.subject.has(stem)))
+  if (further.length > 0) {
+    const text = discussion.phrasing.covered.replace('%', () =>
+      listed(further, withArticle, discussion)
+    )
+    const sources = sourcesOf(further.map(({ sentence }) => sentence))
     summary.push({ id: 'summary-topics', text, sources })
   }
-  // Only a tagger can tell that a phrase has no verb.
-  const headline = talk.cues.nouns === 'tagged' ? headlineOf(discussion, talk) : undefined
   const title =
     (purpose && objectOf(purpose, discussion)) ??
-    headline ??
-    labelOf(topics.slice(0, TOPICS.title), talk)
-  return { title: title || undefined, summary }
+    listed(subjects.slice(0, SUBJECTS.title), nameOf, discussion)
+  return { title: capitalise(title, discussion.lexicon.lang) || undefined, summary }
 }

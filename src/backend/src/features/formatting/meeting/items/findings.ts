@@ -1,5 +1,6 @@
 import { sumOf } from '../../text/ranking'
 import type { Discussion } from '../discussion'
+import { flawsIn } from '../lines/flaws'
 import type { Turn } from '../moves/turn'
 import { findActions } from './actions'
 import { decisionsAmong } from './decisions'
@@ -23,6 +24,8 @@ export type Findings = {
 
 /** The least confidence for a list, and for "Also heard". */
 const LEAST = { sure: 0.48, doubtful: 0.22, doubtfulInRambling: 0.025 }
+/** The share of its confidence that a line loses for each flaw. */
+const FLAW = { plain: 0.05, rambling: 0.5 }
 const SUGGESTIONS = { fewest: 5, most: 25, lettersForEach: 600 }
 
 /** A line that names nothing is of no use in the minutes, however surely it was said. */
@@ -36,7 +39,8 @@ function weigh(item: Item, rambling: number, discussion: Discussion): number {
   if (turnsOf(item).some((turn) => turn.marked === item.list)) return 1
   const confidence =
     (1 - rambling) * item.confidence + rambling * confidenceAmidRambling(item, discussion)
-  return confidence * substanceOf(item, discussion)
+  const legibility = (1 - FLAW.plain - rambling * FLAW.rambling) ** flawsIn(item.text, discussion)
+  return confidence * substanceOf(item, discussion) * legibility
 }
 
 function likeliest(doubtful: Item[], { turns }: Discussion): Item[] {

@@ -10,18 +10,22 @@ import { either, type Item, turnsOf } from './item'
 type OpenPoint = { raised: Turn; replies: Turn[] }
 
 const REACH = 4
-/** A shorter reply that admits no doubt is more likely the answer. */
-const EVASION_WORDS = 7
+/** A reply that admits no doubt may well be the answer. */
+const EVASION = 0.55
 
 const raises = (turn: Turn): number =>
-  chanceOf(turn, 'ask') + 0.7 * chanceOf(turn, 'propose', 'need') + (turn.asks ? 0.3 : 0.1)
+  chanceOf(turn, 'ask', 'introduce') +
+  0.7 * chanceOf(turn, 'propose', 'need') +
+  (turn.asks ? 0.3 : 0.1)
 
 function raisedBefore(reply: Turn, discussion: Discussion): Turn {
   const earlier = discussion.before(reply, REACH)
   const closed = earlier.findIndex(
-    (turn) => chanceOf(turn, 'decide', 'accept', 'commit', 'defer', 'leaveOpen') > 0.6
+    (turn) =>
+      chanceOf(turn, 'decide', 'accept', 'commit', 'defer', 'leaveOpen') > 0.6 ||
+      (chanceOf(turn, 'object') > 0.6 && !lacksSubject(reply.core, discussion))
   )
-  const candidates = earlier.slice(0, closed < 0 ? REACH : closed)
+  const candidates = earlier.slice(0, closed < 0 ? REACH : closed).filter(({ core }) => core)
   const scoreOf = (turn: Turn): number => {
     if (turn === reply && statesOpenPoint(reply) && !lacksSubject(reply.core, discussion))
       return 0.9
@@ -55,19 +59,20 @@ function openPoints(discussion: Discussion): OpenPoint[] {
   return points
 }
 
-function confidenceIn({ raised, replies }: OpenPoint): number {
-  const saysSo = ({ cues }: Turn): boolean =>
-    cues.has('unknown') || cues.has('postpone') || cues.has('later')
+function confidenceIn({ raised, replies }: OpenPoint, { lexicon }: Discussion): number {
+  const saysSo = ({ cues, core, move }: Turn): boolean =>
+    move === 'defer' ||
+    cues.has('unknown') ||
+    cues.has('postpone') ||
+    cues.has('later') ||
+    (lexicon.isNegated(core) && !cues.has('no'))
   const isOpen = either(
-    replies.map(
-      (turn) =>
-        chanceOf(turn, 'leaveOpen', 'defer') *
-        (saysSo(turn) ? 1 : Math.min(1, turn.sentence.size / EVASION_WORDS))
-    )
+    replies.map((turn) => chanceOf(turn, 'leaveOpen', 'defer') * (saysSo(turn) ? 1 : EVASION))
   )
   const admitsIt = raised.move === 'ask' && replies.some(({ cues }) => cues.has('unknown'))
   if (admitsIt || statesOpenPoint(raised)) return either([isOpen, 0.35])
-  return raised === replies[0] ? isOpen : isOpen * Math.min(1, 0.6 + raises(raised))
+  if (raised === replies[0]) return raised.cues.has('hedge') ? isOpen / 2 : isOpen
+  return isOpen * Math.min(1, 0.45 + raises(raised))
 }
 
 /** "We don't know whether we may sell food" says more than "What about food?" */
@@ -83,7 +88,7 @@ export function findFollowUps(discussion: Discussion): Item[] {
       ...line,
       list: 'followUps',
       support: [point.raised, ...point.replies],
-      confidence: confidenceIn(point),
+      confidence: confidenceIn(point, discussion),
     }
   })
 }

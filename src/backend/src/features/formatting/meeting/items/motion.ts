@@ -9,10 +9,16 @@ export type Motion = {
   statements: Turn[]
   /** The earlier decision that it took the place of. */
   replaces?: Motion
+  /** Something said later may have taken it back. */
+  isChallenged?: boolean
 }
 
 export const isDropped = ({ state }: Motion): boolean =>
   state === 'rejected' || state === 'reversed'
+
+/** Whether anyone said it as a decision, and not only as an idea. */
+export const isStated = ({ statements }: Motion): boolean =>
+  statements.some(({ move }) => move === 'decide' || move === 'amend')
 
 /** Whether a proposal is worded as one. */
 export const isOutright = ({ cues }: Turn): boolean =>

@@ -1,30 +1,42 @@
-import { concludes } from '../clauses'
+import { bestOf } from '../../text/ranking'
+import { concludes, says } from '../clauses'
 import type { Discussion } from '../discussion'
 import { lacksSubject } from '../lines/line'
-import { chanceOf, distance, subjectOfAll, type Turn } from '../moves/turn'
-import { isDropped, isOutright, type Motion } from './motion'
-import { overturnedBy } from './reversals'
+import { chanceOf, distance, inOneBreath, subjectOfAll, type Turn } from '../moves/turn'
+import { changesBetween } from '../speech/values'
+import { assentIn } from './assent'
+import { changeOfMindIn, wasReopened } from './change-of-mind'
+import { isDropped, isOutright, isStated, type Motion } from './motion'
+import { Reversals } from './reversals'
 
-/** For how many turns a motion can still be answered, or be taken up again by name. */
-const REACH = { open: 4, settled: 2, named: 10 }
-
-const isStated = ({ statements }: Motion): boolean =>
-  statements.some(({ move }) => move === 'decide' || move === 'amend')
+/** For how many turns a motion can still be answered, or be named or voted on. */
+const REACH = { open: 5, settled: 3, named: 10 }
+const LEAST_ASSENT = 0.25
 
 const mayCancel = (turn: Turn): boolean =>
-  turn.cues.has('cancel') && chanceOf(turn, 'withdraw', 'amend', 'decide') > 0.1
+  (turn.cues.has('cancel') || turn.dropped.length > 0) &&
+  chanceOf(turn, 'withdraw', 'amend', 'decide', 'object') > 0.1
+
+const isVerdict = ({ cues }: Turn): boolean => cues.has('adopt') || cues.has('defeated')
+
+const refusesOutright = (turn: Turn): boolean => says(turn, 'reject') || says(turn, 'no')
 
 /** Follows each subject from its proposal, through objections, to its settlement or reversal. */
 export class MotionTracker {
   readonly motions: Motion[] = []
   /** The motion that a bare "yes" or "no" would answer. */
   private onTable?: Motion
+  private lastReversed?: Motion
+  private readonly reversals: Reversals
 
   constructor(private readonly discussion: Discussion) {
+    this.reversals = new Reversals(discussion)
     for (const turn of discussion.turns) this.hear(turn)
+    this.minuteWithdrawals()
   }
 
   private hear(turn: Turn): void {
+    if (this.namesReplacement(turn)) return this.decide(turn)
     switch (turn.move) {
       case 'propose':
         return this.propose(turn)
@@ -43,6 +55,10 @@ export class MotionTracker {
       case 'talk':
         if (mayCancel(turn)) this.overturn(turn)
         return
+      case 'ask':
+        if (this.onTable?.state === 'settled' && turn.subject.size > 1) this.onTable = undefined
+        return
+      case 'introduce':
       case 'leaveOpen':
       case 'request':
       case 'commit':
@@ -50,11 +66,21 @@ export class MotionTracker {
     }
   }
 
+  /** "Let's do Wednesday", just after "Monday won't work". */
+  private namesReplacement(turn: Turn): boolean {
+    const isFirm = (turn.cues.has('plan') || concludes(turn)) && !turn.asks && !turn.doer
+    if (!isFirm || turn.values.length === 0 || turn.subject.size > 2) return false
+    const given = this.justWithdrawn(turn)?.statements.flatMap(({ values }) => values) ?? []
+    return changesBetween(given, turn.values).length > 0 && !turn.cues.has('promise')
+  }
+
   private answeredBy(turn: Turn): Motion | undefined {
     const motion = this.onTable
     if (!motion) return
-    const reach = motion.state === 'settled' ? REACH.settled : REACH.open
-    return distance(motion.turns, turn) <= reach ? motion : undefined
+    const usual = motion.state === 'settled' ? REACH.settled : REACH.open
+    return distance(motion.turns, turn) <= (isVerdict(turn) ? REACH.named : usual)
+      ? motion
+      : undefined
   }
 
   private namedBy(turn: Turn): Motion | undefined {
@@ -87,7 +113,15 @@ export class MotionTracker {
       isFaint &&
       this.onTable?.state === 'open' &&
       chanceOf(turn, 'propose') < chanceOf(proposal, 'propose')
-    if (!isArgument && turn.subject.size > 0) this.open(turn)
+    // "I think it's inevitable" is a view of the motion, and no new one.
+    const isView =
+      proposal &&
+      !turn.cues.has('suggest') &&
+      !turn.cues.has('plan') &&
+      turn.values.length === 0 &&
+      this.discussion.phrasing.pointer.test(turn.core) &&
+      this.discussion.nounsIn(turn.core).length === 0
+    if (!isArgument && !isView && turn.subject.size > 0) this.open(turn)
   }
 
   private defer(turn: Turn): void {
@@ -107,12 +141,17 @@ export class MotionTracker {
 
     const answered = this.answeredBy(turn)
     const replaced = this.overturn(turn)
+    const onlyDrops = turn.dropped.some(
+      (subject) => this.discussion.coverage(turn.subject, subject) >= 0.5
+    )
+    if (replaced && onlyDrops && turn.values.length <= 1 && turn.subject.size <= 2) return
     const named = this.namedBy(turn)
     const continued = named ?? (answered && this.closes(turn, answered) ? answered : undefined)
     continued?.turns.push(turn)
     continued?.statements.push(turn)
     const motion = continued ?? this.open(turn)
     motion.state = 'settled'
+    motion.isChallenged = false
     motion.replaces ??= replaced ?? this.justWithdrawn(turn)
     this.onTable = motion
   }
@@ -124,7 +163,7 @@ export class MotionTracker {
     const isNegated = ({ core }: Turn): boolean => this.discussion.lexicon.isNegated(core)
     // To a proposal to stop something, "no more of it" is a yes.
     const isToStop = (statement: Turn): boolean =>
-      isNegated(statement) || (motion.state === 'open' && statement.cues.has('change'))
+      motion.state === 'open' && (isNegated(statement) || statement.cues.has('change'))
     const repeatsIt = this.discussion.coverage(turn.subject, subjectOfAll(motion.statements)) >= 0.6
     return repeatsIt && isNegated(turn) && !motion.statements.some(isToStop)
   }
@@ -133,10 +172,8 @@ export class MotionTracker {
   private closes(turn: Turn, motion: Motion): boolean {
     if (turn.cues.has('declared') && turn.subject.size >= 2) return false
     if (motion.state === 'open') return concludes(turn) || chanceOf(turn, 'decide', 'amend') > 0.6
-    return (
-      motion.state === 'settled' &&
-      (turn.subject.size === 0 || (concludes(turn) && !isStated(motion)))
-    )
+    if (motion.state !== 'settled') return false
+    return turn.subject.size === 0 || (concludes(turn) && !isStated(motion))
   }
 
   private agree(turn: Turn): void {
@@ -145,9 +182,10 @@ export class MotionTracker {
     // "Okay, the 26th then" has nothing to agree with, and is the decision itself.
     if (!motion && turn.move === 'agree' && turn.values.length > 0 && turn.cues.has('so'))
       return this.decide(turn)
-    if (!motion || isDropped(motion)) return
+    if (!motion || (isDropped(motion) && !this.revives(turn, motion))) return
     const [proposal] = motion.statements
-    if (proposal && motion.state === 'open') {
+    if (proposal && motion.state !== 'settled') {
+      if (assentIn(turn, proposal, this.discussion) < LEAST_ASSENT) return
       motion.replaces = this.overturn(proposal) ?? this.justWithdrawn(proposal)
     }
     motion.state = 'settled'
@@ -155,41 +193,82 @@ export class MotionTracker {
     if (turn.subject.size >= 2 && chanceOf(turn, 'decide') > 0.15) motion.statements.push(turn)
   }
 
+  /** "Go ahead" outweighs a doubt, and only a vote outweighs a no. */
+  private revives(assent: Turn, { state, turns }: Motion): boolean {
+    const offersAnother = (turn: Turn): boolean => chanceOf(turn, 'propose') > 0.15
+    const replies = this.discussion.before(assent, distance(turns.slice(0, 1), assent) - 1)
+    const stands = !replies.some((reply) => refusesOutright(reply) || offersAnother(reply))
+    const isVote = replies.some(({ cues }) => cues.has('poll'))
+    return state === 'rejected' && assent.cues.has('adopt') && (stands || isVote)
+  }
+
   /** An assent shows that a remark just before it was meant as a proposal. */
   private implied(assent: Turn): Motion | undefined {
+    const proposes = (turn: Turn): number =>
+      turn.cues.has('poll') ? 1 : chanceOf(turn, 'propose', 'decide', 'amend')
     const mayPropose = (turn: Turn): boolean =>
       ['talk', 'ask', 'need'].includes(turn.move) &&
       turn.subject.size + turn.values.length >= 2 &&
-      (turn.cues.has('poll') || chanceOf(turn, 'propose', 'decide', 'amend') > 0.1)
-    const remark = assent.move === 'agree' && this.discussion.before(assent, 2).find(mayPropose)
-    return remark ? this.open(remark) : undefined
+      proposes(turn) > 0.1
+    const earlier = this.discussion.before(assent, 3)
+    const wasRefused = earlier.some(({ move }) => move === 'object') || assent.cues.has('concede')
+    if (assent.move !== 'agree' || wasRefused) return
+    const remark = bestOf(earlier.filter(mayPropose), proposes)
+    return remark && this.open(remark)
   }
 
   private object(turn: Turn): void {
     const motion = this.answeredBy(turn)
-    const isUnanswered =
-      motion?.state === 'settled' && motion.turns.length === 1 && distance(motion.turns, turn) === 1
-    if (motion && (motion.state === 'open' || isUnanswered)) motion.state = 'rejected'
+    if (motion && this.defeats(turn, motion)) motion.state = 'rejected'
     else if (motion?.state !== 'rejected') this.overturn(turn)
     if (motion?.state === 'rejected') motion.turns.push(turn)
   }
 
+  private defeats(objection: Turn, { state, turns }: Motion): boolean {
+    if (objection.cues.has('defeated')) return true
+    // "We're dropping the band. It costs too much" gives a reason, and is no objection.
+    const isOwnReason = turns.some((turn) => inOneBreath(turn, objection))
+    const isFaint = chanceOf(objection, 'object', 'withdraw') < 0.5
+    if ((isOwnReason || isFaint) && !refusesOutright(objection)) return false
+    return state === 'open' || (turns.length === 1 && distance(turns, objection) === 1)
+  }
+
   private overturn(turn: Turn): Motion | undefined {
-    const standing = this.motions.filter(({ state }) => state === 'settled')
-    const motion = overturnedBy(turn, standing, this.discussion, Boolean(this.justWithdrawn(turn)))
-    if (!motion) return
-    motion.state = 'reversed'
-    motion.turns.push(turn)
-    return motion
+    const change = changeOfMindIn(turn, this.discussion)
+    const followsNo =
+      this.answeredBy(turn)?.state === 'rejected' && !wasReopened(turn, this.discussion)
+    // What fills the gap that a no left takes back only what it names.
+    if (followsNo || distance(this.lastReversed?.turns ?? [], turn) <= REACH.settled)
+      change.strength = 0
+    const challenges = this.reversals.challengesBy(change, this.motions)
+    for (const { motion } of challenges) motion.isChallenged = true
+    const reversed = challenges.find(({ isCertain }) => isCertain)?.motion
+    if (!reversed) return
+    reversed.state = 'reversed'
+    reversed.turns.push(turn)
+    this.lastReversed = reversed
+    return reversed
+  }
+
+  private isReplaced(motion: Motion): boolean {
+    return this.motions.some(({ replaces }) => replaces === motion)
   }
 
   /** A decision that was given up a moment ago, and has nothing in its place yet. */
   private justWithdrawn(turn: Turn): Motion | undefined {
-    return this.motions.findLast(
-      (motion) =>
-        motion.state === 'reversed' &&
-        distance(motion.turns, turn) <= REACH.open &&
-        !this.motions.some(({ replaces }) => replaces === motion)
+    const motion = this.lastReversed
+    if (motion && distance(motion.turns, turn) <= REACH.open && !this.isReplaced(motion))
+      return motion
+  }
+
+  /** Where nothing took a decision's place, "the raffle's off" is how it ended. */
+  private minuteWithdrawals(): void {
+    const withdrawn = this.motions.filter(
+      (motion) => motion.state === 'reversed' && !this.isReplaced(motion)
     )
+    for (const replaces of withdrawn) {
+      const said = replaces.turns.slice(-1).filter(({ move }) => move !== 'object')
+      this.motions.push({ state: 'settled', turns: said, statements: said, replaces })
+    }
   }
 }

@@ -3,6 +3,8 @@ import { sumOf } from '../../text/ranking'
 import { concludes } from '../clauses'
 import type { Discussion } from '../discussion'
 import type { Cue } from '../languages/language'
+import { lacksSubject, pointsBack } from '../lines/line'
+import type { Turn } from '../moves/turn'
 import type { Item } from './item'
 
 type Sign =
@@ -11,75 +13,75 @@ type Sign =
   | 'asks'
   | 'central'
   | 'thin'
+  | 'vague'
   | 'early'
   | 'late'
+  | 'crisp'
   | 'owner'
   | 'due'
-  | 'long'
   | 'unframed'
 
+type Worth = Partial<Record<Sign, number>>
+
 /** What each sign adds to the log-odds that an item belongs in the minutes. */
-const WORTH: Record<MeetingList, Partial<Record<Sign, number>>> = {
+const IN_ANY_LIST: Worth = {
+  crisp: 2.2,
+  central: 0.8,
+  early: -0.9,
+  thin: -0.9,
+  vague: -0.8,
+  chairing: -1,
+  agenda: -1.5,
+  condition: -0.4,
+}
+const WORTH: Record<MeetingList, Worth> = {
   decisions: {
-    settled: 2.6,
+    ...IN_ANY_LIST,
+    declared: 2,
+    settled: 2.4,
     plan: 0.9,
     suggest: 0.9,
-    rule: 0.7,
-    future: 0.7,
-    instead: 0.6,
+    rule: 1,
+    future: 0.5,
     change: 0.3,
     concludes: 0.6,
-    central: 0.9,
     due: 1,
-    late: 0.2,
-    early: -1,
-    thin: -1,
-    asks: -0.8,
-    chairing: -1.2,
-    filler: -0.3,
+    late: 0.3,
+    asks: -1.2,
+    unframed: -1.3,
     hedge: -0.2,
-    past: -0.4,
-    condition: -0.3,
-    unknown: -0.8,
-    long: -0.4,
-    need: -0.3,
+    past: -0.6,
+    unknown: -1.5,
   },
   actions: {
+    ...IN_ANY_LIST,
     owner: 1.8,
-    due: 1.8,
-    late: 1.6,
+    due: 1.5,
+    late: 1.4,
     errand: 0.6,
     future: 0.4,
-    central: 0.4,
-    early: -0.6,
-    thin: -1,
-    chairing: -1,
+    agenda: -0.5,
     hedge: -0.4,
     unable: -1,
-    unframed: -1.2,
-    suggest: -1,
+    unframed: -2.2,
+    suggest: -1.5,
     asks: -0.5,
-    condition: -0.4,
   },
-  followUps: {
-    postpone: 1.2,
-    long: -0.6,
-    later: 0.8,
-    central: 1,
-    asks: 0.4,
-    drawback: 0.4,
-    early: -0.8,
-    thin: -1,
-    chairing: -1,
-  },
+  followUps: { ...IN_ANY_LIST, postpone: 1.3, later: 0.8, asks: 0.2, drawback: 0.4 },
 }
-const BASE = { odds: -4.4, perConfidence: 3 }
+/** The words with which each kind of item is said outright. */
+const FRAMES: Record<MeetingList, Cue[]> = {
+  decisions: ['settled', 'declared', 'plan', 'suggest', 'future', 'rule', 'instead', 'cancel'],
+  actions: ['promise', 'request', 'future'],
+  followUps: [],
+}
+const BASE = { odds: -4.2, perConfidence: 3 }
 
 /** The share of murmured or groping turns in plain speech, and in a meeting that thinks aloud. */
 const LOOSE_SHARE = { plain: 0.15, rambling: 0.3 }
 const FEWEST_TURNS = 80
+const CRISP_WORDS = 16
 const CENTRAL_USES = 5
-const LONG_WORDS = 45
 
 /** From 0, for people who say what they mean and move on, to 1. */
 export function ramblingOf({ turns }: Discussion): number {
@@ -89,21 +91,38 @@ export function ramblingOf({ turns }: Discussion): number {
   return Math.min(1, Math.max(0, (share - plain) / (rambling - plain)))
 }
 
-function signsOf({ anchor, owner, dueIn }: Item, discussion: Discussion): Sign[] {
+/** A short, whole sentence that goes straight to its point stands out amid the groping. */
+function isCrisp(
+  { text, core, sentence, move, cues, subject, doer }: Turn,
+  discussion: Discussion
+): boolean {
+  const isWhole = text === sentence.text && text === core && sentence.size <= CRISP_WORDS
+  const isOutright =
+    move === 'decide' || move === 'amend' || (move === 'commit' && doer !== undefined)
+  const wavers =
+    cues.has('hedge') || cues.has('filler') || cues.has('agenda') || cues.has('opinion')
+  return isWhole && isOutright && !wavers && subject.size >= 2 && !pointsBack(core, discussion)
+}
+
+function signsOf(
+  { list, anchor, support, owner, dueIn, text }: Item,
+  discussion: Discussion
+): Sign[] {
   const progress = anchor.position / discussion.turns.length
   const centralNouns = discussion
-    .nounsIn(anchor.core)
+    .nounsIn(text)
     .filter((noun) => discussion.usesOf(noun) >= CENTRAL_USES)
   const shown: [Sign, unknown][] = [
     ['concludes', concludes(anchor)],
     ['asks', anchor.asks || anchor.cues.has('question')],
     ['central', centralNouns.length >= 2],
-    ['thin', anchor.subject.size < 3 && !anchor.due],
+    ['thin', discussion.subjectOf(text).size < 3 && !anchor.due],
     ['early', progress < 0.25],
     ['late', progress > 0.8],
-    ['long', anchor.sentence.size > LONG_WORDS],
-    ['unframed', !owner && !discussion.phrasing.taskFrame.test(anchor.core)],
+    ['unframed', !owner && !FRAMES[list].some((cue) => anchor.cues.has(cue))],
+    ['crisp', [anchor, ...support].some((turn) => isCrisp(turn, discussion))],
     ['owner', owner],
+    ['vague', lacksSubject(text, discussion) && !anchor.due],
     ['due', dueIn ?? anchor.due],
   ]
   return [...anchor.cues, ...shown.flatMap(([sign, isShown]) => (isShown ? sign : []))]

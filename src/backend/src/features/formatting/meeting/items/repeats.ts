@@ -1,6 +1,6 @@
 import type { Discussion } from '../discussion'
-import { chanceOf } from '../moves/turn'
-import { changesBetween, type Value } from '../values'
+import { chanceOf, inOneBreath } from '../moves/turn'
+import { changesBetween, type Value } from '../speech/values'
 import { either, type Item, turnsOf } from './item'
 
 /** An item with all that comparing it takes. */
@@ -85,6 +85,23 @@ function merged(first: Item, second: Item): Item {
   }
 }
 
+/** "We swap the days. Beach first, then the house" is one decision in two sentences. */
+function spellsOut(later: Item, earlier: Item): boolean {
+  const { anchor } = later
+  const goesOn =
+    anchor.position === earlier.anchor.position + 1 &&
+    anchor.text === anchor.core &&
+    inOneBreath(earlier.anchor, anchor)
+  const isLikely = ({ list, confidence }: Item): boolean => list === 'decisions' && confidence > 0.3
+  return (
+    goesOn &&
+    isLikely(earlier) &&
+    isLikely(later) &&
+    !anchor.cues.has('settled') &&
+    anchor.move !== 'amend'
+  )
+}
+
 /** Lists each thing once, in the order in which they came up. */
 export function withoutRepeats(items: readonly Item[], discussion: Discussion): Item[] {
   const entries: Entry[] = []
@@ -95,8 +112,12 @@ export function withoutRepeats(items: readonly Item[], discussion: Discussion): 
       sharesSubject(entry, other, discussion) &&
       !differs(entry, other)
     const earlier = entries.slice(-MEMORY).findLast(isSame)
+    const previous = entries.at(-1)
     if (earlier) earlier.item = merged(earlier.item, item)
-    else entries.push(entry)
+    else if (previous && spellsOut(item, previous.item)) {
+      const { text, context } = previous.item
+      previous.item = { ...merged(previous.item, item), text: `${text} ${item.text}`, context }
+    } else entries.push(entry)
   }
   return entries.map(({ item }) => item)
 }

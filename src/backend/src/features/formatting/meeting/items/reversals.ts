@@ -1,123 +1,155 @@
-import { bestOf } from '../../text/ranking'
+import { namesDay } from '../clauses'
 import type { Discussion } from '../discussion'
-import { chanceOf, distance, subjectOfAll, type Turn } from '../moves/turn'
-import { changesBetween } from '../values'
+import { distance, subjectOfAll, type Turn } from '../moves/turn'
+import { changesBetween } from '../speech/values'
+import { standingOf } from './assent'
+import type { ChangeOfMind } from './change-of-mind'
 import type { Motion } from './motion'
 
-/** How many turns before a change of mind may hold the news that caused it. */
-const RUN_UP = 5
-/** How many turns before a motion may have named its subject. */
-const LEAD_UP = 3
-const ENOUGH_EVIDENCE = 1
-const CHANGE = { faintest: 0.22, hinted: 0.33, sure: 0.44 }
+export type Challenge = { motion: Motion; isCertain: boolean }
 
-/** What a motion stands for, without what it turned down. */
-function choiceOf({ turns, statements }: Motion): Set<string> {
-  const isRefused = (stem: string): boolean =>
-    statements.some(({ dropped }) => dropped.some((subject) => subject.has(stem)))
-  return new Set([...subjectOfAll(turns)].filter((stem) => !isRefused(stem)))
+/** A standing decision, with all that comparing it takes. */
+type Profile = {
+  motion: Motion
+  /** How many turns the motion had when this was made. */
+  turnCount: number
+  /** What it stands for, without what it turned down. */
+  choice: Set<string>
+  leadUp: Set<string>
+  standing: number
 }
+
+/** For how many turns a decision is still fresh in mind. */
+const RECENT = 6
+/** How many turns before a motion may have named its subject. */
+const LEAD_UP = 5
+const EVIDENCE = { toDoubt: 0.55, toReverse: 1, outright: 2 }
+/** How many decisions back a reversal is looked for, so that the time stays linear. */
+const MEMORY = 60
 
 /** From 0 to 1: whether a turn has another day or number than the motion. Numbers are common. */
 function newValueIn(turn: Turn, { statements }: Motion): number {
+  if (turn.values.length === 0) return 0
   const changes = changesBetween(
     statements.flatMap(({ values }) => values),
     turn.values
   )
-  return Math.max(0, ...changes.map(({ to }) => (to.kind === 'number' ? 0.7 : 1)))
+  // "The fourteenth" may become "Saturday".
+  const areDays = turn.move === 'amend' && namesDay(turn) && statements.some(namesDay)
+  return Math.max(areDays ? 0.7 : 0, ...changes.map(({ to }) => (to.kind === 'number' ? 0.7 : 1)))
 }
 
-const wordsBesideValues = ({ core, values }: Turn, discussion: Discussion): Set<string> =>
-  discussion.subjectOf(values.reduce((text, { words }) => text.replace(words, ''), core))
+/** Works out which standing decision a change of mind is about. */
+export class Reversals {
+  private readonly profiles = new Map<Motion, Profile>()
 
-function onlyRepeats(turn: Turn, motion: Motion, discussion: Discussion): boolean {
-  const isNegated = ({ core }: Turn): boolean => discussion.lexicon.isNegated(core)
-  const givesUp =
-    turn.dropped.length > 0 ||
-    turn.move === 'withdraw' ||
-    turn.cues.has('cancel') ||
-    turn.cues.has('instead')
-  if (givesUp || newValueIn(turn, motion) > 0) return false
-  const isCovered = discussion.coverage(turn.subject, choiceOf(motion)) > 0.6
-  return isCovered && (!isNegated(turn) || motion.statements.some(isNegated))
-}
+  constructor(private readonly discussion: Discussion) {}
 
-/** "Not Tuesday", or the same decision again with another day in it. */
-function contradicts(turn: Turn, motion: Motion, discussion: Discussion): boolean {
-  const choice = choiceOf(motion)
-  const isChoice = (subject: Set<string>): boolean =>
-    discussion.coverage(subject, choice) > 0.6 && discussion.overlap(subject, choice) > 0.5
-  if (turn.dropped.some(isChoice)) return true
-  if (newValueIn(turn, motion) === 0) return false
-  const words = wordsBesideValues(turn, discussion)
-  const restates = ({ subject }: Turn): boolean => discussion.coverage(subject, words) >= 0.4
-  return discussion.coverage(words, choice) > 0.7 && motion.statements.some(restates)
-}
-
-/** How much speaks for this motion being the one that a change of mind is about. */
-function fitOf(turn: Turn, motion: Motion, discussion: Discussion): number {
-  const choice = choiceOf(motion)
-  const since = distance(motion.turns, turn)
-  const runUp = subjectOfAll(discussion.before(turn, Math.min(RUN_UP, since - 1)))
-  const leadUp = subjectOfAll(
-    motion.turns.slice(0, 1).flatMap((first) => discussion.before(first, LEAD_UP))
-  )
-  const dropsAnother =
-    turn.dropped.length > 0 &&
-    turn.dropped.every((subject) => discussion.overlap(subject, choice) === 0)
-  const wasDecided = Math.max(
-    ...motion.statements.map((statement) => chanceOf(statement, 'propose', 'decide', 'amend'))
-  )
-  const likeness =
-    1.3 * discussion.overlap(turn.subject, choice) +
-    Math.min(1.2, 1.2 * discussion.overlap(runUp, choice)) +
-    Math.min(0.8, 0.4 * discussion.overlap(new Set([...runUp, ...turn.subject]), leadUp)) +
-    newValueIn(turn, motion) +
-    Math.min(1, RUN_UP / since)
-  return likeness * Math.min(1, 0.5 + wasDecided) * (dropsAnother ? 0.45 : 1)
-}
-
-/** "Thirty-nine, then", where no question asked for a number. */
-function isBareValue(turn: Turn, discussion: Discussion): boolean {
-  const isAsked = discussion.before(turn, 2).some(({ move }) => move === 'ask')
-  return turn.values.length > 0 && !isAsked && wordsBesideValues(turn, discussion).size === 0
-}
-
-/** "Can I go back to the two months?" came just before, and this turn has another figure for it. */
-function wasReopened(turn: Turn, discussion: Discussion): boolean {
-  const reopens = ({ cues, leadInCues, subject }: Turn): boolean =>
-    (cues.has('wait') || leadInCues.has('wait')) && discussion.overlap(subject, turn.subject) > 0
-  return turn.values.length > 0 && discussion.before(turn, RUN_UP).some(reopens)
-}
-
-/** From 0 to 1. */
-function changeOfMindIn(turn: Turn, discussion: Discussion): number {
-  const isHinted =
-    turn.cues.has('instead') || wasReopened(turn, discussion) || isBareValue(turn, discussion)
-  const chance = chanceOf(turn, 'amend', 'withdraw') + (isHinted ? CHANGE.hinted : 0)
-  return Math.min(1, Math.max(0, (chance - CHANGE.faintest) / (CHANGE.sure - CHANGE.faintest)))
-}
-
-/** Which standing decision a turn takes back. After a withdrawal, only one that it names. */
-export function overturnedBy(
-  turn: Turn,
-  standing: readonly Motion[],
-  discussion: Discussion,
-  followsWithdrawal: boolean
-): Motion | undefined {
-  const changesMind = followsWithdrawal ? 0 : changeOfMindIn(turn, discussion)
-  if (changesMind === 0 && turn.dropped.length + turn.values.length === 0) return
-
-  function evidenceAgainst(motion: Motion): number {
-    const since = distance(motion.turns, turn)
-    if (since <= 1 && changesMind < 1) return 0
-    const isStrayObjection = turn.move === 'object' && since > RUN_UP
-    const outright = !isStrayObjection && contradicts(turn, motion, discussion) ? 2 : 0
-    const evidence =
-      outright + (changesMind === 0 ? 0 : changesMind * fitOf(turn, motion, discussion))
-    return evidence > 0 && onlyRepeats(turn, motion, discussion) ? 0 : evidence
+  /** The likeliest, and the next if it is nearly as likely. */
+  challengesBy(change: ChangeOfMind, motions: readonly Motion[]): Challenge[] {
+    const { strength, turn } = change
+    if (strength === 0 && turn.dropped.length + turn.values.length === 0) return []
+    const [first, second] = motions
+      .filter(({ state }) => state === 'settled')
+      .slice(-MEMORY)
+      .reverse()
+      .map((motion) => ({ motion, evidence: this.evidenceAgainst(this.profileOf(motion), change) }))
+      .sort((a, b) => b.evidence - a.evidence)
+    if (!first || first.evidence < EVIDENCE.toDoubt) return []
+    const likeliest = { motion: first.motion, isCertain: first.evidence >= EVIDENCE.toReverse }
+    const isClose = second && second.evidence >= Math.max(EVIDENCE.toReverse, 0.75 * first.evidence)
+    return isClose ? [likeliest, { motion: second.motion, isCertain: false }] : [likeliest]
   }
 
-  const likeliest = bestOf([...standing].reverse(), evidenceAgainst)
-  return likeliest && evidenceAgainst(likeliest) >= ENOUGH_EVIDENCE ? likeliest : undefined
+  private profileOf(motion: Motion): Profile {
+    const { turns, statements } = motion
+    const known = this.profiles.get(motion)
+    if (known?.turnCount === turns.length) return known
+    const isRefused = (stem: string): boolean =>
+      statements.some(({ dropped }) => dropped.some((subject) => subject.has(stem)))
+    const leadUp = turns.slice(0, 1).flatMap((first) => this.discussion.leadUpTo(first))
+    const profile = {
+      motion,
+      turnCount: turns.length,
+      choice: new Set([...subjectOfAll(turns)].filter((stem) => !isRefused(stem))),
+      leadUp: subjectOfAll(leadUp.slice(0, LEAD_UP)),
+      standing: Math.max(...statements.map((said) => standingOf(said, motion, this.discussion))),
+    }
+    this.profiles.set(motion, profile)
+    return profile
+  }
+
+  private evidenceAgainst(profile: Profile, change: ChangeOfMind): number {
+    const { motion, standing } = profile
+    const { turn, strength } = change
+    const since = distance(motion.turns, turn)
+    const onlyGoesOn = motion.replaces
+      ? since <= 3 && newValueIn(turn, motion) === 0
+      : since <= 1 && strength < 1
+    if (onlyGoesOn) return 0
+
+    const isStray = !['decide', 'amend', 'withdraw'].includes(turn.move) && since > RECENT
+    const contradiction = isStray ? 0.8 * EVIDENCE.toReverse : EVIDENCE.outright
+    const evidence =
+      (this.contradicts(profile, change) ? contradiction : 0) +
+      (strength > 0 ? strength * this.likeness(profile, change) : 0)
+    // What was hardly decided must not draw a reversal away from what was.
+    const weight = Math.min(1, 1.3 * standing) ** 2
+    return evidence === 0 || this.onlyRepeats(profile, turn) ? 0 : evidence * weight
+  }
+
+  /** "Not Tuesday", or the same decision again with another day in it. */
+  private contradicts({ motion, choice }: Profile, { turn, words }: ChangeOfMind): boolean {
+    const { discussion } = this
+    const isChoice = (subject: Set<string>): boolean =>
+      discussion.overlap(subject, choice) > 0.5 && discussion.coverage(subject, choice) > 0.6
+    if (turn.dropped.some(isChoice)) return true
+    if (newValueIn(turn, motion) === 0) return false
+    const restates = ({ subject }: Turn): boolean => discussion.coverage(subject, words) >= 0.4
+    return discussion.coverage(words, choice) > 0.7 && motion.statements.some(restates)
+  }
+
+  private onlyRepeats({ motion, choice }: Profile, turn: Turn): boolean {
+    const holdsBack = ({ core, cues }: Turn): boolean =>
+      this.discussion.lexicon.isNegated(core) || cues.has('keep')
+    const givesUp =
+      turn.dropped.length > 0 ||
+      turn.move === 'withdraw' ||
+      turn.cues.has('cancel') ||
+      turn.cues.has('instead') ||
+      (holdsBack(turn) && !motion.statements.some(holdsBack))
+    if (givesUp || newValueIn(turn, motion) > 0) return false
+    return this.discussion.coverage(turn.subject, choice) > 0.6
+  }
+
+  /** How much a change of mind and the news before it speak of the same matter as a motion. */
+  private likeness({ motion, choice, leadUp }: Profile, change: ChangeOfMind): number {
+    const { discussion } = this
+    const { turn, words } = change
+    const news = subjectOfAll(change.news.filter((other) => distance(motion.turns, other) > 0))
+    const sharedWords =
+      1.3 * discussion.overlap(turn.subject, choice) +
+      Math.min(1.2, 0.9 * discussion.overlap(news, choice)) +
+      Math.min(
+        0.8,
+        0.4 * (discussion.overlap(news, leadUp) + discussion.overlap(turn.subject, leadUp))
+      )
+    const isBareDay = namesDay(turn) && words.size === 0
+    const likeness =
+      sharedWords + newValueIn(turn, motion) * (isBareDay ? 2 : 1) + this.freshness(motion, turn)
+    const dropsAnother =
+      turn.dropped.length > 0 &&
+      turn.dropped.every((subject) => discussion.overlap(subject, choice) === 0)
+    return dropsAnother ? 0.45 * likeness : likeness
+  }
+
+  /** From 0 to 1. Once another subject has been opened, a motion is no longer in the air. */
+  private freshness({ turns, statements }: Motion, turn: Turn): number {
+    // A new day cannot take the place of a decision that had none.
+    if (namesDay(turn) && !statements.some(namesDay)) return 0
+    const since = distance(turns, turn)
+    const between = this.discussion.before(turn, Math.min(3 * RECENT, since - 1))
+    const others = between.filter(({ move }) => move === 'introduce' || move === 'propose')
+    return Math.min(1, RECENT / since) * 0.5 ** others.length
+  }
 }

@@ -1,6 +1,6 @@
 import type { Discussion } from '../discussion'
 import { pointsBack } from '../lines/line'
-import { chanceOf, distance, subjectOfAll, type Turn } from '../moves/turn'
+import { chanceOf, distance, inOneBreath, subjectOfAll, type Turn } from '../moves/turn'
 
 /** One piece of work that came up, and who ended up with it. */
 export type Task = {
@@ -28,7 +28,7 @@ export class TaskTracker {
   private hear(turn: Turn): void {
     switch (turn.move) {
       case 'need':
-        return this.note(turn, this.open(), 'wanted')
+        return turn.addressed ? this.request(turn) : this.note(turn, this.open(), 'wanted')
       case 'ask':
         return turn.cues.has('someone') ? this.seekTaker(turn) : undefined
       case 'request':
@@ -42,7 +42,9 @@ export class TaskTracker {
       case 'object':
         return this.answer(turn, 'declined')
       case 'talk':
-        return this.addDeadline(turn)
+        return turn.doer && this.latest(turn, 1)?.state === 'wanted'
+          ? this.take(turn)
+          : this.addDeadline(turn)
     }
   }
 
@@ -74,7 +76,8 @@ export class TaskTracker {
   private note(turn: Turn, task: Task, state: Task['state']): void {
     task.turns.push(turn)
     task.state = state
-    if (state === 'declined') task.owner = undefined
+    // "I'm away, could Ana take it?"
+    if (state === 'declined') task.owner = turn.asks ? turn.doer?.name : undefined
     else if (turn.due) task.dueIn = turn
   }
 
@@ -100,32 +103,56 @@ export class TaskTracker {
 
   private request(turn: Turn): void {
     const latest = this.latest(turn)
-    const asksAnother = turn.addressed && (turn.subject.size <= 1 || turn.cues.has('instead'))
+    const isFree =
+      turn.cues.has('so') ||
+      turn.cues.has('instead') ||
+      (latest && this.followsExcuse(turn, latest))
+    const asksAnother = turn.addressed && isFree
     const isPassedOn =
       latest && (latest.state !== 'taken' || asksAnother) && this.refersTo(turn, latest)
     const isFaint =
-      chanceOf(turn, 'request') < 0.5 && !turn.cues.has('request') && !turn.cues.has('errand')
+      chanceOf(turn, 'request', 'need') < 0.5 &&
+      !turn.cues.has('request') &&
+      !turn.cues.has('errand')
     if (isFaint && !isPassedOn && !turn.marked) return
     const task = isPassedOn ? latest : this.open()
-    if (task.dueIn !== task.turns[0]) task.dueIn = undefined
-    task.owner = (turn.addressed ?? turn.doer)?.name ?? task.owner
+    if (task.dueIn?.cues.has('promise')) task.dueIn = undefined
+    task.owner = (turn.addressed ?? turn.doer)?.name ?? task.owner ?? this.stillAddressed(turn)
     this.note(turn, task, 'asked')
+  }
+
+  /** "Ana, you know the landlord. Would you ask him?" */
+  private stillAddressed(request: Turn): string | undefined {
+    const earlier = this.discussion.leadUpTo(request).slice(0, 2)
+    const opening = earlier.find(({ addressed, cues }) => addressed && cues.has('you'))
+    return request.cues.has('someone') ? undefined : opening?.addressed?.name
   }
 
   private take(turn: Turn): void {
     const latest = this.latest(turn)
     const isReply = latest && this.repliesTo(turn, latest)
-    if (!isReply && turn.move === 'accept' && !turn.cues.has('promise')) return
+    if (!isReply && turn.move === 'accept' && !turn.cues.has('promise'))
+      return this.addDeadline(turn)
     const task = isReply ? latest : this.open()
-    const between = this.discussion.before(turn, isReply ? distance(task.turns, turn) - 1 : 0)
-    // An excuse came between, so this is likely another voice than the one that was asked.
-    if (between.some((other) => chanceOf(other, 'decline') > 0.15)) task.owner = undefined
+    if (isReply && this.followsExcuse(turn, task)) task.owner = undefined
     task.owner = turn.doer?.name ?? task.owner ?? this.spokenTo(turn)
     this.note(turn, task, 'taken')
   }
 
+  /** After an excuse, the voice that takes a task is likely another than the one that was asked. */
+  private followsExcuse(turn: Turn, { turns }: Task): boolean {
+    const isApart = (excuse: Turn): boolean =>
+      !inOneBreath(excuse, turn) && !turns.some((asked) => inOneBreath(asked, excuse))
+    const between = this.discussion.before(turn, distance(turns, turn) - 1)
+    return between
+      .filter(isApart)
+      .some((other) => chanceOf(other, 'decline') > 0.15 || other.cues.has('unable'))
+  }
+
   private repliesTo(turn: Turn, task: Task): boolean {
     if (task.state !== 'taken') return turn.move === 'accept' || this.refersTo(turn, task)
+    if (turn.doer && (turn.cues.has('instead') || turn.cues.has('so')))
+      return this.refersTo(turn, task)
     const namesNothing = !turn.doer && this.discussion.nounsIn(this.workIn(turn)).length === 0
     // "Of course. I will write to them tomorrow."
     const spellsOut =
@@ -146,7 +173,7 @@ export class TaskTracker {
 
   /** "Sure. The rota will be ready by Friday." */
   private addDeadline(turn: Turn): void {
-    const task = this.latest(turn, 1)
+    const task = this.latest(turn, 2)
     const isDeadline = this.discussion.deadlines.firm.test(turn.due ?? '')
     if (task?.state === 'taken' && isDeadline && this.refersTo(turn, task))
       this.note(turn, task, 'taken')
@@ -156,7 +183,9 @@ export class TaskTracker {
     const task = this.latest(turn, turn.move === 'decline' ? REACH : 1)
     const backsOut =
       turn.move === 'decline' && turn.cues.has('unable') && task && distance(task.turns, turn) === 1
-    if (task && (task.state === 'asked' || backsOut)) this.note(turn, task, state)
+    // "Could you ring them? I can't face it" is no refusal.
+    const isAsker = task?.turns.some((asked) => inOneBreath(asked, turn)) && turn.text === turn.core
+    if (task && (task.state === 'asked' || backsOut) && !isAsker) this.note(turn, task, state)
   }
 
   /** Where several people answered, thanks show which of them took it. */

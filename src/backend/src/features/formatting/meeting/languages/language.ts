@@ -15,13 +15,17 @@ export type Cue =
   | 'thanks'
   | 'praise'
   | 'ratify'
+  | 'adopt'
+  | 'concede'
   | 'poll'
+  | 'defeated'
   | 'declared'
   | 'recalled'
   | 'settled'
   | 'plan'
   | 'rule'
   | 'change'
+  | 'keep'
   | 'suggest'
   | 'opinion'
   | 'hedge'
@@ -30,6 +34,7 @@ export type Cue =
   | 'drawback'
   | 'instead'
   | 'cancel'
+  | 'you'
   | 'request'
   | 'need'
   | 'someone'
@@ -45,6 +50,7 @@ export type Cue =
   | 'recap'
   | 'topic'
   | 'chairing'
+  | 'agenda'
   | 'inTheRoom'
   | 'condition'
   | 'proviso'
@@ -57,13 +63,21 @@ export type Cues = Record<Cue, RegExp>
 /** Matched against a sentence as it is shown, which may or may not have commas and capitals. */
 export type Phrasing = {
   /** Puts back the apostrophes and such that a transcript left out. */
-  respellings: [RegExp, string][]
+  respellings: ((text: string) => string)[]
+  /** The space before a fresh start, where a speaker broke off or was interrupted. */
+  restart?: RegExp
+  /** What stands between a slip of the tongue and the day or number that was meant. */
+  correction: RegExp
   /** Opening words that carry no content. */
   leadIn: RegExp
   /** Closing words that carry no content. */
   tail: RegExp
-  /** A whole reply, at the start of a run of words that goes on to another matter. */
-  shortReply?: RegExp
+  /** Words in the middle of a sentence that carry no content. */
+  padding?: RegExp
+  /** Words that show a line to be no whole statement. */
+  brokenOff?: RegExp
+  /** Where a sentence that is too long can be cut. */
+  looseJoint?: RegExp
   /** What stands between two clauses that are separate matters. */
   clauseBreak: RegExp
   /** Opening words that put forward or announce what follows. */
@@ -82,6 +96,8 @@ export type Phrasing = {
   pointer: RegExp
   /** Words that say nothing of a subject, besides the stopwords. */
   lightWords: ReadonlySet<string>
+  /** One of those words where it is a noun, and names a subject after all. */
+  lightNoun?: RegExp
   /** Nouns that measure, and name no subject. */
   units: string
   /** The group `dropped` is what the speaker gives up. */
@@ -98,6 +114,10 @@ export type Phrasing = {
   alsoNames?: ReadonlySet<string>
   /** A sentence that says what the meeting is for. */
   purpose: RegExp
+  /** The summary's list of subjects, which stand in place of `%`. */
+  covered: string
+  /** The articles that a subject keeps in that list. */
+  definite?: RegExp
 }
 
 export type Deadlines = {
@@ -132,4 +152,4 @@ export const pattern = (source: string): RegExp => new RegExp(source, 'iu')
 
 /** A word that may be a name, with its title. Whether it is one is checked afterwards. */
 export const NAME =
-  "(?<name>(?:(?:mr|mrs|ms|miss|dr|herr|frau|monsieur|madame|señor|señora|don|doña)\\.? )?\\p{L}[\\p{L}-]+(?:(?<= o|^o)'\\p{L}+)?)"
+  "(?<name>(?:(?:mr|mrs|ms|miss|dr|professor|nurse|coach|councillor|sister|father|auntie|aunt|uncle|herr|frau|monsieur|madame|señor|señora|don|doña)\\.? )?\\p{L}[\\p{L}-]+(?:(?<= o|^o)'\\p{L}+)?)"

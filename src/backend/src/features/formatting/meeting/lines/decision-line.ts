@@ -1,10 +1,11 @@
 import { capitalise } from '@hearleaf/contracts'
 import { bestOf } from '../../text/ranking'
 import type { Discussion } from '../discussion'
+import { standingOf } from '../items/assent'
 import { isOutright, type Motion } from '../items/motion'
-import { changesBetween } from '../values'
+import { changesBetween } from '../speech/values'
 import { chanceOf, type Turn } from '../moves/turn'
-import { contextOf } from './context'
+import { contextOf, headingOver } from './context'
 import {
   asSentence,
   lacksSubject,
@@ -17,6 +18,7 @@ import {
 
 /** An answer of more words than this makes sense without its question. */
 const SHORT_ANSWER = 4
+const QUESTION_REACH = 5
 
 /** "Not Monday, we ship Wednesday" is minuted only as it ended. */
 function withoutDropped(text: string, discussion: Discussion): string {
@@ -55,7 +57,8 @@ function courseOf({ core }: Turn, { replaces }: Motion, discussion: Discussion):
 
 /** "We ship Monday" and "make it Wednesday" give "We ship Wednesday". */
 function amended(earlier: string, course: string, discussion: Discussion): string | undefined {
-  const later = course.split(', ').find((part) => discussion.cues.instead.test(part)) ?? course
+  const parts = course.split(', ').filter((part) => discussion.valuesIn(part).length > 0)
+  const later = parts.find((part) => discussion.cues.instead.test(part)) ?? parts.join(', ')
   const [change, ...others] = changesBetween(
     discussion.valuesIn(earlier),
     discussion.valuesIn(later)
@@ -71,18 +74,20 @@ function amended(earlier: string, course: string, discussion: Discussion): strin
   return capitalise(revised, discussion.lexicon.lang)
 }
 
-/** The last word on a motion, unless a fuller statement says the same. */
+/** The fullest of the statements that were adopted, unless the last word changed it. */
 function bestStatement(motion: Motion, discussion: Discussion): Turn | undefined {
-  const last = motion.statements.findLast(({ subject }) => subject.size > 0)
-  if (!last) return
-  const isAgreed = motion.turns.some(({ move }) => move === 'agree')
-  const same = motion.statements.filter(
-    ({ core, subject, values }) =>
-      changesBetween(values, last.values).length === 0 &&
-      (isAgreed || discussion.coverage(last.subject, subject) >= 0.5) &&
-      (discussion.lexicon.isNegated(core) || !discussion.lexicon.isNegated(last.core))
-  )
-  return bestOf(same, (turn) => {
+  const naming = motion.statements.filter(({ subject }) => subject.size > 0)
+  const standing = (turn: Turn): number => standingOf(turn, motion, discussion)
+  const adopted = naming.filter((turn) => standing(turn) > 0.6 * Math.max(...naming.map(standing)))
+  const last = adopted.at(-1) ?? naming[0]
+  const isNegated = ({ core }: Turn): boolean => discussion.lexicon.isNegated(core)
+  const saysSame = (turn: Turn): boolean =>
+    last !== undefined &&
+    changesBetween(turn.values, last.values).length === 0 &&
+    (isNegated(turn) || !isNegated(last)) &&
+    (turn.cues.has('keep') || !last.cues.has('keep'))
+
+  function worthOf(turn: Turn): number {
     const course = courseOf(turn, motion, discussion)
     const isNamed = !lacksSubject(course, discussion)
     const isAnnounced = isNamed && (turn.cues.has('settled') || turn.cues.has('plan'))
@@ -90,23 +95,40 @@ function bestStatement(motion: Motion, discussion: Discussion): Turn | undefined
       0.6 * Math.min(4, discussion.subjectOf(course).size) +
       2 * Number(isNamed) +
       (isOutright(turn) ? 3.5 : 1) * chanceOf(turn, 'propose') +
-      (isAnnounced ? 6 : 4) * chanceOf(turn, 'decide', 'amend')
+      (isAnnounced ? 5 : 4) * chanceOf(turn, 'decide', 'amend')
     )
-  })
+  }
+  return bestOf(adopted.filter(saysSame), worthOf) ?? last
+}
+
+/** The question that a short answer settles: the one just before it, or one that offered it. */
+function questionFor(course: string, opener: Turn, discussion: Discussion): Turn | undefined {
+  const answer = discussion.subjectOf(course)
+  const isSettled = (turn: Turn, place: number): boolean =>
+    turn.asks &&
+    !turn.cues.has('wait') &&
+    turn.subject.size > 0 &&
+    (place === 0 ? turn.move === 'ask' : discussion.coverage(answer, turn.subject) > 0.9)
+  return discussion.before(opener, QUESTION_REACH).find(isSettled)
 }
 
 function contextFor(course: string, motion: Motion, discussion: Discussion): Turn | undefined {
   const [opener] = (motion.replaces ?? motion).statements
   if (!opener) return
-  const [previous] = discussion.before(opener, 1)
-  const { size } = discussion.subjectOf(course)
-  const wasAsked = previous?.move === 'ask' && previous.asks && !previous.cues.has('wait')
-  if (wasAsked && size <= SHORT_ANSWER) return previous
-  const needsContext =
-    pointsBack(course, discussion) || (lacksSubject(course, discussion) && size < 2)
+  const subject = discussion.subjectOf(course)
+  const isVague =
+    pointsBack(course, discussion) || (lacksSubject(course, discussion) && subject.size < 2)
+  if (!isVague && subject.size > SHORT_ANSWER) return
+
+  const heading = headingOver(opener, discussion)
+  if (heading && discussion.overlap(subject, heading.subject) === 0) return heading
+  const question = questionFor(course, opener, discussion)
   // What came before a decision that named its own subject was another matter.
   const openerNamedIt = motion.replaces && !lacksSubject(opener.core, discussion)
-  return needsContext && !openerNamedIt ? contextOf(opener, discussion) : undefined
+  if (question || !isVague || openerNamedIt) return question
+  const context = contextOf(opener, course, discussion)
+  // Another decision, quoted here, would be minuted twice, or after it was taken back.
+  return context?.move === 'decide' ? undefined : context
 }
 
 /** `amends` holds the turn of the earlier decision, where the line is made of its words. */
@@ -118,12 +140,14 @@ export function decisionLine(
   if (!anchor) return
   const course = courseOf(anchor, motion, discussion)
   const earlier = motion.replaces && decisionLine(motion.replaces, discussion)
-  const revised = earlier && amended(earlier.text, course, discussion)
+  const revised =
+    earlier && amended(earlier.text, withoutDropped(anchor.core, discussion), discussion)
   if (revised) {
     // A day or a number in the old context may be the one that was given up.
     const context = earlier.context?.values.length === 0 ? earlier.context : undefined
     return { text: revised, anchor, context, amends: [earlier.anchor, ...earlier.amends] }
   }
   const context = contextFor(course, motion, discussion)
-  return { text: asSentence(course, false, discussion), anchor, context, amends: [] }
+  const isStillQuestion = anchor.asks && discussion.cues.question.exec(course)?.index === 0
+  return { text: asSentence(course, isStillQuestion, discussion), anchor, context, amends: [] }
 }

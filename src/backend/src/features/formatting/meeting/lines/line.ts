@@ -7,7 +7,8 @@ export type Line = { text: string; anchor: Turn; context?: Turn }
 
 /** Without lead-in, closing words or final mark. */
 export function trimmed(text: string, { phrasing }: Discussion): string {
-  const tidy = text.replace(/^[\s,]+|[¿¡]|[ ,]+(?=,)| +(?= )/g, '')
+  const unpadded = phrasing.padding ? text.replace(phrasing.padding, '') : text
+  const tidy = unpadded.replace(/^[\s,]+|[¿¡]|[ ,]+(?=,)| +(?= )/g, '')
   return tidy.replace(phrasing.leadIn, '').replace(phrasing.tail, '')
 }
 

@@ -3,7 +3,7 @@ import { bestOf } from '../../text/ranking'
 import type { Discussion } from '../discussion'
 import type { Cue } from '../languages/language'
 import { chanceOf, type Turn } from '../moves/turn'
-import { contextOf } from './context'
+import { contextOf, headingOver } from './context'
 import { lacksSubject, type Line, standsAlone, trimmed, withoutAside } from './line'
 
 const WORK_CUES: Cue[] = ['need', 'someone', 'request', 'promise', 'future']
@@ -40,12 +40,27 @@ function workIn(turn: Turn, discussion: Discussion): string {
   return needsLeadUp ? `${work} (${leadUp})` : withoutAside(work, discussion)
 }
 
+function contextFor(
+  work: string,
+  anchor: Turn,
+  first: Turn,
+  discussion: Discussion
+): Turn | undefined {
+  if (work.endsWith(')')) return
+  if (lacksSubject(work, discussion))
+    return contextOf(anchor, work, discussion) ?? contextOf(first, work, discussion)
+  const subject = discussion.subjectOf(work)
+  const heading = headingOver(first, discussion)
+  const addsSubject = heading && discussion.overlap(subject, heading.subject) === 0
+  return addsSubject && discussion.nounsIn(work).length === 1 ? heading : undefined
+}
+
 export function taskLine(turns: readonly Turn[], discussion: Discussion): Line | undefined {
   const naming = turns.filter(({ move }) =>
     ['ask', 'need', 'request', 'commit', 'accept'].includes(move)
   )
   const anchor = bestOf(naming, (turn) => {
-    const work = workIn(turn, discussion)
+    const work = workIn(turn, discussion).replace(turn.doer?.words ?? '', '')
     const fullness =
       Math.min(2, discussion.subjectOf(work).size) + 2 * Number(standsAlone(work, discussion))
     const onlyDescribes =
@@ -54,17 +69,16 @@ export function taskLine(turns: readonly Turn[], discussion: Discussion): Line |
     const isFramed = discussion.phrasing.taskFrame.test(turn.core)
     return (
       fullness +
-      Number(isFramed) +
+      (isFramed ? 1 + 2 * Math.min(1, discussion.subjectOf(work).size) : 0) +
       3 * chanceOf(turn, 'request', 'commit') +
       2.5 * chanceOf(turn, 'need', 'ask')
     )
   })
   if (!anchor) return
   const work = workIn(anchor, discussion)
-  const needsContext = lacksSubject(work, discussion) && !work.endsWith(')')
-  const context = needsContext
-    ? (contextOf(anchor, discussion) ?? contextOf(naming[0] ?? anchor, discussion))
-    : undefined
-  if (!work || (!context && discussion.subjectOf(work).size === 0)) return
+  const context = contextFor(work, anchor, naming[0] ?? anchor, discussion)
+  const isRefusal =
+    anchor.move === 'commit' && discussion.lexicon.isNegated(work.split(' ', 1).join())
+  if (!work || isRefusal || (!context && discussion.subjectOf(work).size === 0)) return
   return { text: capitalise(work, discussion.lexicon.lang), anchor, context }
 }

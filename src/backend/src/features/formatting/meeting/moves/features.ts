@@ -1,10 +1,10 @@
 import type { Lexicon } from '../../text/lexicon'
 import { type Clause, shared } from '../clauses'
+import type { Features } from '../model/regression'
+import { masked } from '../model/tokens'
 import { MOVES, type PerMove } from './move'
-import type { Features } from './regression'
-import { masked, tokensOf } from './tokens'
 
-const STRENGTH = { pair: 0.4, neighbour: 0.5, word: 0.6, faintest: 0.08 }
+const STRENGTH = { pair: 0.4, neighbour: 0.65, word: 0.6, faintest: 0.08 }
 const NEIGHBOURS = [-3, -2, -1, 1, 2, 3]
 const MEMORY = { near: 4, far: 30 }
 
@@ -18,28 +18,42 @@ function signsOf(clause: Clause, position: number, clauses: readonly Clause[]): 
   const { cues, leadInCues, asks, addressed, doer, thanked, due, core, subject } = clause
   const echo = [1, 2].some((step) => repeats(clause, clauses[position - step]))
   const echoed = [1, 2].some((step) => repeats(clauses[position + step], clause))
-  const shown = { asks, addressed, doer, thanked, due, echo, echoed, empty: !core }
+  const forms = clause.tokens.map(({ mask }) => mask)
+  const verbless = forms.includes('NOUN') && !forms.includes('VERB') && !forms.includes('AUX')
+  const shown = { asks, addressed, doer, thanked, due, echo, echoed, verbless, empty: !core }
   return [
     ...cues,
     ...[...leadInCues].map((cue) => `^${cue}`),
     ...Object.entries(shown).flatMap(([sign, isShown]) => (isShown ? sign : [])),
+    `length${Math.min(4, Math.floor(Math.log2(forms.length + 1)))}`,
     `subject${Math.min(4, Math.ceil(Math.log2(subject.size + 1)))}`,
   ]
 }
 
+/** Each stretch of `length` words in a row. */
+const stretches = (row: string[], length: number): string[] =>
+  row.slice(length - 1).map((_, start) => row.slice(start, start + length).join(' '))
+
 function wordingOf(
-  { text, core }: Clause,
+  { text, core, tokens }: Clause,
   lexicon: Lexicon,
   vocabulary: ReadonlySet<string>
 ): string[] {
-  const words = masked(tokensOf(core, lexicon), vocabulary)
+  const words = masked(tokens, vocabulary)
   const edged = ['^', ...words, '$']
+  const frame = [
+    '^^',
+    ...tokens.map(({ word, mask }) => (lexicon.isStopword(word) ? word : mask)),
+    '$',
+  ]
   const leadIn = lexicon.words(text.slice(0, text.length - core.length))
   return [
     ...leadIn.map((word) => `${word} ^`),
     ...words,
-    ...edged.slice(1).map((word, position) => `${edged[position]} ${word}`),
-    edged.slice(0, 3).join(' '),
+    ...stretches(edged, 2),
+    ...stretches(edged, 3),
+    ...stretches(frame, 3),
+    frame.slice(0, 2).join(' '),
   ].map((feature) => `${lexicon.lang}:${feature}`)
 }
 
@@ -66,7 +80,7 @@ export function wordFeatures(
 
     const wording = wordingOf(clause, lexicon, vocabulary)
     // A long clause would otherwise outvote its own cues.
-    const strength = Math.min(STRENGTH.word, 2 / Math.sqrt(wording.length))
+    const strength = Math.min(STRENGTH.word, 2.8 / Math.sqrt(wording.length))
     for (const feature of wording) features.set(feature, strength)
 
     signs[position]?.forEach((sign, place, own) => {
@@ -74,6 +88,8 @@ export function wordFeatures(
       for (const other of own.slice(place + 1)) features.set(`${sign}+${other}`, STRENGTH.pair)
     })
     for (const step of [-1, 1]) {
+      const [opener] = clauses[position + step]?.text.toLowerCase().split(/[ ,.?]/, 1) ?? []
+      features.set(`${step} ${opener} ^`, STRENGTH.neighbour)
       for (const sign of signs[position + step] ?? [])
         features.set(`${step} ${sign}`, STRENGTH.neighbour)
     }

@@ -1,4 +1,4 @@
-import { type Clause, concludes, statesOpenPoint } from '../clauses'
+import { type Clause, concludes, namesDay, says, statesOpenPoint } from '../clauses'
 import type { Cue } from '../languages/language'
 import { type Move, MOVES, type PerMove } from './move'
 
@@ -15,8 +15,6 @@ const isInEarnest = (clause: Clause): boolean =>
 
 const isPlainStatement = (clause: Clause): boolean =>
   isInEarnest(clause) && !clause.asks && !has(clause, 'past', 'suggest', 'opinion', 'drawback')
-
-const namesDay = ({ values }: Clause): boolean => values.some(({ kind }) => kind !== 'number')
 
 const assignsByName = (clause: Clause): boolean =>
   Boolean(clause.doer?.isFramed) && has(clause, 'future')
@@ -36,6 +34,28 @@ const OUTRIGHT: Correction[] = [
     to: 'decide',
     share: 0.5,
     applies: (clause) => has(clause, 'plan') && namesDay(clause) && isPlainStatement(clause),
+  },
+  // "We'll put a night shift on."
+  {
+    from: ['talk'],
+    to: 'decide',
+    share: 0.35,
+    applies: (clause) =>
+      has(clause, 'plan') &&
+      has(clause, 'errand') &&
+      !has(clause, 'agenda') &&
+      isPlainStatement(clause),
+  },
+  // "We open on Wednesday instead of Monday."
+  {
+    from: ['talk', 'propose'],
+    to: 'amend',
+    share: 0.6,
+    applies: (clause) =>
+      has(clause, 'plan') &&
+      has(clause, 'instead') &&
+      clause.dropped.length > 0 &&
+      isPlainStatement(clause),
   },
   // "Then the raffle's off."
   {
@@ -71,17 +91,29 @@ const OUTRIGHT: Correction[] = [
   {
     from: ['talk'],
     to: 'commit',
-    share: 0.4,
-    applies: (clause) => assignsByName(clause) && isInEarnest(clause),
+    share: 0.6,
+    applies: (clause) => assignsByName(clause) && has(clause, 'errand') && isInEarnest(clause),
   },
   // "Ana will do it instead."
   { from: ['decide', 'amend', 'propose'], to: 'commit', share: 1, applies: assignsByName },
+  // "Ana is checking them tonight."
+  {
+    from: ['decide'],
+    to: 'commit',
+    share: 0.8,
+    applies: (clause) => clause.doer && clause.due && !has(clause, 'plan', 'change'),
+  },
   // "I'll send it."
   {
     from: ['talk'],
     to: 'commit',
-    share: 0.25,
-    applies: (clause) => has(clause, 'promise') && has(clause, 'errand') && isInEarnest(clause),
+    share: 0.45,
+    applies: (clause) =>
+      has(clause, 'promise') &&
+      (has(clause, 'errand') || clause.due) &&
+      !has(clause, 'unable') &&
+      isInEarnest(clause) &&
+      clause.subject.size >= 2,
   },
   // "Ana, please report it today."
   {
@@ -91,7 +123,44 @@ const OUTRIGHT: Correction[] = [
     applies: (clause) =>
       has(clause, 'request') && (clause.addressed ?? clause.due) && isInEarnest(clause),
   },
-  { from: ['talk', 'ask'], to: 'leaveOpen', share: 0.5, applies: statesOpenPoint },
+  // "Would you ask if we can park there?"
+  {
+    from: ['talk', 'ask', 'propose', 'amend'],
+    to: 'request',
+    share: 0.6,
+    applies: (clause) => clause.asks && has(clause, 'request') && has(clause, 'errand'),
+  },
+  // "Ana is getting it printed by Friday."
+  {
+    from: ['talk'],
+    to: 'commit',
+    share: 0.5,
+    applies: (clause) =>
+      clause.doer && has(clause, 'errand', 'future') && clause.due && isPlainStatement(clause),
+  },
+  // "What about the train instead?"
+  {
+    from: ['ask'],
+    to: 'propose',
+    share: 0.8,
+    applies: (clause) => has(clause, 'suggest') && has(clause, 'instead', 'change'),
+  },
+  // "I suggest we leave it until May."
+  {
+    from: ['propose', 'decide'],
+    to: 'defer',
+    share: 0.6,
+    applies: (clause) =>
+      has(clause, 'postpone') && (has(clause, 'later') || clause.subject.size <= 2),
+  },
+  // "The motion fails."
+  {
+    from: ['talk', 'agree', 'decide'],
+    to: 'object',
+    share: 0.8,
+    applies: (clause) => has(clause, 'defeated'),
+  },
+  { from: ['talk', 'ask', 'propose'], to: 'leaveOpen', share: 0.5, applies: statesOpenPoint },
 ]
 
 /** Forms that rule a move out. They have the last word. */
@@ -109,6 +178,37 @@ const RULED_OUT: Correction[] = [
     to: 'ask',
     share: 0.7,
     applies: (clause) => has(clause, 'question') && !has(clause, 'request', 'someone'),
+  },
+  // "Ana, you did the last one."
+  {
+    from: ['request', 'commit'],
+    to: 'talk',
+    share: 0.7,
+    applies: (clause) =>
+      clause.addressed &&
+      has(clause, 'you') &&
+      !clause.asks &&
+      !clause.due &&
+      !has(clause, 'request', 'errand', 'need', 'promise', 'future'),
+  },
+  // "I'm away all week."
+  {
+    from: ['accept', 'commit'],
+    to: 'decline',
+    share: 0.7,
+    applies: (clause) =>
+      has(clause, 'unable') &&
+      clause.leadInCues.size === 0 &&
+      !has(clause, 'willing', 'promise', 'future', 'but', 'yes'),
+  },
+  // "Hang on, I've just had a message."
+  {
+    from: ['decide', 'propose'],
+    to: 'talk',
+    share: 0.5,
+    applies: (clause) =>
+      says(clause, 'wait') &&
+      !has(clause, 'instead', 'plan', 'cancel', 'settled', 'change', 'suggest', 'opinion'),
   },
   // "Don't bother with the quote."
   {
@@ -130,19 +230,18 @@ const RULED_OUT: Correction[] = [
     from: ['accept'],
     to: 'decline',
     share: 1,
-    applies: (clause) =>
-      (clause.leadInCues.has('no') || has(clause, 'no')) &&
-      !has(clause, 'willing', 'promise', 'praise', 'yes'),
+    applies: (clause) => says(clause, 'no') && !has(clause, 'willing', 'promise', 'praise', 'yes'),
   },
   // "The launch is going to be in June."
   {
     from: ['commit'],
     to: 'decide',
     share: 1,
-    applies: (clause) => namesNoDoer(clause) && has(clause, 'future') && !has(clause, 'errand'),
+    applies: (clause) =>
+      !clause.doer && has(clause, 'future') && !has(clause, 'errand', 'promise', 'request'),
   },
   // "The photos are awful."
-  { from: ['commit'], to: 'talk', share: 0.4, applies: namesNoDoer },
+  { from: ['commit'], to: 'talk', share: 0.6, applies: namesNoDoer },
   // "If they sign, we hire."
   {
     from: ['decide', 'amend'],

@@ -1,6 +1,7 @@
 /** What a clause does in a meeting. The weights list their numbers in this order. */
 export const MOVES = [
   'talk',
+  'introduce',
   'propose',
   'decide',
   'agree',

@@ -1,5 +1,5 @@
 import type { MeetingList } from '@hearleaf/contracts'
-import { bestOf, sumOf } from '../../text/ranking'
+import { bestOf } from '../../text/ranking'
 import type { Clause } from '../clauses'
 import { withinGrammar } from './grammar'
 import { type Move, MOVES, type PerMove } from './move'
@@ -14,19 +14,17 @@ export type Turn = Clause & {
 }
 
 /** A missed move loses an item, while a false one mostly ends as a suggestion. */
-const TALK_WEIGHT = 0.4
+const TALK_WEIGHT = 0.3
 
 export const chanceOf = ({ chances }: { chances: PerMove }, ...moves: Move[]): number =>
-  sumOf(moves.map((move) => chances[MOVES.indexOf(move)] ?? 0))
+  moves.reduce((sum, move) => sum + (chances[MOVES.indexOf(move)] ?? 0), 0)
 
 export function toTurn(clause: Clause, position: number, tagged: PerMove): Turn {
   const chances = withinGrammar(clause, tagged)
   const scoreOf = (move: Move): number =>
     chanceOf({ chances }, move) * (move === 'talk' ? TALK_WEIGHT : 1)
   const move = bestOf(MOVES, scoreOf) ?? 'talk'
-  const asks =
-    clause.asks || (move === 'ask' && !clause.sentence.punctuated && clause.cues.has('question'))
-  return { ...clause, asks, position, chances, move }
+  return { ...clause, position, chances, move }
 }
 
 export const subjectOfAll = (turns: readonly Turn[]): Set<string> =>
@@ -35,6 +33,10 @@ export const subjectOfAll = (turns: readonly Turn[]): Set<string> =>
 /** How many turns have passed since the last of `earlier`. */
 export const distance = (earlier: readonly Turn[], turn: Turn): number =>
   turn.position - (earlier.at(-1)?.position ?? -Infinity)
+
+/** Turns in one segment are mostly one speaker's. Without punctuation a segment may hold anything. */
+export const inOneBreath = (first: Turn, second: Turn): boolean =>
+  first.sentence.punctuated && first.sentence.sources.at(-1) === second.sentence.sources[0]
 
 /** Right after a task with a deadline, "make it Friday" moves that deadline and decides nothing. */
 export function withNewDeadlines(turns: readonly Turn[]): Turn[] {

@@ -26,6 +26,13 @@ export const cues: Cues = {
   ratify:
     anywhere(`beschlossen; abgemacht; angenommen; einstimmig; entschieden$; genehmigt; (?:so )?machen wir (?:das|es|so)
     dabei bleibt es; steht$; gebongt`),
+  adopt: anywhere(
+    'gute idee; (?:so )?machen wir (?:das|es|so); angenommen; genehmigt; probieren wir'
+  ),
+  concede: anywhere(
+    'stimmt(?: auch)?$; (?:hast|haben|hat) (?:\\S+ )?recht; auch wieder wahr; schon gut'
+  ),
+  defeated: anywhere('abgelehnt; keine mehrheit; nicht angenommen'),
   poll: anywhere(
     'wer ist dafür; jemand (?:\\S+ )?dagegen; einwände; gegenstimmen; alle (?:einverstanden|dafür); handzeichen'
   ),
@@ -44,6 +51,7 @@ export const cues: Cues = {
   change: anywhere(
     'bleib(?:t|en); (?:behalt|verschieb|streich|erhöh|senk|wechsel|schließ|änder|verleg|tausch)\\S+; weg; raus; gestrichen'
   ),
+  keep: anywhere('bleib(?:t|en); behalten; wie (?:bisher|gehabt|immer); beim alten'),
   suggest:
     anywhere(`schlage? (?:\\S+ )?vor; vorschlag; antrag; beantrage; wie wäre?; was wäre wenn; warum (?:\\S+ ){0,2}nicht; was haltet ihr
     (?:wir|man) (?:könnten?|sollten?); (?:könnten?|sollten?|sollen|können|wollen) (?:wir|man); am besten; könnten`),
@@ -60,18 +68,21 @@ export const cues: Cues = {
     'zu (?:teuer|viel|riskant|spät|klein|groß|weit|wenig|lang); kein(?:e|en)? (?:geld|platz|zeit|budget); \\S*tausend; nie; niemand; keiner; würden?'
   ),
   instead: anywhere(
-    'statt; stattdessen; anstatt; doch (?:lieber|nicht|\\S+); lieber; eben; sondern; planänderung; verschieben wir; ^nicht \\S+'
+    'statt(?= \\S); stattdessen; anstatt; doch (?:lieber|nicht|\\S+); lieber; eben; sondern; planänderung; verschieben wir; ^nicht \\S+'
   ),
   cancel: anywhere(
     'verge?[i]?ss\\S*; doch (?:nicht|kein\\S*); gestrichen; vom tisch; hinfällig; fällt (?:\\S+ )?(?:aus|flach|weg); geht (?:\\S+ )?nicht; kommando zurück; gestorben'
   ),
+  you: anywhere('du; dich; dir; dein\\S*'),
   request:
     anywhere(`(?:kannst|könntest|würdest|magst|willst) du; (?:können|könnten|würden) sie; könnt ihr; bitte; \\S+st du
     du (?:müsstest|musst|${ERRAND}st)`),
   need: anywhere('muss; müssen; müssten?; brauch(?:en|t); fehlt; fehlen'),
   someone: anywhere('jemand; einer; freiwillige; wer (?:kümmert|macht|kann|übernimmt)'),
   promise: anywhere(`ich (?:werde|kann|${ERRAND}e?); (?:werde|kann|${ERRAND}e?) ich`),
-  future: anywhere(`wird; kümmert sich; ^\\S+ ${ERRAND}t; zuständig`),
+  future: anywhere(
+    `wird; kümmert sich; übernimmt; hat (?:angeboten|zugesagt); ^\\S+ ${ERRAND}t; zuständig`
+  ),
   errand: anywhere(`\\S*${ERRAND}(?:e|st|t|e?n)`),
   willing:
     anywhere(`mache? ich; ich mache? (?:das|es); wird (?:erledigt|gemacht); geht klar; kein (?:problem|thema|ding); gerne?; übernehme?
@@ -96,8 +107,9 @@ export const cues: Cues = {
     'nächster punkt; punkt; noch (?:was|etwas|eine sache); zuletzt; kommen wir zu\\S*; übrigens; sonstiges'
   ),
   chairing: anywhere(
-    '(?:hört|seht) ihr; mich hören; bildschirm; folie; fangen wir an; guten (?:morgen|abend|tag); die sitzung; tschüss; kaffee; die tür; ich erzähle'
+    '(?:hört|seht) ihr; mich hören; bildschirm; folie; fangen wir (?:\\S+ )?an; legen wir (?:\\S+ )?los; guten (?:morgen|abend|tag); die sitzung; tschüss; kaffee; die tür; ich erzähle'
   ),
+  agenda: anywhere('kommen wir zu\\S*; (?:die|der|diese[r]?) (?:sitzung|besprechung); durchgehen'),
   inTheRoom: anywhere(
     'mich hören; uns (?:kurz )?(?:sagen|erzählen|erklären); bildschirm teilen; wiederholen'
   ),

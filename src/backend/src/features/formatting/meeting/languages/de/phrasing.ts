@@ -7,6 +7,7 @@ const NOT_A_PERSON = '(?!(?:das|es|der|die|er|sie|man|dann|da|was|wer) )'
 
 export const phrasing: Phrasing = {
   respellings: [],
+  correction: pattern(',? (?:(?:nein|nee|quatsch|ich meine),? )+(?:am |bis )?'),
   leadIn:
     opening(`also(?=,| \\p{L}+ (?!wir|ich|es))(?! \\p{L}+ (?:wir|ich|es)\\b); gut; na gut; na; okay; ok; ja; nein(?=,); und; aber; sondern; ach; oh; so(?=,)
     alles klar; klar; prima; super; schön; genau; stimmt; übrigens(?=,); moment; abgemacht(?=,); in ordnung`),
@@ -47,6 +48,9 @@ export const phrasing: Phrasing = {
   ],
   doer: [
     pattern(
+      `(?:^das (?:übernimmt|macht|erledigt)|(?:darum|^um .+) kümmert sich) ${NAME}(?=[.,]| bis )`
+    ),
+    pattern(
       `(?:^|, | und )${NAME}(?: und (?<partner>\\p{L}+))? (?:wird|werden) (?!.*ge\\p{L}+t[.,])`
     ),
     pattern(
@@ -60,4 +64,5 @@ export const phrasing: Phrasing = {
   purpose:
     anywhere(`heute geht es (?:\\S+ )?(?:um|darum); ziel (?:der sitzung|des treffens|heute) ist; wir sind (?:heute )?hier,? um
     wir (?:wollen|müssen) heute`),
+  covered: 'Themen: %.',
 }

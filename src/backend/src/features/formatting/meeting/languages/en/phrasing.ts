@@ -1,84 +1,138 @@
-import { wordList } from '@hearleaf/contracts'
+import { capitalise, wordList } from '@hearleaf/contracts'
+import { everydayUses } from '../../speech/english-words'
 import { anyOf, anywhere, NAME, opening, pattern, type Phrasing } from '../language'
 import { ERRANDS } from './cues'
+import { MONTH, WEEKDAY } from './deadlines'
 
 const VERB = `(?:${ERRANDS}|be|do|go|have|keep|need|see|say|use|try|start|stop|leave|move|come|hold|stick|add|just|also|all|only|decide|discuss|revisit|switch|change|close|open|meet|want)`
 const ASKS =
   "(?:(?:can|could|would|will|do|are) you|please|i(?:'d| would)? (?:need|want|like) you|you(?:'ll|'re|'ve| okay| will| can| could| take| do)|any chance|mind)"
 const WILL =
-  "(?: will|'ll|(?: is|'s| are) going to| (?:has|have) (?:agreed|offered|volunteered) to|'s (?:agreed|offered|volunteered) to| is to| said (?:s?he|they)(?:'d|'ll| would| will))"
+  "(?: will|'ll|(?: is|'s| are) going to|(?: has| have|'s)?(?: kindly)? (?:agreed|offered|volunteered|promised) to| is(?: directed| instructed)? to| said (?:s?he|they)(?:'d|'ll| would| will))"
 const ROLE =
   '(?<role>(?:the|our) (?:\\p{L}+ ){0,2}(?:\\p{L}+(?:ist|ant|ian|eer|ger|ner|per|rer|tor)|secretary|person|team|expert|executive|head|chair|lead|clerk|committee|department)s?|every(?:one|body)|marketing|finance|legal|engineering|purchasing|operations|facilities|hr|qa)'
 
 const word = (source: string): RegExp => new RegExp(`(?<![\\p{L}'])${source}(?![\\p{L}'])`, 'giu')
 
+function respell(source: string, right: string): (text: string) => string {
+  const wrong = word(source)
+  return (text) => text.replace(wrong, right)
+}
+
+const CALENDAR_NAME = word(
+  `(?:${WEEKDAY}s?|(?!may|march)${MONTH}|(?<=\\b(?:in|of|by|until|till|from|before) )(?:may|march))`
+)
+
+const NAME_IS_DOING = word('(\\p{L}{3,}(?<![su]))s(?= \\p{L}+ing (?:the|an?|to|it|them|up) )')
+const isEveryday = (said: string): boolean => everydayUses(said.toLowerCase()) > 0
+
+/** "Anas going to" is "Ana's going to". */
+const withNameApostrophes = (text: string): string =>
+  text.replace(NAME_IS_DOING, (said, name) =>
+    isEveryday(name) || isEveryday(said) ? said : `${name}'s`
+  )
+
+const withCalendarCapitals = (text: string): string =>
+  text.replace(CALENDAR_NAME, (name) => capitalise(name, 'en'))
+
 export const phrasing: Phrasing = {
   respellings: [
-    [word('gonna'), 'going to'],
-    [word('wanna'), 'want to'],
-    [word('gotta'), 'got to'],
-    [word('(do|does|did|is|are|was|were|has|have|had|ca|wo|would|could|should)nt'), "$1n't"],
-    [word('(that|there|what|who|where|how|he|she|everyone|someone|nobody)s'), "$1's"],
-    [word('(you|they)(re|ll|ve|d)'), "$1'$2"],
-    [word('(it|that)(ll|d)'), "$1'$2"],
-    [word('i(m|ve)'), "I'$1"],
-    [word('(we)(ve|d)'), "$1'$2"],
-    [/(?<=^|\D )(?:th|wh) /g, ''],
-    [word('(?<!(?:is|was|been|are|am|feel|fell|off|very) )i(ll)(?= \\p{L})'), "I'$1"],
-    [word(`i(d)(?= (?:${VERB}|like|love|rather|better|prefer|hate) )`), "I'$1"],
-    [word('(?<!(?:he|she|it|that|which) )(let)s'), "$1's"],
-    [word(`(?<!(?:as|very) )(we|she|he)(ll)(?= ${VERB}\\b)`), "$1'$2"],
-    [
-      word('(?<!(?:we|they|you|there|\\p{L}s) )(we)(re)(?= (?:not |all |just )?\\p{L}+ing\\b)'),
-      "$1'$2",
-    ],
-    [word('(it)s(?= (?:a|an|the|not|too|just|only|all|been|got|still|in|on|\\p{L}+ing) )'), "$1's"],
+    respell('gonna', 'going to'),
+    respell('wanna', 'want to'),
+    respell('gotta', 'got to'),
+    respell('(do|does|did|is|are|was|were|has|have|had|ca|wo|would|could|should)nt', "$1n't"),
+    respell('(that|there|what|who|where|how|he|she|everyone|someone|nobody|that one)s', "$1's"),
+    respell('(you|they)(re|ll|ve|d)', "$1'$2"),
+    respell('(it|that|who|there)(ll|d)', "$1'$2"),
+    respell('i(m|ve)', "I'$1"),
+    respell('(we|he)(ve|d)', "$1'$2"),
+    respell('(?<!(?:is|was|been|are|am|feel|fell|off|very) )i(ll)(?= \\p{L})', "I'$1"),
+    respell(`i(d)(?= (?:${VERB}|like|love|rather|better|prefer|hate|suggest) )`, "I'$1"),
+    respell('(?<!\\b(?:he|she|which) )(let)s(?! (?:us|you|me|them|people) )', "$1's"),
+    respell(`(?<!(?:as|very) )(we|she|he)(ll)(?= ${VERB}\\b)`, "$1'$2"),
+    respell(
+      '(?<!(?:we|they|you|there|\\p{L}s) )(we)(re)(?= (?:not |all |just )?\\p{L}+ing\\b)',
+      "$1'$2"
+    ),
+    respell(
+      '(it)s(?= (?:an?|the|not|too|just|only|all|been|got|still|like|in|on|\\p{L}+ing) )',
+      "$1's"
+    ),
+    withNameApostrophes,
+    withCalendarCapitals,
   ],
+  restart: new RegExp(
+    `(?<=[\\p{L},]) (?=${anyOf(`Yeah; Yes; Yep; No; Okay; So; And; But; Or; Well; Mm; Oh; Right; Alright
+      That; The; This; These; There; It; We; You; They; Then; If; Because; '?Cause; What; How; Which
+      Maybe; Do; Is; Just; Like; Not; Sure; Exactly; Let`)}\\b(?!\\.? (?!I\\b)[\\p{Lu}\\d]))`,
+    'u'
+  ),
+  correction: pattern(
+    ',? (?:(?:no|wait|sorry|i mean|or rather|make that|actually),? )+(?:(?:on|by|the) )*'
+  ),
   leadIn:
-    opening(`okay; ok; 'kay; all right; alright; righto; right(?! (?:away|now|after|you)); so(?! much| be| moved)
-    well; and; but; then; now; oh; ah; yeah; yes; yep; aye; sure(?! thing); no(?=,); mm-hmm; mm; uh-huh; huh; look(?=,)
-    (?:good|great|fine|cool|lovely|perfect|brilliant|grand|agreed|done|sold|true|beauty|excellent|sorry)(?=,)
+    opening(`okay; ok; (?:understood|sir|madam|chair|nah|awesome|good (?:heavens|lord|grief))(?=,); (?:second|third|lastly|finally|item \\S+|next steps?)(?=,); i don't know(?=,)
+    'kay; all right; alright; righto; right(?! (?:away|now|after|you)); so(?! much| be| moved)
+    well; and; but; then; now; oh; ah; yeah; yea; yes; yep; aye; sure(?! thing); no(?=,| wait); mm-hmm; mm; uh-huh; huh; look(?=,)
+    (?:good|great|fine|cool|lovely|perfect|brilliant|grand|agreed|done|sold|true|beauty|excellent)(?=,); sorry(?=,| going| can| before)
     (?:good|great|fine|cool|lovely|perfect)(?= (?:so|then|yeah|we|i|let's|the|that's)\\b); cool; sweet(?=,); very well; ugh
-    fair enough; good point; anyway; actually; basically; honestly; also; i mean; you know(?=,); hang on; wait(?=,)
+    fair enough; good point; anyway; actually; basically; honestly; also; i mean; you know(?=,); hang on; wait(?=,| \\p{L}+day)
     in that case; in the meantime; by the way; before i forget; one more thing; on second thoughts?; change of plan
-    my god; on reflection; i've changed my mind; that's what we'll do; good catch; (?:next|last|first)(?: thing| item| up)?(?=,); to (?:recap|summari[sz]e|sum up); that means`),
+    my god; i take (?:it|that) back; that's that; before we (?:finish|go)(?=,); '?cause; cuz; or(?! else); on reflection; i've changed my mind; that's what we'll do; good catch; (?:next|last|first)(?: thing| item| up)?(?=,); to (?:recap|summari[sz]e|sum up); that means`),
   tail: pattern(
     `(?:(?:, ${anyOf(`right; okay; yeah; yes; mm; so; good; fine; done; sorted; agreed; though; really; honestly; maybe; i think
-      i'd say; i guess; i suppose; i'm afraid; you know; love; mate; (?:will|would|can|could) you; (?:is|does|do)(?:n't)? (?:it|we)
-      everyone happy; any objections?; no problem; i think that's settled; does anyone know`)}|,? (?:please|then(?<!(?:by|before|until|it) then)|as well|anyway|by the way|myself|itself|or something|(?<!think |say |do )so|and|but|or|yeah))){0,4}[\\s.,!?…]*$`
+      i'd say; i guess; i suppose; i'm afraid; you know; if you would; sir; frankly; period; full stop; don't you think; love; mate; (?:will|would|can|could) you; (?:is|does|do)(?:n't)? (?:it|we)
+      everyone happy; any objections?; no problem; (?:i think )?that's (?:settled|decided|final); does anyone know`)}|,? (?:please|then(?<!(?:by|before|until|it) then)|as well|anyway|by the way|myself|itself|or something|(?<!think |say |do )so|and(?: yes)?|but|or|yeah|'cause|because|huh))){0,4}[\\s.,!?…]*$`
   ),
-  shortReply: pattern(
-    "^((?:(?:yes|yeah|yep|okay) )*(?:sure|i will|will do|no problem|of course|agreed|sounds good)) (?=(?:we|let's|next)\\b)"
+  padding: new RegExp(
+    anyOf(`, (?:okay|yeah|right|you know|i mean|like|i think|i guess|i suppose|say|well|of course),(?= )
+      ,? (?<!\\b(?:do|if|as|let|did|what|that) )(?:you know|i mean)\\b(?! (?:what|how|that|if|who)\\b),?
+      (?<=\\b(?:is|are|be|it's|just|to|we|and|they|can|could)) (?:kind|sort) of(?: like)?\\b
+      \\s(?:basically|actually|literally)\\b; (?<=\\b(?:a|an|the|of|with|for|in|have|use)) like\\b`),
+    'giu'
   ),
+  brokenOff: new RegExp(
+    anyOf(`^(?:'|(?:because|or|like|that (?:it|we|they)|from|if(?!.*,))\\b)
+      \\b(?:the|an?|of|per|and|because|'cause|if|that's|we|i|it's|is|be|can|should|will|very|which)[.?)]*$
+      \\b(?:i|we|you|it)(?:'\\p{L}+)? (?:i|we|it's|that's|you're)\\b; \\b(?:the|an?|of|for) (?:i|we|there's|is|so|if|although)\\b
+      \\b(?:okay|yeah|mm|oh|huh|dunno|sorry)\\b`),
+    'giu'
+  ),
+  looseJoint:
+    /,? (?=(?:and then|and so|so|but|and|because|'cause) (?:we|I|you|let's|maybe|it|that's|then|the|there)\b)/g,
   clauseBreak: pattern(
-    `(?:,? and (?:then )?|[,;] (?:so |but )?)(?=(?:I'll|I will|I'm going to|(?!(?:it|that|this|they|we|you|he|she|which|there|who)\\b)\\p{L}+${WILL}|the (?:\\p{L}+ ){1,3}(?:will|is going to)|\\p{L}+,? (?:can|could) you) )| (?=\\p{L}+ (?:will|is going to) )(?<!(?:that|think|if|when|said|hope|and) )`
+    `(?:,? and (?:then )?|[,;] (?:so |but )?)(?=(?:I'll|I will|I'm going to|(?!(?:it|that|this|they|we|you|he|she|which|there|who)\\b)\\p{L}+${WILL}|the (?:\\p{L}+ ){1,3}(?:will|is going to)|\\p{L}+,? (?:can|could) you|\\p{L}+, please|(?!then|also|not|just|how|try|need|want|have|ask|remember)\\p{L}+ to ${ERRANDS}) )| (?=\\p{L}+ (?:will|is going to) )(?<!\\b(?:that|think|if|when|said|says|hope|and|in|of|at|from|with|for|to|the) )`
   ),
   decisionFrame:
     opening(`i (?:\\S+ )?(?:think|reckon|guess|suppose|suggest|propose|say|vote|move|feel)(?: that)?
     i(?:'d| would| should) (?:say|suggest|propose|like to propose)(?: that)?; i was thinking(?: that)?; maybe; perhaps
     we(?:'ve| have|'re| are)? (?:\\S+ )?(?:decided|agreed?)(?: that| to(?! be)|(?=,| we| the))
-    (?:my|the|our) (?:final )?(?:decision|plan|proposal|recommendation|suggestion|consensus|answer) is(?: that| to)?
-    (?:that's|it's) (?:settled|decided|agreed)(?: then)?; decision made; final answer; just(?= ${VERB})
+    (?:my|the|our) (?:final )?(?:decision|plan|proposal|recommendation|suggestion|consensus|answer|idea|alternative|feeling|instinct) is(?: that| to)?
+    what (?:i|we)(?:'d| would| can| could|'ll| will) (?:suggest|propose|do) is(?: that| to)?; (?:move|motion) to(?= approve| accept| adopt); i(?:'ll|'d like to)? make a motion (?:to|that); the (?:other|better|best|simplest) \\S+ (?:is|would be) to
+    (?:i'm|we're) (?:proposing|suggesting)(?: that)?; (?:i|we)(?:'d| would)? recommend(?: that)?
+    (?:that's|it's) (?:settled|decided|agreed)(?: then)?; decision made; final (?:answer|decision); decision(?=[:,]); just(?= ${VERB})
     (?:what if|how about|why don't|suppose|shall|should|could|can|couldn't) we(?: not)?(?: just)?(?! \\p{L}+ed\\b)
     (?:i'd|i would)(?! (?:like|love|rather|prefer|hate|be|have|not|feel)\\b)(?: just)?; i(?:'d like| would like| want)(?: us)? to
     we should(?: just| probably| definitely)?(?! (?:be|have|not|all)\\b); what if(?! we)
-    (?:is )?any(?:one|body) (?:got anything )?against; (?:is everyone|are we all) (?:happy with|agreed on); hands up for
-    why not; how about; what about; we (?:could|might|may as well)(?: just| always)?; let's(?! not)(?: just)?`),
+    (?:is )?any(?:one|body) (?:got anything )?against; (?:is everyone|are we all) (?:(?:happy|content|okay|comfortable) with|agreed on); hands up for
+    why not; how about; what about; we (?:could|might|may as well)(?: just| always)?; let(?:'s| us)(?! not)(?: just)?`),
   conclusion: opening("so; let's; from now on; we(?:'re| are) \\p{L}+ing; we'll"),
   inPlaceOf: pattern(' (?:(?:instead of|rather than) [^,]+|instead|after all)(?=,|[.?!]*$)'),
-  taskFrame: anywhere(`(?:would|do) you mind; (?:can|could|might) i ask you,? to
-    (?:^you[^,]*, )?(?:can|could|would|will) (?:you|someone|somebody)(?: two| both| all)?(?: please| also| just| maybe| possibly| be able to| have time to| like to)*
-    (?:do you want|are you able|(?:are )?you (?:okay|happy|all right)|(?:need|like|want|ask) you|don't forget) to
+  taskFrame:
+    anywhere(`(?:(?:would|could|can) you |please |kindly )?(?:be an? (?:angel|dear|star|love)|do (?:me|us) a favou?r|do the needful) and
+    (?:would|do) you mind; (?:can|could|might) i ask you,? to
+    (?:^you[^,]*, )?(?:can|could|would|will|might) (?:your \\p{L}+|you|someone|somebody)(?: two| both| all)?(?: please| also| just| maybe| possibly| be able to| have time to| like to)*
+    (?:do you want|are you able|(?:are )?you (?:okay|happy|(?:all )?right|good)|(?:need|like|want|ask) you|don't forget) to
     (?:any chance|if|maybe|perhaps) you(?: could| can|'d)
-    (?:i|we|you)(?:'ll| will| shall|(?:'m| am|'re| are)(?: also| just)? going to)(?: also| just| probably| have to| need to| try to| try and| go and| be(?= (?:just )?\\p{L}+ing))*
-    i (?:can|could)(?: also| just)?(?!'); i'd better; let me; (?:i|you)(?: all)? (?:need|have) to; i'm happy to; action on me to
+    (?:i|we|you)(?:'ll| will| shall|(?:'m| am|'re| are)(?: also| just)? going to)(?! need (?!to))(?: also| just| probably| have to| need to| try to| try and| go and| be(?= (?:just )?\\p{L}+ing))*
+    i (?:can|could)(?: also| just)?(?!'); i(?:'d| had) better(?: go and)?; let me; (?:i|you)(?: all)? (?:need|have) to; i'm happy to; action on me to
     we(?: also| still)? need (?:some(?:one|body) )?to; i need some(?:one|body) to; some(?:one|body) (?:should|needs to|has to|ought to)(?: probably)?
-    ^who(?:(?:'s| is) going to| can| will| wants to); (?:please|kindly)(?= \\p{L})`),
+    ^you(?= ${ERRANDS} ); ^who(?:(?:'s| is) going to| can| will| wants to); (?:please|kindly)(?= \\p{L})`),
   release: anywhere(
     "don't bother; no need (?:to|for); (?:you|we) (?:don't|no longer) need to; you needn't"
   ),
   aside: pattern(
-    `,? (?:because|'cause|otherwise) |, (?:as|since|so|but|which|if that's|(?:it|that|he|she|they|there|we|you|i)(?:'\\p{L}+| (?:is|was|are|were|have|had|know|think|\\p{L}+e[sd]?))|nobody|everyone) `
+    `,? (?:because|'cause|otherwise) |, (?:as|since|so|but|which|sorry,?|if that's|(?:it|that|he|she|they|there|we|you|i)(?:'\\p{L}+| (?:is|was|are|were|have|had|know|think|\\p{L}+(?:e[sd]?|s)))|nobody|everyone) `
   ),
   pointer:
     anywhere(`(?<!(?:make|call) )it(?! is(?:,? then)?$); them; him; he; she; they; both; there$; her(?= (?:a|the|to|that|and|if|about|know)\\b|$)
@@ -90,41 +144,68 @@ export const phrasing: Phrasing = {
     thank idea sense sounds seems problem worries bother question answer point way time people
     next last first later today tomorrow tonight morning afternoon evening meeting
     talk discuss aye nope gladly certainly absolutely totally honestly afraid revisit
-    manage mind able chance straight move push change call switch favour favor objection course dunno`),
+    manage mind able chance straight move push change call switch favour favor objection course dunno touch`),
+  lightNoun: pattern(
+    '(?<=\\b(?:the|a|our) (?:\\p{L}+ )?)(?:fair|call|move|talk|course)(?= (?:on|in|is|to|at|for|will|with)\\b|[,.?]|$)'
+  ),
   units:
-    'minute hour day week fortnight month quarter year term half percent pound dollar euro cent item love mate',
+    'minute hour day week fortnight month quarter year term half hundred thousand percent pound dollar euro cent item love mate business step sake',
   dropped: [
     anywhere(
-      "(?:not|instead of|rather than|scrap|scratch|forget(?: about)?|cancel|strike|no more|so much for|the end of|there goes|kills|rules out|never mind|can't (?:do|use|have|put|go)) (?<dropped>[^,.?]+?)(?=[,.?]|$| (?:it|we|they|let's|then|and|but|so|make|go)\\b)"
+      "(?:not|instead of|rather than|scrap|scratch|forget(?: about)?|cancel|strike|no more|so much for|the end of|there goes|kills|rules out|never mind|don't need|can't (?:do|use|have|put|go)) (?<dropped>[^,.?]+?)(?=[,.?]|$| (?:it|we|they|let's|then|and|but|so|make|go)\\b)"
     ),
     pattern(
-      "(?<dropped>(?:[\\p{L}-]+ ){0,2}[\\p{L}-]+)(?:'s| is| are)? (?:(?<='s | is | are )(?:off|out|dead|cut|gone|cancell?ed|no good|too \\p{L}+|not happening|not going to work)|won't work|doesn't work)(?=[,.]|$| then| so| we)"
+      "(?<dropped>(?:[\\p{L}-]+ ){0,2}[\\p{L}-]+)(?:'s| is| are)? (?:(?<='s | is | are )(?:off|out|dead|cut|gone|cancell?ed|no good|too \\p{L}+|not happening|not going to work)|won't work|doesn't work)(?=[,.]|$| then| so| we| after all| now| for| any ?more)"
     ),
   ],
   addressed: [
-    pattern(`(?:^|, |\\b(?:so|and) )${NAME},? ${ASKS}\\b`),
+    pattern(`^${NAME} and (?<partner>\\p{L}+),? ${ASKS}\\b`),
+    pattern(
+      `(?:^|, |\\b(?:so|and) )(?!will you)${NAME}(?: (?:love|mate|dear|(?<surname>\\p{L}+)))??,? ${ASKS}\\b`
+    ),
     pattern(`(?:^|, (?:so |and )?)${NAME}, `),
     pattern(`(?:, |^(?=\\S+(?: then)?\\?))${NAME}(?: then)?[.?!]*$`),
     pattern(`(?<!\\b(?:to|with|for|from|at|in|the) )\\b${NAME} (?:can|could|would|will) you\\b`),
     pattern(
-      `(?:^|\\bso )(?!will |mark |bill )${NAME} (?=(?:${ERRANDS}|you|the|that|where's|is that|i need)\\b)`
+      `(?:^|\\bso )(?!will |mark |bill )${NAME} (?=(?:${ERRANDS}|you|the|that|where's|is that|i need|i want)\\b(?! (?:is|are|was) ))`
     ),
     pattern(
       `\\b(?:please|you|mind|it|them|that|one|\\p{L}+day|tomorrow|tonight|week) ${NAME}[.?!]*$`
     ),
+    pattern(
+      `^(?!will |mark |bill )${NAME} (?!\\p{L}+(?:s|ed) |will |can |and |said |had )(?=.*\\b(?:please|your?)\\b)`
+    ),
   ],
   doer: [
+    pattern(`, (?:i mean|or rather) ${NAME}(?=(?: will)?\\.$)`),
+    pattern(
+      `(?:^|, )(?:can|could|maybe) ${NAME}(?= (?:can |could )?(?:take|do|handle|cover) (?:it|that|this)\\b)`
+    ),
+    pattern(`^(?:our|the|my) (?:\\p{L}+ ){0,2}\\p{L}+, ${NAME},${WILL} `),
+    pattern(
+      `^${NAME}(?:'s (?:team|group|people|office)| madam| sir| aunt(?:y|ie)| uncle| ji)${WILL} `
+    ),
+    pattern(`^${NAME}(?= (?:is|will|can)\\.$)`),
+    pattern(
+      `^(?:give|hand|pass|leave) (?:\\S+ ){1,3}(?:to|with) ${NAME}(?=,? (?:then|instead)[.!]$)`
+    ),
+    pattern(`^that(?:'s| is) (?:one for ${NAME}(?=[.,]))`),
+    pattern(`^that(?:'s| is) ${NAME}(?='s (?:job|department|area)\\b)`),
+    pattern(
+      `^${NAME}(?:'s| knows| has| is| lives| works) [^,]+(?:,|,? so|,? and) s?he(?:'ll| will| can|'s going to) `
+    ),
     pattern(`^action(?: item)? (?:for|on) ${NAME}(?:[:,]| is to| to)? `),
     pattern(`^${ROLE} (?:needs?|has|have) to `),
     pattern(`(?:^|, )${ROLE}(?: \\p{L}+){0,2}?${WILL} (?!be \\p{L}+(?:ed|t)\\b)`),
     pattern(
-      `(?:^|, |\\b(?:so|and|that) )${NAME}(?: and (?<partner>\\p{L}+)| (?<surname>\\p{L}+))??${WILL} (?!you\\b|be \\p{L}+(?:ed|t)\\b)`
+      `(?:^|, |\\b(?:so|and|that) )${NAME}(?: and (?<partner>\\p{L}+)| from(?: \\p{L}+){1,3}| (?<surname>\\p{L}+))??${WILL} (?!you\\b|be \\p{L}+(?:ed|t)\\b)`
+    ),
+    pattern(`(?<=\\b(?:sorry|good|great|lovely|fine|thanks|then|steps) )${NAME}${WILL} (?!you|be)`),
+    pattern(
+      `(?:^|^action.{0,16}?[:,] |^action(?: item)? )${NAME} (?:to(?= ${VERB} )|can|should|needs to|takes the action to|is (?:responsible for|in charge of)) (?!you |be |the )`
     ),
     pattern(
-      `^(?:action(?: item)?:? )?${NAME} (?:to|can|should|needs to|takes the action to|is (?:responsible for|in charge of)) (?!you |be |the )`
-    ),
-    pattern(
-      `(?:^|, |\\band )${NAME}(?=(?:'s| is) (?:\\p{L}+ing|on|in charge|responsible)\\b| (?:takes|does|owns|handles|has the|(?:write|send|call|book|order|check|update|draft|set|get|bring|email|sort|ring|chase|prepare|tell)s) )`
+      `(?:^|, |\\band )${NAME}(?=(?:'s| is) (?:(?!retir|leav|hav|com|be|say|feel)\\p{L}+ing|on|in charge|responsible)\\b| (?:takes|does|owns|handles|has the|(?:write|send|call|book|order|check|update|draft|set|get|bring|email|sort|ring|chase|prepare|tell)s) )`
     ),
   ],
   thanked: pattern(
@@ -133,15 +214,19 @@ export const phrasing: Phrasing = {
   notNames: wordList(`love mate man guys folks boss chair dear darling darlings lads team people god
     second third finally meanwhile listen wait cheers fortunately unfortunately hopefully ideally
     apparently personally otherwise plus true correct excellent right action item hi hello hey
-    welcome bye oops wow ooh aha ha whoa gosh shh damn nah congratulations christ jesus sir madam chef sister`),
+    welcome bye congrats oops wow ooh aha ha whoa gosh shh damn nah congratulations christ jesus sir madam chef sister`),
   alsoNames:
     wordList(`amber art ash bill carol chip cliff daisy dawn dean dot drew faith frank grace
     hazel heather holly iris ivy jay josh joy lily mark max olive pat pearl penny ray rich rob
-    robin rose ruby sandy sue will`),
+    robin rose ruby sandy sue will blessing precious comfort patience mercy hope gift prince sunny wren
+    hunter summer autumn skip buck chuck gene herb reed sage sky willow poppy violet jade crystal ginger`),
   purpose:
-    anywhere(`(?:purpose|aim|goal|point) of (?:today|tonight|this|the)(?:'s)?(?: meeting| call)? is
-    we(?:'re| are) (?:here|meeting)(?: today)? to; (?:this|today's) (?:meeting|call) is (?:about|to|for)
+    anywhere(`(?:purpose|aim|goal|point|objective) (?:of |for )?(?:today|tonight|(?:this|the|today's) (?:meeting|call)) is(?: to)?
+    we(?:'re| are) (?:here|meeting)(?: today)? to(?: discuss| talk about| go (?:over|through)| look at)?; (?:this|today's) (?:meeting|call) is (?:about|to|for)
     today,? we(?:'re| are| need| have|'ll| will| want)(?: going)?(?: to)? (?:discuss|decide|agree|plan|review|talk|look)
     (?:things|items|topics|points) (?:\\S+ ){0,3}(?:today|on the agenda)[:,]
-    this is (?:our|the) (?:\\S+ ){1,4}meeting`),
+    this is (?:our|the)(?= (?:\\S+ ){0,4}(?:meeting|review|debrief|postmortem|retro|kick-?off))
+    today is about; we(?:'re| are) here about; the only (?:thing on the agenda|item|business) is`),
+  covered: 'Discussed %.',
+  definite: pattern('^(?:the|an?)$'),
 }

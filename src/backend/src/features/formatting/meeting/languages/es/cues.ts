@@ -25,6 +25,11 @@ export const cues: Cues = {
   ratify:
     anywhere(`aprobad[oa]; se aprueba; decidido; acordado; hecho$; unanimidad; mayoría; adelante; hagámoslo
     (?:lo hacemos|queda|quedamos) así; no se hable más; cerrado`),
+  adopt: anywhere(
+    'adelante; hagámoslo; buena idea; lo hacemos así; aprobad[oa]; se aprueba; probemos'
+  ),
+  concede: anywhere('es verdad; (?:tienes|tenés|tiene|llevas) razón; ^cierto; eso sí$; ^ya$'),
+  defeated: anywhere('(?:queda|es) rechazad[oa]; se rechaza; no (?:se aprueba|sale adelante)'),
   poll: anywhere(
     'a favor; en contra; estamos (?:todos|de acuerdo); alguna objeción; os parece; les parece; votamos'
   ),
@@ -41,6 +46,9 @@ export const cues: Cues = {
   ),
   change: anywhere(
     `se (?:queda|mantiene)n?; (?:cambi|quit|dej|sub|baj|pas|cerr|manten|elimin|retras|adelant)\\S+; fuera`
+  ),
+  keep: anywhere(
+    'se (?:queda|mantiene)n?; s(?:iguen?|eguimos); mantenemos; como (?:está|estaba|siempre)'
   ),
   suggest:
     anywhere(`propongo; propuesta; sugiero; y si; qué tal si; por qué no; podríamos; deberíamos; se podría
@@ -61,6 +69,7 @@ export const cues: Cues = {
   cancel: anywhere(
     'olvid\\S+; nada de; se (?:cancela|anula|cae); ya no; no (?:puede ser|sirve|va a poder); descartad[oa]; marcha atrás'
   ),
+  you: anywhere('tú; vos; usted; te; tus?'),
   request:
     anywhere(`puedes; podrías; podéis; puede usted; por favor; te (?:encargo|pido|encargas|ocupas|importa|toca); necesito que
     ${ERRAND}[ae]s; tú; encárgate; ocúpate; le pido`),
@@ -71,7 +80,9 @@ export const cues: Cues = {
   promise: anywhere(
     `voy a; me (?:encargo|ocupo|pongo|comprometo); ${ERRAND}o; \\S+ré; yo ${CLITIC}*\\S+o; \\S+o yo; puedo`
   ),
-  future: anywhere('van? a \\S+r; \\S+rán?; se (?:encarga|ocupa)n?'),
+  future: anywhere(
+    'van? a \\S+r; \\S+rán?; se (?:encarga|ocupa)n?; se (?:ha )?(?:comprometi|ofreci)\\S+ a; quedó en'
+  ),
   errand: anywhere(`${ERRAND}(?:o|[ae]s?|[aei]r\\S*|é|án?)`),
   willing:
     anywhere(`me (?:encargo|ocupo); sin problema; cuenta con; ahora mismo; lo hago; déjamelo; sin falta; ^hecho
@@ -97,6 +108,7 @@ export const cues: Cues = {
   chairing:
     anywhere(`me (?:oís|oyen|escuchan|veis); pantalla; diapositiva; empez(?:amos|ando); buenos días; buenas; orden del día
     la sesión; hasta luego; adiós; café; la puerta; os cuento`),
+  agenda: anywhere('pasamos al?; vamos a (?:ver|hablar|repasar); (?:la|esta) (?:reunión|sesión)'),
   inTheRoom: anywhere(
     'me (?:oís|oyes|oyen|escuchas|escuchan); (?:contarnos|nos cuentas|explicarnos); compartir (?:la )?pantalla; repetir'
   ),

@@ -22,7 +22,7 @@ export const deadlines: Deadlines = {
   firm: anywhere(`(?:para el|antes del|a más tardar el) ${NAMED}; (?:para|antes de) ${RELATIVE}
     antes del? (?:mediodía|comer|${MONTH}|las [\\p{L}\\d]+)`),
   loose:
-    anywhere(`(?<!desde |de )(?:el ${NAMED}(?! pasado)|${RELATIVE}); a primera hora; ahora mismo
+    anywhere(`(?<!\\b(?:desde|de) )(?:el ${NAMED}(?! pasado)|${RELATIVE}); a primera hora; ahora mismo
     en [\\p{L}\\d]+ (?:días|semanas)`),
   sameDay: anywhere('hoy; esta (?:misma )?(?:mañana|tarde|noche); ahora mismo'),
   monthEnd: anywhere('fin(?:al)? del? mes'),

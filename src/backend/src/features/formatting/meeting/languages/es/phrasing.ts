@@ -2,16 +2,17 @@ import { wordList } from '@hearleaf/contracts'
 import { anywhere, NAME, opening, pattern, type Phrasing } from '../language'
 import { CLITIC, ERRAND } from './cues'
 
-const ASKS = `¿?(?:tú )?(?:puedes|podrías|te (?:encargo|pido|encargas|ocupas|importa)|por favor|necesito que|${CLITIC}*${ERRAND}[ae]s)`
-const WILL = `(?:van? a|se (?:encarga|ocupa)(?:rá)?n? de)`
+const ASKS = `¿?(?:tú )?(?:${CLITIC}*puedes|podés|podrías|te (?:encargo|pido|encargas|ocupas|importa)|por favor|necesito que|${CLITIC}*${ERRAND}[ae]s)`
+const WILL = `(?:van? a|se (?:encarga|ocupa)(?:rá)?n? de(?= \\p{L}+r(?:l[oae]s?)? )|se (?:comprometió|ofreció|ha (?:comprometido|ofrecido)) a|quedó en)`
 const DOES = `${CLITIC}*(?:\\p{L}+rán?|${ERRAND}[ae]n?)`
 const INFINITIVE = '(?= \\p{L}+[aeií]r(?:l[oae]s?|se)? )'
 
 export const phrasing: Phrasing = {
   respellings: [],
+  correction: pattern(',? (?:(?:no,|perdón,?|digo,?|mejor dicho,?) )+(?:el )?'),
   leadIn:
     opening(`bueno; pues; vale; venga; entonces; y(?! si); pero; sí; no(?=,); a ver; oye; oigan; órale; ándale; mira(?=,); ah; ay; uy; hala
-    muy bien; bien; perfecto; genial; claro; de acuerdo; dale; listo; o sea; así que; en ese caso; por cierto; además
+    muy bien; bien; perfecto; genial; claro; de acuerdo; dale; listo; o sea; así que; en ese caso; por cierto; además; (?:otra cosa|por último|cambio de planes)(?=,)
     nada(?=,); es verdad; decidido(?=,); ya(?= \\p{L}+ (?:\\p{L}+ )?yo)`),
   tail: pattern(
     '(?:, ¿?(?:no|vale|eh|verdad|de acuerdo|os parece)|,? (?:por favor|entonces))*[\\s.,!?…]*$'
@@ -52,6 +53,7 @@ export const phrasing: Phrasing = {
     pattern(`le pido a ${NAME}`),
   ],
   doer: [
+    pattern(`(?:se (?:encarga|ocupa)(?:rá)?|l[oa]s? ${ERRAND}[ae]) ${NAME}(?=[.,]| para | antes )`),
     pattern(`(?:^|, | y )${NAME}(?: y (?<partner>\\p{L}+))? ${WILL} `),
     pattern(`(?:^|, | y )${NAME}(?: y (?<partner>\\p{L}+))?(?= ${DOES} )`),
   ],
@@ -62,4 +64,6 @@ export const phrasing: Phrasing = {
   purpose:
     anywhere(`el objetivo de (?:hoy|esta reunión|la reunión) es; (?:estamos aquí|nos reunimos) para
     hoy (?:vamos a|tenemos que) (?:hablar|decidir|revisar|tratar)`),
+  covered: 'Temas tratados: %.',
+  definite: pattern('^(?:el|l[oa]s|la)$'),
 }

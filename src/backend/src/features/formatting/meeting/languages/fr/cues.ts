@@ -24,6 +24,11 @@ export const cues: Cues = {
   ratify:
     anywhere(`adoptée?; validée?; décidé$; entendu; acté; vendu; unanimité; conclu; on fait (?:comme )?ça; banco
     c'est (?:décidé|réglé|parti|voté); allons y`),
+  adopt: anywhere(
+    'allons y; vas y; bonne idée; on fait (?:comme )?ça; adoptée?; banco; on (?:essaie|tente)'
+  ),
+  concede: anywhere("c'est (?:vrai|juste); (?:as|avez) raison; pas faux; effectivement"),
+  defeated: anywhere("rejetée?; n'est pas adoptée?"),
   poll: anywhere(
     "qui est (?:pour|contre); quelqu'un est contre; objections?; tout le monde est d'accord; ça vous va; on vote"
   ),
@@ -41,6 +46,7 @@ export const cues: Cues = {
   change: anywhere(
     'rest(?:e|ent); (?:gard|chang|supprim|arrêt|décal|pass|mont|baiss|ferm|maint|avanc|repouss|augment)\\S+'
   ),
+  keep: anywhere('rest(?:e|ent); on (?:garde|maintient|ne touche pas); comme (?:avant|prévu)'),
   suggest:
     anywhere(`propos(?:e|é|ition); suggère; et si; ^si on; pourquoi (?:ne )?pas \\S+; on (?:pourrait|devrait|peut); qu'à
     (?:pourrions|devrions); autant; (?:vaut|vaudrait) mieux; le mieux`),
@@ -59,6 +65,7 @@ export const cues: Cues = {
   cancel: anywhere(
     "on (?:oublie|annule|abandonne|laisse tomber); oubliez; tant pis pour; c'est (?:mort|fichu|annulé); tombe à l'eau; ne (?:marche|va|tient) (?:pas|plus)"
   ),
+  you: anywhere('tu; toi; vous; ton; tes'),
   request:
     anywhere(`(?:tu peux|peux tu|pourrais tu|tu pourrais|pouvez vous|vous pouvez|pourriez vous|tu veux bien); s'il (?:te|vous) plaît
     que (?:tu|vous); tu ${CLITIC}*${ERRAND}(?:e?r?ai|e)?s; ça t'ennuie; je te laisse; à toi`),
@@ -68,7 +75,7 @@ export const cues: Cues = {
     `je vais; (?:je |j')${CLITIC}*(?:${ERRAND}[es]?|\\S+rai); je peux; moi je; pour moi`
   ),
   future: anywhere(
-    "(?<!on |ça )(?:va|vont) \\S+(?:er|ir|re); \\S+(?:ra|ront); (?:se charge|s'occupe|s'en occupe)"
+    "(?<!on |ça )(?:va|vont) \\S+(?:er|ir|re); \\S+(?:ra|ront); (?:se charge|s'occupe|s'en occupe|s'en charge|s'engage|a promis|s'est proposée?)"
   ),
   errand: anywhere(`(?:\\S')?${ERRAND}(?:e?s?|e[rz]|ir|re|e?rai?|a)`),
   willing:
@@ -85,7 +92,7 @@ export const cues: Cues = {
     pas (?:encore|clair|sûre?|tranché|confirmé|répondu); toujours pas; bonne question; à (?:vérifier|voir|confirmer); mystère
     (?:pas de|sans|aucune) (?:nouvelles?|réponse); rien dit; reste ouverte?`),
   postpone:
-    anywhere(`on (?:en )?(?:reparle|rediscute|reparlera|verra|décidera|tranchera|y reviendra|y revient|voit ça); report\\S+; remet\\S* (?:ça )?à
+    anywhere(`on (?:en )?(?:reparle|rediscute|(?:re)?parlera|verra|décidera|tranchera|y reviendra|y revient|voit ça); report\\S+; remet\\S* (?:ça )?à
     (?:laisse|garde) ça pour; de côté; en attente; ordre du jour de; pas aujourd'hui; attendra; ajourn\\S+`),
   later: anywhere(
     "prochaine?; une autre fois; plus tard; quand on; pour l'instant; pour le moment; encore; après; au retour"
@@ -96,6 +103,9 @@ export const cues: Cues = {
   ),
   chairing: anywhere(
     "m'entendez; écran; diapo\\S*; on commence$; bonjour; bonsoir; la séance; au revoir; café; la porte; je vous raconte"
+  ),
+  agenda: anywhere(
+    'on (?:passe au|commence par|va (?:voir|parler)); (?:la|cette) (?:réunion|séance)'
   ),
   inTheRoom: anywhere(
     "m'entend(?:s|ez); nous (?:dire|expliquer|raconter); partager (?:mon|ton) écran; répéter"

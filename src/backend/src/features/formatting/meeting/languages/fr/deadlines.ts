@@ -6,7 +6,7 @@ const MONTH = anyOf(`janvier; février; mars; avril; mai; juin; juillet; août; 
   novembre; décembre`)
 const PART = '(?:matin|midi|après[- ]midi|soir)'
 const TIME = anyOf(`${WEEKDAY}(?! dernier)(?: prochain| ${PART})?; le [\\p{L}\\d-]+ ${MONTH}
-  le (?:\\d\\d?|dix|douze|quinze|vingt\\S*|trente)(?=\\s?[,.?]|$); (?:après[- ])?demain(?: ${PART})?; aujourd'hui
+  le (?:\\d\\d?|dix|douze|quinze|vingt[\\p{L}-]*|trente)(?=\\s?[,.?]|$); (?:après[- ])?demain(?: ${PART})?; aujourd'hui
   cet? (?:${PART}|week[- ]end); cette semaine; la (?:semaine prochaine|prochaine (?:réunion|fois))
   le mois prochain; (?:la )?fin (?:du mois|de (?:la )?(?:semaine|journée)|${MONTH})`)
 
@@ -20,7 +20,7 @@ export const deadlines: Deadlines = {
   firm: anywhere(`(?:pour|avant|d'ici(?: à)?|au plus tard|dès) (?:${TIME}|midi|${MONTH}|les vacances)
     (?:d'ici|sous) [\\p{L}\\d]+ (?:jours|semaines?)`),
   loose: anywhere(
-    `(?<!depuis |de |du )${TIME}; tout de suite; dans (?:la (?:journée|semaine)|[\\p{L}\\d]+ (?:jours|semaines))`
+    `(?<!\\b(?:depuis|de|du) )${TIME}; tout de suite; dans (?:la (?:journée|semaine)|[\\p{L}\\d]+ (?:jours|semaines))`
   ),
   sameDay: anywhere(`aujourd'hui; cet? ${PART}; tout de suite; journée`),
   monthEnd: anywhere('fin du mois'),

@@ -4,22 +4,24 @@ import { CLITIC, ERRAND } from './cues'
 
 const ASKS =
   '(?:tu|vous pouvez|(?:peux|pourrais)[- ]tu|(?:pouvez|pourriez)[- ]vous|est[- ]ce que (?:tu|vous)|il fau\\p{L}+ que tu)'
-const WILL = "(?:va |vont |(?:se charge|s'occupe)(?:ra|nt)? (?:de |d')(?=\\p{L}+(?:er|ir|re) ))"
+const WILL =
+  "(?:va |vont |s'engage à |a promis (?:de |d')|s'est proposée? pour |(?:se charge|s'occupe)(?:ra|nt)? (?:de |d')(?=\\p{L}+(?:er|ir|re) ))"
 const DOES = `${CLITIC}*(?:\\p{L}+(?:ra|ront)|${ERRAND}(?:e|t|ent)?)`
 
 export const phrasing: Phrasing = {
   respellings: [],
+  correction: pattern(',? (?:(?:non,|pardon,?|je veux dire,?) )+'),
   leadIn:
     opening(`bon; ben; bah; alors; donc; et(?! si); mais; oui; ouais; non(?=,); ok; d'accord; très bien; bien sûr; bien(?=,)
-    parfait; super; allez; voilà; ah; oh; eh bien; du coup; en fait; dans ce cas; au fait; écoute[sz]?; par contre; c'est vrai; moi(?=,? j)`),
+    parfait; super; allez; voilà; ah; oh; eh bien; du coup; en fait; dans ce cas; au fait; écoute[sz]?; par contre; c'est vrai; autre chose(?=,); finalement; moi(?=,? j)`),
   tail: pattern(
-    "(?:, (?:non|hein|d'accord|ok|quoi|entendu|ça vous va)|,? (?:s'il (?:te|vous) plaît|alors|du coup))*[\\s.,!?…]*$"
+    "(?:, (?:non|hein|d'accord|ok|quoi|entendu|ça vous va|c'est décidé)|,? (?:s'il (?:te|vous) plaît|alors|du coup))*[\\s.,!?…]*$"
   ),
   clauseBreak: pattern(
     `(?:,? et |[,;] )(?=moi,? je |je vais |(?!on |ça |qui |il |elle |ce )\\p{L}+ (?:${WILL}|\\p{L}+ra )|\\p{L}+, ${ASKS} )`
   ),
   decisionFrame: pattern(
-    "^(?:je (?:pense|crois|trouve|propose|dirais) (?:que |qu'|de |d')|(?:nous avons|on a) (?:décidé|convenu) (?:que |qu'|de |d')|c'est décidé,? |il est proposé (?:de |d')|on (?:pourrait|n'a qu'à) |pourquoi ne pas )"
+    "^(?:je (?:pense|crois|trouve|dirais) (?:que |qu')|je propose (?:de |d')|(?:nous avons|on a) (?:décidé|convenu) (?:que |qu'|de |d')|c'est décidé,? |il est proposé (?:de |d')|on (?:pourrait|n'a qu'à) |pourquoi ne pas )"
   ),
   conclusion: opening('donc; alors; du coup'),
   inPlaceOf: pattern(" (?:au lieu d[eu']|plutôt qu[e']|à la place d[eu'])[^,]+"),
@@ -50,6 +52,7 @@ export const phrasing: Phrasing = {
     pattern(`, ${NAME}[\\s.?!]*$`),
   ],
   doer: [
+    pattern(`c'est ${NAME}(?= qui (?:va |${DOES}))`),
     pattern(`(?:^|, | et )${NAME}(?: et (?<partner>\\p{L}+))? ${WILL}`),
     pattern(`(?:^|, | et )${NAME}(?: et (?<partner>\\p{L}+))?(?= ${DOES} )`),
   ],
@@ -60,4 +63,6 @@ export const phrasing: Phrasing = {
   purpose:
     anywhere(`(?:le but|l'objectif|l'objet) (?:de (?:la|cette) réunion|aujourd'hui|du jour); (?:on est là|nous sommes réunis|on se réunit) pour
     aujourd'hui,? (?:on va|nous allons|on doit) (?:parler|décider|discuter|voir)`),
+  covered: 'Sujets abordés : %.',
+  definite: pattern("^(?:les?|la|l')$"),
 }

@@ -1,11 +1,16 @@
 import type { Regression } from './regression'
 import stored from './weights.json' with { type: 'json' }
 
-export type MoveModel = {
+/** What puts the marks back into text that has none. */
+export type Punctuation = {
   /** The words that are not masked. */
   vocabulary: ReadonlySet<string>
-  /** Whether a new sentence starts at a word, in text without punctuation. */
-  breaks: Regression
+  stops: Regression
+  commas: Regression
+  questions: Regression
+}
+
+export type Readings = {
   /** The move that a clause makes. */
   first: Regression
   /** The same again, in the light of what the first made of the clauses around it. */
@@ -27,13 +32,15 @@ function unpack({ outcomes, weights }: StoredRegression): Regression {
   return { outcomes, weights: new Map(rows) }
 }
 
-let model: MoveModel | undefined
+let model: (Punctuation & Readings) | undefined
 
 /** `npm run train:meetings` writes its file. Run it after any change to the cues or the features. */
-export const moveModel = (): MoveModel =>
+export const meetingModel = (): Punctuation & Readings =>
   (model ??= {
     vocabulary: new Set(stored.vocabulary.split(' ')),
-    breaks: unpack(stored.breaks),
+    stops: unpack(stored.stops),
+    commas: unpack(stored.commas),
+    questions: unpack(stored.questions),
     first: unpack(stored.first),
     second: unpack(stored.second),
   })

@@ -1,5 +1,5 @@
-import type { Lexicon } from '../text/lexicon'
-import type { Deadlines } from './languages/language'
+import type { Lexicon } from '../../text/lexicon'
+import type { Deadlines } from '../languages/language'
 
 type Kind = keyof Deadlines['dateParts'] | 'number'
 
