@@ -25,7 +25,7 @@ export function createAudioSession(attention: () => Attention): AudioSession {
   return {
     async begin({ title, text }) {
       // A refusal hides the notifications, and the recording goes ahead.
-      if (!open && attention().foreground) await requestNotifications(['alert', 'sound'])
+      if (attention().foreground) await requestNotifications(['alert', 'sound'])
       open = true
       await NativeAudioSession.begin(title, text)
     },

@@ -19,7 +19,6 @@ export function createDeviceServices({ serverUrl, sentryDsn }: BuildSettings): S
   const crashes = createCrashReporter(sentryDsn)
   const root = NativeSystem.dataFolder()
   const microphone = createMicrophone(root)
-  const settings = createSettings()
   const system = createSystem()
 
   return {
@@ -29,8 +28,8 @@ export function createDeviceServices({ serverUrl, sentryDsn }: BuildSettings): S
     voice: createVoice(system.languages, microphone.isRecording),
     files: createFiles(root),
     databases: createDatabases(root),
-    settings,
-    secrets: createSecrets(settings),
+    settings: createSettings(),
+    secrets: createSecrets(),
     network: createNetwork(serverUrl),
     system,
     exchange: createExchange(root),

@@ -5,6 +5,7 @@ import {
   socketEventSchema,
   type SocketRequest,
 } from '@hearleaf/contracts'
+import { parseJson } from '@/api/parse-json'
 import { Alarm, type Clock } from '@/services/clock'
 import type { Network, Socket } from '@/services/network'
 import { retryDelayMs } from './retry'
@@ -20,15 +21,6 @@ export type SocketListener = {
   onClose?(): void
   /** The server refused this token. The client stays closed until the next `connect`. */
   onUnauthorized?(token: string): void
-}
-
-/** An event that this version of the app does not know is ignored. */
-function parseEvent(text: string): SocketEvent | undefined {
-  try {
-    return socketEventSchema.parse(JSON.parse(text))
-  } catch {
-    return undefined
-  }
 }
 
 /** A WebSocket to the server that comes back by itself, for as long as that takes. */
@@ -128,7 +120,8 @@ export class SocketClient {
 
   private onMessage(text: string): void {
     this.heartbeat.set(QUIET_MS, () => this.ping())
-    const event = parseEvent(text)
+    // An event that this version of the app does not know is ignored.
+    const event = socketEventSchema.safeParse(parseJson(text)).data
     if (!event) return
     // Only now, so that a server which accepts and then closes is not hammered.
     if (event.kind === 'pong') this.failures = 0

@@ -12,7 +12,7 @@ export type Transcript = {
   lines: readonly TranscriptLine[]
 }
 
-const NO_TEXT: Transcript = { segments: [], lines: [] }
+export const NO_TEXT: Transcript = { segments: [], lines: [] }
 
 export const keyOfLine = (line: TranscriptLine): string =>
   line.final ? `segment-${line.index}` : `draft-${line.startMs}`

@@ -3,14 +3,12 @@ import { useMemo } from 'react'
 import { useDocument } from '@/features/documents/hooks/useDocument'
 import type { LocalDocument } from '@/features/documents/store/local-document'
 import { useNoteTranslation } from '@/features/notes/hooks/useNoteTranslation'
-import { type Transcript, useTranscript } from '@/features/notes/hooks/useTranscript'
+import { NO_TEXT, useTranscript } from '@/features/notes/hooks/useTranscript'
 import type { LocalNote } from '@/features/notes/store/local-note'
 import { type Scaling, scalingOf } from '@/features/recipe/utils/scale-steps'
 import { isTranslated } from '@/features/recording/hooks/useLiveTranslation'
 import { type PagePassage, type PageSource, writePage } from '../utils/page'
 import { useWording } from './useWording'
-
-const NO_TEXT: Transcript = { segments: [], lines: [] }
 
 export const TABS = ['raw', 'formatted', 'translated'] as const
 
