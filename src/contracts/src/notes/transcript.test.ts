@@ -5,6 +5,7 @@ const final = (index, fields = {}, revision = 0) => ({
   kind: 'segment',
   revision,
   segment: {
+    kind: 'speech',
     final: true,
     index,
     startMs: index * 1000,
