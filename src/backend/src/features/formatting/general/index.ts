@@ -1,5 +1,6 @@
 import type { GeneralBody } from '@hearleaf/contracts'
 import type { DocumentType } from '../document-type'
+import { asMeant } from '../lecture/as-meant'
 import { withHeadings } from '../lecture/headings'
 import { findOutline } from '../lecture/outline'
 import { findCandidates, toLine } from '../lecture/points'
@@ -24,11 +25,11 @@ export const general: DocumentType<GeneralBody> = {
   languages: 'any',
 
   find(transcript) {
-    const talk = readTalk(transcript)
+    const talk = readTalk(asMeant(transcript))
     const parts = withHeadings(findOutline(talk, findCandidates(talk)), [], talk)
     const isMemo = talk.sentences.length <= LONGEST_MEMO_SENTENCES
     const points = isMemo ? memoPoints(talk) : parts.flatMap((part) => part.points)
-    const subject = findSubject(talk)
+    const subject = findSubject([], talk)
     const summary = findSummary(subject, parts, talk)
     const body: GeneralBody = {
       kind: 'general',

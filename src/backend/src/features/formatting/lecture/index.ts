@@ -1,9 +1,10 @@
 import { capitalise, type LectureBody, type Section } from '@hearleaf/contracts'
 import type { DocumentType } from '../document-type'
+import { asMeant } from './as-meant'
 import { type HeadedPart, withHeadings } from './headings'
-import { findHints } from './hints'
+import { findHints, isPartOf } from './hints'
 import { findOutline } from './outline'
-import { findCandidates, inSpokenOrder, sharesSentence, toLine } from './points'
+import { findCandidates, inSpokenOrder, toLine } from './points'
 import type { Quote } from './quotes'
 import { findSubject } from './subject'
 import { findSummary } from './summary'
@@ -21,11 +22,10 @@ function toSection({ start, heading, points }: HeadedPart, { sentences }: Talk):
 }
 
 function toTermLine(term: Term, { lang }: Talk): LectureBody['terms'][number] {
-  const { sentence, start, end } = term.mention
   return {
-    id: `term-${sentence.id}`,
+    id: `term-${term.name.sentence.id}-${term.name.start}`,
     sources: toLine('term', term).sources,
-    term: capitalise(sentence.text.slice(start, end), lang),
+    term: capitalise(term.name.text, lang),
     text: term.meaning,
   }
 }
@@ -34,13 +34,13 @@ export const lecture: DocumentType<LectureBody> = {
   languages: 'any',
 
   find(transcript) {
-    const talk = readTalk(transcript)
+    const talk = readTalk(asMeant(transcript))
     const hints = findHints(talk)
-    const isMatter = (quote: Quote): boolean => !hints.some((hint) => sharesSentence(hint, quote))
+    const isMatter = (quote: Quote): boolean => !hints.some((hint) => isPartOf(hint, quote))
     const terms = inSpokenOrder(findTerms(talk)).filter(isMatter)
     const outline = findOutline(talk, findCandidates(talk, terms).filter(isMatter))
     const parts = withHeadings(outline, terms, talk)
-    const subject = findSubject(talk)
+    const subject = findSubject(terms, talk)
     const summary = findSummary(subject, parts, talk)
 
     const body: LectureBody = {

@@ -1,7 +1,7 @@
 import { bestOf, countBy } from '../text/ranking'
 import type { Sentence } from '../transcript'
 import type { Cues } from './languages'
-import type { Word } from './words'
+import { isContent, type Word } from './words'
 
 export type Mention = { phrase: KeyPhrase; sentence: Sentence; start: number; end: number }
 
@@ -17,8 +17,6 @@ export type KeyPhrase = {
 }
 
 const MOST_WORDS = 4
-
-const isContent = (word?: Word): boolean => word?.kind === 'topical' || word?.kind === 'vague'
 
 const canName = (word: Word): boolean =>
   isContent(word) &&

@@ -21,6 +21,9 @@ function everydayShare(word: string, lang: Lang): number {
   return 0.002 * 0.6 ** (letters - 3)
 }
 
+export const isUncommon = ({ text }: Word, lang: Lang): boolean =>
+  everydayShare(text, lang) < RAREST_LISTED / SUBTLEX_WORDS
+
 /** For each stem, how much more this talk uses it than everyday speech would: from 0 to about 5. */
 export function measureKeyness(words: Word[], lang: Lang): Map<string, number> {
   const uses = new Map<string, { count: number; share: number }>()

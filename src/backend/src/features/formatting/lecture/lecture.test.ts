@@ -125,6 +125,91 @@ test('a quote never stops short of its "but", or drops its "if"', () => {
   expect(points).not.toMatch(/^The trout/m)
 })
 
+const allText = (body) =>
+  textsOf([...body.summary, ...pointsOf(body), ...body.terms, ...body.hints])
+const amid = (said) =>
+  notesOf([...CLASS.slice(0, 13), ...said.split(/(?<=[.?!]) /), ...CLASS.slice(13)])
+
+test.each([
+  'Glacier ice melts mainly from the heat of the bedrock. That is not true.',
+  "Glacier ice melts mainly from the heat of the bedrock, right? No, it's the other way around.",
+  'Glacier ice melts mainly from the heat of the bedrock. Sounds obvious. No!',
+  "Here's a common misconception. Glacier ice melts mainly from the heat of the bedrock.",
+  "A lot of people think glacier ice melts mainly from the heat of the bedrock. It doesn't.",
+])('a misconception is never quoted as a fact: %s', (said) => {
+  const quotes = allText(amid(said)).filter((text) => text.includes('heat of the bedrock'))
+  expect(quotes.filter((text) => !text.includes(said))).toEqual([])
+})
+
+test.each([
+  [
+    'The ice broke up in 1983, sorry, 1893, after a warm summer.',
+    'The ice broke up in 1893, after a warm summer.',
+  ],
+  ['The glacier moves 50 metres a day. Sorry, 5.', 'The glacier moves 5 metres a day.'],
+  ['The usual dose is 5 milligrams a day. Sorry, 50 micrograms.'],
+  ['The usual dose is 125 milligrams a day. Micrograms!'],
+  ['The sheet covers 5 million hectares. Sorry, 500,000.'],
+  ['In 1921 the moraine was mapped by 12 surveyors. Sorry, 1912.'],
+])(
+  'a slip is mended where that is certain, and otherwise kept with its correction: %s',
+  (said, noted = said) => {
+    expect(textsOf(pointsOf(notesOf(said.split(/(?<=[.?!]) /))))).toEqual([noted])
+  }
+)
+
+test.each([
+  [
+    'By a serac we mean a tower of ice between crevasses.',
+    'Serac',
+    'A tower of ice between crevasses.',
+  ],
+  [
+    "So what is an esker? It's a winding ridge of river gravel.",
+    'Esker',
+    'A winding ridge of river gravel.',
+  ],
+  [
+    'Drumlins are oval hills that the moving ice has shaped.',
+    'Drumlins',
+    'Oval hills that the moving ice has shaped.',
+  ],
+  [
+    'The height at which snowfall equals melting is the equilibrium line.',
+    'Equilibrium line',
+    'The height at which snowfall equals melting.',
+  ],
+  [
+    'Blocks break off the front into the sea, and geologists call this calving.',
+    'Calving',
+    'Blocks break off the front into the sea.',
+  ],
+])('a term is explained by: %s', (said, term, text) => {
+  expect(amid(said).terms).toContainEqual(expect.objectContaining({ term, text }))
+})
+
+test.each([
+  'I need your field sketches by Friday.',
+  'For Wednesday, watch the film about Greenland.',
+  'Your essay is due Wednesday. Actually no, make it Monday.',
+])('work is set by: %s', (said) => {
+  expect(textsOf(amid(said).hints)).toContain(said)
+})
+
+test('the title and headings are those that the speaker announced', () => {
+  const notes = notesOf(
+    CLASS.with(
+      1,
+      "What I'd like to do this morning is take you through the work of glaciers."
+    ).with(16, 'All right, glacial erosion.')
+  )
+  expect(notes.title).toBe('The work of glaciers')
+  expect(notes.sections.slice(1).map(({ heading }) => heading)).toEqual([
+    'Glacial erosion',
+    'Moraines',
+  ])
+})
+
 test('a bookmark makes a point of what was just said', () => {
   const marks = [{ kind: 'bookmark', atMs: 7 * 30_000 + 25_000 }]
   expect(textsOf(pointsOf(notesOf(CLASS, { everyMs: 30_000, marks }))).join()).toContain(
@@ -187,7 +272,7 @@ test.each([
   ],
 ])('in %s it finds the title, the term and the homework', (lang, term, ...texts) => {
   const notes = notesOf(texts, { lang })
-  expect(notes.title).toContain(term)
+  expect(notes.title.toLowerCase()).toContain(term.toLowerCase())
   expect(notes.terms).toMatchObject([{ term, sources: [1] }])
   expect(notes.hints).toMatchObject([{ sources: [2] }])
 })

@@ -5,15 +5,16 @@ import { type Quote, quotesOf } from './quotes'
 import type { Span, Talk } from './talk'
 import type { Term } from './terms'
 import { rankTopics } from './topics'
+import { isContent } from './words'
 import { worthOf } from './worth'
 
 export type Point = Quote & { worth: number; stems: Set<string> }
 
-const WORDS_PER_POINT = 100
-const MOST_WORDS_PER_POINT = 450
-const POINTS = { usual: 4, most: 8 }
+/** How many words of speech a point stands for: in the densest talk, a usual one and the thinnest. */
+const WORDS_PER_POINT = { fewest: 60, usual: 130, most: 450 }
+const POINTS = { usual: 5, most: 8 }
 /** The more points a section has, the more the next must be worth. */
-const [PASSABLE, FAIR, GOOD, VERY_GOOD] = [-1, -0.6, -0.1, 0.7]
+const [PASSABLE, FAIR, GOOD, VERY_GOOD] = [-0.3, 0.1, 0.4, 1]
 const LONGEST_SILENCE_MS = 8 * 60_000
 /** A listener taps the bookmark just after hearing what it is for. */
 const BOOKMARK_REACH_MS = 20_000
@@ -39,14 +40,14 @@ function graded(candidates: Point[], { lang, handicap, sentences }: Talk): Point
   const worthAt = (rank: number): number => worths[Math.floor(rank)] ?? 0
   const lift =
     lang === 'en'
-      ? Math.min(0.8, Math.max(0, -worthAt(sizeOf(sentences) / MOST_WORDS_PER_POINT)))
-      : Math.min(handicap, 1.5) - worthAt(worths.length / 4)
+      ? Math.min(0.5, Math.max(0, GOOD - worthAt(sizeOf(sentences) / WORDS_PER_POINT.most)))
+      : GOOD + Math.min(1.3 * handicap, 2) - worthAt(worths.length / 4)
   return candidates.map((candidate) => ({ ...candidate, worth: candidate.worth + lift }))
 }
 
 /** The best way to quote each sentence. One that explains a term is worth more. */
 export function findCandidates(talk: Talk, terms: Term[] = []): Point[] {
-  const explaining = new Map(terms.map((term) => [term.mention.sentence, term]))
+  const explaining = new Map(terms.map((term) => [term.sentences.at(-1), term]))
   const candidates = talk.sentences.flatMap((sentence) => {
     if (talk.lexicon.vocabulary?.command?.test(sentence.text)) return []
     const rated = quotesOf(sentence, talk).map((quote) => ({
@@ -57,7 +58,7 @@ export function findCandidates(talk: Talk, terms: Term[] = []): Point[] {
     if (term) rated.push({ ...term, worth: worthOf(term, talk) + 1 })
     const best = bestOf(rated, (quote) => quote.worth)
     if (!best) return []
-    const content = best.words.filter(({ kind }) => kind === 'topical' || kind === 'vague')
+    const content = best.ownWords.filter(isContent)
     return { ...best, stems: new Set(content.map((word) => word.stem)) }
   })
   return graded(candidates, talk)
@@ -71,10 +72,15 @@ function overlap(a: Point, b: Point): number {
   return shared.length / Math.sqrt(a.stems.size * b.stems.size || 1)
 }
 
+const continues = (pair: Point, point: Point): boolean =>
+  pair.sentences.length > point.sentences.length && pair.sentences[0] === point.sentences[0]
+
 /** What a candidate adds to the points already chosen. */
-export function gainOf(candidate: Point, chosen: Point[]): number {
-  if (chosen.some((point) => sharesSentence(point, candidate) || point.text === candidate.text))
-    return -Infinity
+function gainOf(candidate: Point, chosen: Point[]): number {
+  const clashes = (point: Point): boolean =>
+    point.text === candidate.text ||
+    (sharesSentence(point, candidate) && !continues(candidate, point))
+  if (chosen.some(clashes)) return -Infinity
   const repetition = Math.max(0, ...chosen.map((point) => overlap(point, candidate)))
   return candidate.worth - 4 * Math.max(0, repetition - 0.35)
 }
@@ -82,8 +88,8 @@ export function gainOf(candidate: Point, chosen: Point[]): number {
 const during = (candidates: Point[], fromMs: number, toMs: number): Point[] =>
   candidates.filter(({ sentences: [first] }) => first.endMs >= fromMs && first.startMs <= toMs)
 
-export const within = (points: Point[], { start, end }: Span): Point[] =>
-  points.filter(({ sentences: [{ position }] }) => position >= start && position < end)
+export const within = <Item extends Quote>(quotes: Item[], { start, end }: Span): Item[] =>
+  quotes.filter(({ sentences: [{ position }] }) => position >= start && position < end)
 
 /** The points of one section: its good quotes, and one for each bookmark. Mere chatter has none. */
 export function choosePoints(span: Span, all: Point[], talk: Talk): Point[] {
@@ -92,7 +98,7 @@ export function choosePoints(span: Span, all: Point[], talk: Talk): Point[] {
     const isOnTopic = topics.some(({ phrase }) =>
       phrase.stems.every((stem) => point.stems.has(stem))
     )
-    return { ...point, worth: point.worth + (isOnTopic ? 0.4 : -0.2) }
+    return { ...point, worth: point.worth + (isOnTopic ? 0.2 : 0) }
   })
   const chosen: Point[] = []
   const addBest = (among: Point[], least: number): boolean => {
@@ -105,13 +111,13 @@ export function choosePoints(span: Span, all: Point[], talk: Talk): Point[] {
     if (!marked.some((candidate) => chosen.includes(candidate))) addBest(marked, -Infinity)
   }
 
-  const byLength = Math.round(sizeOf(talk.sentences.slice(span.start, span.end)) / WORDS_PER_POINT)
-  const usual = Math.max(POINTS.usual, byLength)
-  while (chosen.length < POINTS.most) {
+  const words = sizeOf(talk.sentences.slice(span.start, span.end))
+  const usual = Math.max(POINTS.usual, words / WORDS_PER_POINT.usual)
+  while (chosen.length < Math.max(POINTS.most, words / WORDS_PER_POINT.fewest)) {
     const least = [PASSABLE, FAIR][chosen.length] ?? (chosen.length < usual ? GOOD : VERY_GOOD)
     if (!addBest(candidates, least)) break
   }
-  return inSpokenOrder(chosen)
+  return inSpokenOrder(chosen.filter((point) => !chosen.some((pair) => continues(pair, point))))
 }
 
 /** Further points, so that the notes leave out no long stretch of speech. */

@@ -1,6 +1,6 @@
 import { capitalise, joinSentences } from '@hearleaf/contracts'
 import { isQuestion, type Sentence } from '../transcript'
-import type { Cues } from './languages'
+import { wordsBetween } from './names'
 import type { Talk } from './talk'
 import type { Word } from './words'
 
@@ -9,6 +9,8 @@ export type Quote = {
   text: string
   sentences: [Sentence, ...Sentence[]]
   words: Word[]
+  /** Those of its last sentence. The one before is only there to say what they are about. */
+  ownWords: Word[]
   /** Whether clauses of its sentence were left out. */
   isExcerpt: boolean
 }
@@ -16,13 +18,7 @@ export type Quote = {
 const LONG_SENTENCE_WORDS = 22
 const SHORTEST_CLAUSE_WORDS = 7
 const LONGEST_PAIR_WORDS = 48
-
-/** Where the sentence's own matter begins, from `start` on. */
-export function afterLeadIns(text: string, cues: Cues, start = 0): number {
-  const length = cues.endOf('leadIn', text.slice(start), 'start')
-  if (length <= 0) return start + (/^[\s,，、:]*/.exec(text.slice(start))?.[0].length ?? 0)
-  return afterLeadIns(text, cues, start + length)
-}
+const RETRACTIONS = ['correction', 'apology', 'belief', 'myth', 'denial'] as const
 
 /** A sentence, or its letters from `from` to `to`, without lead-ins, padding and tails. */
 export function quoteOf(
@@ -32,16 +28,17 @@ export function quoteOf(
   to = sentence.text.length
 ): Quote {
   const { cues, lang } = talk
-  const start = afterLeadIns(sentence.text, cues, from)
+  const start = cues.afterLeadIns(sentence.text, from)
   const tail = sentence.text.slice(start, to).search(cues.pattern('tail', 'end'))
   const end = tail > 0 ? start + tail : to
   const said = sentence.text.slice(start, end).split(cues.pattern('padding')).reduce(closeGap)
   const text = end < sentence.text.length ? said.replace(/[\s,;]*$/, '.') : said
+  const words = wordsBetween(sentence, start, end, talk)
   return {
     text: capitalise(text, lang),
     sentences: [sentence],
-    words:
-      talk.words[sentence.position]?.filter((word) => word.start >= start && word.end <= end) ?? [],
+    words,
+    ownWords: words,
     isExcerpt: from > 0 || to < sentence.text.length,
   }
 }
@@ -59,17 +56,28 @@ function opensClause(words: Word[], { cues }: Talk): boolean {
   return verb <= 6 && (verb > 0 || words[0]?.text.includes("'") === true)
 }
 
+/** Whether the speaker corrects or disowns part of a text, so that only the whole of it is true. */
+export const takesBack = (text: string, { cues }: Talk): boolean =>
+  RETRACTIONS.some((cue) => cues.has(cue, text))
+
+/** The commas at which a sentence parts into clauses that are each true alone. */
+export function jointsOf(sentence: Sentence, talk: Talk): number[] {
+  const { text } = sentence
+  const joints = Array.from(text.matchAll(/[,;] /g), (comma) => comma.index).filter(
+    (at) =>
+      talk.cues.has('looseJoint', text.slice(at), 'start') &&
+      !talk.cues.has('condition', text.slice(0, at)) &&
+      opensClause(quoteOf(sentence, talk, at).words, talk)
+  )
+  return joints.length > 0 && takesBack(text, talk) ? [] : joints
+}
+
 /** The parts of a long sentence that are true by themselves. */
 function excerptsOf(sentence: Sentence, talk: Talk): Quote[] {
   const { text, size } = sentence
   const { cues } = talk
   if (size < LONG_SENTENCE_WORDS) return []
-  const joints = Array.from(text.matchAll(/[,;] /g), (comma) => comma.index).filter(
-    (at) =>
-      cues.has('looseJoint', text.slice(at), 'start') &&
-      !cues.has('condition', text.slice(0, at)) &&
-      opensClause(quoteOf(sentence, talk, at).words, talk)
-  )
+  const joints = jointsOf(sentence, talk)
   // What comes before a "but" is only half of what the speaker holds.
   const ends = [
     ...joints.filter((at) => !cues.has('contrast', text.slice(at), 'start')),
@@ -90,6 +98,7 @@ export function pairOf(first: Sentence, second: Sentence, talk: Talk): Quote {
     text: joinSentences([opening.text, isContrast ? second.text : rest.text], talk.lang),
     sentences: [first, second],
     words: [...opening.words, ...rest.words],
+    ownWords: rest.words,
     isExcerpt: false,
   }
 }

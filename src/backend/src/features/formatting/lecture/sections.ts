@@ -1,6 +1,6 @@
 import { sizeOf } from '@hearleaf/contracts'
 import { isQuestion, type Sentence } from '../transcript'
-import { afterLeadIns } from './quotes'
+import { leadingQuestionIn, signpostIn } from './signposts'
 import type { Span, Talk } from './talk'
 
 const WORDS_PER_MINUTE = 160
@@ -8,16 +8,21 @@ const LONGEST_MEAN_MINUTES = 6
 /** A section's length, in mean lengths. */
 const LENGTH = { least: 0.28, most: 2.4 }
 const SMOOTHING = 0.25
+/** A change of topic as plain as this gets its section, however many there are already. */
+const DEAREST_CUT = 18
 
 /** How much the way a sentence begins speaks for a new topic there. */
-function cutReward(sentence: Sentence, { cues, sentences }: Talk, usualPauseMs: number): number {
+function cutReward(sentence: Sentence, talk: Talk, usualPauseMs: number): number {
+  const { cues, sentences } = talk
   const { text, pauseMs, position } = sentence
   const answers = isQuestion(sentences[position - 1]?.text ?? '')
-  const opening = text.slice(afterLeadIns(text, cues))
+  const opening = text.slice(cues.afterLeadIns(text))
   const isTransition = cues.has('transition', text)
   const leans = cues.has('leaning', opening, 'start') || cues.has('illustration', opening, 'start')
   return (
-    12 * Number(isTransition) +
+    10 * Number(isTransition) +
+    6 * Number(signpostIn(sentence, talk) !== undefined) +
+    4 * Number(leadingQuestionIn(sentence, talk) !== undefined) +
     3 * Number(cues.has('opener', text, 'start')) +
     2 * Number(cues.has('stagecraft', text)) +
     5 * Math.min(3, Math.log1p(pauseMs / usualPauseMs)) -
@@ -77,21 +82,18 @@ function bestCuts(cohesion: number[][], rewards: number[], cost: number): Span[]
   return spans
 }
 
-/** More for a longer talk. A short one gets one for each topic that it announces. */
-function sectionCount({ sentences, cues }: Talk): number {
-  const minutes = sizeOf(sentences) / WORDS_PER_MINUTE
+function sectionCount(words: number): number {
+  const minutes = words / WORDS_PER_MINUTE
   const byLength = Math.max(1.6 * Math.sqrt(minutes), minutes / LONGEST_MEAN_MINUTES)
-  const announced = sentences.slice(3).filter(({ text }) => cues.has('transition', text))
-  const byAnnouncements = Math.min(announced.length + 1, 4 * minutes, 5)
-  return Math.round(Math.max(Math.min(byLength, minutes), byAnnouncements))
+  return Math.round(Math.min(byLength, minutes))
 }
 
 /** Cuts a talk where its vocabulary changes, helped by announcements and pauses. */
 export function findSections(talk: Talk): Span[] {
   const { sentences } = talk
   const words = sizeOf(sentences)
-  const wanted = sectionCount(talk)
-  if (wanted <= 1) return [{ start: 0, end: sentences.length }]
+  const wanted = sectionCount(words)
+  if (words < WORDS_PER_MINUTE) return [{ start: 0, end: sentences.length }]
 
   const pauses = sentences.map((sentence) => sentence.pauseMs).sort((a, b) => a - b)
   const usualPauseMs = Math.max(700, pauses[Math.floor(pauses.length / 2)] ?? 0)
@@ -99,7 +101,7 @@ export function findSections(talk: Talk): Span[] {
   const cohesion = cohesionTable(talk, words / wanted)
 
   // The dearer a cut, the fewer sections: look for the lowest cost that gives no more than wanted.
-  let [cheap, dear] = [-100, 100]
+  let [cheap, dear] = [-100, DEAREST_CUT]
   while (dear - cheap > 0.5) {
     const cost = (cheap + dear) / 2
     if (bestCuts(cohesion, rewards, cost).length > wanted) cheap = cost

@@ -1,8 +1,12 @@
+import { capitalise } from '@hearleaf/contracts'
 import { bestOf } from '../text/ranking'
-import { isQuestion } from '../transcript'
+import { isQuestion, type Sentence } from '../transcript'
+import type { Name } from './names'
 import { type Quote, quoteOf } from './quotes'
+import { announcedIn, countEchoes, signpostIn, topicsIn } from './signposts'
 import type { Talk } from './talk'
-import { isAnnounced, labelOf, leading, rankTopics, sharesWord, type Topic } from './topics'
+import type { Term } from './terms'
+import { isAnnounced, labelOf, leading, listNames, namesOf, rankTopics, type Topic } from './topics'
 
 /** What a talk is about. `aim` is where the speaker says so: "Today we look at ...". */
 export type Subject = { title: string; aim?: Quote }
@@ -11,6 +15,9 @@ const LONGEST_AIM_WORDS = 45
 const SPOILERS = ['stumble', 'hedge', 'greeting'] as const
 /** How much of the strongest topic's weight an announced one needs, to count as borne out. */
 const LEAST_SHARE = 0.2
+/** Greetings and notices can take this many sentences before the subject comes up. */
+const PREAMBLE_SENTENCES = 20
+const FIRST_SENTENCES = 8
 
 /** Topics of the whole talk. One that runs through all of it beats one that fills a section. */
 function rankThemes(talk: Talk): Topic[] {
@@ -20,48 +27,81 @@ function rankThemes(talk: Talk): Topic[] {
     const tenths = new Set(positions.map((position) => Math.floor((10 * position) / length)))
     const [first = length] = positions
     const earliness = 1 + 0.4 * Number(first < 3) + 0.3 * Number(first < length / 8)
-    return { ...topic, score: topic.score * earliness * Math.sqrt(tenths.size) }
+    const fullness = topic.phrase.stems.length > 1 ? 1.4 : 1
+    return { ...topic, score: topic.score * earliness * fullness * Math.sqrt(tenths.size) }
   })
   return themes.sort((a, b) => b.score - a.score)
 }
 
-/** What the speaker announced at the start, as far as the talk bears it out. Otherwise what it dwells on. */
-export function findSubject(talk: Talk): Subject {
+type Announcement = { sentence: Sentence; title: string; weight: number }
+
+/** "Today we look at X" is believed. "Let's look at X" and "Today ... X." must be borne out. */
+function announcementIn(sentence: Sentence, themes: Topic[], talk: Talk): Announcement | undefined {
   const { cues, sentences } = talk
+  const { text, position } = sentence
+  const isForToday = cues.has('today', text)
+  const isEarly = position < Math.max(5, sentences.length / 8)
+  if (!isForToday && (!isEarly || cues.has('anotherDay', text))) return
+
+  const titled = ({ text: name }: Name, weight: number): Announcement => ({
+    sentence,
+    title: capitalise(name, talk.lang),
+    weight,
+  })
+  const named = themes.filter(({ mentions }) =>
+    mentions.some((mention) => mention.sentence === sentence && isAnnounced(mention, 'aim', talk))
+  )
+  const share = (named[0]?.score ?? 0) / (themes[0]?.score ?? 1)
+  const announced = cues.inflects ? undefined : announcedIn(sentence, 'aim', talk)
+  if (announced && isForToday) return titled(announced, 1 + share)
+  if (announced && share >= LEAST_SHARE) return titled(announced, share)
+
+  const whole = { start: 0, end: sentences.length }
+  const isTakenUp = (name: Name): boolean => countEchoes(name, whole, talk) > sentences.length / 50
+  if (announced && position < FIRST_SENTENCES && isTakenUp(announced))
+    return titled(announced, LEAST_SHARE)
+  const isOpening = isForToday && position < PREAMBLE_SENTENCES
+  const spoken = isOpening && !cues.inflects ? topicsIn(sentence, talk).filter(isTakenUp) : []
+  const fullest = bestOf(spoken, (name) => name.text.length)
+  if (fullest) return titled(fullest, 1)
+  const isBorneOut = share >= LEAST_SHARE || (isOpening && named.length > 0)
+  if (isBorneOut) return { sentence, title: labelOf(leading(named), talk), weight: share }
+}
+
+/** A talk that announces nothing may open with its subject: "So, eigenvalues." */
+function openingName(terms: Term[], talk: Talk): Name | undefined {
+  const { sentences } = talk
+  const whole = { start: 0, end: sentences.length }
+  const signposts = sentences
+    .slice(0, FIRST_SENTENCES)
+    .flatMap((sentence) => signpostIn(sentence, talk) ?? [])
+  const borneOut = signposts.find((name) => countEchoes(name, whole, talk) > sentences.length / 8)
+  const isOneExplanation = sentences.length <= PREAMBLE_SENTENCES
+  const first = terms.find(({ name }) => name.sentence.position < 3)
+  return borneOut ?? (isOneExplanation ? first?.name : undefined)
+}
+
+function aimOf(sentence: Sentence, talk: Talk): Quote | undefined {
+  const quote = quoteOf(sentence, talk)
+  const isClear =
+    quote.words.length <= LONGEST_AIM_WORDS &&
+    !isQuestion(quote.text) &&
+    !SPOILERS.some((cue) => talk.cues.has(cue, quote.text))
+  return isClear ? quote : undefined
+}
+
+/** What the speaker announced at the start. Otherwise what the talk opens with, or dwells on. */
+export function findSubject(terms: Term[], talk: Talk): Subject {
+  const { sentences, lang } = talk
   const themes = rankThemes(talk)
-  const least = LEAST_SHARE * (themes[0]?.score ?? 0)
-
   const announcements = sentences
-    .slice(0, Math.max(5, sentences.length / 8))
-    .flatMap((sentence) => {
-      if (!cues.has('aim', sentence.text) || cues.has('anotherDay', sentence.text)) return []
-      const named = themes.filter(({ mentions }) =>
-        mentions.some(
-          (mention) => mention.sentence === sentence && isAnnounced(mention, 'aim', talk)
-        )
-      )
-      const [main] = named
-      if (!main || main.score < least) return []
-      const recurring = named.filter(({ mentions }) => mentions.length > 2)
-      const second = recurring.find((topic) => !sharesWord(topic, main))
-      const fullName = (topic: Topic): Topic =>
-        bestOf(
-          named.filter((other) => sharesWord(other, topic)),
-          ({ phrase }) => phrase.stems.length
-        ) ?? topic
-      return { sentence, main, topics: (second ? [main, second] : [main]).map(fullName) }
-    })
-  const best = bestOf(announcements, ({ sentence, main }) => main.score / (sentence.position + 2))
-  if (!best) return { title: labelOf(leading(themes), talk) }
+    .slice(0, Math.max(PREAMBLE_SENTENCES, sentences.length / 8))
+    .filter(({ text }) => talk.cues.has('aim', text) || talk.cues.has('today', text))
+    .flatMap((sentence) => announcementIn(sentence, themes, talk) ?? [])
+  const best = bestOf(announcements, ({ sentence, weight }) => weight / (sentence.position + 8))
+  if (best) return { title: best.title, aim: aimOf(best.sentence, talk) }
 
-  const aim = announcements
-    .filter(({ main }) => main === best.main)
-    .map(({ sentence }) => quoteOf(sentence, talk))
-    .find(
-      ({ text, words }) =>
-        words.length <= LONGEST_AIM_WORDS &&
-        !isQuestion(text) &&
-        !SPOILERS.some((cue) => cues.has(cue, text))
-    )
-  return { title: labelOf(best.topics, talk), aim }
+  const name = talk.cues.inflects ? undefined : openingName(terms, talk)
+  const names = name ? [name] : namesOf(leading(themes), terms, talk)
+  return { title: capitalise(listNames(names, talk), lang) }
 }

@@ -22,12 +22,12 @@ export type Span = { start: number; end: number }
 function handicapOf({ sentences }: Transcript): number {
   const punctuated = sentences.filter((sentence) => sentence.punctuated)
   const isBare = punctuated.length < sentences.length / 2
-  return 0.6 * Math.max(0, Math.log(2000 / sizeOf(sentences))) + (isBare ? 1.3 : 0)
+  return 0.75 * Math.max(0, Math.log(2000 / sizeOf(sentences))) + (isBare ? 1.3 : 0)
 }
 
 export function readTalk(transcript: Transcript): Talk {
   const { sentences, lexicon, lang } = transcript
-  const cues = new Cues(lang)
+  const cues = Cues.of(lang)
   const words = readWords(sentences, lexicon, cues)
   const keyness = measureKeyness(words.flat(), lang)
   const mentions = findMentions(sentences, words, keyness, cues)

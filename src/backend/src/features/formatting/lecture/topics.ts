@@ -1,7 +1,9 @@
 import { capitalise } from '@hearleaf/contracts'
-import { sumOf } from '../text/ranking'
+import { bestOf, sumOf } from '../text/ranking'
 import { commonestForm, type KeyPhrase, type Mention, shortestForm } from './key-phrases'
+import { type Name, nameOf, wordsBetween } from './names'
 import type { Span, Talk } from './talk'
+import type { Term } from './terms'
 
 /** A phrase, with its mentions in one span. */
 export type Topic = { phrase: KeyPhrase; mentions: Mention[]; score: number }
@@ -9,6 +11,19 @@ export type Topic = { phrase: KeyPhrase; mentions: Mention[]; score: number }
 /** How many letters may lie between "let's talk about" and the name of the topic. */
 const ANNOUNCEMENT_REACH = 30
 const MOST_WORDS = 5
+
+/** In "the German army" the word "German" names nothing, and neither does a month or a lone "data". */
+function canHead({ sentence, start, end }: Mention, { words, lexicon, cues }: Talk): boolean {
+  const next = words[sentence.position]?.find((word) => word.start === end + 1)
+  const isModifier = cues.nouns === 'tagged' && next?.role === 'noun' && next.kind === 'topical'
+  const form = sentence.text.slice(start, end)
+  const isDate = /^\p{Lu}/u.test(form) && lexicon.calendarWords(form).length > 0
+  return !isModifier && !isDate && !cues.has('generic', form, 'whole')
+}
+
+/** Without a tagger, two words that came together once may well be a noun and its verb. */
+const isDoubtful = ({ stems, mentions, isCompound }: KeyPhrase, { cues }: Talk): boolean =>
+  cues.nouns === 'afterArticle' && stems.length > 1 && mentions.length === 1 && !isCompound
 
 /** The phrases of a span, ranked by how often it says them and how little the rest of the talk does. */
 export function rankTopics(
@@ -18,6 +33,7 @@ export function rankTopics(
 ): Topic[] {
   const byPhrase = new Map<KeyPhrase, Mention[]>()
   for (const mention of talk.mentions.slice(span.start, span.end).flat()) {
+    if (isDoubtful(mention.phrase, talk)) continue
     const mentions = byPhrase.get(mention.phrase) ?? []
     byPhrase.set(mention.phrase, mentions)
     // Saying it twice in one breath makes it no more of a topic.
@@ -26,7 +42,8 @@ export function rankTopics(
   const topics = [...byPhrase].map(([phrase, mentions]) => {
     const share = mentions.length / new Set(phrase.mentions.map((mention) => mention.sentence)).size
     const presence = Math.log(0.3 + sumOf(mentions.map(weightOf)))
-    return { phrase, mentions, score: phrase.strength * presence * share ** 0.4 }
+    const standing = mentions.filter((mention) => canHead(mention, talk)).length / mentions.length
+    return { phrase, mentions, score: phrase.strength * presence * share ** 0.7 * (0.2 + standing) }
   })
   return topics.filter(({ score }) => score > 0).sort((a, b) => b.score - a.score)
 }
@@ -34,14 +51,60 @@ export function rankTopics(
 export const sharesWord = (a: Topic, b: Topic): boolean =>
   a.phrase.stems.some((stem) => b.phrase.stems.includes(stem))
 
-/** "A, B and C", in the order in which they came up. */
-export function listTopics(topics: Topic[], { lang, cues }: Talk): string {
-  const named = topics.flatMap(({ phrase, mentions }) => {
-    const name = cues.nouns ? commonestForm(mentions) : shortestForm(phrase.mentions)
-    return mentions[0] ? { ...mentions[0], name } : []
+/** A topic under its usual name, where it first came up. */
+export function nameOfTopic({ phrase, mentions }: Topic, talk: Talk): Name {
+  const text = talk.cues.nouns ? commonestForm(mentions) : shortestForm(phrase.mentions)
+  const { sentence, start, end } = mentions[0]!
+  return { ...nameOf(wordsBetween(sentence, start, end, talk), sentence), text }
+}
+
+/** A word that only opened a sentence loses its capital, if the talk shows it to be no proper name. */
+function withoutOpeningCapital(name: Name, { words, cues, lang }: Talk): Name {
+  const [first] = name.words
+  if (name.start > 0 || cues.nouns === 'capitalised' || !/^\p{Lu}\p{Ll}/u.test(name.text))
+    return name
+  const isCommon =
+    cues.has('abstract', first?.text ?? '', 'whole') ||
+    words.some((said) =>
+      said.some(({ stem, text }) => stem === first?.stem && /^\p{Ll}/u.test(text))
+    )
+  return isCommon
+    ? { ...name, text: name.text.replace(/^./, (letter) => letter.toLocaleLowerCase(lang)) }
+    : name
+}
+
+/** The names of topics. A lone word gives way to the term that it is mostly part of. */
+export function namesOf(topics: Topic[], terms: Term[], talk: Talk): Name[] {
+  const names = topics.map((topic) => {
+    const [stem = '', ...others] = topic.phrase.stems
+    const holding = terms.filter(({ name }) => name.stems.includes(stem))
+    const term = bestOf(holding, ({ name }) => -name.stems.length)
+    const isMostlyTerm = (name: Name): boolean => {
+      const within = topic.mentions.filter(({ sentence }) =>
+        name.stems.every((part) =>
+          talk.words[sentence.position]?.some((word) => word.stem === part)
+        )
+      )
+      return 3 * within.length >= topic.mentions.length
+    }
+    return others.length === 0 && term && isMostlyTerm(term.name)
+      ? term.name
+      : nameOfTopic(topic, talk)
   })
-  named.sort((a, b) => a.sentence.position - b.sentence.position || a.start - b.start)
-  return new Intl.ListFormat(lang).format(named.map((topic) => topic.name))
+  return [...new Set(names)].map((name) => withoutOpeningCapital(name, talk))
+}
+
+/** "A, B and C", in the order in which they came up. */
+export function listNames(names: Name[], { lang }: Talk): string {
+  const ordered = names.toSorted(
+    (a, b) => a.sentence.position - b.sentence.position || a.start - b.start
+  )
+  return new Intl.ListFormat(lang).format(ordered.map(({ text }) => text))
+}
+
+export function listTopics(topics: Topic[], talk: Talk): string {
+  const names = topics.map((topic) => nameOfTopic(topic, talk))
+  return listNames(names, talk)
 }
 
 export function isAnnounced(

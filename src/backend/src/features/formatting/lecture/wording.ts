@@ -1,6 +1,6 @@
 import type { LectureBody, Line, Section } from '@hearleaf/contracts'
 import type { Reading, Rewording } from '../document-type'
-import type { Quote } from './quotes'
+import { type Quote, takesBack } from './quotes'
 import type { Talk } from './talk'
 
 const LINE = `Rewrite the line as one short, clear sentence for written notes. Leave out
@@ -27,7 +27,8 @@ export function rewordLine(
     words.length <= LONGEST_PLAIN_WORDS &&
     words[0]?.kind !== 'function' &&
     !SPOKEN_MANNERS.some((manner) => cues.has(manner, text))
-  if (isPlain && !leans) return []
+  // The check compares words, and could not tell a myth or a slip from what the speaker holds.
+  if ((isPlain && !leans) || takesBack(text, talk)) return []
 
   const context = leans ? talk.sentences.slice(Math.max(0, position - 1), position) : []
   return [

@@ -15,6 +15,9 @@ export type Word = {
   role?: 'noun' | 'modifier' | 'verb'
 }
 
+export const isContent = (word?: Word): boolean =>
+  word?.kind === 'topical' || word?.kind === 'vague'
+
 const ROLE_OF_TAG: Record<string, Word['role']> = {
   NOUN: 'noun',
   PROPN: 'noun',

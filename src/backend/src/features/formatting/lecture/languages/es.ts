@@ -11,7 +11,9 @@ export const es: LectureLanguage = {
   leadIn: `y | pero | entonces | bueno | pues( bien)? | vale(?=,) | bien(?=,) | ahora( bien)?(?! que) | así que |
     o sea( que)? | es decir | además(?! de) | de hecho | por cierto | por supuesto | básicamente | en realidad |
     sin embargo | en resumen | en otras palabras | por último | del mismo modo(?=,) |
-    (recuerda|recordad|recuerden?|fíjate|fijaos|fíjense|observa|observen?|resulta)( en)?( que|(?=,))`,
+    (recuerda|recordad|recuerden?|fíjate|fijaos|fíjense|observa|observen?|resulta)( en)?( que|(?=,)) |
+    (a ver|venga|mirad|miren|no|primero|segundo|en (primer|segundo|tercer) lugar)(?=,) |
+    ojo,? que`,
   tail: '(?<=, )¿?(vale|no|verdad|de acuerdo|sí)(?=\\?)',
   padding: 'básicamente',
   looseJoint: 'y | pero | así que',
@@ -32,6 +34,15 @@ export const es: LectureLanguage = {
   chatter: 'cosas? | bueno | vale | o sea | un poco | pues | digamos',
   illustration:
     'por ejemplo | supongamos | imagin(a|en?|emos|ad) | consider(a|en?|emos) | en este caso',
+  correction:
+    'no, (perdón|esperad?|esperen) | (quería|quise) decir | me he equivocado | me equivoqué | miento(?=,) | corrijo',
+  apology: 'perdón(?! por) | perdonad | digo(?=,) | mejor dicho',
+  belief:
+    '(mucha gente|muchos|la gente|todo el mundo)( \\p{L}+){0,2} (creen?|piensan?) | se (creía|pensaba|suele (creer|pensar|decir)) | (podríais|podrían|podríamos) pensar | (habréis|habrán|han|habéis) oído',
+  myth: '(hay|existe|otro|primer) (un )?(mito|error (muy )?(común|típico|frecuente))(?![^.]* que )',
+  denial: `((eso|esto) )?(no es (verdad|cierto|así)|es( \\p{L}+mente)? (falso|mentira|un mito))(?! que) | (?<=^|[.?!,] )(pues no|falso|para nada|nada de eso)(?=[.!,]) |
+    (es|justo) al revés | (todo lo|al) contrario | eso [^.]{0,50}y es (falso|mentira)`,
+  asksAssent: 'de acuerdo | es (eso )?(verdad|cierto)',
 
   definition: `(es|son) (una?|el|la|los|las|lo que) | se (llama|denomina|define|conoce como)n? | llamamos |
     significa | consiste en | se refiere a | mide | representa | (dice|establece|afirma) que`,
@@ -42,17 +53,33 @@ export const es: LectureLanguage = {
   advice: 'hay que | deben? | conviene | es mejor | cuidado',
   generality:
     'siempre | nunca | normalmente | en general | suelen? | cada | cualquier | ley | teorema | principio',
+  measure:
+    '\\d+(?= ?%) | por ciento | millones | grados | siglo | \\d+ (años|veces|horas|minutos|\\p{L}*metros)',
 
   opener: 'ahora | bueno | bien | a continuación | por último | otr[oa] | en segundo lugar',
-  transition: `${DISCUSS} | pas(e|a)mos( ahora)? al? | hablemos (de|del|sobre) | veamos | nos lleva al? | (siguiente|segundo|último) (tema|punto)`,
-  aim: `${DISCUSS} | tema de hoy es | clase (sobre|trata de)`,
+  transition: `${DISCUSS} | pas(e|a)mos( ahora)? al? | hablemos (de|del|sobre) | veamos | nos lleva al? | (siguiente|segundo|último) (tema|punto) |
+    (vamos|seguimos|empecemos|empezamos)( ahora)? (con|por)`,
+  aim: `${DISCUSS} | tema de hoy es | clase (sobre|trata de) |
+    hoy (toca|vemos|empezamos con|hablamos de) |
+    hoy nos toca`,
+  today: 'hoy | esta (clase|sesión|semana)',
+  noTopic: '(nuevo|otro) (tema|capítulo)',
+  digression: 'porque | que | pero | hoy | ahora | y (luego|después)',
+  asks: 'qué | por qué | cómo',
   conclusion:
     'en resumen | en conclusión | resumiendo | para resumir | lo más importante | la idea (principal|clave)',
 
-  defines:
-    'se definen? como | significa | consisten? en | se refieren? a | (es|son)(?= (una?|el|la|los|las|lo que) )',
-  names:
-    'se( les?)? (llama|denomina)n? | se( les?)? conocen? como | llamamos | (llamad|denominad)[oa]s? | conocid[oa]s? como',
+  defines: 'se definen? como | significa(?! que) | consisten? en | se refieren? a | es(?= cuando )',
+  copula: 'es | son | era | eran | fue | fueron | se (llama|denomina)n?',
+  remark:
+    '(el|la|los|las|una?) (mayor|mejor|peor|primer[oa]?|últim[oa]|únic[oa]|mism[oa]|poco|buen[oa]?|gran|\\p{L}+ más)',
+  introduces: '(se entiende|entendemos) por | llamamos | se (llama|denomina) | definimos',
+  explains: 'al?( (la|los|las))? | como | el | la | una?',
+  asksMeaning: 'qué (es|son|significa)',
+  givesMeaning: '(es|son)(?= (una?|el|la|los|las) )',
+  names: `(l[oae]s? )?llamamos | reciben? el nombre de | hablamos de(?<=, hablamos de) |
+    se( les?)? (llama|denomina)n? | se( les?)? conocen? como | llamamos | (llamad|denominad)[oa]s? | conocid[oa]s? como`,
+  identifies: '(es|son) (el|la|los|las|su)',
   glosses: 'que (es|son)(?= (una?|el|la|los|las) ) | es decir',
   article: 'el | la | los | las | un | una | unos | unas | al',
   link: 'de | del',
@@ -64,9 +91,18 @@ export const es: LectureLanguage = {
   assignment: `(de|como) (tarea|deberes) | (entra|cae|sale|saldrá|caerá|entrará|estará|entrar|caer|salir)n? en el (examen|parcial) |
     para el (examen|parcial) | pregunta de examen |
     (le(e|ed|an|er)|repas(a|ad|en|ar)|haced|hagan|hacer|resolved|resuelvan) (\\p{L}+ ){0,2}(capítulos?|páginas|ejercicios|temas?) (\\d+|del?|uno|dos|tres|cuatro|cinco|seis|siete|ocho|nueve|diez) |
-    para la (próxima (clase|semana)|semana que viene),? (le\\p{L}+|haced|hagan|traed|traigan|quiero que|ten(éis|emos) que|tienen que)`,
-  coursework:
-    'tareas? | deberes | examen | parcial | hoja de (ejercicios|problemas) | ensayo | informe | el trabajo',
-  deadline:
-    'entreg\\p{L}+ | fecha límite | plazo | lunes | martes | miércoles | jueves | viernes | próxima semana | semana que viene',
+    para la (próxima (clase|semana)|semana que viene),? (le\\p{L}+|haced|hagan|traed|traigan|quiero que|ten(éis|emos) que|tienen que) |
+    (entra|cae|sale|caerá|entrará)n? (seguro|siempre|fijo) en el (examen|parcial) | en el (examen|parcial) (os|les|te) |
+    (hacéis|leéis|estudiad|estudien) (\\p{L}+ ){0,2}(capítulos?|páginas|ejercicios|temas?)`,
+  coursework: `tareas? | deberes | examen | parcial | hoja de (ejercicios|problemas) | ensayo | informe | el trabajo |
+    control | prueba`,
+  due: 'para (el (lunes|martes|miércoles|jueves|viernes)|mañana|la próxima \\p{L}+)',
+  task: 'leed | lean | haced | hagan | traed | traigan | repasad | repasen | escribid | escriban | preparad | preparen | terminad | terminen',
+  material: 'capítulos? | páginas? | ejercicios? | artículos? | lecturas? | pregunt\\p{L}+',
+  deadline: `entreg\\p{L}+ | fecha límite | plazo | lunes | martes | miércoles | jueves | viernes | próxima semana | semana que viene |
+    mañana | próxima clase`,
+  request: '(quiero|necesito) que',
+  demand: `(tenéis|tienen) que | no hace falta |
+    me (traen|traéis|hacen|hacéis|leen|leéis|entregan) | voy a (preguntar|pedir) | por favor | no (olviden|olvidéis)`,
+  examinedThing: '(esto|eso)( \\p{L}+){1,4} en el (examen|parcial)',
 }

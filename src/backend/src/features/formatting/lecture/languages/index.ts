@@ -35,15 +35,26 @@ const UNSPACED_EDGES = {
 
 /** One language's cues as patterns. A cue that the language lacks matches nothing. */
 export class Cues {
+  private static readonly compiled = new Map<Lang, Cues>()
   private readonly language: LectureLanguage
   private readonly patterns: { [cue in Cue]?: { [place in PhrasePlace]?: RegExp } } = {}
 
-  constructor(lang: Lang) {
+  private constructor(lang: Lang) {
     this.language = LANGUAGES[lang] ?? {}
+  }
+
+  static of(lang: Lang): Cues {
+    const cues = Cues.compiled.get(lang) ?? new Cues(lang)
+    Cues.compiled.set(lang, cues)
+    return cues
   }
 
   get nouns(): LectureLanguage['nouns'] {
     return this.language.nouns
+  }
+
+  get inflects(): boolean {
+    return this.language.inflects ?? false
   }
 
   get closingHeading(): string | undefined {
@@ -71,6 +82,32 @@ export class Cues {
   endOf(cue: Cue, text: string, place?: PhrasePlace): number {
     const match = this.pattern(cue, place).exec(text)
     return match ? match.index + match[0].length : -1
+  }
+
+  /** The first place from `from` on where a cue is said. */
+  find(cue: Cue, text: string, from = 0): { start: number; end: number } | undefined {
+    const match = this.pattern(cue).exec(text.slice(from))
+    if (!match) return
+    return { start: from + match.index, end: from + match.index + match[0].length }
+  }
+
+  /** Where a sentence's own matter begins, from `start` on. */
+  afterLeadIns(text: string, start = 0): number {
+    const length = this.endOf('leadIn', text.slice(start), 'start')
+    if (length <= 0) return start + (/^[\s,，、:]*/.exec(text.slice(start))?.[0].length ?? 0)
+    return this.afterLeadIns(text, start + length)
+  }
+
+  /** Where the text goes on after a cue that opens it, lead-ins aside. */
+  after(cue: Cue, text: string, from = 0): number | undefined {
+    const start = this.afterLeadIns(text, from)
+    const length = this.endOf(cue, text.slice(start), 'start')
+    return length < 0 ? undefined : start + length
+  }
+
+  /** Whether a sentence begins with a cue, with or without its lead-ins. */
+  opens(cue: Cue, text: string): boolean {
+    return this.has(cue, text, 'start') || this.after(cue, text) !== undefined
   }
 
   private compile(phrases: string, place: PhrasePlace): RegExp {
