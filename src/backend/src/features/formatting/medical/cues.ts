@@ -8,10 +8,14 @@ export type MedicalCues = {
   formality: RegExp
   /** Asks why the patient has come, or tells it. */
   reason: RegExp
+  /** Opens a question, whatever mark the recogniser gave it. */
+  prompt: RegExp
   /** Turns a statement into a question that needs no answer. */
   tag: RegExp
   /** The clinician's assessment, advice and next steps. */
   plan: RegExp
+  /** Opens a sentence with "if". */
+  condition: RegExp
   /** A question that the patient would ask. */
   patientQuestion: RegExp
 }

@@ -41,6 +41,13 @@ function toLines(asked: Sentence[], said: Sentence[], lang: Lang): Line[] {
     .map((line) => toLine(line, lang))
 }
 
+/** Where advice begins, from `from` on. It keeps an "if" that the recogniser cut off from it. */
+function planStart(said: Sentence[], from: number, cues: MedicalCues): number {
+  const at = said.findIndex(({ text }, position) => position >= from && cues.plan.test(text))
+  if (at < 0) return said.length
+  return at > from && cues.condition.test(said[at - 1]?.text ?? '') ? at - 1 : at
+}
+
 /** Sorts what was said into the draft's lists. It leaves out only courtesies and formalities. */
 function sortExchanges(transcript: Transcript, cues: MedicalCues): MedicalBody {
   const { lang, lexicon } = transcript
@@ -49,6 +56,7 @@ function sortExchanges(transcript: Transcript, cues: MedicalCues): MedicalBody {
   const isMatter = (sentence: Sentence): boolean =>
     !cues.formality.test(sentence.text) || isClinical(sentence)
 
+  let isPlanning = false
   for (const exchange of toExchanges(transcript, cues)) {
     const asked = exchange.asked.filter(isMatter)
     const said = exchange.said.filter(isMatter)
@@ -57,17 +65,20 @@ function sortExchanges(transcript: Transcript, cues: MedicalCues): MedicalBody {
     if (answersFormality && said[0] && said[0].size < 7 && !isClinical(said[0])) said.shift()
 
     // The answer itself stays with its question, whatever it sounds like.
-    const answerEnd = asked.length === 0 ? 0 : 1
-    const planAt = said.findIndex(({ text }, at) => at >= answerEnd && cues.plan.test(text))
-    const told = planAt < 0 ? said : said.slice(0, planAt)
-
+    const told = said.slice(0, planStart(said, asked.length === 0 ? 0 : 1, cues))
     const isPatientAsking = asked.some(({ text }) => cues.patientQuestion.test(text))
     const givesReason =
       [...asked, ...told].some(({ text }) => cues.reason.test(text)) &&
       told.some(({ text }) => lexicon.contentStems(text).length > 0)
-    const list = givesReason && draft.complaint.length === 0 ? 'complaint' : 'history'
-    draft[isPatientAsking ? 'questions' : list].push(...toLines(asked, told, lang))
+    const checksPlan: boolean = isPlanning && asked.some(({ text }) => cues.plan.test(text))
+
+    let list = draft.history
+    if (isPatientAsking) list = draft.questions
+    else if (checksPlan) list = draft.plan
+    else if (givesReason && draft.complaint.length === 0) list = draft.complaint
+    list.push(...toLines(asked, told, lang))
     draft.plan.push(...toLines([], said.slice(told.length), lang))
+    isPlanning = told.length < said.length || checksPlan || (isPlanning && isPatientAsking)
   }
   return draft
 }

@@ -42,6 +42,26 @@ test('sorts what was said, and keeps each question with its answer', () => {
   })
 })
 
+test('a question that got no question mark keeps its own answer', () => {
+  const said = ['Any fever?', 'No.', 'Any chest pain.', 'Yes.', 'Swollen ankles.', 'No.']
+  const { complaint, history } = draftOf(said)
+  expect([...complaint, ...history].sort()).toEqual([
+    'Any chest pain. Yes. Swollen ankles. No.',
+    'Any fever? No.',
+  ])
+})
+
+test('signs to look out for are part of the plan, and no history', () => {
+  const { history, plan } = draftOf([
+    ...VISIT.slice(2, 11),
+    'So I call back in a week?',
+    'Yes, exactly.',
+    'The things to look out for are a high temperature and a stiff neck.',
+  ])
+  expect(history.join(' ')).not.toMatch(/stiff neck|call back/)
+  expect(plan.join(' ')).toMatch(/call back in a week.*stiff neck/)
+})
+
 test('without punctuation, a denial still stays with what it denies', () => {
   const draft = draftOf(VISIT.map((text) => text.toLowerCase().replace(/[.,?]/g, '')))
   expect(draft.history).toContainEqual(expect.stringMatching(/any fever\W+No\./i))
