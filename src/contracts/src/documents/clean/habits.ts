@@ -18,6 +18,8 @@ export type Habits = {
   openers: ReadonlySet<string>
   /** Those that begin a question. */
   questionOpeners: ReadonlySet<string>
+  /** Those with which a speaker turns to something new. */
+  turns: ReadonlySet<string>
   /** Words that begin a clause, which may or may not be a new sentence. */
   clauseOpeners: ReadonlySet<string>
   /** Words that seldom begin a sentence. */
@@ -45,6 +47,7 @@ export const NO_HABITS: Habits = {
   doubles: NONE,
   openers: NONE,
   questionOpeners: NONE,
+  turns: NONE,
   clauseOpeners: NONE,
   continuers: NONE,
   ordinalLeads: NONE,

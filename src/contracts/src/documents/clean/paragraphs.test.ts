@@ -28,6 +28,21 @@ test('a paragraph ends where the topic changes', () => {
   ])
 })
 
+test('a paragraph begins where the speaker turns to something new, and not at an afterthought', () => {
+  const line = 'Glaciers carve their valleys as the frozen weight slides downhill.'
+  const texts = [
+    ...Array(7).fill(line),
+    'Very slowly.',
+    'All right, valleys.',
+    ...Array(7).fill(line),
+  ]
+  const blocks = toCleanNotes(
+    texts.map((text, index) => speech(text, index)),
+    'en'
+  )
+  expect(blocks.map(({ sources }) => sources[0])).toEqual([0, 8])
+})
+
 test('a long pause ends a paragraph, and a gap keeps its place', () => {
   const gap = { kind: 'gap', index: 2, text: '', startMs: 24_000, endMs: 24_000, cause: 'call' }
   const segments = [

@@ -1,5 +1,7 @@
 import { joinSentences, type Lang } from '../../languages'
 import type { Segment } from '../../notes'
+import { NO_HABITS } from './habits'
+import { HABITS } from './languages'
 import { type Sentence, toSentences } from './sentences'
 import { UNSPACED_SCRIPT } from './tokens'
 
@@ -21,6 +23,7 @@ const WORDS = { fewest: 40, most: 120 }
 const LONG_PAUSE_MS = 5000
 /** How many sentences on each side of a break are compared. */
 const REACH = 4
+const AFTERTHOUGHT_WORDS = 3
 
 /** Stands in for stems and stopwords in any language: short words go, and long ones lose their ending. */
 function topicKeys({ text }: Sentence): string[] {
@@ -37,8 +40,21 @@ function sharedShare(keys: string[][], position: number): number {
   return after.filter((key) => before.has(key)).length / (after.length + 1)
 }
 
-/** Where the paragraph that begins at `start` ends: at the longest pause and least shared topic. */
-function paragraphEnd(sentences: Sentence[], keys: string[][], start: number): number {
+/** For each sentence, how well it would open a paragraph: after a pause, on a new topic, or with "now". */
+function openingScores(sentences: Sentence[], lang: Lang): number[] {
+  const { turns } = HABITS[lang] ?? NO_HABITS
+  const keys = sentences.map(topicKeys)
+  return sentences.map(({ text, size, pauseMs, position }) => {
+    const words = text.toLowerCase().split(/[\s,.]+/, 2)
+    const isTurn = turns.has(words[0] ?? '') || turns.has(words.join(' '))
+    const answers = /[?？]$/.test(sentences[position - 1]?.text ?? '')
+    const isAfterthought = size <= AFTERTHOUGHT_WORDS && !isTurn
+    const wording = Number(isTurn) - Number(answers || isAfterthought)
+    return pauseMs / 1500 - 4 * sharedShare(keys, position) + wording
+  })
+}
+
+function paragraphEnd(sentences: Sentence[], scores: number[], start: number): number {
   let best: { end: number; score: number } | undefined
   let words = 0
   for (let end = start + 1; ; end++) {
@@ -47,18 +63,17 @@ function paragraphEnd(sentences: Sentence[], keys: string[][], start: number): n
     const next = sentences[end]
     if (!next || next.pauseMs >= LONG_PAUSE_MS) return end
     if (words < WORDS.fewest) continue
-    const answers = /[?？]$/.test(sentences[end - 1]?.text ?? '')
-    const score = next.pauseMs / 1500 - 4 * sharedShare(keys, end) - (answers ? 1 : 0)
+    const score = scores[end] ?? 0
     if (!best || score > best.score) best = { end, score }
   }
 }
 
 function toParagraphs(speech: Segment[], lang: Lang): Paragraph[] {
   const all = toSentences(speech, lang)
-  const keys = all.map(topicKeys)
+  const scores = openingScores(all, lang)
   const paragraphs: Paragraph[] = []
   for (let first = all[0]; first;) {
-    const end = paragraphEnd(all, keys, first.position)
+    const end = paragraphEnd(all, scores, first.position)
     const sentences = all.slice(first.position, end)
     const texts = sentences.map((sentence) => sentence.text)
     paragraphs.push({

@@ -14,6 +14,7 @@ export const de: Habits = {
     außerdem, übrigens, anschließend, zum schluss, heute geht es`),
   questionOpeners: phraseList(`kannst du, könntest du, können sie, haben sie, hast du, sollen wir,
     warum, wieso, wer, wann, wie viel, wie viele, wie lange, was ist, gibt es`),
+  turns: phraseList(`so, gut, okay, jetzt, nun, kommen wir, als nächstes, zum schluss`),
   clauseOpeners: wordList('also aber dann jetzt gut okay ich wir das'),
   continuers: wordList('dass von oder als des'),
   ordinalLeads: wordList('am im vom zum zur beim bis ab der die das dem den des'),

@@ -27,6 +27,9 @@ export const en: Habits = {
     what's, what is, what are, what do, what does, how do, how does, how much, how many, how long,
     how often, why do, why is, why don't, who's, who is, who can, who wants, when do, when did,
     when is, where is, where do, any questions, any other, okay any, and any, what brings`),
+  turns: phraseList(`okay, ok, alright, all right, right so, now, so now, and now, let's, so let's,
+    let us, next, moving on, finally, and finally, lastly, and lastly, secondly, thirdly, anyway,
+    so what, so how, so why`),
   clauseOpeners: wordList(`so but now then okay ok yes yeah well i we they you he she it this i'm
     i'll i've we're we'll we've you're you'll it's that's there's they're`),
   continuers: wordList('of to than which into with from or is are was were be been as by'),

@@ -12,6 +12,7 @@ export const es: Habits = {
   openers: phraseList(`bueno, ahora vamos, ahora bien, y ahora, y luego, y después, y entonces,
     por ejemplo, a continuación, por último, sin embargo, hoy vamos, por cierto, vamos a ver`),
   questionOpeners: phraseList('qué, cómo, cuándo, dónde, quién, cuál, cuánto, cuántos, por qué'),
+  turns: phraseList(`ahora, bueno, vale, pasemos, veamos, vamos con, vamos a, por último`),
   clauseOpeners: wordList('entonces pero ahora luego después vale yo esto eso hay vamos sí'),
   continuers: wordList('de del que con o'),
 }

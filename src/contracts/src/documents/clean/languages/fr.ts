@@ -14,6 +14,7 @@ export const fr: Habits = {
     maintenant on, maintenant je, par exemple, donc on, donc je, aujourd'hui on, au fait, du coup`),
   questionOpeners: phraseList(`est-ce que, est-ce qu'on, est-ce qu'il, qu'est-ce, pourquoi,
     comment, combien, peux-tu, pouvez-vous, avez-vous, qui peut`),
+  turns: phraseList(`maintenant, alors, bon, passons, voyons, commençons, ensuite, enfin`),
   clauseOpeners: wordList("alors donc mais bon puis voilà oui je j'ai on il c'est nous"),
   continuers: wordList('de du que dont avec ou'),
 }
