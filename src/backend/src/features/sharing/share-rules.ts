@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto'
-import { SHARE_CODE_LENGTH, SHARE_TOKEN_LENGTH } from '@hearleaf/contracts'
+import { SHARE_TOKEN_LENGTH } from '@hearleaf/contracts'
 
 /** How long after Stop an open page still gets text. */
 const LAST_TEXT_MS = 2 * 60_000
