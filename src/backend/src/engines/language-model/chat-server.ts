@@ -1,4 +1,5 @@
 import * as z from 'zod'
+import { Failure } from '@/config/failure'
 import type { Complete } from './language-model'
 
 const TIMEOUT_MS = 5 * 60_000
@@ -33,7 +34,7 @@ export const completeOn =
         ],
       }),
     })
-    if (!response.ok) throw new Error(`The language model's server answered ${response.status}`)
+    if (!response.ok) throw new Failure(`The language model's server answered ${response.status}`)
     const [choice] = replySchema.parse(await response.json()).choices
     const text = (choice.message.content ?? '').replace(/^\s*<think>[^]*?(<\/think>\s*|$)/, '')
     return { text, cutOff: choice.finish_reason === 'length' }

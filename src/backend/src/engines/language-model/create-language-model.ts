@@ -1,6 +1,7 @@
 import { stat } from 'node:fs/promises'
 import path from 'node:path'
 import * as z from 'zod'
+import { Failure } from '@/config/failure'
 import { parseEnvironment } from '@/config/environment'
 import { SetupError } from '@/config/setup-error'
 import type { EngineContext } from '../engine-context'
@@ -21,7 +22,7 @@ export type LanguageModelJob = {
   passes(complete: (prompt: Prompt) => Promise<Completion>): Promise<boolean>
 }
 
-const notLoaded = (): Promise<never> => Promise.reject(new Error('No language model is loaded'))
+const notLoaded = (): Promise<never> => Promise.reject(new Failure('No language model is loaded'))
 
 function onServer(
   { log }: EngineContext,

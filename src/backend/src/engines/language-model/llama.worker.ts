@@ -5,6 +5,7 @@ import {
   LlamaLogLevel,
   resolveChatWrapper,
 } from 'node-llama-cpp'
+import { Failure } from '@/config/failure'
 import { serve } from '../pool/serve'
 import type { Completion, Prompt } from './language-model'
 
@@ -33,7 +34,7 @@ serve<LlamaSetup, Prompt, Completion>(async ({ modelPath, contextTokens, maxCore
   return async ({ system, user, maxTokens, grammar }, { signal, cores }) => {
     // The library would make room by dropping the start of the prompt, without a word.
     if (model.tokenize(`${system ?? ''}${user}`).length + maxTokens > contextTokens) {
-      throw new Error('The prompt is longer than the model can read')
+      throw new Failure('The prompt is longer than the model can read')
     }
     llama.maxThreads = cores
     const history: ChatHistoryItem[] = [{ type: 'user', text: user }]

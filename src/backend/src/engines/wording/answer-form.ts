@@ -1,4 +1,5 @@
 import { englishNameOf } from '@hearleaf/contracts'
+import { Failure } from '@/config/failure'
 import type { Completion, Prompt } from '../language-model/language-model'
 import type { WordingRequest } from './wording-engine'
 
@@ -58,6 +59,6 @@ export function readAnswer({ text, cutOff }: Completion, lists: Lists): Record<s
     const line = written?.trim().replace(/^"([^"]*)"$/, '$1')
     if (line && !lines.includes(line) && lines.length < (lists[open] ?? 0)) lines.push(line)
   }
-  if (!open) throw new Error('The answer was not in the form that was asked for')
+  if (!open) throw new Failure('The answer was not in the form that was asked for')
   return answer
 }
