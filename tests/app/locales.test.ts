@@ -36,7 +36,7 @@ function keysUsedIn(source) {
     .map((file) => readFileSync(path.join(source, file), 'utf8'))
     .join('\n')
   return [...code.matchAll(/['`](\w+\.(?:[\w.]|\${.*?})+)['`]/g)].map(([, key]) => {
-    const pattern = key.replace(/\${.*?}/g, '\\w+').replaceAll('.', '\\.')
+    const pattern = key.replace(/\${.*?}/g, '[\\w-]+').replaceAll('.', '\\.')
     return new RegExp(`^${pattern}$`)
   })
 }
