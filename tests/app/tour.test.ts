@@ -62,10 +62,12 @@ describe.each(TOURED_LOOKS)(
       const reach = async (name) => (await scrollTo(phone, named('button', name))).click()
       await addSampleNotes(phone.account)
       await see('home', 'The water cycle')
+      await phone.listenFor('The water cycle')
 
       await tap('home.search')
       await type('search.label', 'water')
       await see('search', 'The water cycle')
+      await phone.listenFor(scriptOf('lecture')[1])
       await back()
 
       await reach('The water cycle')
@@ -182,6 +184,7 @@ describe.each(TOURED_LOOKS)(
       await write(friend, account, QUESTION.es)
       await tap('home.modes.messages')
       await see('contacts', t('messages.unread', { count: 1 }))
+      await phone.listenFor(t('messages.sections.incoming'))
       await tap('messages.add.title')
       await seeAndClose('add-friend')
       await named('button', 'lucia').click()

@@ -24,7 +24,7 @@ export function ConsentScreen({ route }: ScreenProps<'Consent'>): ReactNode {
   return (
     <Screen
       title={t('recording.consent.title')}
-      actions={<ReadScreenButton lines={wording} />}
+      actions={<ReadScreenButton lines={() => wording} />}
       footer={
         <Button label={t('common.continue')} disabled={!isTicked} busy={isSaving} onPress={agree} />
       }

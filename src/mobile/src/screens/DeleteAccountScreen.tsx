@@ -17,7 +17,7 @@ export function DeleteAccountScreen(): ReactNode {
   return (
     <Screen
       title={t('settings.delete.title')}
-      actions={<ReadScreenButton lines={[explanation, warning, advice]} />}
+      actions={<ReadScreenButton lines={() => [explanation, warning, advice]} />}
       footer={<DeleteButtons />}
     >
       <Text>{explanation}</Text>

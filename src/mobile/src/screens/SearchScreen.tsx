@@ -5,16 +5,22 @@ import { IconButton } from '@/components/IconButton'
 import { Stack } from '@/components/Layout'
 import { Screen } from '@/components/Screen'
 import { SearchField } from '@/features/search/components/SearchField'
-import { SearchResults } from '@/features/search/components/SearchResults'
+import { ReadResultsButton, SearchResults } from '@/features/search/components/SearchResults'
+import { useNoteSearch } from '@/features/search/hooks/useNoteSearch'
 
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation()
   const [query, setQuery] = useState('')
+  const search = useNoteSearch(query)
   const erase = (
     <IconButton icon={X} size={20} label={t('search.erase')} onPress={() => setQuery('')} />
   )
   return (
-    <Screen title={t('common.search')} scroll={false}>
+    <Screen
+      title={t('common.search')}
+      scroll={false}
+      actions={<ReadResultsButton search={search} />}
+    >
       <Stack fill gap="xs">
         <Stack gutter>
           <SearchField
@@ -24,7 +30,7 @@ export function SearchScreen(): ReactNode {
             trailing={query ? erase : null}
           />
         </Stack>
-        <SearchResults query={query} />
+        <SearchResults search={search} />
       </Stack>
     </Screen>
   )

@@ -1,19 +1,24 @@
 import NotebookText from 'lucide-react-native/icons/notebook-text'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { EmptyState, LoadingState } from '@/components/EmptyState'
+import { Inline } from '@/components/Layout'
 import { List } from '@/components/List'
 import { Text } from '@/components/Text'
-import { useIsFirstSyncPending, useNoteList } from '@/features/notes/hooks/useNotes'
+import { useIsFirstSyncPending, useNoteList, useTitleOf } from '@/features/notes/hooks/useNotes'
+import { ReadScreenButton } from '@/features/voice/components/ReadScreenButton'
+import { SPACE, TARGET } from '@/theme/metrics'
 import { NoteRow } from './NoteRow'
 
 export function NoteList({ header }: { header: ReactNode }): ReactNode {
   const { t } = useTranslation()
   const isSyncing = useIsFirstSyncPending()
+  const notes = useNoteList()
+  const titleOf = useTitleOf()
   return (
     <List
-      data={useNoteList()}
+      data={notes}
       keyExtractor={(note) => note.id}
       estimatedItemSize={63}
       estimatedHeaderSize={320}
@@ -22,7 +27,10 @@ export function NoteList({ header }: { header: ReactNode }): ReactNode {
       ListHeaderComponent={
         <View>
           {header}
-          <Text variant="heading">{t('home.notes')}</Text>
+          <Inline justify="space-between" style={styles.heading}>
+            <Text variant="heading">{t('home.notes')}</Text>
+            {notes.length > 0 && <ReadScreenButton lines={() => notes.map(titleOf)} />}
+          </Inline>
         </View>
       }
       ListEmptyComponent={
@@ -39,3 +47,5 @@ export function NoteList({ header }: { header: ReactNode }): ReactNode {
     />
   )
 }
+
+const styles = StyleSheet.create({ heading: { minHeight: TARGET, marginEnd: -SPACE.md } })

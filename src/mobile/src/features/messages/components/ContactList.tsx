@@ -9,10 +9,29 @@ import { Stack } from '@/components/Layout'
 import { Text } from '@/components/Text'
 import { useOnline } from '@/core/context'
 import { useUser } from '@/features/auth/hooks/useSession'
+import { ReadScreenButton } from '@/features/voice/components/ReadScreenButton'
 import { useContacts } from '../hooks/useContacts'
 import { ContactRow } from './ContactRow'
 
 const SECTIONS: Contact['status'][] = ['incoming', 'accepted', 'pending', 'blocked']
+
+export function ReadContactsButton(): ReactNode {
+  const { t } = useTranslation()
+  const { contacts = [] } = useContacts()
+
+  function linesOf(section: Contact['status']): string[] {
+    const people = contacts
+      .filter(({ status }) => status === section)
+      .flatMap(({ username, unread }) =>
+        unread > 0 ? [username, t('messages.unread', { count: unread })] : [username]
+      )
+    return people.length > 0 ? [t(`messages.sections.${section}`), ...people] : []
+  }
+
+  return (
+    <ReadScreenButton disabled={contacts.length === 0} lines={() => SECTIONS.flatMap(linesOf)} />
+  )
+}
 
 export function ContactList(): ReactNode {
   const { t } = useTranslation()

@@ -1,7 +1,9 @@
+import type { Lang } from '@hearleaf/contracts'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { useAccount } from '@/features/account/hooks/useAccount'
 import { useFormat } from '@/i18n/useFormat'
+import { useTheme } from '@/theme/theme'
 import type { LocalNote } from '../store/local-note'
 
 /** Newest first. */
@@ -20,9 +22,17 @@ export function useNote(noteId: string | undefined): LocalNote | undefined {
 }
 
 /** A note without a name goes by its type and the time at which it began. */
-export function useNoteTitle(note: LocalNote): string {
+export function useTitleOf(): (note: LocalNote) => { text: string; lang: Lang } {
   const { t } = useTranslation()
   const format = useFormat()
-  const type = t(`notes.type.${note.docType}`)
-  return note.title || t('notes.untitled', { type, time: format.time(note.createdAt) })
+  const { lang } = useTheme()
+  return ({ title, sourceLang, docType, createdAt }) => {
+    if (title) return { text: title, lang: sourceLang }
+    const type = t(`notes.type.${docType}`)
+    return { text: t('notes.untitled', { type, time: format.time(createdAt) }), lang }
+  }
+}
+
+export function useNoteTitle(note: LocalNote): string {
+  return useTitleOf()(note).text
 }

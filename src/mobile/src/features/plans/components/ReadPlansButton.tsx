@@ -24,5 +24,5 @@ export function ReadPlansButton({ entitlement }: { entitlement: Entitlement }): 
     words.left(usageOf(entitlement, allowance)),
   ])
   const current = [words.title(entitlement.plan), words.renewal(entitlement), ...usage]
-  return <ReadScreenButton lines={[...current, ...offers.flatMap(describe)]} />
+  return <ReadScreenButton lines={() => [...current, ...offers.flatMap(describe)]} />
 }

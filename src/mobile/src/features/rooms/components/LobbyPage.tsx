@@ -49,7 +49,7 @@ export function LobbyPage({ admission, onStarted, onEnded }: Props): ReactNode {
   return (
     <Screen
       title={t(`home.modes.${room.kind}`)}
-      actions={<ReadScreenButton lines={[t('rooms.host.share'), spellOut(room.code)]} />}
+      actions={<ReadScreenButton lines={() => [t('rooms.host.share'), spellOut(room.code)]} />}
       footer={
         <Inline wrap>
           <EndRoomButton visit={visit} />

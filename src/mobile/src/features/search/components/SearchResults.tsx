@@ -13,20 +13,33 @@ import { Row } from '@/components/Row'
 import { Scroll } from '@/components/Scroll'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
-import { useNoteTitle } from '@/features/notes/hooks/useNotes'
+import { useNoteTitle, useTitleOf } from '@/features/notes/hooks/useNotes'
 import { DOC_TYPE_ICONS } from '@/features/notes/utils/doc-types'
+import { ReadScreenButton, type ScreenLine } from '@/features/voice/components/ReadScreenButton'
 import { useFormat } from '@/i18n/useFormat'
 import { SPACE } from '@/theme/metrics'
-import { type Found, useNoteSearch } from '../hooks/useNoteSearch'
+import type { Found, NoteSearch } from '../hooks/useNoteSearch'
 import type { NoteLine } from '../store/note-lines'
 import type { NoteResult } from '../store/search-notes'
 import { fromFirstMatch } from '../utils/matches'
 import { distinctWords, fold } from '../utils/terms'
 import { Matches } from './Matches'
 
-export function SearchResults({ query }: { query: string }): ReactNode {
+export function ReadResultsButton({ search }: { search: NoteSearch }): ReactNode {
   const { t } = useTranslation()
-  const { found, error, retry, showMore } = useNoteSearch(query)
+  const titleOf = useTitleOf()
+  const results = search.found?.results ?? []
+  const linesOf = ({ note, hits }: NoteResult): ScreenLine[] => [
+    titleOf(note),
+    ...(note.docType === 'medical' ? [t('notes.medical.draft')] : []),
+    ...hits,
+  ]
+  return <ReadScreenButton disabled={results.length === 0} lines={() => results.flatMap(linesOf)} />
+}
+
+export function SearchResults({ search }: { search: NoteSearch }): ReactNode {
+  const { t } = useTranslation()
+  const { found, error, retry, showMore } = search
 
   if (error || !found?.results.length) {
     const state = found ? 'nothing' : 'start'

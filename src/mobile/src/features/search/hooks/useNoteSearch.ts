@@ -8,7 +8,7 @@ import { type Term, termsOf } from '../utils/terms'
 
 export type Found = { query: string; terms: Term[]; results: NoteResult[] }
 
-type NoteSearch = {
+export type NoteSearch = {
   /** The last answer, which stays while the next is being found. Undefined without a word to find. */
   found: Found | undefined
   error: unknown

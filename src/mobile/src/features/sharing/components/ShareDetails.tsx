@@ -27,7 +27,7 @@ const frontPageOf = (url: string): string => url.replace(/^https:\/\//, '').repl
 export function ReadShareButton({ share: { url, code } }: { share: ShareSession }): ReactNode {
   const { t } = useTranslation()
   const lines = [t('sharing.code.open'), frontPageOf(url), t('sharing.code.title'), spellOut(code)]
-  return <ReadScreenButton lines={lines} />
+  return <ReadScreenButton lines={() => lines} />
 }
 
 export function ShareDetails({ note }: { note: LocalNote }): ReactNode {

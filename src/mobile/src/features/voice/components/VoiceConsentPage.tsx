@@ -26,7 +26,7 @@ export function VoiceConsentPage({ setup }: { setup: MyVoiceSetup }): ReactNode 
   return (
     <Screen
       title={t('settings.voice.names.myvoice')}
-      actions={<ReadScreenButton lines={setup.terms} />}
+      actions={<ReadScreenButton lines={() => setup.terms} />}
       footer={
         <>
           {setup.error ? <Banner tint="danger" message={errorMessage(t, setup.error)} /> : null}
