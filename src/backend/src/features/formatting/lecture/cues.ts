@@ -35,6 +35,7 @@ export type CuePhrases = {
   hedge: string
   chatter: string
   illustration: string
+  future: string
 
   /** Takes back what was just said: "scratch that". */
   correction: string

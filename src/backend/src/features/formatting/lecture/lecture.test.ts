@@ -190,6 +190,8 @@ test.each([
 
 test.each([
   'I need your field sketches by Friday.',
+  'Will fjords be on the exam? Yes.',
+  'The quiz is on Tuesday. No, Thursday.',
   'For Wednesday, watch the film about Greenland.',
   'Your essay is due Wednesday. Actually no, make it Monday.',
 ])('work is set by: %s', (said) => {

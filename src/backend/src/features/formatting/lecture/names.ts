@@ -24,27 +24,24 @@ export function nameOf(words: Word[], sentence: Sentence): Name {
   return { text: sentence.text.slice(start, end), sentence, start, end, words, stems }
 }
 
-export const withoutArticle = (words: Word[]): Word[] =>
+const withoutArticle = (words: Word[]): Word[] =>
   words.slice(words[0]?.kind === 'article' || words[0]?.kind === 'link' ? 1 : 0)
 
 const isHyphenated = ({ start, end }: Word, { text }: Sentence): boolean =>
   text[start - 1] === '-' || text[end] === '-'
 
-/** The words as a term, if they have the form of one. In "the trace of a matrix" it is "trace". */
+/** The words as a term, if they have the form of one: "dew point", "trace of a matrix". */
 export function termOf(said: Word[], sentence: Sentence): Name | undefined {
-  const all = withoutArticle(said)
-  const owner = all.findIndex(({ kind }, at) => kind === 'link' && all[at + 1]?.kind === 'article')
-  const words = owner < 0 ? all : all.slice(0, owner)
+  const words = withoutArticle(said)
   const name = nameOf(words, sentence)
-  const free = words.filter((word) => !isHyphenated(word, sentence))
+  const free = words.filter((word) => !isHyphenated(word, sentence) && word.kind !== 'article')
   const small = free.filter((word) => !isContent(word))
   const isTerm =
     (words.some(({ kind }) => kind === 'topical') || /^\p{sc=Han}{2}/u.test(name.text)) &&
     free.length <= MOST_TERM_WORDS &&
-    all.length <= words.length + MOST_TERM_WORDS &&
     small.length <= 1 &&
     small.every((word) => word !== words[0] && word !== words.at(-1)) &&
-    !/[,，、;:.]\s|[，、]/.test(nameOf(all, sentence).text)
+    !/[,;:.]\s|[，、]/.test(name.text)
   return isTerm ? name : undefined
 }
 

@@ -11,10 +11,10 @@ import { worthOf } from './worth'
 export type Point = Quote & { worth: number; stems: Set<string> }
 
 /** How many words of speech a point stands for: in the densest talk, a usual one and the thinnest. */
-const WORDS_PER_POINT = { fewest: 60, usual: 130, most: 450 }
+const WORDS_PER_POINT = { fewest: 80, usual: 130, most: 450 }
 const POINTS = { usual: 5, most: 8 }
 /** The more points a section has, the more the next must be worth. */
-const [PASSABLE, FAIR, GOOD, VERY_GOOD] = [-0.3, 0.1, 0.4, 1]
+const [PASSABLE, FAIR, GOOD, VERY_GOOD] = [-0.9, 0.1, 0.4, 1]
 const LONGEST_SILENCE_MS = 8 * 60_000
 /** A listener taps the bookmark just after hearing what it is for. */
 const BOOKMARK_REACH_MS = 20_000

@@ -90,12 +90,12 @@ function excerptsOf(sentence: Sentence, talk: Talk): Quote[] {
     .filter(({ words, isExcerpt }) => isExcerpt && words.length >= SHORTEST_CLAUSE_WORDS)
 }
 
-/** Two sentences as one quote. The second keeps a "but" that ties it to the first. */
+/** Two sentences as one quote. The second keeps a "but" or a "yes" that ties it to the first. */
 export function pairOf(first: Sentence, second: Sentence, talk: Talk): Quote {
   const [opening, rest] = [quoteOf(first, talk), quoteOf(second, talk)]
-  const isContrast = talk.cues.has('contrast', second.text, 'start')
+  const isTied = isQuestion(first.text) || talk.cues.has('contrast', second.text, 'start')
   return {
-    text: joinSentences([opening.text, isContrast ? second.text : rest.text], talk.lang),
+    text: joinSentences([opening.text, isTied ? second.text : rest.text], talk.lang),
     sentences: [first, second],
     words: [...opening.words, ...rest.words],
     ownWords: rest.words,

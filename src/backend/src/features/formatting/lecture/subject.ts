@@ -18,6 +18,7 @@ const LEAST_SHARE = 0.2
 /** Greetings and notices can take this many sentences before the subject comes up. */
 const PREAMBLE_SENTENCES = 20
 const FIRST_SENTENCES = 8
+const SENTENCES_PER_ECHO = 50
 
 /** Topics of the whole talk. One that runs through all of it beats one that fills a section. */
 function rankThemes(talk: Talk): Topic[] {
@@ -35,35 +36,40 @@ function rankThemes(talk: Talk): Topic[] {
 
 type Announcement = { sentence: Sentence; title: string; weight: number }
 
-/** "Today we look at X" is believed. "Let's look at X" and "Today ... X." must be borne out. */
-function announcementIn(sentence: Sentence, themes: Topic[], talk: Talk): Announcement | undefined {
+/** The subject in the speaker's words. "Today we look at X" is believed; anything less must be borne out. */
+function spokenSubject(sentence: Sentence, share: number, talk: Talk): Name | undefined {
   const { cues, sentences } = talk
+  const { text, position } = sentence
+  const whole = { start: 0, end: sentences.length }
+  const isTakenUp = (name: Name): boolean =>
+    countEchoes(name, whole, talk) > sentences.length / SENTENCES_PER_ECHO
+
+  const announced = announcedIn(sentence, 'aim', talk)
+  if (cues.has('today', text)) {
+    const mentioned = position < PREAMBLE_SENTENCES ? topicsIn(sentence, talk) : []
+    return announced ?? bestOf(mentioned.filter(isTakenUp), (name) => name.text.length)
+  }
+  if (!announced) return
+  const isBorneOut = share >= LEAST_SHARE || (position < FIRST_SENTENCES && isTakenUp(announced))
+  return isBorneOut ? announced : undefined
+}
+
+function announcementIn(sentence: Sentence, themes: Topic[], talk: Talk): Announcement | undefined {
+  const { cues, sentences, lang } = talk
   const { text, position } = sentence
   const isForToday = cues.has('today', text)
   const isEarly = position < Math.max(5, sentences.length / 8)
-  if (!isForToday && (!isEarly || cues.has('anotherDay', text))) return
+  if (!isForToday && (!isEarly || !cues.has('aim', text) || cues.has('anotherDay', text))) return
 
-  const titled = ({ text: name }: Name, weight: number): Announcement => ({
-    sentence,
-    title: capitalise(name, talk.lang),
-    weight,
-  })
   const named = themes.filter(({ mentions }) =>
     mentions.some((mention) => mention.sentence === sentence && isAnnounced(mention, 'aim', talk))
   )
   const share = (named[0]?.score ?? 0) / (themes[0]?.score ?? 1)
-  const announced = cues.inflects ? undefined : announcedIn(sentence, 'aim', talk)
-  if (announced && isForToday) return titled(announced, 1 + share)
-  if (announced && share >= LEAST_SHARE) return titled(announced, share)
+  const name = cues.inflects ? undefined : spokenSubject(sentence, share, talk)
+  if (name)
+    return { sentence, title: capitalise(name.text, lang), weight: share + Number(isForToday) }
 
-  const whole = { start: 0, end: sentences.length }
-  const isTakenUp = (name: Name): boolean => countEchoes(name, whole, talk) > sentences.length / 50
-  if (announced && position < FIRST_SENTENCES && isTakenUp(announced))
-    return titled(announced, LEAST_SHARE)
   const isOpening = isForToday && position < PREAMBLE_SENTENCES
-  const spoken = isOpening && !cues.inflects ? topicsIn(sentence, talk).filter(isTakenUp) : []
-  const fullest = bestOf(spoken, (name) => name.text.length)
-  if (fullest) return titled(fullest, 1)
   const isBorneOut = share >= LEAST_SHARE || (isOpening && named.length > 0)
   if (isBorneOut) return { sentence, title: labelOf(leading(named), talk), weight: share }
 }
@@ -96,7 +102,6 @@ export function findSubject(terms: Term[], talk: Talk): Subject {
   const themes = rankThemes(talk)
   const announcements = sentences
     .slice(0, Math.max(PREAMBLE_SENTENCES, sentences.length / 8))
-    .filter(({ text }) => talk.cues.has('aim', text) || talk.cues.has('today', text))
     .flatMap((sentence) => announcementIn(sentence, themes, talk) ?? [])
   const best = bestOf(announcements, ({ sentence, weight }) => weight / (sentence.position + 8))
   if (best) return { title: best.title, aim: aimOf(best.sentence, talk) }

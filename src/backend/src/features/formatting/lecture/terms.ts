@@ -44,8 +44,8 @@ function isNewTerm({ name, sureness }: Definition, uses: number[], talk: Talk): 
   const isAcronym = /^\p{Lu}{2}/u.test(name.text)
   const isRare = isAcronym || keyness > LEAST_KEYNESS - talk.handicap / 2
   const isProper = talk.cues.nouns !== 'capitalised' && /^\p{Lu}\p{Ll}/u.test(name.text)
-  if (!isNew || !isRare || words[0]?.kind !== 'topical') return false
-  if (talk.cues.has('stagecraft', name.text)) return false
+  const opensVaguely = words[0]?.kind !== 'topical' && !/^\w+-/.test(name.text)
+  if (!isNew || !isRare || opensVaguely || talk.cues.has('stagecraft', name.text)) return false
   if (sureness === 'faint') return !isProper && !talk.cues.has('emphasis', name.text, 'start')
 
   const isClause = words

@@ -52,7 +52,7 @@ export const sharesWord = (a: Topic, b: Topic): boolean =>
   a.phrase.stems.some((stem) => b.phrase.stems.includes(stem))
 
 /** A topic under its usual name, where it first came up. */
-export function nameOfTopic({ phrase, mentions }: Topic, talk: Talk): Name {
+function nameOfTopic({ phrase, mentions }: Topic, talk: Talk): Name {
   const text = talk.cues.nouns ? commonestForm(mentions) : shortestForm(phrase.mentions)
   const { sentence, start, end } = mentions[0]!
   return { ...nameOf(wordsBetween(sentence, start, end, talk), sentence), text }

@@ -23,12 +23,13 @@ const WEIGHTS = {
 
   leaning: -1.3,
   unresolvedPronoun: -0.7,
-  pointing: -0.6,
+  pointing: -0.8,
   speaker: -1.5,
   opensWithAudience: -0.9,
   audience: -0.1,
   stagecraft: -1.7,
   illustration: -0.8,
+  future: -0.5,
   symbols: -0.6,
   disowned: -1.3,
   hearsay: -3,
@@ -135,6 +136,7 @@ function signsOf({ text, words, ownWords, sentences, isExcerpt }: Quote, talk: T
     illustration: cues.has('illustration', text),
     disowned: isReported || cues.has('denial', text),
     hearsay: isReported && !cues.has('denial', text) && !cues.has('contrast', text),
+    future: cues.has('future', text),
     symbols: Math.min(5, countSymbols(words)),
 
     question: isQuestion(text) || (sentences.length === 1 && cues.has('question', text, 'start')),

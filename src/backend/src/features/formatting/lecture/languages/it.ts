@@ -18,10 +18,10 @@ export const it: LectureLanguage = {
   illustration: '(per|ad) esempio | immagin(a|ate|iamo) | supponiamo',
   correction: 'no, (scusate|aspettate) | volevo dire | ho sbagliato',
   apology: '(scusate|pardon|anzi)(?=,) | o meglio',
-  belief:
-    '(molti|tanti|tutti|la gente)( \\p{L}+){0,2} (pensano|credono|pensa|crede) | si (pensava|credeva)',
-  denial:
-    'non è (vero|così)(?! che) | è (falso|un mito)(?! che) | (?<=^|[.?!] )((e )?invece no|sbagliato|falso)(?=[.!,])',
+  belief: `(molti|tanti|tutti|la gente)( \\p{L}+){0,2} (pensano|credono|pensa|crede) |
+    si (pensava|credeva)`,
+  denial: `non è (vero|così)(?! che) | è (falso|un mito)(?! che) |
+    (?<=^|[.?!] )((e )?invece no|sbagliato|falso)(?=[.!,])`,
   definition:
     '(è|sono) (una?|il|la|lo|le|i) | si chiama | chiamat[oaie] | significa | consiste | definit[oa]',
   reason: 'perché | poiché | perciò | dipende | a causa | permette',
@@ -39,14 +39,14 @@ export const it: LectureLanguage = {
     prende il nome di | si parla di(?<=, si parla di)`,
   article: "il | lo | la | i | gli | le | l' | un | uno | una | un' | nel | nella | al | alla",
   link: "di | del | della | dei | delle | dell'",
-  vague:
-    'esempio? | idea | cas[oi] | mod[oi] | tip[oi] | part[ei] | punt[oi] | domanda | problema | cos[ae] | lezione | video | numer[oi]',
+  vague: `esempio? | idea | cas[oi] | mod[oi] | tip[oi] | part[ei] | punt[oi] | domanda | problema |
+    cos[ae] | lezione | video | numer[oi]`,
   assignment: "(all|per l|nell)'esame | (compiti|esercizi) per casa | leggete il capitolo",
   coursework: `esame | compito | relazione |
     verifica | interrogazione`,
   task: 'leggete | fate | portate | studiate | scrivete',
   material: 'capitol[oi] | pagin[ae] | eserciz(io?)',
-  deadline: `consegn\\p{L}+ | scadenza | lunedì | martedì | mercoledì | giovedì | venerdì | prossima settimana |
-    prossima (volta|lezione) | domani`,
+  deadline: `consegn\\p{L}+ | scadenza | lunedì | martedì | mercoledì | giovedì | venerdì |
+    prossima settimana | prossima (volta|lezione) | domani`,
   request: '(voglio|vorrei) che',
 }

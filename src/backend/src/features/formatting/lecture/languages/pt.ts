@@ -20,8 +20,8 @@ export const pt: LectureLanguage = {
   correction: 'não, (desculpa|espera|peraí) | quis dizer | minto(?=,)',
   apology: '(desculpa|desculpem|perdão)(?=,) | ou melhor',
   belief: '(muita gente|muitos|todo mundo)( \\p{L}+){0,2} (acham?|pensam?|acreditam?)',
-  denial:
-    '(isso )?(não é (verdade|bem assim)|é (falso|mentira|um mito)|está errado)(?! que) | (?<=^|[.?!] )(não (é|foi|era|são)|errado|nada disso)(?=[.!])',
+  denial: `(isso )?(não é (verdade|bem assim)|é (falso|mentira|um mito)|está errado)(?! que) |
+    (?<=^|[.?!] )(não (é|foi|era|são)|errado|nada disso)(?=[.!])`,
   definition:
     '(é|são) (uma?|os?|as?) | chamad[oa]s? | chamamos | significa | consiste | definid[oa]',
   reason: 'porque | pois | portanto | depende | devido | permite',
