@@ -23,15 +23,13 @@ export async function seedSamples(app: INestApplication, userId: string): Promis
     const recording = path.join(import.meta.dirname, `../samples/${docType}.opus`)
     // In one transaction, so that no worker finds audio without its text and transcribes it again.
     await app.get(Database).transaction(async () => {
-      await app
-        .get(NotesService)
-        .put(userId, id, {
-          title,
-          docType,
-          sourceLang: 'en',
-          targetLang: 'de',
-          timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-        })
+      await app.get(NotesService).put(userId, id, {
+        title,
+        docType,
+        sourceLang: 'en',
+        targetLang: 'de',
+        timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+      })
       const note = await app.get(ImportService).receive({ id, userId }, createReadStream(recording))
       await app.get(TranscriptService).commit(id, {
         revision: note.revision,
