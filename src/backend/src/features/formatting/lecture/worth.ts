@@ -7,7 +7,7 @@ import { isContent, type Word } from './words'
 
 /** Adapted from a logistic regression on 900 model-labelled English quotes. */
 const WEIGHTS = {
-  substance: 1.3,
+  substance: 1.6,
   density: 1.5,
   opensWithSubject: 0.6,
   definition: 0.7,
@@ -23,13 +23,13 @@ const WEIGHTS = {
 
   leaning: -1.3,
   unresolvedPronoun: -0.7,
-  pointing: -0.8,
+  pointing: -0.5,
   speaker: -1.5,
   opensWithAudience: -0.9,
   audience: -0.1,
   stagecraft: -1.7,
-  illustration: -0.8,
-  future: -0.5,
+  illustration: -0.6,
+  future: -0.3,
   symbols: -0.6,
   disowned: -1.3,
   hearsay: -3,
@@ -42,11 +42,11 @@ const WEIGHTS = {
   stumbles: -0.7,
   unpunctuated: -1.2,
   short: -0.3,
-  long: -0.6,
+  long: -0.3,
   excerpt: -0.5,
   pair: -0.4,
 }
-const INTERCEPT = -3.6
+const INTERCEPT = -4.3
 
 type Signs = Record<keyof typeof WEIGHTS, number | boolean>
 
