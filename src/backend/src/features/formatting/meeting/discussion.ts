@@ -13,7 +13,7 @@ import type { Value } from './speech/values'
 /** A word in more turns than this tells less and less about which subject is meant. */
 const TURNS_PER_SUBJECT = 6
 /** "Day" or "pound" comes up in any subject. */
-const UNIT_WORTH = 0.4
+const UNIT_WORTH = 0.6
 const LONGEST_LEAD_UP = 14
 
 const endsMatter = (turn: Turn): boolean =>

@@ -33,7 +33,7 @@ export const meeting: DocumentType<MeetingBody> = {
     const findings = findItems(discussion)
     const body: MeetingBody = {
       kind: 'meeting',
-      ...overviewOf(findings.sure, discussion),
+      ...overviewOf(findings, discussion),
       ...listsOf(findings, transcript, discussion),
     }
     return { body, passages: passagesFor(findings, transcript) }

@@ -121,6 +121,53 @@ describe('the lists', () => {
   })
 })
 
+describe('a proposal', () => {
+  test.each([
+    'They collapse, we would lose more than we save.\nYeah.',
+    'With what money?\nYeah, fair enough.',
+    'Seconded.\nAll in favour?\nTwo.\nAgainst?\nFive.\nThe motion fails.',
+  ])('is not listed after "%s"', (replies) => {
+    expect(minutes(`We could switch to the cheaper boxes.\n${replies}`).decisions).toEqual([])
+  })
+
+  test('is listed when it goes ahead after a doubt', () => {
+    const body = minutes(`We could pay off the van loan early.
+      There's a penalty for that.
+      It's only fifty pounds.
+      In that case, go ahead.`)
+    expect(texts(body.decisions)).toEqual(['Pay off the van loan early.'])
+  })
+})
+
+describe('a line', () => {
+  test('has no false starts or padding', () => {
+    const { actions } = minutes(
+      'Ana will, Ana will t talk to the sup suppliers, okay, about the d delivery costs.'
+    )
+    expect(texts(actions)).toEqual(['Talk to the suppliers about the delivery costs'])
+  })
+
+  test('is headed by the subject that was opened, where it names none', () => {
+    const body = minutes(`Next item, the winter stout.
+      It was very strong last year.
+      We've decided to use small cans.`)
+    expect(texts(body.decisions)).toEqual(['Winter stout: Use small cans.'])
+  })
+})
+
+test('the summary names the subjects and the report that led to an item', () => {
+  const { title, summary } = minutes(`Item one, the crane outage.
+    Crane four has been down for nine days with a failed motor.
+    We've decided to buy a new motor for the crane.
+    Item two is the truck queues.
+    From now on every truck books a slot at the gate.`)
+  expect(title).toBe('Crane outage and truck queues')
+  expect(texts(summary)).toEqual([
+    expect.stringMatching(/^Discussed the crane outage.* the truck queues/),
+    'Crane four has been down for nine days with a failed motor.',
+  ])
+})
+
 describe('a decision that changes', () => {
   test('shows as amended forty minutes later', () => {
     const body = minutes([
@@ -153,6 +200,38 @@ describe('a decision that changes', () => {
       'Tickets cost ten pounds.',
       "We'll use the sports hall.",
     ])
+  })
+
+  test.each([
+    ['We will ship the update on Monday.', "Monday won't work after all.\nLet's do Wednesday."],
+    ["Let's release on Monday.\nAgreed.", 'Change of plan, we ship Wednesday.'],
+    ["We've agreed to go live Monday.", "Scratch Monday, it's Wednesday now."],
+    [
+      "Okay, so we're shipping on Monday.",
+      'Sorry, going back to the ship date, it has to be Wednesday.',
+    ],
+    ["The launch is on Monday, that's decided.", 'No wait, Wednesday, not Monday.'],
+  ])('"%s" ends as Wednesday after "%s"', (decision, change) => {
+    const body = minutes([...decision.split('\n'), ...reports(20), ...change.split('\n')])
+    expect(texts(body.decisions)).toEqual([expect.stringMatching(/(ship|live|launch).*Wednesday/)])
+    expect(everything(body)).not.toContain('Monday')
+  })
+
+  test('leaves the list when it is taken back in other words', () => {
+    const body = minutes(`We're putting the tickets up to fifteen pounds.
+      Fine.
+      I'll put a notice in the parish magazine.
+      We have far more in the bank than I expected.
+      Then let's leave the price at twelve.`)
+    expect(texts(body.decisions)).toEqual([expect.stringContaining('twelve')])
+  })
+
+  test('shows as called off when nothing took its place', () => {
+    const body = minutes(`We've decided to hold a raffle.
+      The posters looked good.
+      Hang on, we have no licence for gambling.
+      Then the raffle's off.`)
+    expect(texts(body.decisions)).toEqual(["The raffle's off."])
   })
 
   test('keeps the ending of a written date', () => {
@@ -196,6 +275,18 @@ describe('an action', () => {
     )
     expect(body.actions).toMatchObject([{ owner: 'Mike', due: 'Thursday' }])
     expect(body.decisions).toEqual([])
+  })
+
+  test.each([
+    ['Ravi will send the photo tomorrow.', 'Ravi', 'tomorrow'],
+    ['Our agent, Lindiwe, will send the contract this week.', 'Lindiwe', 'this week'],
+    ['Ana will email the client on Monday, no, Tuesday.', 'Ana', 'on Tuesday'],
+    ['Tom and Mei, can you set up the hall by Friday?\nSure.', 'Tom and Mei', 'by Friday'],
+    ['precious can you fix the roof tomorrow\nsure', 'Precious', 'tomorrow'],
+    ['Chase the supplier today, please.\nWill do.', undefined, 'today'],
+  ])('in "%s" is for %s, due %s', (speech, owner, due) => {
+    const { actions } = minutes(speech)
+    expect(actions.map((action) => [action.owner, action.due])).toEqual([[owner, due]])
   })
 
   test('quotes what "it" was', () => {

@@ -7,6 +7,7 @@ import type { Motion } from './motion'
 /** What a "yeah" after a proposal is worth, where it was not taken for an assent. */
 const MURMUR = 0.2
 const GO_AHEAD = 0.6
+const DENIAL = 0.6
 const FINAL_CUES: Cue[] = [
   'settled',
   'declared',
@@ -62,5 +63,10 @@ export function dissentFrom({ turns }: Motion, discussion: Discussion): number {
   const last = turns.at(-1)
   const reply =
     last && discussion.after(last, 3).find((turn) => turn.core && !inOneBreath(last, turn))
-  return reply?.move === 'object' || reply?.move === 'talk' ? chanceOf(reply, 'object') : 0
+  if (!reply || !['object', 'talk', 'decide'].includes(reply.move)) return 0
+  // "Everybody dresses up." "Nobody is dressing up."
+  const deniesIt = discussion.lexicon
+    .negatedParts(reply.core)
+    .some((part) => discussion.coverage(discussion.subjectOf(part), last.subject) > 0.9)
+  return deniesIt && turns.length === 1 ? DENIAL : chanceOf(reply, 'object')
 }

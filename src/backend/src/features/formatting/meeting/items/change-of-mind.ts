@@ -1,5 +1,6 @@
 import { says } from '../clauses'
 import type { Discussion } from '../discussion'
+import type { Cue } from '../languages/language'
 import { chanceOf, type Turn } from '../moves/turn'
 
 /** A turn, as far as it may take back an earlier decision. */
@@ -9,10 +10,13 @@ export type ChangeOfMind = {
   strength: number
   /** What led up to it, back to the last thing that was proposed or decided. */
   news: Turn[]
+  /** Whether any of that news was bad. */
+  followsTrouble: boolean
   /** Its subject without its days and numbers. */
   words: Set<string>
 }
 
+const TROUBLE: Cue[] = ['wait', 'drawback', 'but', 'cancel', 'unable']
 const CHANCE = { faintest: 0.2, perHint: 0.33, sure: 0.44 }
 
 function newsBefore(turn: Turn, discussion: Discussion): Turn[] {
@@ -43,5 +47,8 @@ export function changeOfMindIn(turn: Turn, discussion: Discussion): ChangeOfMind
   const scaled = (chance - CHANCE.faintest) / (CHANCE.sure - CHANCE.faintest)
   const earnestness = 1.4 * (1 - chanceOf(turn, 'talk'))
   const strength = Math.max(0, Math.min(1, scaled, earnestness))
-  return { turn, strength, words, news: newsBefore(turn, discussion) }
+  const news = newsBefore(turn, discussion)
+  const isTrouble = (said: Turn): boolean =>
+    TROUBLE.some((cue) => says(said, cue)) || discussion.lexicon.isNegated(said.text)
+  return { turn, strength, words, news, followsTrouble: news.some(isTrouble) }
 }

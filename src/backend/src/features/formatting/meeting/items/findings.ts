@@ -26,7 +26,7 @@ export type Findings = {
 const LEAST = { sure: 0.48, doubtful: 0.22, doubtfulInRambling: 0.025 }
 /** The share of its confidence that a line loses for each flaw. */
 const FLAW = { plain: 0.05, rambling: 0.5 }
-const SUGGESTIONS = { fewest: 5, most: 25, lettersForEach: 600 }
+const SUGGESTIONS = { fewest: 5, most: 20, lettersForEach: 600 }
 
 /** A line that names nothing is of no use in the minutes, however surely it was said. */
 function substanceOf({ text, context, owner, dueIn }: Item, discussion: Discussion): number {

@@ -25,7 +25,9 @@ function raisedBefore(reply: Turn, discussion: Discussion): Turn {
       chanceOf(turn, 'decide', 'accept', 'commit', 'defer', 'leaveOpen') > 0.6 ||
       (chanceOf(turn, 'object') > 0.6 && !lacksSubject(reply.core, discussion))
   )
-  const candidates = earlier.slice(0, closed < 0 ? REACH : closed).filter(({ core }) => core)
+  const candidates = earlier
+    .slice(0, closed < 0 ? REACH : closed)
+    .filter(({ core, cues, subject }) => core && (subject.size > 0 || !cues.has('topic')))
   const scoreOf = (turn: Turn): number => {
     if (turn === reply && statesOpenPoint(reply) && !lacksSubject(reply.core, discussion))
       return 0.9
@@ -83,9 +85,11 @@ function clearestOf({ raised, replies }: OpenPoint): Turn {
 
 export function findFollowUps(discussion: Discussion): Item[] {
   return openPoints(discussion).map((point) => {
-    const line = followUpLine(clearestOf(point), point.replies, discussion)
+    const clearest = clearestOf(point)
+    const leansOnRaised = clearest !== point.raised && lacksSubject(clearest.core, discussion)
     return {
-      ...line,
+      ...followUpLine(clearest, point.replies, discussion),
+      ...(leansOnRaised && { context: point.raised }),
       list: 'followUps',
       support: [point.raised, ...point.replies],
       confidence: confidenceIn(point, discussion),

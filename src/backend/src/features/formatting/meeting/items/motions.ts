@@ -14,7 +14,9 @@ const REACH = { open: 5, settled: 3, named: 10 }
 const LEAST_ASSENT = 0.25
 
 const mayCancel = (turn: Turn): boolean =>
-  (turn.cues.has('cancel') || turn.dropped.length > 0) &&
+  (turn.cues.has('cancel') ||
+    turn.dropped.length > 0 ||
+    (says(turn, 'so') && turn.values.length > 0)) &&
   chanceOf(turn, 'withdraw', 'amend', 'decide', 'object') > 0.1
 
 const isVerdict = ({ cues }: Turn): boolean => cues.has('adopt') || cues.has('defeated')
@@ -171,7 +173,7 @@ export class MotionTracker {
   /** Whether a decision in other words is the outcome of the motion on the table. */
   private closes(turn: Turn, motion: Motion): boolean {
     if (turn.cues.has('declared') && turn.subject.size >= 2) return false
-    if (motion.state === 'open') return concludes(turn) || chanceOf(turn, 'decide', 'amend') > 0.6
+    if (motion.state === 'open') return concludes(turn) || distance(motion.turns, turn) === 1
     if (motion.state !== 'settled') return false
     return turn.subject.size === 0 || (concludes(turn) && !isStated(motion))
   }
@@ -180,7 +182,7 @@ export class MotionTracker {
     if (this.turnsDown(turn)) return this.object(turn)
     const motion = this.namedBy(turn) ?? this.answeredBy(turn) ?? this.implied(turn)
     // "Okay, the 26th then" has nothing to agree with, and is the decision itself.
-    if (!motion && turn.move === 'agree' && turn.values.length > 0 && turn.cues.has('so'))
+    if (!motion && turn.move === 'agree' && turn.values.length > 0 && says(turn, 'so'))
       return this.decide(turn)
     if (!motion || (isDropped(motion) && !this.revives(turn, motion))) return
     const [proposal] = motion.statements
@@ -219,13 +221,16 @@ export class MotionTracker {
 
   private object(turn: Turn): void {
     const motion = this.answeredBy(turn)
+    const takesBack = turn.subject.size > 0 && (turn.move === 'withdraw' || turn.cues.has('cancel'))
+    if (takesBack && this.overturn(turn)) return
     if (motion && this.defeats(turn, motion)) motion.state = 'rejected'
-    else if (motion?.state !== 'rejected') this.overturn(turn)
+    else if (motion?.state !== 'rejected' && !takesBack) this.overturn(turn)
     if (motion?.state === 'rejected') motion.turns.push(turn)
   }
 
   private defeats(objection: Turn, { state, turns }: Motion): boolean {
-    if (objection.cues.has('defeated')) return true
+    const dropsIt = objection.move === 'withdraw' && objection.cues.has('reject')
+    if (dropsIt || objection.cues.has('defeated')) return true
     // "We're dropping the band. It costs too much" gives a reason, and is no objection.
     const isOwnReason = turns.some((turn) => inOneBreath(turn, objection))
     const isFaint = chanceOf(objection, 'object', 'withdraw') < 0.5

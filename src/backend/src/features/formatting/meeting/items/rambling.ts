@@ -1,9 +1,9 @@
 import type { MeetingList } from '@hearleaf/contracts'
 import { sumOf } from '../../text/ranking'
-import { concludes } from '../clauses'
+import { concludes, namesDay } from '../clauses'
 import type { Discussion } from '../discussion'
 import type { Cue } from '../languages/language'
-import { lacksSubject, pointsBack } from '../lines/line'
+import { lacksSubject, standsAlone } from '../lines/line'
 import type { Turn } from '../moves/turn'
 import type { Item } from './item'
 
@@ -92,16 +92,15 @@ export function ramblingOf({ turns }: Discussion): number {
 }
 
 /** A short, whole sentence that goes straight to its point stands out amid the groping. */
-function isCrisp(
-  { text, core, sentence, move, cues, subject, doer }: Turn,
-  discussion: Discussion
-): boolean {
+function isCrisp(turn: Turn, discussion: Discussion): boolean {
+  const { text, core, sentence, move, cues, subject, doer } = turn
   const isWhole = text === sentence.text && text === core && sentence.size <= CRISP_WORDS
   const isOutright =
     move === 'decide' || move === 'amend' || (move === 'commit' && doer !== undefined)
   const wavers =
     cues.has('hedge') || cues.has('filler') || cues.has('agenda') || cues.has('opinion')
-  return isWhole && isOutright && !wavers && subject.size >= 2 && !pointsBack(core, discussion)
+  const isNamed = standsAlone(core, discussion) || (namesDay(turn) && subject.size >= 2)
+  return isWhole && isOutright && !wavers && isNamed
 }
 
 function signsOf(

@@ -1,4 +1,5 @@
 import type { Discussion } from '../discussion'
+import { flawsIn } from '../lines/flaws'
 import { chanceOf, inOneBreath } from '../moves/turn'
 import { changesBetween, type Value } from '../speech/values'
 import { either, type Item, turnsOf } from './item'
@@ -54,6 +55,12 @@ function sharesSubject(later: Entry, earlier: Entry, discussion: Discussion): bo
     earlier.said.includes(later.onlyThing)
   )
     return true
+  if (
+    later.item.text === earlier.item.text &&
+    later.item.list === 'decisions' &&
+    !later.item.context
+  )
+    return true
   const covered = discussion.coverage(later.subject, earlier.subject)
   if (covered === 0) return false
   if (later.inRecap && covered >= SAME_SUBJECT.inRecap) return true
@@ -72,10 +79,11 @@ function differs(later: Entry, earlier: Entry): boolean {
   )
 }
 
-/** The surer of the two lends its words. The later has the last word on who and when. */
-function merged(first: Item, second: Item): Item {
-  const [main, other] =
-    second.confidence > first.confidence + 0.2 ? [second, first] : [first, second]
+/** The more fluent or the surer lends its words. The later has the last word on who and when. */
+function merged(first: Item, second: Item, discussion: Discussion): Item {
+  const worthOf = ({ confidence, text }: Item): number =>
+    confidence - 0.3 * flawsIn(text, discussion)
+  const [main, other] = worthOf(second) > worthOf(first) + 0.2 ? [second, first] : [first, second]
   return {
     ...main,
     support: [other.anchor, ...main.support, ...other.support],
@@ -113,10 +121,14 @@ export function withoutRepeats(items: readonly Item[], discussion: Discussion): 
       !differs(entry, other)
     const earlier = entries.slice(-MEMORY).findLast(isSame)
     const previous = entries.at(-1)
-    if (earlier) earlier.item = merged(earlier.item, item)
+    if (earlier) earlier.item = merged(earlier.item, item, discussion)
     else if (previous && spellsOut(item, previous.item)) {
       const { text, context } = previous.item
-      previous.item = { ...merged(previous.item, item), text: `${text} ${item.text}`, context }
+      previous.item = {
+        ...merged(previous.item, item, discussion),
+        text: `${text} ${item.text}`,
+        context,
+      }
     } else entries.push(entry)
   }
   return entries.map(({ item }) => item)

@@ -23,7 +23,8 @@ type Profile = {
 const RECENT = 6
 /** How many turns before a motion may have named its subject. */
 const LEAD_UP = 5
-const EVIDENCE = { toDoubt: 0.55, toReverse: 1, outright: 2 }
+const RARE_USES = 3
+const EVIDENCE = { toDoubt: 0.6, comingBack: 0.9, toReverse: 1, outright: 2 }
 /** How many decisions back a reversal is looked for, so that the time stays linear. */
 const MEMORY = 60
 
@@ -47,8 +48,9 @@ export class Reversals {
 
   /** The likeliest, and the next if it is nearly as likely. */
   challengesBy(change: ChangeOfMind, motions: readonly Motion[]): Challenge[] {
-    const { strength, turn } = change
-    if (strength === 0 && turn.dropped.length + turn.values.length === 0) return []
+    const { strength, turn, followsTrouble } = change
+    if (strength === 0 && !followsTrouble && turn.dropped.length + turn.values.length === 0)
+      return []
     const [first, second] = motions
       .filter(({ state }) => state === 'settled')
       .slice(-MEMORY)
@@ -92,9 +94,10 @@ export class Reversals {
     const contradiction = isStray ? 0.8 * EVIDENCE.toReverse : EVIDENCE.outright
     const evidence =
       (this.contradicts(profile, change) ? contradiction : 0) +
-      (strength > 0 ? strength * this.likeness(profile, change) : 0)
+      (strength > 0 ? strength * this.likeness(profile, change) : 0) +
+      (this.returnsTo(profile, change) ? EVIDENCE.comingBack : 0)
     // What was hardly decided must not draw a reversal away from what was.
-    const weight = Math.min(1, 1.3 * standing) ** 2
+    const weight = Math.min(1, 1.7 * standing) ** 2
     return evidence === 0 || this.onlyRepeats(profile, turn) ? 0 : evidence * weight
   }
 
@@ -109,12 +112,26 @@ export class Reversals {
     return discussion.coverage(words, choice) > 0.7 && motion.statements.some(restates)
   }
 
+  /** After other business, bad news names the very thing that was chosen, and a decision follows. */
+  private returnsTo(
+    { motion, choice }: Profile,
+    { turn, news, followsTrouble }: ChangeOfMind
+  ): boolean {
+    const { discussion } = this
+    const isAfterOtherBusiness = distance(motion.turns, turn) > news.length + 2
+    if (!followsTrouble || !isAfterOtherBusiness || turn.move === 'object' || turn.move === 'talk')
+      return false
+    const isChosen = (noun: string): boolean =>
+      choice.has(noun) && discussion.usesOf(noun) <= RARE_USES
+    return news.some(({ core }) => discussion.nounsIn(core).some(isChosen))
+  }
+
   private onlyRepeats({ motion, choice }: Profile, turn: Turn): boolean {
     const holdsBack = ({ core, cues }: Turn): boolean =>
       this.discussion.lexicon.isNegated(core) || cues.has('keep')
     const givesUp =
       turn.dropped.length > 0 ||
-      turn.move === 'withdraw' ||
+      ['withdraw', 'amend'].includes(turn.move) ||
       turn.cues.has('cancel') ||
       turn.cues.has('instead') ||
       (holdsBack(turn) && !motion.statements.some(holdsBack))

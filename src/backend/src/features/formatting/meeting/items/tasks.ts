@@ -42,9 +42,7 @@ export class TaskTracker {
       case 'object':
         return this.answer(turn, 'declined')
       case 'talk':
-        return turn.doer && this.latest(turn, 1)?.state === 'wanted'
-          ? this.take(turn)
-          : this.addDeadline(turn)
+        return this.namesTaker(turn) ? this.take(turn) : this.addDeadline(turn)
     }
   }
 
@@ -103,13 +101,7 @@ export class TaskTracker {
 
   private request(turn: Turn): void {
     const latest = this.latest(turn)
-    const isFree =
-      turn.cues.has('so') ||
-      turn.cues.has('instead') ||
-      (latest && this.followsExcuse(turn, latest))
-    const asksAnother = turn.addressed && isFree
-    const isPassedOn =
-      latest && (latest.state !== 'taken' || asksAnother) && this.refersTo(turn, latest)
+    const isPassedOn = latest && this.isUpForTaking(latest, turn) && this.refersTo(turn, latest)
     const isFaint =
       chanceOf(turn, 'request', 'need') < 0.5 &&
       !turn.cues.has('request') &&
@@ -119,6 +111,22 @@ export class TaskTracker {
     if (task.dueIn?.cues.has('promise')) task.dueIn = undefined
     task.owner = (turn.addressed ?? turn.doer)?.name ?? task.owner ?? this.stillAddressed(turn)
     this.note(turn, task, 'asked')
+  }
+
+  /** A task that has a taker goes to another only with a "then", after an excuse, or by "Ana, could you?" */
+  private isUpForTaking(task: Task, request: Turn): boolean {
+    const { addressed, cues, subject } = request
+    if (task.state !== 'taken') return true
+    const isBare = cues.has('request') && subject.size <= 1
+    const passesOn =
+      isBare || cues.has('so') || cues.has('instead') || this.followsExcuse(request, task)
+    return addressed !== undefined && passesOn
+  }
+
+  /** "That's Ana's job", or "I'd rather Ana did it". */
+  private namesTaker(turn: Turn): boolean {
+    const task = turn.doer && this.latest(turn, 1)
+    return task !== undefined && (task.state === 'wanted' || turn.cues.has('instead'))
   }
 
   /** "Ana, you know the landlord. Would you ask him?" */
@@ -167,8 +175,10 @@ export class TaskTracker {
   private spokenTo(turn: Turn): string | undefined {
     if (!turn.cues.has('promise'))
       return turn.cues.has('request') ? turn.addressed?.name : undefined
-    const previous = this.discussion.before(turn, 2).find(({ move }) => move !== 'talk')
-    return previous?.move === 'ask' ? previous.addressed?.name : undefined
+    const previous = this.discussion
+      .before(turn, 2)
+      .find(({ move, asks }) => asks || move !== 'talk')
+    return previous?.asks || previous?.move === 'ask' ? previous.addressed?.name : undefined
   }
 
   /** "Sure. The rota will be ready by Friday." */

@@ -60,8 +60,22 @@ export type Cue =
 /** Matched against lower-case words with single spaces between them and no punctuation. */
 export type Cues = Record<Cue, RegExp>
 
+/** How people come up in a sentence. */
+export type Naming = {
+  /** The group `name` is who is spoken to. */
+  addressed: RegExp[]
+  /** The group `name` is who is said to do something, and `role` is the same by job. */
+  doer: RegExp[]
+  /** The group `name` is who is thanked. */
+  thanked: RegExp
+  /** Words that stand where a name would. */
+  notNames: ReadonlySet<string>
+  /** An everyday word that is a name too, where it stands as only a name would. */
+  alsoName?: RegExp
+}
+
 /** Matched against a sentence as it is shown, which may or may not have commas and capitals. */
-export type Phrasing = {
+export type Phrasing = Naming & {
   /** Puts back the apostrophes and such that a transcript left out. */
   respellings: ((text: string) => string)[]
   /** The space before a fresh start, where a speaker broke off or was interrupted. */
@@ -102,16 +116,6 @@ export type Phrasing = {
   units: string
   /** The group `dropped` is what the speaker gives up. */
   dropped: RegExp[]
-  /** The group `name` is who is spoken to. */
-  addressed: RegExp[]
-  /** The group `name` is who is said to do something, and `role` is the same by job. */
-  doer: RegExp[]
-  /** The group `name` is who is thanked. */
-  thanked: RegExp
-  /** Words that stand where a name would. */
-  notNames: ReadonlySet<string>
-  /** Everyday words that are names too. */
-  alsoNames?: ReadonlySet<string>
   /** A sentence that says what the meeting is for. */
   purpose: RegExp
   /** The summary's list of subjects, which stand in place of `%`. */

@@ -79,7 +79,9 @@ export function headingOver(turn: Turn, discussion: Discussion): Turn | undefine
 
 /** "The treatment of the new lease", from "Third, the treatment of the new lease." */
 export function subjectOpenedBy(turn: Turn, discussion: Discussion): Thing | undefined {
-  const [first, second] = discussion.thingsIn(turn)
+  const isTopical = ({ stems }: Thing): boolean =>
+    stems.some((stem) => discussion.keynessOf(stem) > 0)
+  const [first, second] = discussion.thingsIn(turn).filter(isTopical)
   if (!first || chanceOf(turn, 'introduce') < 0.6 || turn.cues.has('chairing')) return
   if (!second) return first
   const { text } = turn.sentence

@@ -52,7 +52,10 @@ function courseOf({ core }: Turn, { replaces }: Motion, discussion: Discussion):
   // After "we are not doing this" comes what is done instead.
   const endsInCourse =
     discussion.lexicon.isNegated(course) || (!framed && endings.slice(1).some(opensCourse))
-  return endsInCourse ? course : withoutAside(course, discussion)
+  const head = withoutAside(course, discussion)
+  const losesNewValue =
+    replaces && discussion.valuesIn(head).length < discussion.valuesIn(course).length
+  return endsInCourse || losesNewValue ? course : head
 }
 
 /** "We ship Monday" and "make it Wednesday" give "We ship Wednesday". */

@@ -21,8 +21,8 @@ export type Readings = {
 export type StoredRegression = { outcomes: number; weights: Record<string, string> }
 
 function unpack({ outcomes, weights }: StoredRegression): Regression {
-  const rows = Object.entries(weights).map(([feature, packed]): [string, number[]] => {
-    const row = new Array<number>(outcomes).fill(0)
+  const rows = Object.entries(weights).map(([feature, packed]): [string, Float64Array] => {
+    const row = new Float64Array(outcomes)
     for (const entry of packed.split(' ')) {
       const [outcome, tenths] = entry.split(':')
       row[Number(outcome)] = Number(tenths) / 10

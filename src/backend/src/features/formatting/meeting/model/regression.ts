@@ -4,20 +4,20 @@ import { sumOf } from '../../text/ranking'
 export type Features = Map<string, number>
 
 /** A logistic regression: for each feature, its weight for each outcome. */
-export type Regression = { outcomes: number; weights: ReadonlyMap<string, readonly number[]> }
+export type Regression = { outcomes: number; weights: ReadonlyMap<string, Float64Array> }
 
-export function addTo(sums: number[], row: readonly number[], factor: number): void {
+export function addTo(sums: Float64Array, row: Float64Array, factor: number): void {
   for (let at = 0; at < sums.length; at++) sums[at] = (sums[at] ?? 0) + factor * (row[at] ?? 0)
 }
 
-export function softmax(scores: number[]): number[] {
-  const odds = scores.map(Math.exp)
+export function softmax(scores: Float64Array): number[] {
+  const odds = Array.from(scores, Math.exp)
   const total = sumOf(odds)
   return odds.map((odd) => odd / total)
 }
 
 export function chancesOf({ outcomes, weights }: Regression, ...evidence: Features[]): number[] {
-  const scores = new Array<number>(outcomes).fill(0)
+  const scores = new Float64Array(outcomes)
   for (const features of evidence) {
     features.forEach((strength, feature) => {
       const row = weights.get(feature)

@@ -21,6 +21,17 @@ const assignsByName = (clause: Clause): boolean =>
 
 /** Forms that say outright what they are. */
 const OUTRIGHT: Correction[] = [
+  // "Item two is the roof."
+  {
+    from: ['talk'],
+    to: 'introduce',
+    share: 0.6,
+    applies: (clause) =>
+      has(clause, 'topic') &&
+      clause.subject.size > 0 &&
+      clause.tokens.length < 8 &&
+      isPlainStatement(clause),
+  },
   // "We decided to close."
   {
     from: ['talk'],

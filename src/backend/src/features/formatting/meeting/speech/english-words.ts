@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module'
+import { capitalise } from '@hearleaf/contracts'
 
 let counts: ReadonlyMap<string, number> | undefined
 
@@ -14,3 +15,7 @@ export function everydayUses(word: string): number {
   }
   return counts.get(word) ?? 0
 }
+
+/** Whether the list has a lower-case word at all, as a name or otherwise. */
+export const isEnglishWord = (word: string): boolean =>
+  everydayUses(word) > 0 || everydayUses(capitalise(word, 'en')) > 0

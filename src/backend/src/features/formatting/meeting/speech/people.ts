@@ -46,6 +46,7 @@ export class People {
     const { lexicon, phrasing } = this
     const word = name.toLowerCase()
     if (hasCapitals && word === name) return false
+    if (phrasing.alsoName?.exec(text)?.[0] === name) return true
     const isOtherWord =
       phrasing.notNames.has(word) ||
       phrasing.lightWords.has(word) ||
@@ -53,7 +54,6 @@ export class People {
       lexicon.calendarWords(`${word} ${word.replace(/s$/, '')}`).length > 0 ||
       lexicon.numbers(word).length > 0
     if (isOtherWord) return false
-    if (phrasing.alsoNames?.has(word)) return true
     if (lexicon.isStopword(word)) return false
     const capitalTells = hasCapitals && !text.startsWith(name)
     const isEveryday = word.split('-').every((part) => everydayUses(part) > 0)

@@ -1,7 +1,6 @@
-import { capitalise } from '@hearleaf/contracts'
 import type { Lexicon } from '../../text/lexicon'
 import type { MeetingLanguage, Phrasing } from '../languages/language'
-import { everydayUses } from './english-words'
+import { everydayUses, isEnglishWord } from './english-words'
 import { valuesIn } from './values'
 
 const REPEATED_WORDS = /(?<![\p{L}'])((?:[\p{L}']+ ){1,3}[\p{L}']+),? (?=\1(?![\p{L}']))/giu
@@ -14,10 +13,11 @@ const RESTART_REACH = 4
 export const respelled = (text: string, { respellings }: Phrasing): string =>
   respellings.reduce((result, respell) => respell(result), text.replaceAll('’', "'"))
 
-export const isScrap = (word: string): boolean =>
-  /^[b-hj-z]$/.test(word) ||
-  (/^[a-z]{4,5}$/.test(word) && everydayUses(word) + everydayUses(capitalise(word, 'en')) === 0) ||
-  (/^[a-z]{2,3}$/.test(word) && everydayUses(word) < FEWEST_USES_OF_SHORT_WORD)
+export function isScrap(word: string): boolean {
+  if (!/^[a-z]{1,5}$/.test(word)) return false
+  if (word.length === 1) return !'ai'.includes(word)
+  return word.length <= 3 ? everydayUses(word) < FEWEST_USES_OF_SHORT_WORD : !isEnglishWord(word)
+}
 
 /** The "m" of "introduce m this model", or the "wan" of "people wan want". */
 function isFalseStart(written: string, place: number, words: string[]): boolean {

@@ -3,10 +3,17 @@ import type { Word } from '../../lecture/words'
 import type { Sentence } from '../../transcript'
 
 /** A noun phrase, such as "the winter timetable". */
-export type Thing = { article?: string; name: string; stems: string[]; sentence: Sentence }
+export type Thing = {
+  article?: string
+  name: string
+  stems: string[]
+  sentence: Sentence
+  /** How many words of its sentence come before it. */
+  place: number
+}
 
 const MOST_WORDS = 4
-const TIME = /^(?:to(?:day|night|morrow)|(?!holi|birth)\w+day|next|last)$/i
+const TIME = /^(?:to(?:day|night|morrow)|(?!holi|birth)\w+days?|next|last|first)$/i
 
 const isContent = (word?: Word): word is Word => word?.kind === 'topical' || word?.kind === 'vague'
 
@@ -36,7 +43,7 @@ function nameAt(words: Word[], place: number, { text }: Sentence, { cues }: Talk
   const [noun, link, complement] = ahead
   if (!isContent(noun) || noun.role !== 'noun') return []
   const goesOn = cues.nouns === 'afterArticle' && link?.kind === 'link' && isContent(complement)
-  return goesOn ? ahead : [noun]
+  return goesOn ? [noun, link, complement] : [noun]
 }
 
 export function thingsIn(sentence: Sentence, talk: Talk): Thing[] {
@@ -48,7 +55,7 @@ export function thingsIn(sentence: Sentence, talk: Talk): Thing[] {
       const previous = words[place - 1]
       const name = sentence.text.slice(own[0]?.start, own.at(-1)?.end).replace(/['’]s$/, '')
       const article = previous?.kind === 'article' ? previous.text.toLowerCase() : undefined
-      things.push({ article, name, stems: talk.lexicon.contentStems(name), sentence })
+      things.push({ article, name, stems: talk.lexicon.contentStems(name), sentence, place })
     }
     place += Math.max(1, own.length)
   }

@@ -47,6 +47,7 @@ export const phrasing: Phrasing = {
     pattern(`, ${NAME}[.?!]*$`),
   ],
   doer: [
+    pattern(`^(?:dann|also|morgen) ${ERRAND}t ${NAME}(?= )`),
     pattern(
       `(?:^das (?:übernimmt|macht|erledigt)|(?:darum|^um .+) kümmert sich) ${NAME}(?=[.,]| bis )`
     ),

@@ -30,7 +30,7 @@ export const cues: Cues = {
   ),
   but: anywhere('^but; though$; however; except; mind you; trouble is; problem is'),
   wait: anywhere(`wait; hang on; hold on; actually; sorry; oh no; go(?:ing)? back to; i come back to; earlier
-    just (?:heard|checked|seen|had|realised|realized|remembered|got); thinking about (?:it|that); been thinking; apologies; should have said`),
+    just (?:replied|written|emailed|texted|rung|come|landed|heard|checked|seen|had|realised|realized|remembered|got); thinking about (?:it|that); been thinking; apologies; should have said`),
   thanks: anywhere(`thanks; thank you; cheers; ta; good on you; good man; nice one; bless you
     you're a star; legend`),
   praise:
@@ -68,7 +68,7 @@ export const cues: Cues = {
     (?:is|are) (?:now |hereby )?(?:approved|capped at); ^(?:final )?decision (?:is )?(?:we|the|to)`),
   recalled:
     anywhere(`(?:${BEFORE}|remember|recall) .*we(?: had|'d)? (?:decided|agreed|said)(?!.* but )
-    we (?:decided|agreed) ${BEFORE}(?!.* but )`),
+    we (?:decided|agreed) ${BEFORE}(?!.* but ); i was going to (?:suggest|propose) .* but`),
   plan: anywhere(`(?:we'll|we will)(?! (?:need|see|cope|manage$|be (?!\\S+ing))); we won't; we shall; we(?:'re| are) (?:not )?(?:going to|\\S+ing)
     let's; ^we (?!\\S+ed |had|have|were|did|could|should|might|can|need|don't|all|used|only|just)\\S+
     (?:it'll|we'll|we) have to; it's going to; it's got to`),
@@ -102,7 +102,7 @@ export const cues: Cues = {
     costs?; thousand; grand; nobody; hate[sd]?; already; only just`),
   instead: anywhere(`instead; rather than; after all; (?:make|call) (?:it|that); change of plan
     changed? (?:my mind|that|it|the); second thoughts?; (?:move|push|bring|switch|shift) ${IT}
-    ^not \\S+; (?:then|it's \\S+|\\S+ty|\\S+day) not \\S+; new plan; switch to; revised?; back to`),
+    ^not \\S+; (?:then|it's \\S+|\\S+ty|\\S+day) not \\S+; new plan; rather \\S+ (?:did|took); switch to; revised?; back to`),
   cancel:
     anywhere(`scrap; scratch; forget; never mind \\S+; cancel (?:that|the); ignore what; strike; so much for; undo
     ${IS} (?:off|out|dead|cut|gone|cancell?ed|withdrawn|no good); \\S+'s (?:off|out|dead|cut|no good); the end of
@@ -111,7 +111,7 @@ export const cues: Cues = {
   you: anywhere("you(?:'\\S+)?; yours?"),
   request:
     anywhere(`(?:can|could|would|will|might) you; (?:down|over) to you; one for you; that(?:'s|'ll be) you; you do it; (?:do you want|are you able|would you like) to; please; kindly
-    (?:need|like|want|ask) you to; you (?:could|can(?!')); you'll; you'd; you're (?:going to|doing|on)
+    (?:need|like|want|ask) you to; (?:i'd like|let's get) (?!to|it|us|this|that)\\S+ to; you (?:could|can(?!')); you'll; you'd; you're (?:going to|doing|on)
     you (?:will|have to|need to); any chance; mind \\S+ing; (?:\\S+'s|is|are) yours; with you$
     don't forget; make sure; ^every(?:one|body) ${ERRANDS}; are you (?:okay|happy|up for|all right)`),
   need: anywhere(`needs?; needed; wants? \\S+ing; (?:has|have|got) to; must; could do with; will want
@@ -125,7 +125,8 @@ export const cues: Cues = {
   future:
     anywhere(`(?<!\\b(?:i|we|you|it|that|they) )will; (?:is|are|\\S+(?<!\\bit|that|what|who)'s) going to; (?:s?he)'ll; s?he's going to
     (?<!we |we've |we have )(?:agreed|offered|volunteered|promised) to; is (?:directed |instructed )?to; said s?he(?:'d|'ll| would| will); \\S+(?<!\\bit|that|what|who)'s (?:doing|getting|taking|on)
-    in charge of; responsible for; action`),
+    (?:is|\\S+(?<!\\bit|that|what|who)'s) (?:book|order|sort|organi[sz]|arrang|writ|draft|send|prepar|chas|handl|bring|fix|updat|print)ing (?:the|an?|it|them)
+    (?:i've|i have) asked \\S+ to; in charge of; responsible for; action`),
   errand: anywhere(
     `${ERRANDS}; (?<=(?:'ll|will|going to) (?:also |just )?)(?!${IDLE_VERB}\\b)\\S+(?= \\S)`
   ),
@@ -170,11 +171,11 @@ export const cues: Cues = {
     ^(?:first|second|third|finally|lastly); other business; anything else; the matter of; by the way`),
   chairing:
     anywhere(`(?:hear|see) (?:me|my|that|this|you); screen; slides?; mute; scroll; speak up; repeat that
-    get (?:started|going); crack on; to order; adjourn(?:ed)?; come to the; make a start$; (?:let's|shall we) (?:start|begin|see|move on|go round|wrap); agenda
+    get (?:started|going); crack on; to order; adjourn(?:ed)?; come to the; make a start$; (?:let's|shall we) (?:(?:start|begin)(?: with| by| then|$)|see|move on|go round|wrap); agenda
     bear with; hand over;  i'll (?:be|say|admit|tell you|start|stop|keep|show|explain|just)
     let me (?:just|see|think|say); in a (?:minute|moment|second|sec); go (?:first|over|next)
     presentations?; morning$; welcome; bye; coffee; tea; kettle; the door; talk about; (?:have|need) to (?:decide|discuss|think)
-    close the (?:meeting|session); whiteboard; (?:make|take) (?:\\S+ )?decisions?`),
+    close (?:the (?:meeting|session)|with|there); whiteboard; (?:make|take) (?:\\S+ )?decisions?`),
   agenda:
     anywhere(`(?:let's|\\S+'ll|will|going to|^we) (?:now |first |just |then )?(?:go|come|get|move|skip|turn) (?:back |on )?(?:to|through|over)
     discuss(?:ion)?; brainstorm; wrap up; (?:the|this|our) (?:meeting|session); introduce ourselves; (?:we|let's) (?:begin|start) with
@@ -189,5 +190,5 @@ export const cues: Cues = {
   hearsay: anywhere(`said; says; told; apparently; according to; reckons; they (?:say|want); they'll
     they(?:'ve| have) decided`),
   past: anywhere(`last (?:year|week|month|time|meeting|night); yesterday; ago; already; used to; was; were
-    did; had; i've \\S+ed; been; (?:i|we|he|she|they) (?:(?!need|agreed|decided|settled)\\S+ed|found|saw|went|got|sent|paid|came|wrote|lost|spent|took|made)`),
+    did; had; i've \\S+ed; been; (?:i|we|he|she|they) (?:(?!need|agreed|decided|settled)\\S+ed|found|saw|went|got|sent|paid|came|wrote|lost|spent|took|made|sold|bought|ran|won|left|spoke|met)`),
 }

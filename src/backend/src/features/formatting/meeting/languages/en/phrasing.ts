@@ -1,16 +1,11 @@
 import { capitalise, wordList } from '@hearleaf/contracts'
-import { everydayUses } from '../../speech/english-words'
-import { anyOf, anywhere, NAME, opening, pattern, type Phrasing } from '../language'
+import { everydayUses, isEnglishWord } from '../../speech/english-words'
+import { anyOf, anywhere, opening, pattern, type Phrasing } from '../language'
 import { ERRANDS } from './cues'
 import { MONTH, WEEKDAY } from './deadlines'
+import { naming, WILL } from './naming'
 
 const VERB = `(?:${ERRANDS}|be|do|go|have|keep|need|see|say|use|try|start|stop|leave|move|come|hold|stick|add|just|also|all|only|decide|discuss|revisit|switch|change|close|open|meet|want)`
-const ASKS =
-  "(?:(?:can|could|would|will|do|are) you|please|i(?:'d| would)? (?:need|want|like) you|you(?:'ll|'re|'ve| okay| will| can| could| take| do)|any chance|mind)"
-const WILL =
-  "(?: will|'ll|(?: is|'s| are) going to|(?: has| have|'s)?(?: kindly)? (?:agreed|offered|volunteered|promised) to| is(?: directed| instructed)? to| said (?:s?he|they)(?:'d|'ll| would| will))"
-const ROLE =
-  '(?<role>(?:the|our) (?:\\p{L}+ ){0,2}(?:\\p{L}+(?:ist|ant|ian|eer|ger|ner|per|rer|tor)|secretary|person|team|expert|executive|head|chair|lead|clerk|committee|department)s?|every(?:one|body)|marketing|finance|legal|engineering|purchasing|operations|facilities|hr|qa)'
 
 const word = (source: string): RegExp => new RegExp(`(?<![\\p{L}'])${source}(?![\\p{L}'])`, 'giu')
 
@@ -23,14 +18,17 @@ const CALENDAR_NAME = word(
   `(?:${WEEKDAY}s?|(?!may|march)${MONTH}|(?<=\\b(?:in|of|by|until|till|from|before) )(?:may|march))`
 )
 
-const NAME_IS_DOING = word('(\\p{L}{3,}(?<![su]))s(?= \\p{L}+ing (?:the|an?|to|it|them|up) )')
-const isEveryday = (said: string): boolean => everydayUses(said.toLowerCase()) > 0
+const NAME_WITH_VERB = word(
+  `(\\p{L}{3,}(?<![su]))(s(?= \\p{L}+ing (?:the|an?|to|it|them|up) | on the )|ll(?= ${VERB} ))`
+)
 
 /** "Anas going to" is "Ana's going to". */
 const withNameApostrophes = (text: string): string =>
-  text.replace(NAME_IS_DOING, (said, name) =>
-    isEveryday(name) || isEveryday(said) ? said : `${name}'s`
-  )
+  text.replace(NAME_WITH_VERB, (said: string, name: string, verb: string) => {
+    const isEveryday = [said, name].some((part) => everydayUses(part.toLowerCase()) > 0)
+    const isWholeName = verb === 'll' && isEnglishWord(said.toLowerCase())
+    return isEveryday || isWholeName ? said : `${name}'${verb}`
+  })
 
 const withCalendarCapitals = (text: string): string =>
   text.replace(CALENDAR_NAME, (name) => capitalise(name, 'en'))
@@ -78,7 +76,7 @@ export const phrasing: Phrasing = {
     (?:good|great|fine|cool|lovely|perfect)(?= (?:so|then|yeah|we|i|let's|the|that's)\\b); cool; sweet(?=,); very well; ugh
     fair enough; good point; anyway; actually; basically; honestly; also; i mean; you know(?=,); hang on; wait(?=,| \\p{L}+day)
     in that case; in the meantime; by the way; before i forget; one more thing; on second thoughts?; change of plan
-    my god; i take (?:it|that) back; that's that; before we (?:finish|go)(?=,); '?cause; cuz; or(?! else); on reflection; i've changed my mind; that's what we'll do; good catch; (?:next|last|first)(?: thing| item| up)?(?=,); to (?:recap|summari[sz]e|sum up); that means`),
+    my god; what i(?:'ll| will) do is(?= i); i take (?:it|that) back; that's that; before we (?:finish|go)(?=,); '?cause; cuz; or(?! else); on reflection; i've changed my mind; that's what we'll do; good catch; (?:next|last|first)(?: thing| item| up)?(?=,); to (?:recap|summari[sz]e|sum up); that means`),
   tail: pattern(
     `(?:(?:, ${anyOf(`right; okay; yeah; yes; mm; so; good; fine; done; sorted; agreed; though; really; honestly; maybe; i think
       i'd say; i guess; i suppose; i'm afraid; you know; if you would; sir; frankly; period; full stop; don't you think; love; mate; (?:will|would|can|could) you; (?:is|does|do)(?:n't)? (?:it|we)
@@ -92,7 +90,7 @@ export const phrasing: Phrasing = {
     'giu'
   ),
   brokenOff: new RegExp(
-    anyOf(`^(?:'|(?:because|or|like|that (?:it|we|they)|from|if(?!.*,))\\b)
+    anyOf(`^(?:'|(?:because|do is|or|like|that (?:it|we|they)|from|if(?!.*,))\\b)
       \\b(?:the|an?|of|per|and|because|'cause|if|that's|we|i|it's|is|be|can|should|will|very|which)[.?)]*$
       \\b(?:i|we|you|it)(?:'\\p{L}+)? (?:i|we|it's|that's|you're)\\b; \\b(?:the|an?|of|for) (?:i|we|there's|is|so|if|although)\\b
       \\b(?:okay|yeah|mm|oh|huh|dunno|sorry)\\b`),
@@ -104,11 +102,11 @@ export const phrasing: Phrasing = {
     `(?:,? and (?:then )?|[,;] (?:so |but )?)(?=(?:I'll|I will|I'm going to|(?!(?:it|that|this|they|we|you|he|she|which|there|who)\\b)\\p{L}+${WILL}|the (?:\\p{L}+ ){1,3}(?:will|is going to)|\\p{L}+,? (?:can|could) you|\\p{L}+, please|(?!then|also|not|just|how|try|need|want|have|ask|remember)\\p{L}+ to ${ERRANDS}) )| (?=\\p{L}+ (?:will|is going to) )(?<!\\b(?:that|think|if|when|said|says|hope|and|in|of|at|from|with|for|to|the) )`
   ),
   decisionFrame:
-    opening(`i (?:\\S+ )?(?:think|reckon|guess|suppose|suggest|propose|say|vote|move|feel)(?: that)?
+    opening(`i (?:\\S+ )?(?:think|reckon|guess|suppose|suggest|propose|say|vote for|vote|move|feel)(?: that)?
     i(?:'d| would| should) (?:say|suggest|propose|like to propose)(?: that)?; i was thinking(?: that)?; maybe; perhaps
     we(?:'ve| have|'re| are)? (?:\\S+ )?(?:decided|agreed?)(?: that| to(?! be)|(?=,| we| the))
     (?:my|the|our) (?:final )?(?:decision|plan|proposal|recommendation|suggestion|consensus|answer|idea|alternative|feeling|instinct) is(?: that| to)?
-    what (?:i|we)(?:'d| would| can| could|'ll| will) (?:suggest|propose|do) is(?: that| to)?; (?:move|motion) to(?= approve| accept| adopt); i(?:'ll|'d like to)? make a motion (?:to|that); the (?:other|better|best|simplest) \\S+ (?:is|would be) to
+    what (?:i|we)(?:'d| would| can| could|'ll| will| need to| should) (?:suggest|propose|do) is(?: perhaps)?(?: that| to)?; (?:move|motion) to(?= approve| accept| adopt); i(?:'ll|'d like to)? make a motion (?:to|that); the (?:other|better|best|simplest) \\S+ (?:is|would be) to
     (?:i'm|we're) (?:proposing|suggesting)(?: that)?; (?:i|we)(?:'d| would)? recommend(?: that)?
     (?:that's|it's) (?:settled|decided|agreed)(?: then)?; decision made; final (?:answer|decision); decision(?=[:,]); just(?= ${VERB})
     (?:what if|how about|why don't|suppose|shall|should|could|can|couldn't) we(?: not)?(?: just)?(?! \\p{L}+ed\\b)
@@ -149,7 +147,7 @@ export const phrasing: Phrasing = {
     '(?<=\\b(?:the|a|our) (?:\\p{L}+ )?)(?:fair|call|move|talk|course)(?= (?:on|in|is|to|at|for|will|with)\\b|[,.?]|$)'
   ),
   units:
-    'minute hour day week fortnight month quarter year term half hundred thousand percent pound dollar euro cent item love mate business step sake',
+    'minute hour day week fortnight month quarter year term half hundred thousand percent pound dollar euro cent item love mate business step sake motion request man lady',
   dropped: [
     anywhere(
       "(?:not|instead of|rather than|scrap|scratch|forget(?: about)?|cancel|strike|no more|so much for|the end of|there goes|kills|rules out|never mind|don't need|can't (?:do|use|have|put|go)) (?<dropped>[^,.?]+?)(?=[,.?]|$| (?:it|we|they|let's|then|and|but|so|make|go)\\b)"
@@ -158,68 +156,7 @@ export const phrasing: Phrasing = {
       "(?<dropped>(?:[\\p{L}-]+ ){0,2}[\\p{L}-]+)(?:'s| is| are)? (?:(?<='s | is | are )(?:off|out|dead|cut|gone|cancell?ed|no good|too \\p{L}+|not happening|not going to work)|won't work|doesn't work)(?=[,.]|$| then| so| we| after all| now| for| any ?more)"
     ),
   ],
-  addressed: [
-    pattern(`^${NAME} and (?<partner>\\p{L}+),? ${ASKS}\\b`),
-    pattern(
-      `(?:^|, |\\b(?:so|and) )(?!will you)${NAME}(?: (?:love|mate|dear|(?<surname>\\p{L}+)))??,? ${ASKS}\\b`
-    ),
-    pattern(`(?:^|, (?:so |and )?)${NAME}, `),
-    pattern(`(?:, |^(?=\\S+(?: then)?\\?))${NAME}(?: then)?[.?!]*$`),
-    pattern(`(?<!\\b(?:to|with|for|from|at|in|the) )\\b${NAME} (?:can|could|would|will) you\\b`),
-    pattern(
-      `(?:^|\\bso )(?!will |mark |bill )${NAME} (?=(?:${ERRANDS}|you|the|that|where's|is that|i need|i want)\\b(?! (?:is|are|was) ))`
-    ),
-    pattern(
-      `\\b(?:please|you|mind|it|them|that|one|\\p{L}+day|tomorrow|tonight|week) ${NAME}[.?!]*$`
-    ),
-    pattern(
-      `^(?!will |mark |bill )${NAME} (?!\\p{L}+(?:s|ed) |will |can |and |said |had )(?=.*\\b(?:please|your?)\\b)`
-    ),
-  ],
-  doer: [
-    pattern(`, (?:i mean|or rather) ${NAME}(?=(?: will)?\\.$)`),
-    pattern(
-      `(?:^|, )(?:can|could|maybe) ${NAME}(?= (?:can |could )?(?:take|do|handle|cover) (?:it|that|this)\\b)`
-    ),
-    pattern(`^(?:our|the|my) (?:\\p{L}+ ){0,2}\\p{L}+, ${NAME},${WILL} `),
-    pattern(
-      `^${NAME}(?:'s (?:team|group|people|office)| madam| sir| aunt(?:y|ie)| uncle| ji)${WILL} `
-    ),
-    pattern(`^${NAME}(?= (?:is|will|can)\\.$)`),
-    pattern(
-      `^(?:give|hand|pass|leave) (?:\\S+ ){1,3}(?:to|with) ${NAME}(?=,? (?:then|instead)[.!]$)`
-    ),
-    pattern(`^that(?:'s| is) (?:one for ${NAME}(?=[.,]))`),
-    pattern(`^that(?:'s| is) ${NAME}(?='s (?:job|department|area)\\b)`),
-    pattern(
-      `^${NAME}(?:'s| knows| has| is| lives| works) [^,]+(?:,|,? so|,? and) s?he(?:'ll| will| can|'s going to) `
-    ),
-    pattern(`^action(?: item)? (?:for|on) ${NAME}(?:[:,]| is to| to)? `),
-    pattern(`^${ROLE} (?:needs?|has|have) to `),
-    pattern(`(?:^|, )${ROLE}(?: \\p{L}+){0,2}?${WILL} (?!be \\p{L}+(?:ed|t)\\b)`),
-    pattern(
-      `(?:^|, |\\b(?:so|and|that) )${NAME}(?: and (?<partner>\\p{L}+)| from(?: \\p{L}+){1,3}| (?<surname>\\p{L}+))??${WILL} (?!you\\b|be \\p{L}+(?:ed|t)\\b)`
-    ),
-    pattern(`(?<=\\b(?:sorry|good|great|lovely|fine|thanks|then|steps) )${NAME}${WILL} (?!you|be)`),
-    pattern(
-      `(?:^|^action.{0,16}?[:,] |^action(?: item)? )${NAME} (?:to(?= ${VERB} )|can|should|needs to|takes the action to|is (?:responsible for|in charge of)) (?!you |be |the )`
-    ),
-    pattern(
-      `(?:^|, |\\band )${NAME}(?=(?:'s| is) (?:(?!retir|leav|hav|com|be|say|feel)\\p{L}+ing|on|in charge|responsible)\\b| (?:takes|does|owns|handles|has the|(?:write|send|call|book|order|check|update|draft|set|get|bring|email|sort|ring|chase|prepare|tell)s) )`
-    ),
-  ],
-  thanked: pattern(
-    `\\b(?:thanks|thank you|cheers|ta|good on you|good (?:man|lad|woman)|brave man|nice one|bless you|a star|well volunteered|all yours|that's),? ${NAME}(?=[,.!]|$)`
-  ),
-  notNames: wordList(`love mate man guys folks boss chair dear darling darlings lads team people god
-    second third finally meanwhile listen wait cheers fortunately unfortunately hopefully ideally
-    apparently personally otherwise plus true correct excellent right action item hi hello hey
-    welcome bye congrats oops wow ooh aha ha whoa gosh shh damn nah congratulations christ jesus sir madam chef sister`),
-  alsoNames:
-    wordList(`amber art ash bill carol chip cliff daisy dawn dean dot drew faith frank grace
-    hazel heather holly iris ivy jay josh joy lily mark max olive pat pearl penny ray rich rob
-    robin rose ruby sandy sue will blessing precious comfort patience mercy hope gift prince sunny wren
-    hunter summer autumn skip buck chuck gene herb reed sage sky willow poppy violet jade crystal ginger`),
+  ...naming,
   purpose:
     anywhere(`(?:purpose|aim|goal|point|objective) (?:of |for )?(?:today|tonight|(?:this|the|today's) (?:meeting|call)) is(?: to)?
     we(?:'re| are) (?:here|meeting)(?: today)? to(?: discuss| talk about| go (?:over|through)| look at)?; (?:this|today's) (?:meeting|call) is (?:about|to|for)

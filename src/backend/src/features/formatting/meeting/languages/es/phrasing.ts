@@ -59,7 +59,7 @@ export const phrasing: Phrasing = {
   ],
   thanked: pattern(`(?:gracias|eres un sol),? ${NAME}(?=[,.!]|$)`),
   notNames: wordList(
-    'uh uf che ojo anda vaya híjole hombre mujer chicos chicas oye mira venga vale cariño hija hijo jefe perdona perdón'
+    'uh uf che ojo anda vaya híjole hombre mujer chicos chicas oye mira venga vale cariño hija hijo jefe perdona perdón espera sale'
   ),
   purpose:
     anywhere(`el objetivo de (?:hoy|esta reunión|la reunión) es; (?:estamos aquí|nos reunimos) para
