@@ -210,6 +210,10 @@ describe('a decision that changes', () => {
       "Okay, so we're shipping on Monday.",
       'Sorry, going back to the ship date, it has to be Wednesday.',
     ],
+    [
+      'The build is ready, so we ship on Monday.\nSounds good.',
+      'Hang on, the warehouse is closed on Monday.\nOK, then make it Wednesday.',
+    ],
     ["The launch is on Monday, that's decided.", 'No wait, Wednesday, not Monday.'],
   ])('"%s" ends as Wednesday after "%s"', (decision, change) => {
     const body = minutes([...decision.split('\n'), ...reports(20), ...change.split('\n')])

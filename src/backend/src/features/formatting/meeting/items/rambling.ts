@@ -75,6 +75,10 @@ const FRAMES: Record<MeetingList, Cue[]> = {
   actions: ['promise', 'request', 'future'],
   followUps: [],
 }
+const FIRM: Cue[] = ['settled', 'declared', 'plan', 'future', 'rule', 'instead', 'promise']
+const WAVERING: Cue[] = ['hedge', 'filler', 'agenda', 'opinion', 'condition']
+/** Too little for a list. */
+const MOST_IF_UNCLEAR = 0.3
 const BASE = { odds: -4.2, perConfidence: 3 }
 
 /** The share of murmured or groping turns in plain speech, and in a meeting that thinks aloud. */
@@ -93,14 +97,14 @@ export function ramblingOf({ turns }: Discussion): number {
 
 /** A short, whole sentence that goes straight to its point stands out amid the groping. */
 function isCrisp(turn: Turn, discussion: Discussion): boolean {
-  const { text, core, sentence, move, cues, subject, doer } = turn
+  const { text, core, sentence, move, cues, subject } = turn
   const isWhole = text === sentence.text && text === core && sentence.size <= CRISP_WORDS
   const isOutright =
-    move === 'decide' || move === 'amend' || (move === 'commit' && doer !== undefined)
-  const wavers =
-    cues.has('hedge') || cues.has('filler') || cues.has('agenda') || cues.has('opinion')
-  const isNamed = standsAlone(core, discussion) || (namesDay(turn) && subject.size >= 2)
-  return isWhole && isOutright && !wavers && isNamed
+    ['decide', 'amend', 'commit'].includes(move) && FIRM.some((cue) => cues.has(cue))
+  const isNamed = namesDay(turn)
+    ? subject.size >= 2
+    : subject.size >= 3 && standsAlone(core, discussion)
+  return isWhole && isOutright && isNamed && !WAVERING.some((cue) => cues.has(cue))
 }
 
 function signsOf(
@@ -132,6 +136,12 @@ function signsOf(
  * What counts then is how outright a thing was said, and whether it is what the meeting is about.
  */
 export function confidenceAmidRambling(item: Item, discussion: Discussion): number {
-  const worth = sumOf(signsOf(item, discussion).map((sign) => WORTH[item.list][sign] ?? 0))
-  return 1 / (1 + Math.exp(-(BASE.odds + BASE.perConfidence * item.confidence + worth)))
+  const signs = signsOf(item, discussion)
+  const worth = sumOf(signs.map((sign) => WORTH[item.list][sign] ?? 0))
+  const confidence = 1 / (1 + Math.exp(-(BASE.odds + BASE.perConfidence * item.confidence + worth)))
+  const isUnassigned =
+    item.list === 'actions' && !item.owner && !item.dueIn && !signs.includes('crisp')
+  return isUnassigned || signs.includes('vague')
+    ? Math.min(MOST_IF_UNCLEAR, confidence)
+    : confidence
 }

@@ -97,7 +97,7 @@ export class Reversals {
       (strength > 0 ? strength * this.likeness(profile, change) : 0) +
       (this.returnsTo(profile, change) ? EVIDENCE.comingBack : 0)
     // What was hardly decided must not draw a reversal away from what was.
-    const weight = Math.min(1, 1.7 * standing) ** 2
+    const weight = Math.max(0.35, Math.min(1, 1.7 * standing) ** 2)
     return evidence === 0 || this.onlyRepeats(profile, turn) ? 0 : evidence * weight
   }
 

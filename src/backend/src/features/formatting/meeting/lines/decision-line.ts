@@ -128,7 +128,8 @@ function contextFor(course: string, motion: Motion, discussion: Discussion): Tur
   const question = questionFor(course, opener, discussion)
   // What came before a decision that named its own subject was another matter.
   const openerNamedIt = motion.replaces && !lacksSubject(opener.core, discussion)
-  if (question || !isVague || openerNamedIt) return question
+  const isLostAmendment = opener.move === 'amend' && !pointsBack(course, discussion)
+  if (question || !isVague || openerNamedIt || isLostAmendment) return question
   const context = contextOf(opener, course, discussion)
   // Another decision, quoted here, would be minuted twice, or after it was taken back.
   return context?.move === 'decide' ? undefined : context

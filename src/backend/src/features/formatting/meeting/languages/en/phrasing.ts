@@ -99,7 +99,7 @@ export const phrasing: Phrasing = {
   looseJoint:
     /,? (?=(?:and then|and so|so|but|and|because|'cause) (?:we|I|you|let's|maybe|it|that's|then|the|there)\b)/g,
   clauseBreak: pattern(
-    `(?:,? and (?:then )?|[,;] (?:so |but )?)(?=(?:I'll|I will|I'm going to|(?!(?:it|that|this|they|we|you|he|she|which|there|who)\\b)\\p{L}+${WILL}|the (?:\\p{L}+ ){1,3}(?:will|is going to)|\\p{L}+,? (?:can|could) you|\\p{L}+, please|(?!then|also|not|just|how|try|need|want|have|ask|remember)\\p{L}+ to ${ERRANDS}) )| (?=\\p{L}+ (?:will|is going to) )(?<!\\b(?:that|think|if|when|said|says|hope|and|in|of|at|from|with|for|to|the) )`
+    `, so (?=we \\p{L}+ (?:on )?${WEEKDAY})|(?:,? and (?:then )?|[,;] (?:so |but )?)(?=(?:I'll|I will|I'm going to|(?!(?:it|that|this|they|we|you|he|she|which|there|who)\\b)\\p{L}+${WILL}|the (?:\\p{L}+ ){1,3}(?:will|is going to)|\\p{L}+,? (?:can|could) you|\\p{L}+, please|(?!then|also|not|just|how|try|need|want|have|ask|remember)\\p{L}+ to ${ERRANDS}) )| (?=\\p{L}+ (?:will|is going to) )(?<!\\b(?:that|think|if|when|said|says|hope|and|in|of|at|from|with|for|to|the) )`
   ),
   decisionFrame:
     opening(`i (?:\\S+ )?(?:think|reckon|guess|suppose|suggest|propose|say|vote for|vote|move|feel)(?: that)?
