@@ -1,5 +1,5 @@
 import { defineConfig, type TestProjectConfiguration } from 'vitest/config'
-import base from './vite.config'
+import base from './vite.config.ts'
 
 /** Groups run one after another, so that the real engines have the cores to themselves. */
 const group = (
