@@ -27,7 +27,7 @@ export async function seedSamples(app: INestApplication, userId: string): Promis
         title,
         docType,
         sourceLang: 'en',
-        targetLang: 'de',
+        targetLang: 'en',
         timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
       })
       const note = await app.get(ImportService).receive({ id, userId }, createReadStream(recording))
