@@ -1,11 +1,6 @@
-import {
-  figuresIn,
-  kitchenOf,
-  type Lang,
-  type TranslationQuality,
-  type UnitName,
-} from '@hearleaf/contracts'
+import { figuresIn, kitchenOf, type TranslationQuality, type UnitName } from '@hearleaf/contracts'
 import { cuePattern, cueSource } from '@/features/formatting/text/phrases'
+import { addsNoMonth, keepsWeekdays, swapsNoDay } from './date-checks'
 import { addsNoNumber, keepsFractions, keepsNumbers } from './number-checks'
 import type { Check, Wording } from './wording'
 
@@ -50,18 +45,6 @@ const keepsNegation: Check = (original, translation) => {
   return plain.length !== 1 || HIDDEN_NEGATION.test(plain[0]!.text)
 }
 
-const weekdaysOf = (lang: Lang): string[] => {
-  const { format } = new Intl.DateTimeFormat(lang, { weekday: 'long' })
-  return Array.from({ length: 7 }, (_, day) => format(new Date(2024, 0, day + 1)).toLowerCase())
-}
-
-const keepsWeekdays: Check = (original, translation) => {
-  const [said = [], written = []] = [original, translation].map(({ text, lexicon }) =>
-    weekdaysOf(lexicon.lang).map((day) => text.toLowerCase().includes(day))
-  )
-  return said.every((isSaid, day) => !isSaid || written[day])
-}
-
 /** A dropped clause or a made-up one shows in the length, between languages of one script. */
 const keepsLength: Check = (original, translation) => {
   const ratio = (translation.text.length + 15) / (original.text.length + 15)
@@ -102,6 +85,8 @@ export const CHECKS: Record<TranslationQuality, Check[]> = {
     keepsMicro,
     keepsNegation,
     keepsWeekdays,
+    swapsNoDay,
+    addsNoMonth,
     keepsLength,
     differs,
   ],

@@ -15,6 +15,8 @@ describe('a basic translation', () => {
     ['de en', 'Wir haben zwei Milliarden Nutzer.', 'We have two billion users.'],
     ['fr en', 'Les deux ont gagné dix pour cent.', 'Both gained ten percent.'],
     ['es en', 'Es del siglo XIX.', 'It is from the 19th century.'],
+    ['es de', 'Llegó esta mañana.', 'Er kam heute Morgen.'],
+    ['en fr', 'It opens on Sept. 9.', 'Il ouvre le 9 septembre.'],
     ['es en', 'Eso no es posible.', 'That is impossible.'],
     ['de en', 'Wir treffen uns um halb acht.', 'We meet at 7:30.'],
   ])('%s: %s may become %s', async (pair, text, answer) => {
@@ -32,6 +34,8 @@ describe('a basic translation', () => {
     ['a "not"', 'de en', 'Wir ziehen nicht um.', 'We are moving.'],
     ['a made-up "not"', 'fr en', 'Il en veut plus.', "He doesn't want it."],
     ['a weekday', 'pt en', 'Ficou para quinta-feira.', 'It moved to Friday.'],
+    ['another day', 'fr es', 'Nous venons demain.', 'Venimos hoy.'],
+    ['a made-up month', 'es fr', 'Es el lunes a las 9.', "C'est le lundi 9 septembre."],
     ['a name', 'de en', 'Frau Koch ruft an.', 'Mrs Cook is calling.'],
     ['a clause', 'de en', 'Gut, und danach schauen wir uns das ganze Angebot an.', 'Good.'],
     ['the language', 'de en', 'Das ist der Plan.', 'This ist der Plan.'],
