@@ -17,15 +17,16 @@ export function createCompactTranslator(
   { log, models, pool }: EngineContext,
   flanModel: CompactModel
 ): TranslationEngine {
+  const threads = pool.budget.cores >= 4 ? 2 : 1
   const taskFor = <Input, Output>(model: CompactModel): Task<Input, Output> =>
     pool.task({
       entry: `translation/compact/${model.kind}/${model.kind}`,
-      setup: path.join(models.folderOf(model), GRAPHS),
+      setup: { folder: path.join(models.folderOf(model), GRAPHS), threads },
       memoryMb: model.memoryMb,
       idleMs: IDLE_MS,
       ...(model.kind === 'meaning'
         ? { maxCores: 0, maxProcesses: 1 }
-        : { maxProcesses: Math.ceil(pool.budget.cores / 2) }),
+        : { maxCores: threads, maxProcesses: Math.ceil(pool.budget.cores / 2) }),
     })
   const flan = taskFor<T5Call, T5Answer[]>(flanModel)
   const t5 = taskFor<T5Call, T5Answer[]>(T5)

@@ -6,7 +6,7 @@ import { serve } from '../../../pool/serve'
 const MAX_TOKENS = 256
 
 /** Gives each text a vector. Those of texts that mean the same point the same way, in any language. */
-serve<string, string[], Float32Array[]>(async (folder) => {
+serve<{ folder: string }, string[], Float32Array[]>(async ({ folder }) => {
   const tokenizer = new Tokenizer(readModelJson(folder, 'tokenizer'), {})
   const session = await openSession(path.join(folder, 'meaning.onnx'), { enableMemPattern: false })
 

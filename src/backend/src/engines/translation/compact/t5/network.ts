@@ -41,9 +41,12 @@ export class Network {
     private readonly decoder: InferenceSession
   ) {}
 
-  static async open(folder: string, config: T5Config): Promise<Network> {
+  static async open(folder: string, config: T5Config, threads: number): Promise<Network> {
     const open = (name: string): Promise<InferenceSession> =>
       openSession(path.join(folder, `${name}.onnx`), {
+        intraOpNumThreads: threads,
+        // A thread that spins while it waits would take a core from live text.
+        extra: { session: { intra_op: { allow_spinning: '0' } } },
         enableMemPattern: false,
         graphOptimizationLevel: 'disabled',
       })

@@ -13,12 +13,16 @@ export type T5Answer = { text: string; confidence: number }
 const VOCABULARY_SIZE = 32_000
 const MAX_PROMPT_TOKENS = 256
 
-export async function openT5(
+export async function openT5({
+  folder,
+  threads,
+}: {
   folder: string
-): Promise<(call: T5Call, context: { signal: AbortSignal }) => Promise<T5Answer[]>> {
+  threads: number
+}): Promise<(call: T5Call, context: { signal: AbortSignal }) => Promise<T5Answer[]>> {
   const config = readConfig(folder)
   const tokenizer = new Tokenizer(readModelJson(folder, 'tokenizer'), {})
-  const network = await Network.open(folder, config)
+  const network = await Network.open(folder, config, threads)
 
   return async ({ prompt, beams }, { signal }) => {
     const { ids } = tokenizer.encode(prompt)
