@@ -20,6 +20,8 @@ export function configureHttp(app: NestExpressApplication, settings: Settings, l
     pinoHttp({
       logger: log,
       customLogLevel: (_request, { statusCode }) => (statusCode < 400 ? 'debug' : 'info'),
+      // The filter logs the real cause of a failure.
+      customErrorObject: (_request, _response, _error, { err, ...entry }) => entry,
       wrapSerializers: false,
       // Only the route's pattern is logged: addresses and headers can carry secrets.
       serializers: {
