@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os'
 import { defineConfig, type TestProjectConfiguration } from 'vitest/config'
 import base from './vite.config.ts'
 
@@ -15,6 +16,8 @@ const group = (
 export default defineConfig({
   ...base,
   test: {
+    // Tests mostly wait, so two cores should not leave them one worker.
+    maxWorkers: Math.max(3, availableParallelism() - 1),
     testTimeout: 180_000,
     hookTimeout: 180_000,
     expect: { poll: { timeout: 60_000 } },
