@@ -143,6 +143,10 @@ bay leaf/bay leaves | hoja de laurel, laurel | feuille de laurier, laurier | Lor
 cinnamon | canela | cannelle | Zimt | cannella | canela
 nutmeg | nuez moscada | noix de muscade, muscade | Muskatnuss, Muskat | noce moscata | noz-moscada
 cumin | comino | cumin | Kreuzkümmel | cumino | cominho
+ground cumin | comino molido | cumin moulu | gemahlener Kreuzkümmel | cumino macinato | cominho moído
+ground coriander | cilantro molido | coriandre moulue | gemahlener Koriander | coriandolo macinato | coentro moído
+ground cinnamon | canela molida | cannelle moulue | gemahlener Zimt | cannella macinata | canela moída
+ground ginger | jengibre molido | gingembre moulu | gemahlener Ingwer | zenzero macinato | gengibre moído
 caraway | alcaravea | carvi | Kümmel | carvi | alcaravia
 turmeric | cúrcuma | curcuma | Kurkuma | curcuma | cúrcuma
 saffron | azafrán | safran | Safran | zafferano | açafrão
