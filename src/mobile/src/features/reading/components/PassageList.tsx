@@ -27,7 +27,7 @@ export function PassageList({ header }: { header: ReactNode }): ReactNode {
         data={passages}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
-        estimatedItemSize={56}
+        estimatedItemSize={80}
         contentContainerStyle={MARGINS}
         initialScrollIndex={following.start}
         ListHeaderComponent={<View style={styles.header}>{header}</View>}
