@@ -2,7 +2,8 @@ import { SOCKET_CLOSE } from '@hearleaf/contracts'
 import { expect, test } from 'vitest'
 import { serverForFile } from '../support/server'
 
-const server = await serverForFile()
+const PRIVACY_URL = 'https://hearleaf.test/privacy'
+const server = await serverForFile({ environment: { PRIVACY_URL, TERMS_URL: ' ' } })
 const signIn = (email, password) => server.stranger.post('/auth/sign-in', { email, password })
 
 test('emails and usernames match whatever their case or surrounding spaces', async () => {
@@ -91,4 +92,8 @@ test('/health names each engine, and OpenAPI describes the bodies', async () => 
   expect((await server.stranger.get('/health')).body.engines.speech.state).toBe('ready')
   const { paths } = (await server.stranger.get('/openapi.json')).body
   expect(JSON.stringify(paths['/auth/sign-up'].post.requestBody)).toContain('nativeLang')
+})
+
+test('the legal pages that the operator has set reach the app before sign-in', async () => {
+  expect((await server.stranger.get('/capabilities')).body.legal).toEqual({ privacy: PRIVACY_URL })
 })

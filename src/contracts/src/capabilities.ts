@@ -16,11 +16,16 @@ export const healthSchema = z.object({
 })
 export type Health = z.infer<typeof healthSchema>
 
+/** The addresses of the operator's terms of use and privacy policy, where they are set. */
+const legalPagesSchema = z.object({ terms: z.string().optional(), privacy: z.string().optional() })
+export type LegalPages = z.infer<typeof legalPagesSchema>
+
 /** `GET /capabilities`: what this server can do, for the pickers. It needs no sign-in. */
 export const capabilitiesSchema = z.object({
   speech: z.array(z.object({ lang: langSchema, weak: z.boolean() })),
   translation: z.array(translationPairsSchema),
   wording: z.boolean(),
   voices: voiceLanguagesSchema,
+  legal: legalPagesSchema,
 })
 export type Capabilities = z.infer<typeof capabilitiesSchema>

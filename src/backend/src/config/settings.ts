@@ -1,8 +1,11 @@
+import type { LegalPages } from '@hearleaf/contracts'
 import * as z from 'zod'
 import { type Environment, parseEnvironment } from './environment'
 
 const SECRET_ADVICE =
   'set it to at least 32 random characters, such as `openssl rand -hex 32` gives.'
+
+const webAddress = z.url({ protocol: /^https?$/, error: 'write it as https://HOST.' })
 
 const environmentSchema = z.object({
   DATABASE_URL: z
@@ -12,7 +15,9 @@ const environmentSchema = z.object({
   ROLE: z.enum(['all', 'api', 'worker']).default('all'),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  PUBLIC_URL: webAddress.optional(),
+  TERMS_URL: webAddress.optional(),
+  PRIVACY_URL: webAddress.optional(),
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 })
@@ -25,6 +30,7 @@ export abstract class Settings {
   abstract readonly port: number
   /** Where people reach this server, without a trailing slash. Links are built on it. */
   abstract readonly publicUrl: string
+  abstract readonly legalPages: LegalPages
   abstract readonly trustedProxies: number
   abstract readonly logLevel: string
 }
@@ -38,6 +44,7 @@ export function readSettings(environment: Environment): Settings {
     host: given.HOST,
     port: given.PORT,
     publicUrl: given.PUBLIC_URL?.replace(/\/+$/, '') ?? `http://localhost:${given.PORT}`,
+    legalPages: { terms: given.TERMS_URL, privacy: given.PRIVACY_URL },
     trustedProxies: given.TRUSTED_PROXIES,
     logLevel: given.LOG_LEVEL,
   }

@@ -1,5 +1,6 @@
 import type { Capabilities, Health } from '@hearleaf/contracts'
 import { Injectable } from '@nestjs/common'
+import { Settings } from '@/config/settings'
 import { Database } from '@/database/database'
 import { Engines } from '@/engines/engines'
 import { Refusal } from '@/http/refusal'
@@ -8,7 +9,8 @@ import { Refusal } from '@/http/refusal'
 export class StatusService {
   constructor(
     private readonly engines: Engines,
-    private readonly database: Database
+    private readonly database: Database,
+    private readonly settings: Settings
   ) {}
 
   async health(): Promise<Health> {
@@ -29,6 +31,7 @@ export class StatusService {
       translation: translation.pairs(),
       wording: wording.status().state === 'ready',
       voices: { premium: premiumVoice.languages(), myvoice: myVoice.languages() },
+      legal: this.settings.legalPages,
     }
   }
 }
