@@ -33,6 +33,7 @@ CREATE TABLE `notes` (
 	`base` text NOT NULL,
 	`is_on_server` integer NOT NULL,
 	`changes` text DEFAULT '{}' NOT NULL,
+	`mark_edits` text DEFAULT '[]' NOT NULL,
 	`pending_clear` text,
 	`held` text DEFAULT '{}' NOT NULL,
 	`own_state` text,
@@ -86,6 +87,13 @@ CREATE TABLE `open_runs` (
 	`sample_offset` integer NOT NULL,
 	`gap` text,
 	`is_skipping` integer NOT NULL,
+	FOREIGN KEY (`note_id`) REFERENCES `notes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `cached_audio` (
+	`note_id` text PRIMARY KEY NOT NULL,
+	`bytes` integer NOT NULL,
+	`stored_at` integer NOT NULL,
 	FOREIGN KEY (`note_id`) REFERENCES `notes`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
