@@ -5,9 +5,9 @@ import { once } from 'node:events'
 import path from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { healthSchema } from '@hearleaf/contracts'
-import getPort from 'get-port'
 import { ApiClient } from '../server/api-client'
 import { devDatabaseUrl } from '../server/database'
+import { reservePort } from '../server/reserve-port'
 import { createScratchDatabase } from '../server/scratch-database'
 
 export const ONLY_SPEECH = {
@@ -50,7 +50,7 @@ export async function whileServing(
   use: (stranger: ApiClient) => Promise<void>
 ): Promise<void> {
   const database = await createScratchDatabase()
-  const port = await getPort()
+  const port = await reservePort()
   const server = spawn('npm', ['start', '--silent'], {
     cwd: release,
     // In a group of its own, since npm's shell does not pass a signal on.

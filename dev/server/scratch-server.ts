@@ -17,9 +17,9 @@ import { createSignInProviders } from '@hearleaf/backend/src/sign-in/openid-prov
 import { type Plan, signedInSchema, type SignUp, type User } from '@hearleaf/contracts'
 import type { INestApplication } from '@nestjs/common'
 import { addMonths } from 'date-fns/addMonths'
-import getPort from 'get-port'
 import { ApiClient } from './api-client'
 import { createCannedEngines } from './canned/engines'
+import { reservePort } from './reserve-port'
 import { createScratchDatabase, type ScratchDatabase } from './scratch-database'
 import { testStore } from './test-store'
 
@@ -48,7 +48,7 @@ export class ScratchServer {
     const database = await createScratchDatabase()
     const mediaFolder = await mkdtemp(path.join(tmpdir(), 'hearleaf-media-'))
     const server = new ScratchServer(
-      `http://127.0.0.1:${await getPort()}`,
+      `http://127.0.0.1:${await reservePort()}`,
       database,
       mediaFolder,
       options
@@ -125,7 +125,7 @@ export class ScratchServer {
     await this.goAway()
     await Promise.all([
       this.database.drop(),
-      rm(this.mediaFolder, { recursive: true, force: true }),
+      rm(this.mediaFolder, { recursive: true, force: true, maxRetries: 3 }),
     ])
   }
 }

@@ -69,7 +69,7 @@ test('a long message sent many times reaches another server once, translated and
     .toBe(`[de] ${text}`)
   await retry(friend, sender, id)
   expect(await messagesOf(friend, sender)).toMatchObject([{ id, index: 0, text }])
-  expect(translator.calls).toEqual(['de See you at noon.'])
+  expect(translator.targetsOf('See you at noon.')).toEqual(['de'])
   expect([await left(sender, 'translations'), await left(friend, 'translations')]).toEqual([49, 50])
 })
 

@@ -1,4 +1,5 @@
 import { EntitlementsService } from '@hearleaf/backend/src/features/entitlements/entitlements.service'
+import { NotesService } from '@hearleaf/backend/src/features/notes/notes.service'
 import { TranscriptService } from '@hearleaf/backend/src/features/transcript/transcript.service'
 import { LANGUAGES, translatedBody } from '@hearleaf/contracts'
 import { afterEach, beforeEach, describe, expect, test } from 'vitest'
@@ -21,7 +22,11 @@ const translation = {
   },
 }
 const server = await serverForFile({ engines: { ...WITHOUT_SPEECH.engines, translation } })
-afterEach(() => query(server, 'delete from notes'))
+afterEach(async () => {
+  for (const note of await query(server, 'select user_id, id from notes')) {
+    await server.app.get(NotesService).remove(note.user_id, note.id)
+  }
+})
 
 const HEAT = 'Heat flows from hot to cold.'
 const ICE = 'Ice melts in the sun.'

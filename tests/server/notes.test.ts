@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto'
-import { setTimeout as sleep } from 'node:timers/promises'
 import { NotesService } from '@hearleaf/backend/src/features/notes/notes.service'
 import { syncPageSchema } from '@hearleaf/contracts'
 import { expect, test } from 'vitest'
 import { ApiNote } from '../../dev/server/api-note'
-import { outcome, pointsOf, saying, wavOf } from '../support/notes'
+import { outcome, pointsOf, saying, someoneWaits, wavOf } from '../support/notes'
 import { serverForFile } from '../support/server'
 
 const server = await serverForFile()
@@ -158,7 +157,7 @@ test('sync cannot miss a slow change that a quick one overtakes', async () => {
   const meanwhile = await notes.withLock(slow.id, async () => {
     await notes.nameIfUnnamed(slow.id, 'Slow')
     overtaking = account.patch(quick.path, { title: 'Quick' })
-    await Promise.race([overtaking, sleep(300)])
+    await someoneWaits(server)
     return sync(account, cursor)
   })
   await overtaking

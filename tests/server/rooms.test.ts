@@ -32,11 +32,12 @@ const tally = (answers) =>
     .map(outcome)
     .reduce((counts, kind) => ({ ...counts, [kind]: (counts[kind] ?? 0) + 1 }), {})
 
-const lastSeen = (roomId, minutes) =>
+const lastSeen = (roomId, name, minutes) =>
   query(
     server,
-    `update room_members set seen_at = now() - $2 * interval '1 minute' where room_id = $1`,
-    [roomId, minutes]
+    `update room_members set seen_at = now() - $2 * interval '1 minute'
+     where room_id = $1 and display_name = $3`,
+    [roomId, minutes, name]
   )
 
 describe('joining', () => {
@@ -99,8 +100,7 @@ describe('joining', () => {
 
     await guest.client.post(`${guest.path}/leave`)
     expect(tally(await times(2, () => knock(code)))).toEqual({ 200: 1, '409 party_full': 1 })
-    await lastSeen(id, 16)
-    await join({}, account)
+    await lastSeen(id, 'Guest', 16)
     expect((await join()).room.memberCount).toBe(12)
   })
 })
@@ -140,7 +140,7 @@ describe('hosting', () => {
       [14, '200'],
       [16, '410 room_ended'],
     ]) {
-      await lastSeen(id, minutes)
+      await lastSeen(id, 'Host', minutes)
       await server.app.get(RoomsService).tidy()
       expect(outcome(await knock(code))).toBe(answer)
     }
@@ -188,7 +188,7 @@ describe('talking', () => {
         'Follow me.',
         'pair_unsupported',
       ])
-    expect(translator.calls.sort()).toEqual(['de Follow me.', 'fr Follow me.'])
+    expect(translator.targetsOf('Follow me.')).toEqual(['de', 'fr'])
   })
 
   test('12 people talk at once, and all get all of it in one order', async () => {
@@ -221,7 +221,11 @@ describe('talking', () => {
   test('latecomers and those who reconnect get what they missed', async () => {
     const { host, join } = await openRoom()
     const early = await join({ listenLang: 'de' })
-    for (const text of ['First stop.', 'Second stop.', 'Third stop.']) await host.type(text)
+    const dropped = await early.listen()
+    await host.type('First stop.')
+    await expect.poll(() => shown(dropped)).toEqual(['[de] First stop.'])
+    dropped.raw.close()
+    for (const text of ['Second stop.', 'Third stop.']) await host.type(text)
     const resumed = await early.listen(0)
     const late = await (await join({ listenLang: 'it' })).listen()
     await expect.poll(() => shown(resumed)).toEqual(['[de] Second stop.', '[de] Third stop.'])

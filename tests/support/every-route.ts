@@ -132,7 +132,7 @@ export async function ownerOfEverything(server, words) {
   const note = await ApiNote.create(account)
   await bodyOf(account.patch(note.path, { title: words, state: 'paused' }))
   await note.upload(saying(5, 6, 7))
-  await vi.waitUntil(async () => (await note.segments()).length === 3, 60_000)
+  await vi.waitUntil(async () => (await note.read()).transcribedMs === 9000, 60_000)
   await bodyOf(account.post(`${note.path}/format`))
   const share = await bodyOf(account.post(`${note.path}/share`))
 

@@ -8,7 +8,7 @@ import { TranscriptService } from '@hearleaf/backend/src/features/transcript/tra
 import { createFolderStore } from '@hearleaf/backend/src/media/folder-store'
 import { inScratchFolder } from '@hearleaf/backend/src/media/scratch-folder'
 import { applyNoteEvent, EMPTY_TRANSCRIPT, writeWav } from '@hearleaf/contracts'
-import { onTestFinished } from 'vitest'
+import { expect, onTestFinished } from 'vitest'
 import { bytesOf } from '../../dev/server/api-note'
 import { createCannedSpeech } from '../../dev/server/canned/speech'
 import { pcmFrom } from '../../dev/server/pcm'
@@ -56,6 +56,13 @@ export async function filesOf(server, note) {
 
 export const query = async (server, text, values) =>
   (await server.app.get(Database).pool.query(text, values)).rows
+
+const LOCK_WAITS = `select from pg_stat_activity
+  where wait_event_type = 'Lock' and datname = current_database()`
+
+/** Resolves once a statement is waiting for a lock. */
+export const someoneWaits = (server) =>
+  expect.poll(() => query(server, LOCK_WAITS)).not.toHaveLength(0)
 
 export const minutesLeft = async (account) =>
   (await account.get('/me/entitlement')).body.listenMinutesLeft

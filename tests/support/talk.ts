@@ -9,8 +9,11 @@ import { say } from './recording'
 export function watchedTranslator() {
   const canned = createCannedTranslation()
   const languages = LANGUAGES.filter((lang) => lang !== 'sw')
+  const requests = []
   const translator = {
     ...canned,
+    /** The language of each call for this text. An earlier test's lines can still be arriving. */
+    targetsOf: (text) => requests.flatMap((asked) => (asked.text === text ? asked.to : [])).sort(),
     status() {
       if (!translator.isLoading) return canned.status()
       translator.wasFoundLoading = true
@@ -20,12 +23,12 @@ export function watchedTranslator() {
       translator.isLoading ? [] : [{ from: languages, to: languages, quality: translator.quality }],
     async translate(request, demand) {
       if (translator.isDown) throw new Error('The translator is down')
-      translator.calls.push(`${request.to} ${request.text}`)
+      requests.push(request)
       return canned.translate(request, demand)
     },
   }
   const healthy = { isDown: false, isLoading: false, wasFoundLoading: false, quality: 'full' }
-  beforeEach(() => void Object.assign(translator, healthy, { calls: [] }))
+  beforeEach(() => void Object.assign(translator, healthy))
   return translator
 }
 
@@ -54,19 +57,18 @@ export async function typeAndSend(phone, label, text) {
   await phone.button('Send').click()
 }
 
-/** Holds a talk button down until the microphone has heard all that it was given. */
-export async function hold(phone, name) {
-  await phone.button(name).hover()
-  await phone.page.mouse.down()
-  // On the page's own clock, so that however slow the machine is, the press counts as a hold.
-  await phone.page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 600)))
-  await phone.heardAll()
-  await phone.page.mouse.up()
-}
+/** On the page's own clock, so that however slow the machine is, a press counts as a hold. */
+export const outlastATap = (page) =>
+  page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 600)))
 
+/** Holds a talk button down until the microphone has heard these sentences. */
 export async function holdAndSay(phone, name, sentences) {
   await say(phone, sentences)
-  await hold(phone, name)
+  await phone.button(name).hover()
+  await phone.page.mouse.down()
+  await outlastATap(phone.page)
+  await phone.heardAll()
+  await phone.page.mouse.up()
 }
 
 /** From Home. Gives the room's code. */

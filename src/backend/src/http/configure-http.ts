@@ -12,9 +12,12 @@ import { createValidationPipe } from './validation.pipe'
 
 /** Node's own five minutes would cut off a large import on a slow line. */
 const UPLOAD_MS = 2 * 60 * 60 * 1000
+/** Longer than proxies keep an idle connection. Node's five seconds can close one under a request. */
+const IDLE_MS = 11 * 60 * 1000
 
 export function configureHttp(app: NestExpressApplication, settings: Settings, log: Logger): void {
   app.getHttpServer().requestTimeout = UPLOAD_MS
+  app.getHttpServer().keepAliveTimeout = IDLE_MS
   app.set('trust proxy', settings.trustedProxies)
   app.use(
     pinoHttp({
