@@ -14,7 +14,7 @@ export const saveNote = defineOperation({
   async send({ api, database, notes }, { noteId }, signal) {
     const path = `/notes/${noteId}`
     const known = notes.get(noteId)
-    if (known?.isOnServer && known.changes.marks) {
+    if (known?.isOnServer && known.markEdits.length > 0) {
       // Another phone's marks must be in the list before it replaces the server's.
       const latest = await api.get(path, noteSchema, { signal })
       await database.write((transaction) => notes.accept(transaction, latest))
@@ -22,16 +22,18 @@ export const saveNote = defineOperation({
 
     const note = notes.get(noteId)
     if (!note) return
-    const { changes, isOnServer } = note
-    if (isOnServer && Object.keys(changes).length === 0) return
+    const { changes, markEdits, marks, isOnServer } = note
+    const unsent = markEdits.length > 0 ? { ...changes, marks } : changes
+    if (isOnServer && Object.keys(unsent).length === 0) return
     const whole = { ...note, consent: note.consent ?? undefined }
     const saved = isOnServer
-      ? await api.patch(path, changes, noteSchema, { signal })
+      ? await api.patch(path, unsent, noteSchema, { signal })
       : await api.put(path, noteInputSchema.parse(whole), noteSchema, { signal })
     return async (transaction) => {
       await notes.accept(transaction, saved)
       await notes.update(transaction, noteId, (row) => ({
         changes: stillUnsent(row.changes, changes),
+        markEdits: row.markEdits.slice(markEdits.length),
       }))
     }
   },

@@ -1,9 +1,10 @@
 import type { Consent, Note } from '@hearleaf/contracts'
 import type { NoteRow } from './notes.table'
+import { withMarkEdit } from './unsent-changes'
 
 /** A note as this phone knows it: the server's copy, with all that has happened here since. */
 export type LocalNote = Note &
-  Pick<NoteRow, 'isOnServer' | 'changes' | 'held' | 'savedMs' | 'uploadedMs' | 'earlyEnd'> & {
+  Omit<NoteRow, 'base' | 'ownState' | 'pendingClear'> & {
     durationMs: number
     isRecordedHere: boolean
     isClearing: boolean
@@ -22,6 +23,7 @@ export function toLocalNote(row: NoteRow): LocalNote {
     ...base,
     ...row.changes,
     ...local,
+    marks: row.markEdits.reduce(withMarkEdit, base.marks),
     state: ownState ?? base.state,
     rawCleared: base.rawCleared || isClearing,
     durationMs,

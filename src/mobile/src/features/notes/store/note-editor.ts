@@ -9,10 +9,12 @@ import * as z from 'zod'
 import type { Transaction } from '@/db/database'
 import type { Account } from '@/features/account/account'
 import { clearNote, deleteNote, eraseNoteFiles, saveNote } from '../api/operations'
-import { blankNote, type NoteSetup } from './local-note'
-import { deletedNotes, type NoteChanges } from './notes.table'
+import { blankNote, type LocalNote, type NoteSetup, toLocalNote } from './local-note'
+import { deletedNotes } from './notes.table'
+import { markEditBetween } from './unsent-changes'
 
-const noteChangesSchema = noteInputSchema.partial()
+const wantedSchema = noteInputSchema.partial()
+type Wanted = z.infer<typeof wantedSchema>
 
 /** What a user does to notes. Each change shows at once, and reaches the server when it can. */
 export class NoteEditor {
@@ -33,18 +35,20 @@ export class NoteEditor {
     return id
   }
 
-  /** A function gets the note's values as they are once all earlier changes are in. */
-  change(
-    noteId: string,
-    change: NoteChanges | ((note: Required<Pick<NoteChanges, 'marks'>>) => NoteChanges)
-  ): Promise<void> {
+  /** A function gets the note as it is once all earlier changes are in. */
+  change(noteId: string, change: Wanted | ((note: LocalNote) => Wanted)): Promise<void> {
     const { database, notes, outbox } = this.account
     return database.write(async (transaction) => {
-      const exists = await notes.update(transaction, noteId, ({ base, changes, ownState }) => {
-        const wanted = typeof change === 'function' ? change({ ...base, ...changes }) : change
+      const exists = await notes.update(transaction, noteId, (row) => {
+        const note = toLocalNote(row)
+        const wanted = typeof change === 'function' ? change(note) : change
         // One change that the server refuses would hold up all later ones.
-        const added = noteChangesSchema.parse(wanted)
-        return { changes: { ...changes, ...added }, ownState: added.state ?? ownState }
+        const { marks, ...fields } = wantedSchema.parse(wanted)
+        return {
+          changes: { ...row.changes, ...fields },
+          markEdits: marks ? [...row.markEdits, markEditBetween(note.marks, marks)] : row.markEdits,
+          ownState: fields.state ?? row.ownState,
+        }
       })
       if (exists) await outbox.add(transaction, noteId, saveNote, { noteId })
     })

@@ -5,7 +5,6 @@ import type { Database, Transaction } from '@/db/database'
 import { type LocalNote, toLocalNote } from './local-note'
 import type { NotePart, Pulled } from './note-part'
 import { deletedNotes, type NoteRow, notes } from './notes.table'
-import { rebased } from './unsent-changes'
 
 type Patch = Partial<Omit<NoteRow, 'id'>>
 
@@ -57,8 +56,7 @@ export class NoteStore {
       const isDeleted = (await transaction.sql.$count(deletedNotes, eq(deletedNotes.id, id))) > 0
       if (!isDeleted) await this.insert(transaction, { id, base, isOnServer: true })
     } else if (!row.isOnServer || base.version >= row.base.version) {
-      const changes = rebased(row.changes, row.base, base)
-      await this.patch(transaction, row, { base, changes, isOnServer: true })
+      await this.patch(transaction, row, { base, isOnServer: true })
       if (base.revision !== row.base.revision) await this.forgetParts(transaction, id)
     }
   }

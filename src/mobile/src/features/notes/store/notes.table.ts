@@ -1,7 +1,8 @@
-import type { Gap, Note, NoteInput, NoteState, Segment } from '@hearleaf/contracts'
+import type { Gap, Mark, Note, NoteInput, NoteState, Segment } from '@hearleaf/contracts'
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 
-export type NoteChanges = Partial<NoteInput>
+export type NoteChanges = Partial<Omit<NoteInput, 'marks'>>
+export type MarkEdit = { added: Mark[]; removed: Mark[] }
 
 /** Why a recording ended without a tap on Stop. */
 export type EarlyEnd = 'crash' | 'disk_full' | 'too_long'
@@ -13,6 +14,8 @@ export const notes = sqliteTable('notes', {
   isOnServer: integer({ mode: 'boolean' }).notNull(),
   /** What was changed here, and the server has yet to confirm. */
   changes: text({ mode: 'json' }).$type<NoteChanges>().notNull().default({}),
+  /** Likewise, in order. Unlike a whole list, they leave the marks of other phones alone. */
+  markEdits: text({ mode: 'json' }).$type<MarkEdit[]>().notNull().default([]),
   /** The id of a Clear that the server has yet to confirm. Until then, no text is taken in. */
   pendingClear: text(),
   /** The version that the phone holds of each of the note's parts. */

@@ -1,5 +1,5 @@
-import type { Mark, Note } from '@hearleaf/contracts'
-import type { NoteChanges } from './notes.table'
+import type { Mark } from '@hearleaf/contracts'
+import type { MarkEdit, NoteChanges } from './notes.table'
 
 /** What changed again while `sent` was on its way. */
 export function stillUnsent(changes: NoteChanges, sent: NoteChanges): NoteChanges {
@@ -11,10 +11,13 @@ export function stillUnsent(changes: NoteChanges, sent: NoteChanges): NoteChange
 const without = (marks: Mark[], others: Mark[]): Mark[] =>
   marks.filter((mark) => !others.some(({ kind, atMs }) => kind === mark.kind && atMs === mark.atMs))
 
-/** Marks are sent as one list, so an unsent list takes in what other phones have done to it. */
-export function rebased(changes: NoteChanges, before: Note, now: Note): NoteChanges {
-  if (!changes.marks) return changes
-  const kept = without(changes.marks, without(before.marks, now.marks))
-  const added = without(now.marks, [...before.marks, ...kept])
-  return { ...changes, marks: [...kept, ...added] }
-}
+export const markEditBetween = (before: Mark[], after: Mark[]): MarkEdit => ({
+  added: without(after, before),
+  removed: without(before, after),
+})
+
+/** An edit that the list already shows, because only its answer was lost, changes nothing. */
+export const withMarkEdit = (marks: Mark[], { added, removed }: MarkEdit): Mark[] => [
+  ...without(marks, removed),
+  ...without(added, marks),
+]
