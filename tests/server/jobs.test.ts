@@ -6,7 +6,7 @@ import { expect, onTestFinished, test } from 'vitest'
 import { ApiNote } from '../../dev/server/api-note'
 import { createCannedSpeech } from '../../dev/server/canned/speech'
 import { administer } from '../../dev/server/database'
-import { pointsOf, query, saying } from '../support/notes'
+import { pointsOf, query, saying, someoneWaits } from '../support/notes'
 import { serverForFile } from '../support/server'
 
 let beforeText = async () => {}
@@ -25,16 +25,14 @@ const jobsOf = (noteId) =>
   query(server, 'select from graphile_worker.jobs where queue_name = $1', [`transcribe:${noteId}`])
 const TAKE_JOB = `update graphile_worker._private_jobs
   set locked_by = 'other', locked_at = now() + $2, run_at = now() where key = 'transcribe:' || $1`
+const END_JOB = `delete from graphile_worker._private_jobs where key = 'transcribe:' || $1`
 
-const someoneWaits = () =>
-  expect
-    .poll(() =>
-      query(
-        server,
-        `select from pg_stat_activity where wait_event_type = 'Lock' and datname = current_database()`
-      )
-    )
-    .not.toHaveLength(0)
+async function workerInTransaction() {
+  const worker = await database.pool.connect()
+  onTestFinished(() => worker.release(true))
+  await worker.query('begin')
+  return worker
+}
 
 test("a dead worker's job is run by another", async () => {
   const noteId = randomUUID()
@@ -46,15 +44,32 @@ test("a dead worker's job is run by another", async () => {
 test('a job that is added just as the waiting one is taken is not lost', async () => {
   const noteId = randomUUID()
   await addJob(noteId, 3_600_000)
-  const worker = await database.pool.connect()
-  onTestFinished(() => worker.release())
-  await worker.query('begin')
+  const worker = await workerInTransaction()
   await worker.query(TAKE_JOB, [noteId, '1 hour'])
   const adding = addJob(noteId, 3_600_000)
-  await someoneWaits()
+  await someoneWaits(server)
   await worker.query('commit')
   await adding
   expect(await jobsOf(noteId)).toHaveLength(2)
+})
+
+test('a transaction that adds two jobs cannot deadlock with a worker that ends both', async () => {
+  const [first, second] = [randomUUID(), randomUUID()]
+  for (const noteId of [first, second]) {
+    await addJob(noteId, 3_600_000)
+    await query(server, TAKE_JOB, [noteId, '1 hour'])
+  }
+  const worker = await workerInTransaction()
+  await worker.query(END_JOB, [second])
+
+  const adding = database.transaction(async () => {
+    for (const noteId of [first, second]) await addJob(noteId, 3_600_000)
+  })
+  await someoneWaits(server)
+  await worker.query(END_JOB, [first])
+  await worker.query('commit')
+  await adding
+  expect([await jobsOf(first), await jobsOf(second)]).toEqual([[{}], [{}]])
 })
 
 test('a job that is added while the queues are tidied still runs', async () => {
@@ -65,8 +80,10 @@ test('a job that is added while the queues are tidied still runs', async () => {
   const tidying = new Promise((resolve) => (startTidying = resolve)).then(() => jobs.tidy())
   await database.transaction(async () => {
     await addJob(noteId)
-    startTidying()
-    await someoneWaits()
+    await database.beforeCommit(async () => {
+      startTidying()
+      await someoneWaits(server)
+    })
   })
   await tidying
   await expect.poll(() => jobsOf(noteId)).toHaveLength(0)

@@ -5,7 +5,11 @@ import type { PgDatabase } from 'drizzle-orm/pg-core'
 import { type ClientConfig, DatabaseError, Pool, type PoolClient } from 'pg'
 import type { Log } from '@/config/log'
 
-type Orm = PgDatabase<NodePgQueryResultHKT>
+export type Orm = PgDatabase<NodePgQueryResultHKT>
+
+type LastStep<Item> = (orm: Orm, items: Item[]) => Promise<void>
+
+type Scope = { open: Orm | null; lastSteps: Map<LastStep<never>, unknown[]> }
 
 /** For every connection, so that neither end waits for hours on a machine that has vanished. */
 export const connectionTo = (url: string): ClientConfig => ({
@@ -23,7 +27,7 @@ export class Database {
   private readonly root: Orm
   private readonly orms = new WeakMap<PoolClient, Orm>()
   private readonly queues = new Map<string, Promise<unknown>>()
-  private readonly scope = new AsyncLocalStorage<{ open: Orm | null }>()
+  private readonly scope = new AsyncLocalStorage<Scope>()
 
   constructor(url: string, log: Log) {
     this.pool = new Pool({ ...connectionTo(url), max: 16 })
@@ -50,14 +54,23 @@ export class Database {
     // Drizzle would never give a connection back to the pool where BEGIN fails on it.
     const client = await this.pool.connect()
     try {
-      return await this.orms.get(client)!.transaction((open) => {
-        const scope: { open: Orm | null } = { open }
+      return await this.orms.get(client)!.transaction(async (open) => {
+        const scope: Scope = { open, lastSteps: new Map() }
         // A timer started inside inherits the scope, and must not use a connection that was given back.
-        return this.scope.run(scope, work).finally(() => (scope.open = null))
+        const result = await this.scope.run(scope, work).finally(() => (scope.open = null))
+        for (const [step, items] of scope.lastSteps) await step(open, items as never[])
+        return result
       })
     } finally {
       client.release()
     }
+  }
+
+  /** Gathers a transaction's items for one call of `step` before it commits. Outside one, calls it now. */
+  async beforeCommit<Item>(step: LastStep<Item>, item: Item): Promise<void> {
+    const scope = this.scope.getStore()
+    if (!scope?.open) return step(this.root, [item])
+    scope.lastSteps.set(step, [...(scope.lastSteps.get(step) ?? []), item])
   }
 
   /** For transactions that take one lock: a crowd waits here, and not with every connection. */
@@ -72,9 +85,8 @@ export class Database {
   }
 }
 
-/** The name of the constraint that a failed query broke. */
-export function brokenConstraint(error: unknown): string | undefined {
-  return error instanceof DrizzleQueryError && error.cause instanceof DatabaseError
-    ? error.cause.constraint
-    : undefined
+/** What PostgreSQL answered to a failed query. */
+export function databaseErrorOf(error: unknown): DatabaseError | undefined {
+  const cause = error instanceof DrizzleQueryError && error.cause
+  return cause instanceof DatabaseError ? cause : undefined
 }

@@ -12,6 +12,7 @@ import { Failure } from '@/config/failure'
 import { Log } from '@/config/log'
 import { Settings } from '@/config/settings'
 import { Database } from '@/database/database'
+import { addJobs, QUEUES_LOCK } from './add-jobs'
 
 /** A kind of job. Payloads hold ids, never a user's words. */
 export type Job<Payload> = { name: string; payload: z.ZodType<Payload>; maxAttempts: number }
@@ -31,9 +32,6 @@ type JobOptions = {
 }
 
 type Chore = { everyMs: number; work: () => Promise<unknown> }
-
-/** Keeps `tidy` from removing the queue of a job that is not committed yet, which would never run. */
-const QUEUES_LOCK = sql`hashtext('job queues')`
 
 /** Where features declare their background work, and add to it. Only the worker role runs it. */
 @Injectable()
@@ -73,25 +71,19 @@ export class Jobs {
     this.chores.push({ everyMs, work })
   }
 
-  /** Commits with the surrounding transaction. One that adds many can deadlock with their endings. */
-  async add<Payload>(job: Job<Payload>, payload: Payload, options: JobOptions): Promise<void> {
-    const key = `${job.name}:${options.key}`
-    const { rows } = await this.database.orm.execute(sql`
-      select (graphile_worker.add_job(
-        ${job.name}, ${JSON.stringify(payload)}::json,
-        queue_name := ${key}, job_key := ${key},
-        run_at := now() + ${options.delayMs ?? 0} * interval '1 millisecond',
-        max_attempts := ${job.maxAttempts}, priority := ${options.priority ?? 0})).id
-      from pg_advisory_xact_lock_shared(${QUEUES_LOCK})`)
-    // Nothing is added where a worker takes the waiting job of this key at that very moment.
-    if (!rows[0]?.id) await this.add(job, payload, options)
+  /** Commits with the surrounding transaction. */
+  add<Payload>(job: Job<Payload>, payload: Payload, options: JobOptions): Promise<void> {
+    const { name, maxAttempts: attempts } = job
+    const { key, delayMs = 0, priority = 0 } = options
+    const order = { name, payload, key: `${name}:${key}`, delayMs, attempts, priority }
+    return this.database.beforeCommit(addJobs, order)
   }
 
   /** Removes the waiting jobs of every kind that have one of these keys. */
   async remove(keys: string[]): Promise<void> {
     await this.database.orm.execute(sql`
       select graphile_worker.remove_job(key) from graphile_worker.jobs
-      where split_part(key, ':', 2) = any(${sql.param(keys)})`)
+      where locked_at is null and split_part(key, ':', 2) = any(${sql.param(keys)})`)
   }
 
   /** Removes the jobs that failed for good, and the queues of the keys that have no job. */

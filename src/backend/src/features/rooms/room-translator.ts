@@ -21,16 +21,6 @@ const TRANSLATE_ROOM: Job<Payload> = {
   maxAttempts: 10,
 }
 
-/**
- * Adds the job of each language by itself. A transaction that added them all could deadlock with
- * a worker that is completing several.
- */
-const SPREAD_ROOM: Job<Omit<Payload, 'lang'>> = {
-  name: 'spread-room',
-  payload: payloadSchema.omit({ lang: true }),
-  maxAttempts: 10,
-}
-
 /** One job at a time serves each language of a room, so nothing is translated twice. It is free. */
 @Injectable()
 export class RoomTranslator implements OnModuleInit {
@@ -46,14 +36,12 @@ export class RoomTranslator implements OnModuleInit {
 
   onModuleInit(): void {
     this.jobs.handle(TRANSLATE_ROOM, (payload, { signal }) => this.catchUp(payload, signal))
-    this.jobs.handle(SPREAD_ROOM, async ({ roomId: id, hostId }) => {
-      const languages = await this.members.languagesOf(id)
-      await Promise.all(languages.map((lang) => this.request({ id, hostId }, lang)))
-    })
   }
 
-  requestAll({ id: roomId, hostId }: RoomRow): Promise<void> {
-    return this.jobs.add(SPREAD_ROOM, { roomId, hostId }, { key: roomId })
+  async requestAll(room: RoomRow, spokenLang: Lang): Promise<void> {
+    for (const lang of await this.members.languagesOf(room.id)) {
+      if (lang !== spokenLang) await this.request(room, lang)
+    }
   }
 
   request(

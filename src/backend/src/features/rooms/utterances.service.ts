@@ -113,7 +113,7 @@ export class UtterancesService {
       takenMs,
     })
     await this.bus.publish(ROOM_SIGNAL, room.id, { kind: 'utterance', id })
-    await this.translator.requestAll(room)
+    await this.translator.requestAll(room, member.listenLang)
     return { index, takenMs }
   }
 }

@@ -7,7 +7,7 @@ import {
 } from '@hearleaf/contracts'
 import { Injectable } from '@nestjs/common'
 import argon2 from 'argon2'
-import { brokenConstraint } from '@/database/database'
+import { databaseErrorOf } from '@/database/database'
 import { Refusal } from '@/http/refusal'
 import { UserEvents } from '@/realtime/user-events'
 import { UsersRepository } from './users.repository'
@@ -40,7 +40,7 @@ export class UsersService {
     try {
       return toUser(await this.users.insert({ ...profile, passwordHash }))
     } catch (error) {
-      const constraint = brokenConstraint(error)
+      const constraint = databaseErrorOf(error)?.constraint
       if (constraint === 'users_email_unique') throw new Refusal('email_taken')
       if (constraint === 'users_username_unique') throw new Refusal('username_taken')
       throw error
