@@ -186,6 +186,7 @@ CREATE TABLE "notes" (
 	"chunk_count" integer,
 	"chunks_seen" integer DEFAULT 0 NOT NULL,
 	"samples_seen" integer DEFAULT 0 NOT NULL,
+	"bytes_seen" bigint DEFAULT 0 NOT NULL,
 	"chunks_placed" integer DEFAULT 0 NOT NULL,
 	"samples_placed" integer DEFAULT 0 NOT NULL,
 	"samples_heard" integer DEFAULT 0 NOT NULL,
