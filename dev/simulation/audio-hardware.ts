@@ -36,6 +36,7 @@ export class AudioHardware implements Microphone, AudioSession {
   /** How many bytes a write keeps back, so that a file can end in the middle of a frame. */
   heldBack = (): number => 3
   isSessionOpen = false
+  isAwakeForUploads = false
   reminder: Notice | null = null
   refusedStarts = 0
   private run: Run | null = null
@@ -94,6 +95,7 @@ export class AudioHardware implements Microphone, AudioSession {
   abandon(): void {
     this.run = null
     this.isSessionOpen = false
+    this.isAwakeForUploads = false
     this.listeners.clear()
   }
 
@@ -125,6 +127,14 @@ export class AudioHardware implements Microphone, AudioSession {
 
   async end(): Promise<void> {
     this.isSessionOpen = false
+  }
+
+  async beginUploads(): Promise<void> {
+    this.isAwakeForUploads = true
+  }
+
+  endUploads(): void {
+    this.isAwakeForUploads = false
   }
 
   /** iOS can tell only of a call. */

@@ -5,7 +5,8 @@ import type { Duplex } from 'node:stream'
 import { buffer } from 'node:stream/consumers'
 
 export const FAULTS = ['cut-body', 'lost-reply', 'login-page', 'sent-twice'] as const
-export type Fault = (typeof FAULTS)[number]
+/** A retry gets past all but `too-large`, which is a proxy's refusal. */
+export type Fault = (typeof FAULTS)[number] | 'too-large'
 
 /** The network between one phone and its server: a proxy that can fail as bad Wi-Fi does. */
 export class FaultyLink {
@@ -62,6 +63,7 @@ export class FaultyLink {
     const body = await buffer(request)
     const fault = await this.faultOf(name)
     if (fault === 'login-page') return void response.end('<html>Sign in to the campus Wi-Fi</html>')
+    if (fault === 'too-large') return void response.writeHead(413).end()
     if (fault === 'sent-twice') await buffer(await this.forward(request, body))
     const answer = await this.forward(request, body, fault === 'cut-body')
     const answerBody = await buffer(answer)

@@ -1,9 +1,9 @@
-import type { Files } from '@/services/storage'
+import type { Files, Transfer } from '@/services/storage'
 
 type File = { buffer: Uint8Array; size: number }
 
 /** A phone's disk, with the quirks of its file library. */
-export class MemoryFiles implements Omit<Files, 'upload' | 'download'> {
+export class MemoryFiles implements Omit<Files, 'upload'> {
   free = 8 * 1024 ** 3
   /** How many of the bytes asked for a read gives. */
   readLength = (wanted: number): number => wanted
@@ -33,6 +33,12 @@ export class MemoryFiles implements Omit<Files, 'upload' | 'download'> {
     this.free -= added.length
     this.files.set(path, file)
     return added
+  }
+
+  /** What a power cut does to bytes that were written but not flushed. The size may have been. */
+  loseEnd(path: string, keptBytes: number, { keepsSize } = { keepsSize: false }): void {
+    this.contentOf(path).fill(0, keptBytes)
+    if (!keepsSize) this.files.get(path)!.size = keptBytes
   }
 
   async size(path: string): Promise<number | null> {
@@ -72,5 +78,12 @@ export class MemoryFiles implements Omit<Files, 'upload' | 'download'> {
 
   async freeBytes(): Promise<number> {
     return this.free
+  }
+
+  async download({ url, headers, path }: Transfer): ReturnType<Files['download']> {
+    const answer = await fetch(url, { headers })
+    if (answer.ok) await this.write(path, new Uint8Array(await answer.arrayBuffer()))
+    const contentType = answer.headers.get('content-type') ?? ''
+    return { status: answer.status, contentType, body: answer.ok ? '' : await answer.text() }
   }
 }

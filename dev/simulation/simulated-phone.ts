@@ -139,7 +139,7 @@ export class SimulatedPhone {
     await nextTurn()
   }
 
-  /** Leaves out what only screens use: the player, the voice, sharing and file transfers. */
+  /** Leaves out what only screens use: the player, the voice, sharing and imports. */
   private services(): Services {
     const { process, databases } = this
     const services: Partial<Record<keyof Services, object>> = {

@@ -71,9 +71,7 @@ test.each(PLATFORMS)(
       await phone.pass(7000, 7000)
     }
     await recorder.stop()
-    expect(outbox.store.getState()[noteId].filter((entry) => outbox.isUpload(entry)).length).toBe(
-      180
-    )
+    expect(outbox.entriesOf(noteId).filter((entry) => outbox.isUpload(entry)).length).toBe(180)
 
     const { span, fileMs } = locateAudio(await readAudioSpans(phone.account, noteId), clickMs)
     const clickSample = decode(phone.disk.contentOf(span.path)).findIndex((level) => level > 2000)

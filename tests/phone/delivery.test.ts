@@ -10,7 +10,8 @@ import {
 } from '../../bench/simulation/audit'
 import { SENTENCE_MS } from '../../bench/simulation/lecture'
 import { cannedSentence, createCannedSpeech } from '../../dev/server/canned/speech'
-import { phoneFor, transcriptOf, viewOf } from '../support/phone'
+import { BACKGROUND_UPLOAD_MS } from '../../src/mobile/src/features/recording/store/background-uploads'
+import { phoneFor, recordNote, transcriptOf, viewOf } from '../support/phone'
 import { serverForFile } from '../support/server'
 
 const canned = createCannedSpeech()
@@ -54,9 +55,7 @@ test('a cut upload, a lost reply and a Wi-Fi login page leave one copy of each c
   const phone = await phoneFor(server, account)
   const faults = { 0: ['cut-body'], 1: ['lost-reply'], 2: ['login-page'] }
   phone.link.faultOf = (request) => (isChunk(request) ? faults[request.at(-1)]?.pop() : undefined)
-  const noteId = await phone.record()
-  await phone.pass(100_000)
-  await phone.account.recorder.stop()
+  const noteId = await recordNote(phone, 100_000)
   await untilSettled(phone)
 
   expect(Object.values(faults).flat()).toEqual([])
@@ -94,9 +93,7 @@ test('Delete while recording, with a chunk and a job under way, leaves no row, f
   await phone.account.editor.delete(noteId)
   await untilSettled(phone)
   release()
-  const laterId = await phone.record()
-  await phone.pass(SENTENCE_MS)
-  await phone.account.recorder.stop()
+  const laterId = await recordNote(phone)
   await untilSettled(phone)
 
   expect(phone.account.notes.store.getState()).toMatchObject([{ id: laterId }])
@@ -126,9 +123,7 @@ test('audio that was cleared offline uploads, but yields no text and no charge',
   const account = await server.signUp()
   const phone = await phoneFor(server, account)
   phone.setAirplaneMode(true)
-  const noteId = await phone.record()
-  await phone.pass(70_000)
-  await phone.account.recorder.stop()
+  const noteId = await recordNote(phone, 70_000)
   await phone.account.editor.clear(noteId)
   phone.setAirplaneMode(false)
   await untilSettled(phone)
@@ -157,28 +152,77 @@ test('61 s with a long pause, each chunk sent twice, cost exactly 2 minutes', as
 test('a note whose upload hangs or is refused holds up no other, and keeps its audio', async () => {
   const account = await server.signUp()
   const phone = await phoneFor(server, account)
-  const { recorder, notes, outbox } = phone.account
+  const { notes, outbox } = phone.account
   phone.setAirplaneMode(true)
-  const noteIds = []
-  for (let count = 0; count < 3; count++) {
-    noteIds.push(await phone.record())
-    await phone.pass(SENTENCE_MS)
-    await recorder.stop()
-  }
-  const [hanging, damaged, healthy] = noteIds
+  const noteIds = [await recordNote(phone), await recordNote(phone), await recordNote(phone)]
+  const [hanging, refused, healthy] = noteIds
   const gate = createGate()
-  const damagedFile = phone.disk.contentOf(phone.disk.paths.find((path) => path.includes(damaged)))
-  damagedFile[0] += 1
-  phone.link.faultOf = (request) => (request.includes(hanging) ? gate.wait() : undefined)
+  phone.link.faultOf = (request) => {
+    if (request.includes(hanging)) return gate.wait()
+    if (request.includes(refused) && isChunk(request)) return 'too-large'
+  }
   phone.setAirplaneMode(false)
   await phone.until(() => notes.get(healthy).transcription === 'done')
-  await phone.until(() => outbox.store.getState()[damaged][0].refusal === 'audio_unreadable')
+  await phone.until(() => outbox.entriesOf(refused)[0].refusal === 'too_large')
 
   gate.open()
-  damagedFile[0] -= 1
-  await outbox.retry(damaged)
+  phone.link.faultOf = () => {}
+  await outbox.retry(refused)
   await untilSettled(phone)
   for (const noteId of noteIds) await auditNote(server, account, phone, noteId)
+})
+
+test.each(['before', 'after'])(
+  'a phone that is locked just %s Stop stays awake until its audio is sent',
+  async (moment) => {
+    const phone = await phoneFor(server, await server.signUp())
+    const upload = createGate()
+    phone.link.faultOf = (request) => (isChunk(request) ? upload.wait() : undefined)
+    await phone.record()
+    await phone.pass(35_000)
+    phone.attend({ foreground: moment === 'after' })
+    expect(phone.audio.isAwakeForUploads).toBe(false)
+    await phone.account.recorder.stop()
+    if (moment === 'after') phone.attend({ foreground: false })
+    expect(phone.audio).toMatchObject({ isAwakeForUploads: true, isSessionOpen: false })
+
+    upload.open()
+    await untilSettled(phone)
+    expect(phone.audio.isAwakeForUploads).toBe(false)
+  }
+)
+
+test('without a connection a locked phone gets to sleep, and tries again when it is next left', async () => {
+  const phone = await phoneFor(server, await server.signUp())
+  phone.setAirplaneMode(true)
+  await recordNote(phone)
+  phone.attend({ foreground: false })
+  await phone.pass(BACKGROUND_UPLOAD_MS, 60_000)
+  expect(phone.audio.isAwakeForUploads).toBe(false)
+  phone.attend({ foreground: true })
+  phone.attend({ foreground: false })
+  expect(phone.audio.isAwakeForUploads).toBe(true)
+})
+
+test('a bookmark that is removed while its addition is on its way stays removed', async () => {
+  const account = await server.signUp()
+  const phone = await phoneFor(server, account)
+  const { editor, notes } = phone.account
+  const noteId = await recordNote(phone)
+  await untilSettled(phone)
+
+  for (const fault of [undefined, 'lost-reply']) {
+    const addition = createGate()
+    phone.link.faultOf = (request) =>
+      request.startsWith('PATCH') && !addition.waiting ? addition.wait() : undefined
+    await editor.change(noteId, { marks: [{ kind: 'bookmark', atMs: 1 }] })
+    await phone.until(() => addition.waiting, 0)
+    await editor.change(noteId, { marks: [] })
+    addition.open(fault)
+    await untilSettled(phone)
+    expect(notes.get(noteId).marks).toEqual([])
+    expect((await account.get(`/notes/${noteId}`)).body.marks).toEqual([])
+  }
 })
 
 test('after 20 minutes without the server, phone and viewer have no hole and no duplicate', async () => {

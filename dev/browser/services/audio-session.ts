@@ -31,6 +31,9 @@ export function createAudioSession(controls: Controls): AudioSession {
     async end() {
       active = false
     },
+    // A tab runs on in the background unasked.
+    beginUploads: async () => undefined,
+    endUploads: () => undefined,
     isMicrophoneAvailable: async () => currentEvent().kind === 'ended',
     async remind(notice) {
       if (notice) notify(notice)

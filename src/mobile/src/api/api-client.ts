@@ -24,7 +24,7 @@ export type ApiTransport = {
 export type Credentials = {
   /** With null, a request fails as `unauthorized` without being sent. */
   token(): string | null
-  onRefused(token: string): void
+  onRefused?(token: string): void
 }
 
 export type RequestOptions = {
@@ -136,7 +136,7 @@ export class ApiClient {
     } catch (error) {
       const failure = error instanceof ApiError ? error : new ApiError('offline')
       if (!signal?.aborted) this.transport.connection.report(failure.code !== 'offline')
-      if (token && failure.code === 'unauthorized') this.credentials?.onRefused(token)
+      if (token && failure.code === 'unauthorized') this.credentials?.onRefused?.(token)
       throw failure
     }
   }

@@ -13,26 +13,44 @@ function toEvent({ kind, inCall }: SessionChange, attention: Attention): AudioSe
   return { kind, recorder, cause: typing ? 'dictation' : 'microphone' }
 }
 
-export function createAudioSession(attention: () => Attention): AudioSession {
-  let open = false
-  const tasks: (() => void)[] = []
-
-  // RecordingService.kt starts this task. In the background, timers run only while it is pending.
-  AppRegistry.registerHeadlessTask('Recording', () => async () => {
-    if (open) await new Promise<void>((finish) => tasks.push(finish))
+/** KeepAliveService.kt starts the task. In the background, timers run only while one is pending. */
+function registerTask(name: string): { open(): void; close(): void } {
+  let isOpen = false
+  const pending: (() => void)[] = []
+  AppRegistry.registerHeadlessTask(name, () => async () => {
+    if (isOpen) await new Promise<void>((finish) => pending.push(finish))
   })
+  return {
+    open: () => (isOpen = true),
+    close() {
+      isOpen = false
+      pending.splice(0).forEach((finish) => finish())
+    },
+  }
+}
+
+export function createAudioSession(attention: () => Attention): AudioSession {
+  const recording = registerTask('Recording')
+  const uploads = registerTask('Uploads')
 
   return {
     async begin({ title, text }) {
       // A refusal hides the notifications, and the recording goes ahead.
       if (attention().foreground) await requestNotifications(['alert', 'sound'])
-      open = true
+      recording.open()
       await NativeAudioSession.begin(title, text)
     },
     async end() {
-      open = false
-      tasks.splice(0).forEach((finish) => finish())
+      recording.close()
       await NativeAudioSession.end()
+    },
+    async beginUploads({ title, text }) {
+      uploads.open()
+      await NativeAudioSession.beginUploads(title, text)
+    },
+    endUploads() {
+      uploads.close()
+      NativeAudioSession.endUploads()
     },
     isMicrophoneAvailable: () => NativeAudioSession.isMicrophoneAvailable(),
     async remind(notice) {

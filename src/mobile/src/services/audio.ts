@@ -30,6 +30,9 @@ export type Notice = { title: string; text: string }
 export type AudioSession = {
   begin(ongoing: Notice): Promise<void>
   end(): Promise<void>
+  /** Asks for time to upload in the background. Resolves once the system has answered, either way. */
+  beginUploads(notice: Notice): Promise<void>
+  endUploads(): void
   isMicrophoneAvailable(): Promise<boolean>
   /** Posts the notification that asks the user to come back, or with null withdraws it. */
   remind(notice: Notice | null): Promise<void>

@@ -14,6 +14,8 @@ import { NoteSync } from '@/features/notes/store/note-sync'
 import { Transcripts } from '@/features/notes/store/transcripts'
 import { Purchases } from '@/features/plans/store/purchases'
 import type { AudioArbiter } from '@/features/recording/store/audio-arbiter'
+import { AudioCache } from '@/features/recording/store/audio-cache'
+import { BackgroundUploads } from '@/features/recording/store/background-uploads'
 import { Recorder } from '@/features/recording/store/recorder'
 import { createSearchIndex } from '@/features/search/store/search-index'
 import { Shares } from '@/features/sharing/store/shares'
@@ -26,8 +28,6 @@ import { newId } from '@/services/new-id'
 import type { Services } from '@/services/types'
 import { databaseNameOf, folderOf } from './held-accounts'
 import { NOTE_PARTS, OPERATIONS } from './registry'
-
-const LAST_REQUESTS_MS = 3000
 
 type Surroundings = { core: Core; clock: Clock; arbiter: AudioArbiter }
 
@@ -49,6 +49,8 @@ export class Account {
   readonly shares: Shares
   readonly purchases: Purchases
   readonly recorder: Recorder
+  readonly audioCache: AudioCache
+  readonly backgroundUploads: BackgroundUploads
   readonly translations: Translations
   readonly chat: LiveChat
   readonly contacts: Contacts
@@ -78,6 +80,8 @@ export class Account {
     this.shares = new Shares(this.api, this.socket)
     this.purchases = new Purchases(this)
     this.recorder = new Recorder(this)
+    this.audioCache = new AudioCache(this)
+    this.backgroundUploads = new BackgroundUploads(this)
     this.translations = new Translations(this)
     this.chat = new LiveChat(this)
     this.contacts = new Contacts(this)
@@ -131,14 +135,6 @@ export class Account {
     this.hurry()
   }
 
-  /** A recording stops while there is still a token to say so with, since that ends its link. */
-  async signOut(): Promise<void> {
-    const noteId = this.recorder.current?.noteId
-    await this.recorder.stop()
-    if (noteId) await this.outbox.untilRequestsAreSent(noteId, LAST_REQUESTS_MS)
-    await this.core.session.signOut()
-  }
-
   async close(): Promise<void> {
     await this.recorder.stop()
     await this.recorder.current?.abandon()
@@ -146,6 +142,7 @@ export class Account {
     this.socket.disconnect()
     for (const worker of [
       this.outbox,
+      this.backgroundUploads,
       this.sync,
       this.messages.sync,
       this.recovery,
@@ -166,6 +163,7 @@ export class Account {
         onClose: () => this.sync.request(),
         onUnauthorized: (token) => session.expire(token),
       }),
+      this.outbox.store.subscribe(() => this.backgroundUploads.refresh()),
       billing.onEntitlementChange((receipt) => this.purchases.deliverLater(receipt)),
       network.subscribe((isOnline) => (isOnline ? this.hurry() : this.sync.request())),
       connection.store.subscribe(({ online }) =>
@@ -174,6 +172,7 @@ export class Account {
       system.onAttentionChange(({ foreground }) => {
         this.transcripts.refresh()
         this.recorder.remindIfNeeded()
+        void this.backgroundUploads.refresh()
         if (foreground) this.hurry()
       }),
     ]

@@ -2,11 +2,14 @@ import pLimit from 'p-limit'
 import { createStore } from 'zustand/vanilla'
 import { ApiError } from '@/api/api-error'
 import type { Core } from '@/core/core'
+import { deleteNote } from '@/features/notes/api/operations'
+import { stopNote } from '@/features/recording/api/operations'
 import { AudioArbiter } from '@/features/recording/store/audio-arbiter'
 import { RetryingTask } from '@/features/sync/retrying-task'
 import { type Clock, systemClock } from '@/services/clock'
 import { Account } from './account'
 import { HeldAccounts } from './held-accounts'
+import { SignOuts } from './sign-outs'
 
 type AccountsState = { account: Account | null; failure: unknown }
 
@@ -19,24 +22,34 @@ export class Accounts {
   readonly arbiter = new AudioArbiter()
   private readonly turns = pLimit(1)
   private readonly held: HeldAccounts
+  private readonly signOuts: SignOuts
 
   constructor(
     readonly core: Core,
     readonly clock: Clock = systemClock
   ) {
     this.held = new HeldAccounts(core)
+    this.signOuts = new SignOuts(core)
   }
 
   start(): void {
     const { crashes } = this.core.services
+    const report = (error: unknown): unknown => error instanceof ApiError || crashes.report(error)
     this.withEachSession(
       () => this.turns(() => this.followSession()),
       (failure) => this.store.setState({ failure })
     )
-    this.withEachSession(
-      () => this.wipeDeleted(),
-      (error) => error instanceof ApiError || crashes.report(error)
-    )
+    this.withEachSession(() => this.signOuts.deliver(), report)
+    this.withEachSession(() => this.wipeDeleted(), report)
+  }
+
+  /** Works offline. The server hears of it when it can, whoever is signed in by then. */
+  async signOut({ userId, recorder, outbox }: Account): Promise<void> {
+    await recorder.stop()
+    const token = this.core.session.tokenOf(userId)
+    const unsent = { stops: outbox.payloadsOf(stopNote), deletions: outbox.payloadsOf(deleteNote) }
+    if (token) await this.signOuts.add({ token, ...unsent })
+    await this.core.session.signOut()
   }
 
   /** Signs an account out, and removes all of it from this phone. */

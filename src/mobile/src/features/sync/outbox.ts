@@ -26,6 +26,10 @@ export class Outbox {
     private readonly operations: readonly Operation<unknown>[]
   ) {}
 
+  get entries(): OutboxEntry[] {
+    return Object.values(this.store.getState()).flat()
+  }
+
   async start(): Promise<void> {
     const entries = await this.account.database.read((sql) =>
       sql.select().from(outbox).orderBy(outbox.id)
@@ -92,23 +96,18 @@ export class Outbox {
     return this.nextRequest(lane) !== undefined
   }
 
-  /** Gives up waiting after `patienceMs`. */
-  untilRequestsAreSent(lane: string, patienceMs: number): Promise<void> {
-    if (!this.hasRequests(lane)) return Promise.resolve()
-    return new Promise((resolve) => {
-      const unsubscribe = this.store.subscribe(() => this.hasRequests(lane) || finish())
-      const callOff = this.account.clock.after(patienceMs, finish)
-      function finish(): void {
-        unsubscribe()
-        callOff()
-        resolve()
-      }
-    })
+  hasUploads(): boolean {
+    return this.entries.some((entry) => this.isUpload(entry))
   }
 
-  hasUploads(): boolean {
-    const entries = Object.values(this.store.getState()).flat()
-    return entries.some((entry) => this.isUpload(entry))
+  entriesOf(lane: string): readonly OutboxEntry[] {
+    return this.store.getState()[lane] ?? []
+  }
+
+  payloadsOf<Payload>({ kind, payload }: Operation<Payload>): Payload[] {
+    return this.entries
+      .filter((entry) => entry.kind === kind)
+      .map((entry) => payload.parse(entry.payload))
   }
 
   isUpload(entry: OutboxEntry): boolean {
@@ -119,10 +118,6 @@ export class Outbox {
     const operation = this.operations.find((known) => known.kind === kind)
     if (!operation) throw new Error(`The outbox operation ${kind} is not registered`)
     return operation
-  }
-
-  private entriesOf(lane: string): readonly OutboxEntry[] {
-    return this.store.getState()[lane] ?? []
   }
 
   private nextRequest(lane: string): OutboxEntry | undefined {

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next'
 import { useDialogs } from '@/components/overlays/useDialogs'
-import { useAccount } from './useAccount'
+import { useAccount, useAccounts } from './useAccount'
 
 /** Asks first where audio would stay behind on this phone. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation()
   const dialogs = useDialogs()
+  const accounts = useAccounts()
   const account = useAccount()
   const { recorder } = account
 
@@ -18,6 +19,6 @@ export function useSignOut(): () => Promise<void> {
     })
 
   return async () => {
-    if (!account.hasUnsentAudio() || (await confirm())) await account.signOut()
+    if (!account.hasUnsentAudio() || (await confirm())) await accounts.signOut(account)
   }
 }

@@ -12,7 +12,7 @@ import {
 } from '@hearleaf/contracts'
 import * as z from 'zod'
 import { createStore } from 'zustand/vanilla'
-import { type ApiClient, noContent } from '@/api/api-client'
+import type { ApiClient } from '@/api/api-client'
 import { StoredValue } from '@/core/stored-value'
 import type { Services } from '@/services/types'
 
@@ -114,13 +114,8 @@ export class Session {
     void this.secret.write(undefined)
   }
 
-  /** Works offline: the token is forgotten whether or not the server hears of it. */
+  /** Only forgets the token. `Accounts.signOut` also ends it on the server. */
   async signOut(): Promise<void> {
-    const state = this.store.getState()
-    if (state.kind === 'signedIn') {
-      const api = this.apiFor(state.user.id)
-      api.post('/auth/sign-out', undefined, noContent).catch(() => undefined)
-    }
     this.become({ kind: 'signedOut' })
     await Promise.all([this.secret.write(undefined), this.profile.write(undefined)])
   }

@@ -16,6 +16,7 @@ export function useNotePlayer(noteId: string, atMs?: number): NotePlayer {
     if (atMs !== undefined) created.seek(atMs)
     return created
   })
+  useEffect(() => account.audioCache.hold(noteId), [account, noteId])
   useEffect(() => () => player.close(), [player])
   return player
 }

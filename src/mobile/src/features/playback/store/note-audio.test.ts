@@ -25,6 +25,7 @@ function audioAnswered(answers, { isServerThere = true } = {}) {
     clock: { now: () => now },
     socket: { isOpen: isServerThere },
     services: { files },
+    database: { write: async () => {} },
     notes: { get: () => ({ audioMs: 5000 }) },
     noteFolder: (noteId) => noteId,
   }

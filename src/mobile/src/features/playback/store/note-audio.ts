@@ -8,7 +8,7 @@ export const SERVER_AUDIO_TYPE = 'audio/mp4'
 /** A request that fails only after this long has timed out, on the phone or at a proxy. */
 const TIMED_OUT_MS = 25_000
 
-/** Finds a note's audio on this phone, and fetches it where the note was made elsewhere. */
+/** Finds a note's audio on this phone, and fetches it where it is not there. */
 export class NoteAudio {
   /** How far the download has got, from 0 to 1. Null while there is none. */
   readonly progress = createStore<number | null>(() => null)
@@ -51,7 +51,7 @@ export class NoteAudio {
   }
 
   private async fetch(signal: AbortSignal): Promise<string> {
-    const { notes, services } = this.account
+    const { audioCache, database, notes, services } = this.account
     const audioMs = notes.get(this.noteId)?.audioMs
     if (!audioMs) throw new ApiError('no_audio')
     const folder = `${this.account.noteFolder(this.noteId)}/download`
@@ -64,6 +64,8 @@ export class NoteAudio {
     await services.files.remove(folder)
     await services.files.makeFolder(folder)
     await this.downloadTo(partial, signal)
+    const bytes = (await services.files.size(partial)) ?? 0
+    await database.write((transaction) => audioCache.add(transaction, this.noteId, bytes))
     await services.files.move(partial, path)
     return path
   }

@@ -1,16 +1,29 @@
 import { samplesToMs, timelineSamples } from '@hearleaf/contracts'
 import { eq } from 'drizzle-orm'
 import type { Account } from '@/features/account/account'
-import { chunks } from './audio.table'
+import { type Chunk, chunks } from './audio.table'
 
 /** A stretch of a note, from `startMs` to `endMs`, that one file plays from `fileStartMs` on. */
 export type AudioSpan = { path: string; fileStartMs: number; startMs: number; endMs: number }
 
-/** Where this phone holds a note's audio, in order. Empty for a note that was recorded elsewhere. */
+/** A power cut can take the end of a run file, even one that the server has received whole. */
+async function areWhole(account: Account, noteId: string, stored: Chunk[]): Promise<boolean> {
+  const ends = new Map(stored.map(({ file, byteOffset, bytes }) => [file, byteOffset + bytes]))
+  for (const [file, end] of ends) {
+    const size = await account.services.files.size(`${account.noteFolder(noteId)}/${file}`)
+    if ((size ?? 0) < end) return false
+  }
+  return true
+}
+
+/** Where this phone holds a note's audio, in order. Empty where the server's copy is the one to play. */
 export async function readAudioSpans(account: Account, noteId: string): Promise<AudioSpan[]> {
   const stored = await account.database.read((sql) =>
     sql.select().from(chunks).where(eq(chunks.noteId, noteId)).orderBy(chunks.number)
   )
+  const isDelivered = account.outbox.entriesOf(noteId).length === 0
+  if (isDelivered && !(await areWhole(account, noteId, stored))) return []
+
   const spans: AudioSpan[] = []
   let position = 0
   for (const [number, chunk] of stored.entries()) {

@@ -97,11 +97,11 @@ export class RunFile {
   }
 
   /** A recorder that was cut off leaves its sizes stale, and a player would take it for empty. */
-  async repairHeader(audioBytes: number): Promise<void> {
+  async repairHeader(): Promise<void> {
+    const fileBytes = (await this.files.size(this.path)) ?? 0
     for (const offset of this.framing.sizeFields) {
       const field = new Uint8Array(4)
-      const size = this.framing.audioOffset + audioBytes - offset - field.length
-      new DataView(field.buffer).setUint32(0, size, true)
+      new DataView(field.buffer).setUint32(0, fileBytes - offset - field.length, true)
       await this.files.writeAt(this.path, offset, field)
     }
   }

@@ -40,6 +40,7 @@ export class Tape {
   private runCount = 0
   private chunkCount = 0
   private chunkedSamples = 0
+  private chunkedBytes = 0
 
   constructor(
     private readonly account: Account,
@@ -55,6 +56,7 @@ export class Tape {
       tape.run = start ? { start, read: { bytes: 0, samples: 0 }, file: null } : null
       for (const chunk of await sql.select().from(chunks).where(eq(chunks.noteId, noteId))) {
         tape.chunkCount += 1
+        tape.chunkedBytes += chunk.bytes
         tape.chunkedSamples += timelineSamples(chunk.samples, chunk.sampleRate)
       }
     })
@@ -109,8 +111,7 @@ export class Tape {
     if (!run) return
     await this.drain()
     await this.skip()
-    const audioBytes = run.start.byteOffset
-    if (audioBytes > 0) await run.file?.repairHeader(audioBytes)
+    if (run.start.byteOffset > 0) await run.file?.repairHeader()
     else await this.account.services.files.remove(this.pathOf(run))
     await this.write(({ sql }) => sql.delete(openRuns).where(eq(openRuns.noteId, this.noteId)))
     this.run = null
@@ -118,13 +119,14 @@ export class Tape {
 
   /** Stops the note. One without any audio is not worth keeping. */
   async finish(earlyEnd: EarlyEnd | null): Promise<void> {
-    const { notes, outbox, editor } = this.account
+    const { notes, outbox, editor, audioCache } = this.account
     await this.closeRun()
     const { noteId, chunkCount } = this
     if (chunkCount === 0 && notes.get(noteId)) return editor.delete(noteId)
     await this.write(async (transaction) => {
       await notes.update(transaction, noteId, () => ({ ownState: 'stopped', earlyEnd }))
       await outbox.add(transaction, noteId, stopNote, { noteId, chunkCount })
+      await audioCache.add(transaction, noteId, this.chunkedBytes)
     })
   }
 
@@ -176,10 +178,13 @@ export class Tape {
       if (isChunk) await this.storeChunk(transaction, run)
       await transaction.sql.update(openRuns).set(next).where(eq(openRuns.noteId, this.noteId))
     })
+    if (isChunk) {
+      this.chunkCount += 1
+      this.chunkedBytes += run.read.bytes
+      this.chunkedSamples = position
+    }
     run.start = next
     run.read = { bytes: 0, samples: 0 }
-    this.chunkedSamples = position
-    if (isChunk) this.chunkCount += 1
   }
 
   private async storeChunk(transaction: Transaction, { start, read, file }: Run): Promise<void> {

@@ -73,11 +73,11 @@ export class Recorder {
   }
 
   private async begin(setup: NoteSetup): Promise<StartRefusal | null> {
-    const { services, database, editor, arbiter } = this.account
+    const { services, database, editor, arbiter, audioCache } = this.account
     if (this.current) return null
     if (setup.docType === 'medical' && !setup.consent) return 'consent_required'
     if ((await services.microphone.requestPermission()) === 'denied') return 'denied'
-    if ((await services.files.freeBytes()) < LEAST_BYTES_TO_START) return 'disk_full'
+    if (!(await audioCache.makeRoom(LEAST_BYTES_TO_START))) return 'disk_full'
     await arbiter.vacate()
 
     // The note, and with it the consent, is on the disk before the microphone opens.
@@ -95,6 +95,8 @@ export class Recorder {
     const { audioSession, system } = this.account.services
     this.current = null
     this.store.setState(null, true)
+    // In the background, Android starts a service only for an app that still has one.
+    await this.account.backgroundUploads.refresh()
     await audioSession.end()
     if (!earlyEnd || system.attention().foreground) return
     const { t } = this.account.core.i18n

@@ -242,10 +242,10 @@ export class Recording {
   }
 
   private async isOutOfRoom(): Promise<boolean> {
-    const { clock, services } = this.account
+    const { clock, audioCache } = this.account
     if (clock.now() < this.nextRoomCheckAt) return false
     this.nextRoomCheckAt = clock.now() + ROOM_CHECK_MS
-    return (await services.files.freeBytes()) < RESERVED_BYTES
+    return !(await audioCache.makeRoom(RESERVED_BYTES))
   }
 
   private view(): RecordingView {
