@@ -1,7 +1,10 @@
+import { LIMITS } from '@hearleaf/contracts'
 import { expect, test } from 'vitest'
 import { ApiClient } from '../../dev/server/api-client'
+import { ApiNote } from '../../dev/server/api-note'
 import { devReceipt } from '../support/accounts'
-import { outcome, query, secondServer } from '../support/notes'
+import { answerTo } from '../support/every-route'
+import { outcome, query, saying, secondServer, wavOf } from '../support/notes'
 import { entitlementOf, spendMinutes, standingOf } from '../support/plans'
 import { serverForFile } from '../support/server'
 
@@ -45,4 +48,27 @@ test('a plan that is not renewed ends by itself', async () => {
   expect(await standingOf(account)).toBe('plus 1200')
   await endPeriod(account, '1 second')
   expect(await standingOf(account)).toBe('free 30')
+})
+
+test('a full free account keeps its audio, and takes more after a Delete or with a plan', async () => {
+  const account = await server.signUp()
+  const [old, note, empty] = await Promise.all([1, 2, 3].map(() => ApiNote.create(account)))
+  const nearlyFill = ({ id }) =>
+    query(server, 'update notes set bytes_seen = $2 where id = $1', [id, LIMITS.freeAudioBytes - 1])
+  const send = async (path) => outcome(await account.put(path, wavOf(saying(1))))
+
+  await nearlyFill(old)
+  await note.upload(saying(1))
+  expect(await send(`${note.path}/chunks/1`)).toBe('402 storage_full')
+  expect(await send(`${empty.path}/import`)).toBe('402 storage_full')
+  const { events } = await answerTo(account, empty.liveFrame(0, saying(1)))
+  expect(events).toContainEqual(expect.objectContaining({ code: 'storage_full' }))
+  expect(await send(`${note.path}/chunks/0`)).toBe('200')
+  expect((await account.get(`${note.path}/audio`)).status).toBe(200)
+
+  await account.delete(old.path)
+  expect(await send(`${note.path}/chunks/1`)).toBe('200')
+  await nearlyFill(empty)
+  await account.post('/me/purchases', devReceipt(account, 'plan.lite'))
+  expect(await send(`${note.path}/chunks/2`)).toBe('200')
 })

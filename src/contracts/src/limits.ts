@@ -2,6 +2,7 @@ export const LIMITS = {
   noteMs: 12 * 60 * 60 * 1000,
   chunkBytes: 2 * 1024 ** 2,
   importBytes: 1024 ** 3,
+  freeAudioBytes: 20 * 1024 ** 3,
   textCodePoints: 5000,
   titleCodePoints: 200,
   shareViewers: 500,

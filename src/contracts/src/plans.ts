@@ -105,6 +105,7 @@ export const PLAN_ERRORS = {
   out_of_translations: [402, 'No translations are left.'],
   out_of_format_runs: [402, 'No AI formatting runs are left.'],
   out_of_voice: [402, 'No premium voice characters are left.'],
+  storage_full: [402, 'The free plan keeps up to 20 GB of audio. Delete notes, or choose a plan.'],
   receipt_invalid: [422, 'The store does not confirm this receipt.'],
   receipt_pending: [409, 'This purchase is not paid for yet.'],
   receipt_used: [409, 'This receipt has been counted already.'],

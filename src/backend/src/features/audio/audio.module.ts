@@ -1,6 +1,8 @@
 import { Module } from '@nestjs/common'
+import { EntitlementsModule } from '@/features/entitlements/entitlements.module'
 import { NotesModule } from '@/features/notes/notes.module'
 import { TranscriptModule } from '@/features/transcript/transcript.module'
+import { AudioGate } from './audio-gate'
 import { AudioController } from './audio.controller'
 import { AudioGateway } from './audio.gateway'
 import { AudioRepository } from './audio.repository'
@@ -12,9 +14,10 @@ import { TimelineService } from './timeline.service'
 import { WarmDecoders } from './warm-decoders'
 
 @Module({
-  imports: [NotesModule, TranscriptModule],
+  imports: [EntitlementsModule, NotesModule, TranscriptModule],
   controllers: [AudioController],
   providers: [
+    AudioGate,
     AudioGateway,
     AudioRepository,
     ChunksService,

@@ -3,16 +3,12 @@ import { Readable } from 'node:stream'
 import { type Gap, LIMITS, type Note, samplesToMs } from '@hearleaf/contracts'
 import { Injectable } from '@nestjs/common'
 import { NoteMediaService } from '@/features/notes/note-media.service'
-import {
-  hasAllAudio,
-  lacksConsent,
-  type NoteKey,
-  type NoteRecord,
-} from '@/features/notes/note-record'
+import { hasAllAudio, type NoteKey, type NoteRecord } from '@/features/notes/note-record'
 import { NoteRecords } from '@/features/notes/note-records'
 import { TranscriptService } from '@/features/transcript/transcript.service'
 import { Refusal } from '@/http/refusal'
 import { inspectAudio } from '@/media/encoded-audio'
+import { AudioGate } from './audio-gate'
 import { AudioRepository } from './audio.repository'
 import type { Chunk } from './audio.table'
 import { chunkName } from './chunk-name'
@@ -23,10 +19,14 @@ const CHUNK_DUE_MS = 45_000
 
 export type ChunkUpload = { n: number; gap: Gap | null; body: AsyncIterable<Buffer> }
 
+/** Whatever follows a chunk's audio is not kept. */
+const storedBytesOf = ({ dataOffset, dataBytes }: Chunk): number => dataOffset + dataBytes
+
 @Injectable()
 export class ChunksService {
   constructor(
     private readonly audio: AudioRepository,
+    private readonly gate: AudioGate,
     private readonly records: NoteRecords,
     private readonly media: NoteMediaService,
     private readonly transcript: TranscriptService,
@@ -40,7 +40,8 @@ export class ChunksService {
     const sha256 = createHash('sha256').update(bytes).digest('hex')
     const chunk: Chunk = { ...inspectAudio(bytes), noteId: note.id, n, sha256, gap, start: null }
     if (await this.isNew(record, chunk)) {
-      await this.media.add(note, { name: chunkName(chunk), bytes }, async (locked) => {
+      const file = { name: chunkName(chunk), bytes: bytes.subarray(0, storedBytesOf(chunk)) }
+      await this.media.add(note, file, async (locked) => {
         if (await this.isNew(locked, chunk)) await this.add(locked, chunk)
       })
     }
@@ -70,6 +71,7 @@ export class ChunksService {
     await this.extend(record, {
       chunksSeen: Math.max(record.chunksSeen, chunk.n + 1),
       samplesSeen: record.samplesSeen + chunk.samples,
+      bytesSeen: record.bytesSeen + storedBytesOf(chunk),
       ...(await this.placeWaitingChunks(record)),
     })
   }
@@ -79,7 +81,7 @@ export class ChunksService {
     const stored = await this.audio.findChunk(record.id, n)
     if (stored?.sha256 === sha256) return false
     if (stored) throw new Refusal('chunk_conflict')
-    if (lacksConsent(record)) throw new Refusal('consent_required')
+    await this.gate.requireOpen(record)
     if (record.chunkCount !== null && n >= record.chunkCount) {
       throw new Refusal(
         'chunk_count_conflict',

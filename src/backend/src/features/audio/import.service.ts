@@ -13,6 +13,7 @@ import { Refusal } from '@/http/refusal'
 import { BYTES_PER_SAMPLE } from '@/media/encoded-audio'
 import { inScratchFolder } from '@/media/scratch-folder'
 import { extractSoundTrack } from '@/media/sound-track'
+import { AudioGate } from './audio-gate'
 import { AudioRepository } from './audio.repository'
 import type { Chunk } from './audio.table'
 import { chunkName } from './chunk-name'
@@ -37,6 +38,7 @@ export class ImportService {
 
   constructor(
     private readonly audio: AudioRepository,
+    private readonly gate: AudioGate,
     private readonly chunks: ChunksService,
     private readonly records: NoteRecords,
     private readonly media: NoteMediaService
@@ -45,7 +47,7 @@ export class ImportService {
   /** Keeps a file's sound as the note's only chunk. A file that is refused leaves the note as it was. */
   async receive(note: NoteKey, body: AsyncIterable<Buffer>): Promise<Note> {
     const record = await this.records.owned(note.userId, note.id)
-    if (lacksConsent(record)) throw new Refusal('consent_required')
+    await this.gate.requireOpen(record)
     await inScratchFolder(async (folder) => {
       const upload = path.join(folder, 'upload')
       const sound = path.join(folder, 'sound')

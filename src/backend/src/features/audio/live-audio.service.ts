@@ -1,11 +1,12 @@
 import { isDeepStrictEqual } from 'node:util'
 import { LIMITS, type LiveFrame, PLAIN_PCM, samplesToMs } from '@hearleaf/contracts'
 import { Injectable } from '@nestjs/common'
-import { hasAllAudio, lacksConsent, type NoteRecord } from '@/features/notes/note-record'
+import { hasAllAudio, type NoteRecord } from '@/features/notes/note-record'
 import { NoteRecords } from '@/features/notes/note-records'
 import { TranscriptService } from '@/features/transcript/transcript.service'
 import { Refusal } from '@/http/refusal'
 import { adtsLayout, BYTES_PER_SAMPLE } from '@/media/encoded-audio'
+import { AudioGate } from './audio-gate'
 import { AudioRepository } from './audio.repository'
 import { cutExcerpt, type Excerpt } from './excerpt'
 import { PHONE_AAC } from './warm-decoders'
@@ -40,6 +41,7 @@ function extendsTimeline(record: NoteRecord, { start, samples }: Excerpt): boole
 export class LiveAudioService {
   constructor(
     private readonly audio: AudioRepository,
+    private readonly gate: AudioGate,
     private readonly records: NoteRecords,
     private readonly transcript: TranscriptService
   ) {}
@@ -50,7 +52,7 @@ export class LiveAudioService {
     if (frame.audio.length === 0) return (await this.records.owned(userId, noteId)).samplesHeard
     const excerpt = excerptOf(frame)
     return this.records.changeOwned(userId, noteId, async (record) => {
-      if (lacksConsent(record)) throw new Refusal('consent_required')
+      await this.gate.requireOpen(record)
       const from = record.samplesHeard
       if (!extendsTimeline(record, excerpt)) return from
       const to = excerpt.start + excerpt.samples

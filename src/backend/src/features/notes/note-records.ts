@@ -32,6 +32,10 @@ export class NoteRecords {
     return this.notes.find(id)
   }
 
+  audioBytesOf(userId: string): Promise<number> {
+    return this.notes.audioBytesOf(userId)
+  }
+
   /** Another user's note looks as if it did not exist. */
   async owned(userId: string, id: string): Promise<NoteRecord> {
     const record = await this.notes.find(id)

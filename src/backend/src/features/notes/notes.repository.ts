@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common'
-import { and, eq, gt, inArray, type SQL, sql } from 'drizzle-orm'
+import { and, eq, gt, inArray, type SQL, sql, sum } from 'drizzle-orm'
 import { Database } from '@/database/database'
 import type { NoteKey, NoteRecord } from './note-record'
 import { deletedNotes, nextChange, notes } from './notes.table'
@@ -35,6 +35,16 @@ export class NotesRepository {
       .from(notes)
       .where(inArray(notes.id, ids))
       .orderBy(notes.change)
+  }
+
+  /** Live audio that still waits for its chunk counts as 16-bit samples. */
+  async audioBytesOf(userId: string): Promise<number> {
+    const bytes = sql`${notes.bytesSeen} + 2 * (${notes.samplesHeard} - ${notes.samplesPlaced})`
+    const [row] = await this.database.orm
+      .select({ total: sum(bytes) })
+      .from(notes)
+      .where(eq(notes.userId, userId))
+    return Number(row!.total)
   }
 
   /** Gives undefined where the id is taken. */

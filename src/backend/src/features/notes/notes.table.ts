@@ -47,6 +47,8 @@ export const notes = pgTable(
     /** One past the highest chunk received, and the length of all received, holes or not. */
     chunksSeen: integer().notNull().default(0),
     samplesSeen: integer().notNull().default(0),
+    /** What those take up in the media store. */
+    bytesSeen: bigint({ mode: 'number' }).notNull().default(0),
     /** The chunks that follow each other from the start, and their length. */
     chunksPlaced: integer().notNull().default(0),
     samplesPlaced: integer().notNull().default(0),
