@@ -12,7 +12,10 @@ import { entitlementOf, spendMinutes, standingOf } from '../support/plans'
 import { serverForFile } from '../support/server'
 
 const apple = await ownAppStore()
-const server = await serverForFile({ adapters: { stores: { apple: apple.store } } })
+const server = await serverForFile({
+  adapters: { stores: { apple: apple.store } },
+  environment: { STORE_TESTERS: 'qa@hearleaf.test, Review@Hearleaf.test' },
+})
 
 const present = async (account, transaction, signer = apple) =>
   outcome(await account.post('/me/purchases', await signer.receipt(transaction)))
@@ -39,7 +42,7 @@ async function subscriber(productId = 'plan.lite') {
 
 test('a receipt starts its plan, whatever product the phone claims', async () => {
   const account = await server.signUp()
-  const transaction = transactionOf(account, 'plan.plus', { environment: 'Sandbox' })
+  const transaction = transactionOf(account, 'plan.plus')
   const receipt = { ...(await apple.receipt(transaction)), productId: 'plan.heavy' }
   expect((await account.post('/me/purchases', receipt)).body).toMatchObject({
     plan: 'plus',
@@ -47,6 +50,18 @@ test('a receipt starts its plan, whatever product the phone claims', async () =>
     periodEnd: new Date(transaction.expiresDate).toISOString(),
     subscription: { store: 'apple', renewal: 'renews' },
   })
+})
+
+test('a sandbox purchase counts only for a tester whom the operator has named', async () => {
+  const inSandbox = (buyer) => transactionOf(buyer, 'plan.plus', { environment: 'Sandbox' })
+  const account = await server.signUp()
+  expect(await present(account, inSandbox(account))).toBe('422 receipt_invalid')
+  await notify('SUBSCRIBED', inSandbox(account))
+  expect(await standingOf(account)).toBe('free 30')
+
+  const reviewer = await server.signUp({ email: 'review@hearleaf.test' })
+  await present(reviewer, inSandbox(reviewer))
+  expect(await standingOf(reviewer)).toBe('plus 1200')
 })
 
 test('forged, expired, refunded and other people’s receipts change nothing', async () => {

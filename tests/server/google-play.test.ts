@@ -38,8 +38,9 @@ function subscriptionOf({ user }, fields) {
   return { purchaseToken, set, announce }
 }
 
-const setPack = ({ user }, token, purchaseState, refundableQuantity = 2) =>
+const setPack = ({ user }, token, purchaseState, refundableQuantity = 2, fields = {}) =>
   google.setProduct(token, {
+    ...fields,
     obfuscatedExternalAccountId: user.id,
     purchaseStateContext: { purchaseState },
     productLineItem: [
@@ -115,6 +116,16 @@ test('a pack counts once it is paid, for its buyer, and as far as it is not refu
   expect(await standingOf(account)).toBe('free 330')
   setPack(account, purchaseToken, 'CANCELLED')
   await google.push(server, voided)
+  expect(await standingOf(account)).toBe('free 30')
+})
+
+test("test purchases are worth nothing to an account that is no tester's", async () => {
+  const account = await server.signUp()
+  const { purchaseToken, announce } = subscriptionOf(account, { testPurchase: {} })
+  await announce('ACTIVE', period('plan.lite', 30))
+  expect(await present(account, 'plan.lite', purchaseToken)).toBe('422 receipt_invalid')
+  setPack(account, purchaseToken, 'PURCHASED', 2, { testPurchaseContext: { fopType: 'TEST' } })
+  expect(await present(account, 'pack.minutes', purchaseToken)).toBe('422 receipt_invalid')
   expect(await standingOf(account)).toBe('free 30')
 })
 

@@ -18,6 +18,7 @@ const environmentSchema = z.object({
   PUBLIC_URL: webAddress.optional(),
   TERMS_URL: webAddress.optional(),
   PRIVACY_URL: webAddress.optional(),
+  STORE_TESTERS: z.string().toLowerCase().default(''),
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 })
@@ -31,6 +32,8 @@ export abstract class Settings {
   /** Where people reach this server, without a trailing slash. Links are built on it. */
   abstract readonly publicUrl: string
   abstract readonly legalPages: LegalPages
+  /** The emails of the accounts whose test purchases count, or `*`. */
+  abstract readonly storeTesters: string[]
   abstract readonly trustedProxies: number
   abstract readonly logLevel: string
 }
@@ -45,6 +48,7 @@ export function readSettings(environment: Environment): Settings {
     port: given.PORT,
     publicUrl: given.PUBLIC_URL?.replace(/\/+$/, '') ?? `http://localhost:${given.PORT}`,
     legalPages: { terms: given.TERMS_URL, privacy: given.PRIVACY_URL },
+    storeTesters: given.STORE_TESTERS.split(/[\s,]+/),
     trustedProxies: given.TRUSTED_PROXIES,
     logLevel: given.LOG_LEVEL,
   }

@@ -18,3 +18,8 @@ export class Refusal extends Failure {
     return { code: this.code, message: this.message }
   }
 }
+
+export function ignoreRefusal(error: unknown): null {
+  if (error instanceof Refusal) return null
+  throw error
+}

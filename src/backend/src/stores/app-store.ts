@@ -32,6 +32,7 @@ function toPayment(transaction: Transaction, info: RenewalInfo, reportedAt: Date
     id,
     productId,
     buyerId: transaction.appAccountToken,
+    isTest: transaction.environment !== Environment.PRODUCTION,
     units: transaction.revocationDate || transaction.isUpgraded ? 0 : quantity,
     paidAt: new Date(purchaseDate),
     reportedAt,

@@ -33,6 +33,7 @@ export function planPayment(
     id: `${token} ${item.latestSuccessfulOrderId}`,
     productId: item.productId,
     buyerId: buyer?.obfuscatedExternalAccountId ?? undefined,
+    isTest: Boolean(purchase.testPurchase),
     units: RUNNING.includes(state) ? 1 : 0,
     // Google only ever tells of the latest period, so periods are first seen in their order.
     paidAt: askedAt,
@@ -57,6 +58,7 @@ export function packPayment(
     id: token,
     productId,
     buyerId: purchase.obfuscatedExternalAccountId ?? undefined,
+    isTest: Boolean(purchase.testPurchaseContext),
     units: state === 'PURCHASED' ? (offer?.refundableQuantity ?? offer?.quantity ?? 1) : 0,
     paidAt: new Date(purchase.purchaseCompletionTime ?? askedAt),
     reportedAt: askedAt,

@@ -2,7 +2,7 @@ import { androidpublisher, type androidpublisher_v3, auth } from '@googleapis/an
 import { APP_ID, PRODUCTS } from '@hearleaf/contracts'
 import * as z from 'zod'
 import { Failure } from '@/config/failure'
-import { Refusal } from '@/http/refusal'
+import { ignoreRefusal, Refusal } from '@/http/refusal'
 import { packPayment, planPayment } from './google-payments'
 import type { Payment, Store } from './store'
 
@@ -74,12 +74,8 @@ export function createGooglePlay({ api, push }: Options): Store {
     async readNotification({ body, bearerToken }) {
       await requireSender(bearerToken)
       const subject = subjectOf(body)
-      if (!subject) return null
-      return lookUp(subject).catch((error: unknown) => {
-        // Pub/Sub sends a refused push again for days.
-        if (error instanceof Refusal) return null
-        throw error
-      })
+      // Pub/Sub sends a refused push again for days.
+      return subject && lookUp(subject).catch(ignoreRefusal)
     },
   }
 }

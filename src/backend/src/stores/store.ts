@@ -6,6 +6,8 @@ export type Payment = {
   productId: ProductId
   /** The account that the app named when it was bought. */
   buyerId?: string
+  /** Made in Apple's sandbox or by one of Google's licence testers, so no money was paid. */
+  isTest?: boolean
   /** How many still count. A refund lowers it. */
   units: number
   paidAt: Date

@@ -1,9 +1,18 @@
-import { idSchema, PACK_SIZES, PRODUCTS, rankOf, type StoreName } from '@hearleaf/contracts'
+import {
+  idSchema,
+  PACK_SIZES,
+  PRODUCTS,
+  rankOf,
+  type StoreName,
+  type User,
+} from '@hearleaf/contracts'
 import { Injectable } from '@nestjs/common'
+import { Settings } from '@/config/settings'
 import { Database } from '@/database/database'
 import type { PaidPeriod } from '@/features/entitlements/balance'
 import { EntitlementsService } from '@/features/entitlements/entitlements.service'
 import { UsersService } from '@/features/users/users.service'
+import { Refusal } from '@/http/refusal'
 import type { Payment } from '@/stores/store'
 import { PurchasesRepository } from './purchases.repository'
 import type { Purchase } from './purchases.table'
@@ -23,12 +32,13 @@ export class LedgerService {
     private readonly purchases: PurchasesRepository,
     private readonly entitlements: EntitlementsService,
     private readonly users: UsersService,
-    private readonly database: Database
+    private readonly database: Database,
+    private readonly settings: Settings
   ) {}
 
-  /** Gives null, and changes nothing, where the payment is nobody's here or not the claimant's. */
-  enter(store: StoreName, payment: Payment, claimantId?: string): Promise<Entry | null> {
-    const { buyerId, ...report } = payment
+  /** Refuses a payment that is nobody's here, or not the claimant's. */
+  enter(store: StoreName, payment: Payment, claimantId?: string): Promise<Entry> {
+    const { buyerId, isTest, ...report } = payment
     const subscriptionIds = [report.subscriptionId, report.replacedId].flatMap((id) => id ?? [])
     return this.database.transaction(async () => {
       await this.purchases.lockAll()
@@ -36,8 +46,11 @@ export class LedgerService {
       const payers = await this.purchases.payersOf(store, subscriptionIds)
       // A plan bought outside the app names nobody. A pack must, or a new account could reuse it.
       const unnamed = report.subscriptionId && (payers[0] ?? claimantId)
-      const userId = await this.existingUser(before?.userId ?? buyerId ?? unnamed)
-      if (!userId || userId !== (claimantId ?? userId)) return null
+      const buyer = await this.existingUser(before?.userId ?? buyerId ?? unnamed)
+      if (!buyer || buyer.id !== (claimantId ?? buyer.id))
+        throw new Refusal('receipt_other_account')
+      if (isTest) this.requireTester(buyer)
+      const userId = buyer.id
       if (before && before.reportedAt >= report.reportedAt)
         return { purchase: before, isNew: false }
 
@@ -65,9 +78,14 @@ export class LedgerService {
     }))
   }
 
-  private async existingUser(named: string | undefined): Promise<string | undefined> {
+  private async existingUser(named: string | undefined): Promise<User | undefined> {
     const { data: id } = idSchema.safeParse(named)
-    return id && (await this.users.findBy('id', id))?.id
+    return id ? this.users.findBy('id', id) : undefined
+  }
+
+  private requireTester({ email }: User): void {
+    if (this.settings.storeTesters.some((tester) => tester === email || tester === '*')) return
+    throw new Refusal('receipt_invalid', "Test purchases count only for this server's testers.")
   }
 
   private async settlePlan(userId: string, { purchase, isNew }: Entry): Promise<void> {

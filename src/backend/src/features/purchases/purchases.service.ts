@@ -8,7 +8,7 @@ import {
 import { Injectable } from '@nestjs/common'
 import { AttemptsService } from '@/features/attempts/attempts.service'
 import { EntitlementsService } from '@/features/entitlements/entitlements.service'
-import { Refusal } from '@/http/refusal'
+import { ignoreRefusal, Refusal } from '@/http/refusal'
 import { type Store, type StoreNotification, Stores } from '@/stores/store'
 import { LedgerService } from './ledger.service'
 
@@ -32,7 +32,6 @@ export class PurchasesService {
     await this.attempts.count({ [`receipts of ${userId}`]: MOST_RECEIPTS })
     const payment = await this.storeNamed(receipt.store).readReceipt(receipt)
     const entry = await this.ledger.enter(receipt.store, payment, userId)
-    if (!entry) throw new Refusal('receipt_other_account')
     const { units, endsAt } = entry.purchase
     if (units === 0 || (endsAt && endsAt <= new Date())) throw new Refusal('receipt_expired')
     if (!entry.isNew) throw new Refusal('receipt_used')
@@ -41,7 +40,8 @@ export class PurchasesService {
 
   async hear(store: StoreName, notification: StoreNotification): Promise<void> {
     const payment = await this.storeNamed(store).readNotification(notification)
-    if (payment) await this.ledger.enter(store, payment)
+    // A store sends a refused notification again for days.
+    if (payment) await this.ledger.enter(store, payment).catch(ignoreRefusal)
   }
 
   private storeNamed(name: StoreName): Store {
