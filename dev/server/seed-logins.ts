@@ -1,16 +1,11 @@
 import { EntitlementsService } from '@hearleaf/backend/src/features/entitlements/entitlements.service'
 import { UsersService } from '@hearleaf/backend/src/features/users/users.service'
-import { Refusal } from '@hearleaf/backend/src/http/refusal'
+import { ignoreRefusal } from '@hearleaf/backend/src/http/refusal'
 import { planSchema } from '@hearleaf/contracts'
 import type { INestApplication } from '@nestjs/common'
 import { addMonths } from 'date-fns/addMonths'
 import logins from '../logins.json'
 import { seedSamples } from './seed-samples'
-
-function ignoreRefusal(error: unknown): null {
-  if (error instanceof Refusal) return null
-  throw error
-}
 
 /** Makes the test logins with their sample notes, and renews a plan that has run out. */
 export async function seedLogins(app: INestApplication): Promise<void> {
@@ -27,7 +22,7 @@ export async function seedLogins(app: INestApplication): Promise<void> {
       await seedSamples(app, created.id)
       await refill(created.id)
     } else if (plan !== 'free') {
-      const known = await users.getByCredentials({ email, password }).catch(ignoreRefusal)
+      const known = await users.findBy('email', email)
       if (known && (await entitlements.get(known.id)).plan === 'free') await refill(known.id)
     }
   }

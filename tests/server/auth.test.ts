@@ -3,7 +3,9 @@ import { expect, test } from 'vitest'
 import { serverForFile } from '../support/server'
 
 const PRIVACY_URL = 'https://hearleaf.test/privacy'
-const server = await serverForFile({ environment: { PRIVACY_URL, TERMS_URL: ' ' } })
+const server = await serverForFile({
+  environment: { PRIVACY_URL, TERMS_URL: ' ', TRUSTED_PROXIES: '1' },
+})
 const signIn = (email, password) => server.stranger.post('/auth/sign-in', { email, password })
 
 test('emails and usernames match whatever their case or surrounding spaces', async () => {
@@ -45,6 +47,23 @@ test('only ten guesses are checked, even when they come at once', async () => {
     ...Array(6).fill(429),
   ])
 })
+
+test.each([
+  ['IPv6', (n) => `2001:db8:0:1:${n}::1`, '2001:db8:0:2::1'],
+  ['IPv4', (n) => (n % 2 ? '192.0.2.1' : '::ffff:192.0.2.1'), '::ffff:192.0.2.2'],
+])(
+  'the guesses of one %s network count together, and not against the next',
+  async (_, own, next) => {
+    const { user } = await server.signUp()
+    const guessFrom = async (address) => {
+      const guess = { email: user.email, password: 'a guess' }
+      return (await server.stranger.post('/auth/sign-in', guess, { 'x-forwarded-for': address }))
+        .status
+    }
+    for (let n = 0; n < 10; n++) await guessFrom(own(n))
+    expect([await guessFrom(own(10)), await guessFrom(next)]).toEqual([429, 401])
+  }
+)
 
 test('signing in often is no guessing', async () => {
   const { user, password } = await server.signUp()

@@ -1,9 +1,11 @@
+import { Database } from '@hearleaf/backend/src/database/database'
+import { UsersService } from '@hearleaf/backend/src/features/users/users.service'
 import { createMailer } from '@hearleaf/backend/src/mail/mailer'
 import { SOCKET_CLOSE } from '@hearleaf/contracts'
 import { expect, test } from 'vitest'
 import { ApiClient } from '../../dev/server/api-client'
 import { serverWithEveryWayIn } from '../support/accounts'
-import { outcome, query, secondServer } from '../support/notes'
+import { outcome, query, secondServer, someoneWaits } from '../support/notes'
 
 const server = await serverWithEveryWayIn()
 const newPassword = 'a better password'
@@ -34,6 +36,26 @@ test('a mailed code, however it is typed, sets a password once and ends every se
   expect(outcome(await signIn(account, account.password))).toBe('401 wrong_credentials')
   expect(outcome(await signIn(account, newPassword))).toBe('200')
   expect(outcome(await reset(email, code))).toBe('403 reset_code_wrong')
+})
+
+test.each([
+  ['sign in', (account) => signIn(account, account.password), '401 wrong_credentials'],
+  [
+    'change it',
+    (account) =>
+      account.put('/me/password', { password: account.password, newPassword: 'mine again' }),
+    '403 wrong_password',
+  ],
+])('whoever knew the password cannot %s while it is being reset', async (_, attempt, refusal) => {
+  const account = await server.signUp()
+  let answer
+  await server.app.get(Database).transaction(async () => {
+    await server.app.get(UsersService).setPassword(account.user.id, newPassword)
+    answer = attempt(account)
+    await someoneWaits(server)
+  })
+  expect(outcome(await answer)).toBe(refusal)
+  expect(outcome(await signIn(account, newPassword))).toBe('200')
 })
 
 test('known and unknown addresses get the same answers, up to the same limit', async () => {

@@ -54,6 +54,7 @@ test('a refusal, a made-up code or an unknown state leads back to the app withou
 
 test('an unverified address makes no account, and a known one is never taken over', async () => {
   expect(outcome(await signIn('unverified@hearleaf.test'))).toBe('403 provider_email_unverified')
+  expect(outcome(await signIn('\u212Aim@hearleaf.test'))).toBe('403 provider_email_unverified')
   const { user } = await server.signUp()
   expect(outcome(await signIn(user.email))).toBe('409 email_taken')
 })

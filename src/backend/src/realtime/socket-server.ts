@@ -54,8 +54,10 @@ export class SocketServer implements OnModuleInit, OnModuleDestroy {
   /** A phone cannot read the status of a refused handshake, so a bad token gets a close code. */
   private async authenticate(peer: Peer, token: string): Promise<void> {
     const session = await this.tokens.readToken(token)
-    if (session && !peer.session) this.userEvents.attach(peer, session)
-    else peer.close('unauthorized')
+    if (!session || peer.session) return peer.close('unauthorized')
+    this.userEvents.attach(peer, session)
+    // The session may have ended just before the socket began to listen for that.
+    if (!(await this.tokens.readToken(token))) peer.close('unauthorized')
   }
 
   private accept(socket: WebSocket, request: IncomingMessage): void {

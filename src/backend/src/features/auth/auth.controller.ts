@@ -8,9 +8,10 @@ import {
   type SignUp,
   signUpSchema,
 } from '@hearleaf/contracts'
-import { Body, Controller, Get, Ip, Post } from '@nestjs/common'
+import { Body, Controller, Get, Post } from '@nestjs/common'
 import { Access, CurrentSession, type Session } from '@/http/access'
 import { Gives } from '@/http/gives'
+import { Network } from '@/http/network'
 import { AuthService } from './auth.service'
 import { SessionsService } from './sessions.service'
 
@@ -31,14 +32,20 @@ export class AuthController {
   @Post('sign-up')
   @Access('public')
   @Gives(signedInSchema)
-  signUp(@Body({ schema: signUpSchema }) body: SignUp, @Ip() address: string): Promise<SignedIn> {
+  signUp(
+    @Body({ schema: signUpSchema }) body: SignUp,
+    @Network() address: string
+  ): Promise<SignedIn> {
     return this.auth.signUp(body, address)
   }
 
   @Post('sign-in')
   @Access('public')
   @Gives(signedInSchema)
-  signIn(@Body({ schema: signInSchema }) body: SignIn, @Ip() address: string): Promise<SignedIn> {
+  signIn(
+    @Body({ schema: signInSchema }) body: SignIn,
+    @Network() address: string
+  ): Promise<SignedIn> {
     return this.auth.signIn(body, address)
   }
 

@@ -32,17 +32,16 @@ export class AuthService {
     return this.sessions.admit(await this.users.create(signUp))
   }
 
-  async signIn(signIn: SignIn, address: string): Promise<SignedIn> {
-    const limits = emailLimits('sign-in', signIn.email, address)
-    return this.sessions.admit(
-      await this.attempts.limitFailures(limits, () => this.users.getByCredentials(signIn))
+  signIn({ email, password }: SignIn, address: string): Promise<SignedIn> {
+    return this.attempts.limitFailures(emailLimits('sign-in', email, address), () =>
+      this.users.withPassword('email', email, password, (user) => this.sessions.admit(user))
     )
   }
 
   /** For what a token alone must not allow. */
   requireProof(userId: string, proof: IdentityProof): Promise<void> {
     return 'password' in proof
-      ? this.passwords.requireProof(userId, proof.password)
+      ? this.passwords.withProof(userId, proof.password, async () => {})
       : this.identities.requireProof(userId, proof)
   }
 }

@@ -10,10 +10,11 @@ import {
   type Room,
   roomSchema,
 } from '@hearleaf/contracts'
-import { Body, Controller, Get, Ip, Param, Post, Req } from '@nestjs/common'
+import { Body, Controller, Get, Param, Post, Req } from '@nestjs/common'
 import type { Request } from 'express'
 import { Access, bearerToken, UserId } from '@/http/access'
 import { Gives } from '@/http/gives'
+import { Network } from '@/http/network'
 import { RoomsService } from './rooms.service'
 import { SeatsService } from './seats.service'
 
@@ -49,7 +50,7 @@ export class RoomsController {
     @UserId() userId: string | null,
     @Body({ schema: joinRoomSchema }) body: JoinRoom,
     @Req() { headers }: Request,
-    @Ip() address: string
+    @Network() address: string
   ): Promise<Admission> {
     return this.seats.join(body, { userId, token: bearerToken(headers.authorization), address })
   }

@@ -4,10 +4,11 @@ import {
   shareSessionSchema,
   shareTokenSchema,
 } from '@hearleaf/contracts'
-import { Body, Controller, Delete, Get, Ip, Post } from '@nestjs/common'
+import { Body, Controller, Delete, Get, Post } from '@nestjs/common'
 import { NoteId } from '@/features/notes/note-id'
 import { Access, UserId } from '@/http/access'
 import { Gives } from '@/http/gives'
+import { Network } from '@/http/network'
 import { SharingService } from './sharing.service'
 
 @Controller()
@@ -38,7 +39,7 @@ export class SharingController {
   @Gives(shareTokenSchema)
   async lookUp(
     @Body({ schema: shareLookupSchema }) { code }: { code: string },
-    @Ip() address: string
+    @Network() address: string
   ): Promise<{ token: string }> {
     return { token: await this.sharing.tokenFor(code, address) }
   }

@@ -17,6 +17,15 @@ export class UsersRepository {
     return row
   }
 
+  async lock(id: string): Promise<UserRow | undefined> {
+    const [row] = await this.database.orm
+      .select()
+      .from(users)
+      .where(eq(users.id, id))
+      .for('no key update')
+    return row
+  }
+
   findAll(ids: string[]): Promise<UserRow[]> {
     return this.database.orm.select().from(users).where(inArray(users.id, ids))
   }

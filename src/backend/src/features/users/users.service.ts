@@ -1,13 +1,7 @@
-import {
-  type Preferences,
-  type SignIn,
-  type SignUp,
-  type User,
-  userSchema,
-} from '@hearleaf/contracts'
+import { type Preferences, type SignUp, type User, userSchema } from '@hearleaf/contracts'
 import { Injectable } from '@nestjs/common'
 import argon2 from 'argon2'
-import { databaseErrorOf } from '@/database/database'
+import { Database, databaseErrorOf } from '@/database/database'
 import { Refusal } from '@/http/refusal'
 import { UserEvents } from '@/realtime/user-events'
 import { UsersRepository } from './users.repository'
@@ -15,6 +9,13 @@ import type { UserRow } from './users.table'
 
 /** OWASP's recommended Argon2id cost. */
 const HASH_COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 }
+
+async function matches(password: string, hash: string | null | undefined): Promise<boolean> {
+  if (hash) return argon2.verify(hash, password)
+  // An unknown address costs a hash too, so that timing does not tell who has an account.
+  await argon2.hash(password, HASH_COST)
+  return false
+}
 
 const toUser = (row: UserRow): User =>
   userSchema.parse({
@@ -32,6 +33,7 @@ export class UsersService {
 
   constructor(
     private readonly users: UsersRepository,
+    private readonly database: Database,
     private readonly userEvents: UserEvents
   ) {}
 
@@ -62,23 +64,30 @@ export class UsersService {
     return row && toUser(row)
   }
 
-  async getByCredentials({ email, password }: SignIn): Promise<User> {
-    const row = await this.users.findBy('email', email)
-    // An unknown address costs a hash too, so that timing does not tell who has an account.
-    if (!row?.passwordHash) await argon2.hash(password, HASH_COST)
-    else if (await argon2.verify(row.passwordHash, password)) return toUser(row)
-    throw new Refusal('wrong_credentials')
+  /**
+   * Runs `work` in a transaction during which this is the account's password. Checking takes a
+   * while, and whoever knew the old one must not slip in behind a reset.
+   */
+  async withPassword<T>(
+    field: 'id' | 'email',
+    value: string,
+    password: string,
+    work: (user: User) => Promise<T>
+  ): Promise<T> {
+    const wrong = field === 'email' ? 'wrong_credentials' : 'wrong_password'
+    const checked = await this.users.findBy(field, value)
+    if (!(await matches(password, checked?.passwordHash)) || !checked) throw new Refusal(wrong)
+    return this.database.transaction(async () => {
+      const row = await this.users.lock(checked.id)
+      if (row?.passwordHash !== checked.passwordHash) throw new Refusal(wrong)
+      return work(toUser(row))
+    })
   }
 
   async changePreferences(id: string, changes: Partial<Preferences>): Promise<User> {
     await this.users.update(id, changes)
     await this.userEvents.markStale(id, 'user')
     return this.get(id)
-  }
-
-  async requirePassword(id: string, password: string): Promise<void> {
-    const hash = (await this.users.findBy('id', id))?.passwordHash
-    if (!hash || !(await argon2.verify(hash, password))) throw new Refusal('wrong_password')
   }
 
   async setPassword(id: string, password: string): Promise<void> {

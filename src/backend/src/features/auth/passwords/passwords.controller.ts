@@ -7,9 +7,10 @@ import {
   type SignedIn,
   signedInSchema,
 } from '@hearleaf/contracts'
-import { Body, Controller, Ip, Post, Put } from '@nestjs/common'
+import { Body, Controller, Post, Put } from '@nestjs/common'
 import { Access, CurrentSession, type Session } from '@/http/access'
 import { Gives } from '@/http/gives'
+import { Network } from '@/http/network'
 import { PasswordsService } from './passwords.service'
 
 @Controller()
@@ -31,7 +32,7 @@ export class PasswordsController {
   @Gives()
   requestReset(
     @Body({ schema: resetRequestSchema }) { email }: { email: string },
-    @Ip() address: string
+    @Network() address: string
   ): Promise<void> {
     return this.passwords.requestReset(email, address)
   }
@@ -41,7 +42,7 @@ export class PasswordsController {
   @Gives(signedInSchema)
   reset(
     @Body({ schema: passwordResetSchema }) body: PasswordReset,
-    @Ip() address: string
+    @Network() address: string
   ): Promise<SignedIn> {
     return this.passwords.reset(body, address)
   }

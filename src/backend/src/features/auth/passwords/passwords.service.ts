@@ -47,15 +47,14 @@ export class PasswordsService implements OnModuleInit {
     this.jobs.handle(MAIL_RESET_CODE, ({ userId }) => this.mailCode(userId))
   }
 
-  requireProof(userId: string, password: string): Promise<void> {
+  withProof(userId: string, password: string, work: () => Promise<void>): Promise<void> {
     return this.attempts.limitFailures({ [`password of ${userId}`]: MOST_WRONG_PASSWORDS }, () =>
-      this.users.requirePassword(userId, password)
+      this.users.withPassword('id', userId, password, work)
     )
   }
 
-  async change({ id, userId }: Session, { password, newPassword }: PasswordChange): Promise<void> {
-    await this.requireProof(userId, password)
-    await this.database.transaction(async () => {
+  change({ id, userId }: Session, { password, newPassword }: PasswordChange): Promise<void> {
+    return this.withProof(userId, password, async () => {
       await this.users.setPassword(userId, newPassword)
       await this.sessions.endAllOf(userId, { except: id })
     })

@@ -55,7 +55,9 @@ export class IdentitiesService {
     { nativeLang, uiLang }: ProviderSignIn
   ): Promise<User> {
     const { data: email } = emailSchema.safeParse(profile.email)
-    if (!email) throw new Refusal('provider_email_unverified')
+    // Normalising can turn the address that was verified into somebody else's.
+    const isLookAlike = profile.email !== profile.email?.normalize('NFKC')
+    if (!email || isLookAlike) throw new Refusal('provider_email_unverified')
     const username = await this.freeUsername((profile.name ?? email).replace(/@.*/, ''))
     return this.database.transaction(async () => {
       const user = await this.users.create({ email, username, password: null, nativeLang, uiLang })

@@ -10,10 +10,11 @@ import {
   type ProviderStart,
   providerStartSchema,
 } from '@hearleaf/contracts'
-import { Body, Controller, Get, HttpStatus, Ip, Post, Redirect, Req } from '@nestjs/common'
+import { Body, Controller, Get, HttpStatus, Post, Redirect, Req } from '@nestjs/common'
 import type { Request } from 'express'
 import { Access } from '@/http/access'
 import { Gives } from '@/http/gives'
+import { Network } from '@/http/network'
 import { readUpload } from '@/media/upload'
 import { IdentitiesService } from './identities.service'
 import { ProviderVisitsService } from './provider-visits.service'
@@ -30,7 +31,7 @@ export class ProvidersController {
   @Gives(providerPageSchema)
   start(
     @Body({ schema: providerStartSchema }) body: ProviderStart,
-    @Ip() address: string
+    @Network() address: string
   ): Promise<ProviderPage> {
     return this.visits.start(body, address)
   }
