@@ -39,6 +39,11 @@ describe('Translate', () => {
     expect(await history(account)).toEqual(['Hello.'])
   })
 
+  test('right after a restart, a request has the translator loaded and is answered', async () => {
+    translator.isLoading = true
+    expect((await translate(await server.signUp(), 'Hello.')).body.output).toBe('[de] Hello.')
+  })
+
   test('requests side by side cannot overdraw, and the history still answers at zero', async () => {
     const account = await server.signUp()
     await leaveOnly(server, account, 'translations', 3)

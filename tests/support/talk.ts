@@ -19,6 +19,7 @@ export function watchedTranslator() {
       translator.wasFoundLoading = true
       return { state: 'preparing', detail: '' }
     },
+    prepare: async () => void (translator.isLoading = false),
     pairs: () =>
       translator.isLoading ? [] : [{ from: languages, to: languages, quality: translator.quality }],
     async translate(request, demand) {

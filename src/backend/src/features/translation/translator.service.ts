@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises'
 import {
   type Lang,
   qualityFor,
@@ -26,6 +27,8 @@ export type Translated = {
 }
 
 const SENTENCES_AT_ONCE = 3
+/** Enough for a model on disk to load after a restart, and too little for a download. */
+const LOADING_MS = 15_000
 
 /** Translates whole texts, a sentence at a time. It charges nothing. */
 @Injectable()
@@ -57,8 +60,14 @@ export class TranslatorService {
 
   async translate(request: TextToTranslate, demand: Demand): Promise<Translated> {
     const { from, to } = request
-    const quality = this.qualityFor(from, to)
     if (from === to) return { text: request.text, quality: null, isWhole: true }
+    if (!this.qualityFor(from, to) && this.isPreparing()) {
+      await Promise.race([
+        this.engines.translation.prepare(),
+        sleep(LOADING_MS, null, { ref: false }),
+      ])
+    }
+    const quality = this.qualityFor(from, to)
     if (!quality) throw new Refusal(this.isPreparing() ? 'translation_failed' : 'pair_unsupported')
     const { text, trusted, untrusted } = await this.attempt(
       { ...request, quality, names: [] },
