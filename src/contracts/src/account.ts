@@ -1,14 +1,14 @@
 import * as z from 'zod'
-import { idSchema, timestampSchema } from './fields'
+import { idSchema, normalizing, timestampSchema } from './fields'
 import { langSchema } from './languages'
-import { normalizeCode } from './notes/code'
+import { typedCodeSchema } from './notes/code'
 
 export const PASSWORD_LENGTH = { min: 8, max: 200 } as const
 export const USERNAME_LENGTH = { min: 2, max: 40 } as const
 
 export const emailSchema = z
   .string()
-  .normalize('NFKC')
+  .overwrite(normalizing('NFKC'))
   .trim()
   .toLowerCase()
   .max(254, 'email_invalid')
@@ -16,7 +16,7 @@ export const emailSchema = z
 
 export const usernameSchema = z
   .string()
-  .normalize('NFKC')
+  .overwrite(normalizing('NFKC'))
   .trim()
   .toLowerCase()
   .overwrite((name) => name.replace(/^@/, ''))
@@ -27,7 +27,7 @@ export const usernameSchema = z
 /** A password as typed to prove who someone is. Keyboards differ in how they compose accents. */
 export const passwordSchema = z
   .string()
-  .normalize('NFKC')
+  .overwrite(normalizing('NFKC'))
   .min(1, 'required')
   .max(PASSWORD_LENGTH.max, 'password_length')
 
@@ -89,7 +89,7 @@ export const resetRequestSchema = z.object({ email: emailSchema })
 
 export const passwordResetSchema = z.object({
   email: emailSchema,
-  code: z.string().max(100).overwrite(normalizeCode).min(1, 'required'),
+  code: typedCodeSchema.min(1, 'required'),
   newPassword: newPasswordSchema,
 })
 export type PasswordReset = z.infer<typeof passwordResetSchema>

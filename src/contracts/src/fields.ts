@@ -10,6 +10,12 @@ export const countSchema = z.int32().min(0)
 
 export const countCodePoints = (text: string): number => Array.from(text).length
 
+/** Normalising sorts each run of accents in quadratic time, so no more than 30 are taken together. */
+export const normalizing =
+  (form: 'NFC' | 'NFKC') =>
+  (text: string): string =>
+    text.replace(/\P{M}*\p{M}{0,30}/gu, (part) => part.normalize(form))
+
 /**
  * Text that a person typed: trimmed, in composed form, and without NUL or half a surrogate pair,
  * which PostgreSQL cannot store. Issue messages are codes that the app translates.
@@ -18,7 +24,7 @@ export const typedText = (maxCodePoints: number): z.ZodString =>
   z
     .string()
     .overwrite((text) => text.replace(/[\0\p{Surrogate}]/gu, ''))
-    .normalize('NFC')
+    .overwrite(normalizing('NFC'))
     .trim()
     .refine((text) => countCodePoints(text) <= maxCodePoints, {
       error: 'too_long',

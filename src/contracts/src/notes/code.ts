@@ -1,3 +1,5 @@
+import * as z from 'zod'
+
 /** Share and room codes are drawn from what Latin, Cyrillic and Greek keyboards can all type. */
 export const CODE_ALPHABET = 'ABEHKMPTXY23456789'
 
@@ -31,3 +33,5 @@ export function normalizeCode(typed: string): string {
     .map(latinLookAlike)
     .join('')
 }
+
+export const typedCodeSchema = z.string().max(200, { abort: true }).overwrite(normalizeCode)

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { countSchema, idSchema, timestampSchema } from '../fields'
-import { normalizeCode } from './code'
+import { typedCodeSchema } from './code'
 
 export const SHARE_TOKEN_LENGTH = 32
 export const SHARE_CODE_LENGTH = 8
@@ -19,6 +19,6 @@ export const shareSessionSchema = z.object({
 export type ShareSession = z.infer<typeof shareSessionSchema>
 
 /** `POST /shares/lookup` trades the short code, as typed, for the token. */
-export const shareLookupSchema = z.object({ code: z.string().max(200).overwrite(normalizeCode) })
+export const shareLookupSchema = z.object({ code: typedCodeSchema })
 
 export const shareTokenSchema = shareSessionSchema.pick({ token: true })

@@ -2,7 +2,7 @@ import * as z from 'zod'
 import { USERNAME_LENGTH } from '../account'
 import { countSchema, idSchema, timestampSchema, typedText } from '../fields'
 import { langSchema } from '../languages'
-import { normalizeCode } from '../notes/code'
+import { typedCodeSchema } from '../notes/code'
 import { wordsSchema, renderingSchema } from './rendering'
 
 export const ROOM_CODE_LENGTH = 6
@@ -33,7 +33,7 @@ export type Room = z.infer<typeof roomSchema>
 export const hostedRoomsSchema = z.object({ rooms: z.array(roomSchema) })
 
 export const joinRoomSchema = z.object({
-  code: z.string().max(200).overwrite(normalizeCode).min(1),
+  code: typedCodeSchema.min(1),
   displayName: typedText(USERNAME_LENGTH.max).min(1),
   listenLang: langSchema,
   /** A secret of a guest's phone, with which joining again gives the same seat. */
