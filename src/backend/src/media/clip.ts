@@ -1,16 +1,10 @@
 import { Refusal } from '@/http/refusal'
 import { Decoder } from './decoder'
 import { inspectAudio, needsDecoding, pcmToFloats } from './encoded-audio'
-import { SAMPLE_RATE } from '@hearleaf/contracts'
-
-const MAX_SECONDS = 300
 
 /** Turns a short WAV or ADTS file into 16 kHz mono samples, or refuses it with the cause. */
 export async function decodeClip(bytes: Buffer): Promise<Float32Array> {
-  const { format, dataOffset, dataBytes, samples } = inspectAudio(bytes)
-  if (samples > MAX_SECONDS * SAMPLE_RATE) {
-    throw new Refusal('too_large', `A clip may last at most ${MAX_SECONDS} seconds.`)
-  }
+  const { format, dataOffset, dataBytes } = inspectAudio(bytes)
   const data = bytes.subarray(dataOffset, dataOffset + dataBytes)
   const pcm = needsDecoding(format) ? await new Decoder(format).decodeLast(data) : data
   if (pcm.length === 0) throw new Refusal('audio_unreadable')

@@ -1,6 +1,6 @@
 import type { IncomingMessage } from 'node:http'
 import { buffer } from 'node:stream/consumers'
-import { LIMITS, LONGEST_CLIP_MS, samplesToMs } from '@hearleaf/contracts'
+import { type ErrorCode, LIMITS, LONGEST_CLIP_MS, samplesToMs } from '@hearleaf/contracts'
 import { applyDecorators } from '@nestjs/common'
 import { ApiBody, ApiConsumes } from '@nestjs/swagger'
 import { BYTES } from '@/http/gives'
@@ -12,9 +12,13 @@ import { readUpload } from '@/media/upload'
 export const TakesClip = (): MethodDecorator =>
   applyDecorators(ApiConsumes('audio/wav', 'audio/aac'), ApiBody(BYTES))
 
-/** The samples of a spoken turn. They stay in memory, and are never stored. */
-export async function readClip(request: IncomingMessage): Promise<Float32Array> {
-  const bytes = await buffer(readUpload(request, LIMITS.chunkBytes, 'clip_too_long'))
-  if (samplesToMs(inspectAudio(bytes).samples) > LONGEST_CLIP_MS) throw new Refusal('clip_too_long')
+/** The samples of a clip, which is by default a spoken turn. They stay in memory. */
+export async function readClip(
+  request: IncomingMessage,
+  longestMs: number = LONGEST_CLIP_MS,
+  tooLong: ErrorCode = 'clip_too_long'
+): Promise<Float32Array> {
+  const bytes = await buffer(readUpload(request, LIMITS.chunkBytes, tooLong))
+  if (samplesToMs(inspectAudio(bytes).samples) > longestMs) throw new Refusal(tooLong)
   return decodeClip(bytes)
 }

@@ -3,8 +3,6 @@ import {
   type MyVoice,
   PLANS,
   SAMPLE_RATE,
-  samplesToMs,
-  VOICE_LIMITS,
   type VoicePrompt,
 } from '@hearleaf/contracts'
 import { Injectable } from '@nestjs/common'
@@ -63,13 +61,14 @@ export class MyVoiceService {
     return promptWith(checkWords)
   }
 
-  async record(userId: string, clip: Buffer): Promise<MyVoice> {
+  async record(userId: string, samples: Float32Array): Promise<MyVoice> {
     await this.requireOffer(userId)
     const prompt = await this.voices.findOpenPrompt(userId)
     if (!prompt) throw new Refusal('voice_prompt_expired')
     await this.attempts.count({ [`voice-reading:${userId}`]: MOST_READINGS })
-    const samples = await decodeClip(clip)
-    await this.requireReading(userId, samples, prompt.checkWords)
+    const { checkWords } = prompt
+    const { text } = await this.turns.transcribe(userId, samples, promptWith(checkWords).lang)
+    if (!isReadingOf(checkWords, text)) throw new Refusal('voice_reading_mismatch')
 
     const reading = toWav({ samples, sampleRate: SAMPLE_RATE })
     await this.database.transaction(async () => {
@@ -95,17 +94,5 @@ export class MyVoiceService {
     if (this.engines.myVoice.languages().length === 0) {
       throw new Refusal('unavailable', 'This server has no engine for My Voice.')
     }
-  }
-
-  private async requireReading(
-    userId: string,
-    samples: Float32Array,
-    checkWords: string[]
-  ): Promise<void> {
-    if (samplesToMs(samples.length) > VOICE_LIMITS.readingMs) {
-      throw new Refusal('voice_reading_too_long')
-    }
-    const { text } = await this.turns.transcribe(userId, samples, promptWith(checkWords).lang)
-    if (!isReadingOf(checkWords, text)) throw new Refusal('voice_reading_mismatch')
   }
 }

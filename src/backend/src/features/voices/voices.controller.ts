@@ -1,21 +1,20 @@
-import { buffer } from 'node:stream/consumers'
 import {
   type Consent,
   consentSchema,
-  LIMITS,
   type MyVoice,
   myVoiceSchema,
   type SpeakRequest,
   speakRequestSchema,
+  VOICE_LIMITS,
   type VoicePrompt,
   voicePromptSchema,
 } from '@hearleaf/contracts'
 import { Body, Controller, Delete, Get, Post, Put, Req, Res } from '@nestjs/common'
-import { ApiBody, ApiConsumes, ApiOkResponse, ApiProduces } from '@nestjs/swagger'
+import { ApiOkResponse, ApiProduces } from '@nestjs/swagger'
 import type { Request, Response } from 'express'
+import { readClip, TakesClip } from '@/features/interpreter/spoken-clip'
 import { Access, UserId } from '@/http/access'
 import { BYTES, Gives } from '@/http/gives'
-import { readUpload } from '@/media/upload'
 import { MyVoiceService } from './my-voice.service'
 import { VoicesService } from './voices.service'
 
@@ -57,12 +56,11 @@ export class VoicesController {
   }
 
   @Put('me/voice')
-  @ApiConsumes('audio/wav', 'audio/aac')
-  @ApiBody(BYTES)
+  @TakesClip()
   @Gives(myVoiceSchema)
   async record(@UserId() userId: string, @Req() request: Request): Promise<MyVoice> {
-    const clip = await buffer(readUpload(request, LIMITS.chunkBytes, 'voice_reading_too_long'))
-    return this.myVoice.record(userId, clip)
+    const samples = await readClip(request, VOICE_LIMITS.readingMs, 'voice_reading_too_long')
+    return this.myVoice.record(userId, samples)
   }
 
   @Delete('me/voice')
