@@ -61,6 +61,20 @@ test('Android declares each interface language, with its own strings', () => {
   expect(UI_LANGUAGES.filter(hasStrings)).toEqual(UI_LANGUAGES)
 })
 
+test('each Android service has its class, and the permission that its type needs', () => {
+  const parser = new XMLParser({ ignoreAttributes: false })
+  const { manifest } = parser.parse(read(`${ANDROID}/AndroidManifest.xml`))
+  const permissions = manifest['uses-permission'].map((entry) => entry['@_android:name'])
+  const source = read(`${ANDROID}/java/app/hearleaf/audio/KeepAliveService.kt`)
+
+  expect(manifest.application.service).toHaveLength(2)
+  for (const service of manifest.application.service) {
+    const type = service['@_android:foregroundServiceType'].replace(/[A-Z]/g, '_$&').toUpperCase()
+    expect(permissions).toContain(`android.permission.FOREGROUND_SERVICE_${type}`)
+    expect(source).toContain(service['@_android:name'].replace('.audio.', 'class '))
+  }
+})
+
 test.each([ANDROID, `${IOS}/Hearleaf`])('the XML under %s is well formed', (folder) => {
   const files = filesUnder(folder, /\.(xml|plist|storyboard|xcprivacy)$/)
 

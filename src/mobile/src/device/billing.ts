@@ -40,33 +40,44 @@ export function createBilling(): Billing {
     underWay = undefined
   }
 
-  function listen(): void {
-    iap.purchaseErrorListener(({ code }) => conclude({ kind: UNPAID[code] ?? 'refused' }))
-    iap.purchaseUpdatedListener((purchase) => {
-      const receipt = toReceipt(purchase)
-      const isAwaited = underWay && canAnswer(purchase.productId, underWay.id)
-      if (isAwaited) conclude(receipt ? { kind: 'paid', receipt } : { kind: 'pending' })
-      else if (receipt) listeners.forEach((listener) => listener(receipt))
-    })
+  function onError({ code }: iap.PurchaseError): void {
+    conclude({ kind: UNPAID[code] ?? 'refused' })
   }
 
+  function onPurchase(purchase: iap.Purchase): void {
+    const receipt = toReceipt(purchase)
+    const isAwaited = underWay && canAnswer(purchase.productId, underWay.id)
+    if (isAwaited) conclude(receipt ? { kind: 'paid', receipt } : { kind: 'pending' })
+    else if (receipt) listeners.forEach((listener) => listener(receipt))
+  }
+
+  /** The library keeps its listeners in sets, so connecting again doubles none. */
   async function connect(): Promise<void> {
-    connection ??= iap.initConnection().then(listen)
-    await connection.catch((error: unknown) => {
+    await iap.initConnection()
+    iap.purchaseErrorListener(onError)
+    iap.purchaseUpdatedListener(onPurchase)
+  }
+
+  /** Google Play can drop the connection without a word, so any failure leads to a new one. */
+  async function withStore<Result>(call: () => Promise<Result>): Promise<Result> {
+    try {
+      await (connection ??= connect())
+      return await call()
+    } catch (error) {
       connection = undefined
       throw error
-    })
+    }
   }
 
   async function fetchProducts(): Promise<iap.ProductOrSubscription[]> {
-    await connect()
-    return (await iap.fetchProducts({ skus: PRODUCT_IDS, type: 'all' })) ?? []
+    return (await withStore(() => iap.fetchProducts({ skus: PRODUCT_IDS, type: 'all' }))) ?? []
   }
 
   async function heldReceipts(): Promise<Receipt[]> {
-    await connect()
     // On iOS an unfinished pack is only among the pending transactions.
-    const held = await Promise.all([iap.getAvailablePurchases(), iap.getPendingTransactionsIOS()])
+    const held = await withStore(() =>
+      Promise.all([iap.getAvailablePurchases(), iap.getPendingTransactionsIOS()])
+    )
     return held.flat().flatMap((purchase) => toReceipt(purchase) ?? [])
   }
 
@@ -75,6 +86,8 @@ export function createBilling(): Billing {
     getProducts: async () => toOffers(await fetchProducts()),
 
     async purchase(id, userId) {
+      // After such a drop the library refuses every purchase, even where queries work again.
+      if (store === 'google') connection = undefined
       const request = purchaseRequest(id, userId, await fetchProducts(), await heldReceipts())
       // The outcome comes through the listeners. The call only tells that the sheet has closed.
       const checkout = new Promise<Checkout>((end) => (underWay = { id, end }))
@@ -84,9 +97,8 @@ export function createBilling(): Billing {
     },
 
     async restore() {
-      await connect()
       // Without the store's password, what this phone already holds is still worth sending.
-      await iap.restorePurchases().catch(() => undefined)
+      await withStore(() => iap.restorePurchases()).catch(() => undefined)
       return heldReceipts()
     },
 
@@ -103,13 +115,12 @@ export function createBilling(): Billing {
     async finish({ proof, productId }) {
       const purchase = purchasesByProof.get(proof)
       if (!purchase) return
-      await iap.finishTransaction({ purchase, isConsumable: PRODUCTS[productId].kind === 'pack' })
+      const isConsumable = PRODUCTS[productId].kind === 'pack'
+      await withStore(() => iap.finishTransaction({ purchase, isConsumable }))
       purchasesByProof.delete(proof)
     },
 
-    async openSubscription(id) {
-      await connect()
-      await iap.deepLinkToSubscriptions({ skuAndroid: id, packageNameAndroid: APP_ID })
-    },
+    openSubscription: (id) =>
+      withStore(() => iap.deepLinkToSubscriptions({ skuAndroid: id, packageNameAndroid: APP_ID })),
   }
 }

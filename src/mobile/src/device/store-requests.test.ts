@@ -26,6 +26,10 @@ test('the price shown is that of the offer that is bought', () => {
   })
 })
 
+test('a product that the store lists without a price is not offered', () => {
+  expect(toOffers([{ id: 'plan.lite', platform: 'android', displayPrice: '' }])).toEqual([])
+})
+
 test.each([
   ['plan.lite', 'charge-full-price'],
   ['plan.heavy', 'deferred'],

@@ -21,10 +21,11 @@ function basePlanOf(product: ProductOrSubscription | undefined): SubscriptionOff
   )
 }
 
+/** A product that Google Play does not sell here is listed too, without a price. */
 export function toOffers(products: ProductOrSubscription[]): Offer[] {
   return products.flatMap((product) => {
     const price = (basePlanOf(product) ?? product).displayPrice
-    return isProductId(product.id) ? { id: product.id, price } : []
+    return isProductId(product.id) && price ? { id: product.id, price } : []
   })
 }
 

@@ -28,6 +28,9 @@
     android:theme="@style/AppTheme"
     android:usesCleartextTraffic="${usesCleartextTraffic}">
 
+    <!-- From Android 11 these reports outlive enableNativeCrashHandling, and bypass our filter. -->
+    <meta-data android:name="io.sentry.anr.enable" android:value="false" />
+
     <activity
       android:name=".MainActivity"
       android:configChanges="keyboard|keyboardHidden|layoutDirection|locale|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
