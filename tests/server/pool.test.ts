@@ -74,3 +74,14 @@ test('memory limits the processes, and idle ones make way and then leave', async
   expect(pool.processes()).toMatchObject([{ pid }])
   await expect.poll(() => pool.processes()).toEqual([])
 })
+
+test('of a task that stays warm, one idle process remains', async () => {
+  const pool = poolOf(2)
+  const warm = sleeper(pool, { idleMs: 0, staysWarm: true })
+  await Promise.all([warm.run({}, backlog), warm.run({}, backlog)])
+  await sleeper(pool, { idleMs: 0 }).run({}, backlog)
+  await expect.poll(() => pool.processes()).toHaveLength(1)
+
+  const [{ pid }] = pool.processes()
+  expect((await warm.run({}, backlog)).pid).toBe(pid)
+})

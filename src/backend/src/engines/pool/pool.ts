@@ -15,6 +15,8 @@ export type TaskOptions<Setup> = {
   maxProcesses?: number
   /** How long a process waits for another call before it gives its memory back. */
   idleMs?: number
+  /** Its last process stays until the memory is needed, so that nobody waits for it to load. */
+  staysWarm?: boolean
 }
 
 export type Task<Input, Output> = {
@@ -35,7 +37,13 @@ type Call = {
   reject(error: unknown): void
 }
 
-const DEFAULTS = { maxCores: 1, maxProcesses: Infinity, idleMs: 2 * 60_000, closed: false }
+const DEFAULTS = {
+  maxCores: 1,
+  maxProcesses: Infinity,
+  idleMs: 2 * 60_000,
+  staysWarm: false,
+  closed: false,
+}
 const HUNG_AFTER_MS = 10 * 60_000
 
 /** The child processes of every engine, under one budget of cores and memory. */
@@ -145,7 +153,7 @@ export class Pool {
     clearTimeout(watchdog)
     this.schedule.release(grant)
     if (outcome.kind === 'died') void this.dismiss(member)
-    else member.idleTimer = setTimeout(() => void this.dismiss(member), call.kind.idleMs).unref()
+    else member.idleTimer = setTimeout(() => this.retire(member), call.kind.idleMs).unref()
     this.settle(call, outcome)
     this.dispatch()
   }
@@ -159,6 +167,11 @@ export class Pool {
     this.log.warn({ worker: entry, reason: outcome.reason }, 'An engine process died')
     call.isRetry = true
     this.waiting.unshift(call)
+  }
+
+  private retire(member: Member): void {
+    const { kind } = member
+    if (!kind.staysWarm || this.membersOf(kind).length > 1) void this.dismiss(member)
   }
 
   private dismiss(member: Member): Promise<void> {

@@ -15,7 +15,15 @@ import { listenOn, type SpeechServer } from './speech-server'
 import type { VoiceCall } from './voice-detector.worker'
 
 /** The folder of a converted model. Any change to the graphs needs a new name. */
-const GRAPHS = 'int8-v1'
+const GRAPHS = 'int8-v2'
+
+/** Loads a model and shows that it runs. */
+const REHEARSAL: RecognitionCall = {
+  audio: new Float32Array(SAMPLE_RATE),
+  speech: [{ startMs: 0, endMs: 1000 }],
+  lang: 'en',
+  pass: 'quick',
+}
 
 type Recognizers = Record<RecognitionCall['pass'], Task<RecognitionCall, Heard[]>> & {
   capacity: number
@@ -44,7 +52,9 @@ function onThisMachine({ environment, models, pool }: EngineContext): Recognizer
       entry: 'speech/whisper/whisper',
       setup: path.join(models.folderOf(model), GRAPHS),
       memoryMb: model.memoryMb,
+      staysWarm: true,
     })
+  const tasks = { exact: taskFor(exact), quick: taskFor(quick) }
 
   async function convert(folders: object, { signal }: Progress): Promise<void> {
     const task = pool.task({ entry: 'speech/whisper/convert-whisper', setup: null, memoryMb: 600 })
@@ -52,14 +62,15 @@ function onThisMachine({ environment, models, pool }: EngineContext): Recognizer
   }
 
   return {
-    exact: taskFor(exact),
-    quick: taskFor(quick),
+    ...tasks,
     capacity: pool.budget.cores,
     strongLanguages: exact.strongLanguages,
     async getReady(progress) {
       for (const model of [exact, quick]) {
         await models.derive(model, GRAPHS, progress, (folders) => convert(folders, progress))
       }
+      const demand = { ...UPKEEP, signal: progress.signal }
+      await Promise.all(Object.values(tasks).map((task) => task.run(REHEARSAL, demand)))
       return `${exact.name}, with ${quick.name} for drafts`
     },
   }
@@ -80,7 +91,7 @@ function onServer({ pool }: EngineContext, server: SpeechServer, capacity: numbe
     capacity,
     strongLanguages: WHISPER_MODELS['large-v3-turbo'].strongLanguages,
     async getReady({ signal }) {
-      await listenOn(server, new Float32Array(SAMPLE_RATE), 'en', signal).catch(() => {
+      await listenOn(server, REHEARSAL.audio, REHEARSAL.lang, signal).catch(() => {
         throw new SetupError(
           'The speech server does not answer: check SPEECH_URL, SPEECH_MODEL and SPEECH_API_KEY.'
         )
@@ -98,13 +109,17 @@ export function createSpeechEngine(context: EngineContext): SpeechEngine {
   const recognizers = url
     ? onServer(context, { url, model, apiKey }, given.SPEECH_REQUESTS)
     : onThisMachine(context)
-  const life = selfPreparing('speech', log, recognizers.getReady)
   const voice = pool.task<null, VoiceCall, Voice>({
     entry: 'speech/voice-detector',
     setup: null,
     memoryMb: 130,
     maxCores: 0,
     maxProcesses: Math.ceil(pool.budget.cores / 8),
+    staysWarm: true,
+  })
+  const life = selfPreparing('speech', log, async (progress) => {
+    await voice.run({ audio: REHEARSAL.audio }, { ...UPKEEP, signal: progress.signal })
+    return recognizers.getReady(progress)
   })
 
   async function recognize(call: RecognitionCall, demand: Demand): Promise<Heard[]> {

@@ -9,9 +9,6 @@ import { type Progress, selfPreparing, unavailable, UPKEEP } from '../preparatio
 import type { PiperCall } from './piper.worker'
 import type { Sound, VoiceEngine } from './voice-engine'
 
-/** Starting a process and opening a voice takes longer than a listener should wait. */
-const KEEP_WARM_MS = 24 * 60 * 60_000
-
 const environmentSchema = z.object({ PREMIUM_VOICE: z.stringbool().default(true) })
 
 /** Piper, in every language whose voice could be fetched. */
@@ -22,7 +19,7 @@ export function createPremiumVoice({ environment, log, models, pool }: EngineCon
     setup: null,
     memoryMb: 500,
     maxProcesses: Math.ceil(pool.budget.cores / 4),
-    idleMs: KEEP_WARM_MS,
+    staysWarm: true,
   })
 
   async function add(voice: Model, progress: Progress): Promise<void> {

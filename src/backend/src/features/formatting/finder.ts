@@ -8,7 +8,6 @@ import type { FinderInput, FinderOutput, Plan, Subject, Worded } from './finding
 /** With two, a memo need not wait for a 12-hour note. */
 const PROCESSES = 2
 const MEMORY_MB = 250
-const IDLE_MS = 24 * 60 * 60_000
 
 const REHEARSAL: Subject = {
   recording: {
@@ -49,7 +48,7 @@ export class Finder implements OnApplicationShutdown {
 export function startFinder(log: Log): Finder {
   const pool = new Pool({ cores: PROCESSES, memoryMb: PROCESSES * MEMORY_MB }, log)
   const entry = '../features/formatting/finder'
-  const finder = new Finder(pool.task({ entry, setup: null, memoryMb: MEMORY_MB, idleMs: IDLE_MS }))
+  const finder = new Finder(pool.task({ entry, setup: null, memoryMb: MEMORY_MB, staysWarm: true }))
   // Loading takes longer than finding, and the first user should not wait for it.
   finder.find('server', REHEARSAL).catch((err: unknown) => log.debug({ err }, 'The finder is cold'))
   return finder

@@ -44,12 +44,12 @@ export function buildDecoder(graph: Graph, config: WhisperConfig): void {
 
     const heads = config.alignment_heads.filter(([at]) => at === index).map(([, head]) => head)
     if (heads.length > 0) {
-      alignments.push(graph.op('Gather', [weights, graph.ints(...heads)], { axis: 1 }))
+      alignments.push(graph.op('Gather', [weights, graph.ints(...heads)], { axis: 0 }))
     }
   }
 
-  const allHeads = graph.op('Concat', alignments, { axis: 1 })
-  const attention = graph.op('ReduceMean', [allHeads], { axes: [1], keepdims: 0 })
+  const allHeads = graph.op('Concat', alignments, { axis: 0 })
+  const attention = graph.op('ReduceMean', [allHeads], { axes: [0] })
   graph.output('attention', graph.op('Gather', [attention, asked], { axis: 1 }))
   const state = graph.op('Gather', [x, asked], { axis: 1 })
   const normalized = normalize(graph, state, 'model.decoder.layer_norm')

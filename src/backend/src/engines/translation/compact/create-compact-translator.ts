@@ -10,8 +10,6 @@ import type { Conversion } from './convert-translator.worker'
 import type { T5Answer, T5Call } from './t5/t5'
 
 const GRAPHS = 'int8-v1'
-/** Loading takes seconds, which a pause in a lecture or a chat should not cost again. */
-const IDLE_MS = 15 * 60_000
 
 export function createCompactTranslator(
   { log, models, pool }: EngineContext,
@@ -23,7 +21,7 @@ export function createCompactTranslator(
       entry: `translation/compact/${model.kind}/${model.kind}`,
       setup: { folder: path.join(models.folderOf(model), GRAPHS), threads },
       memoryMb: model.memoryMb,
-      idleMs: IDLE_MS,
+      staysWarm: true,
       ...(model.kind === 'meaning'
         ? { maxCores: 0, maxProcesses: 1 }
         : { maxCores: threads, maxProcesses: Math.ceil(pool.budget.cores / 2) }),
