@@ -15,9 +15,9 @@ export class FaultyLink {
   /** Says what goes wrong with a request. A promise holds the request up until it settles. */
   faultOf: (request: string) => Fault | void | Promise<Fault | void> = () => {}
   blocksSockets = false
-  private isDown = false
+  isDown = false
   private readonly connections = new Set<Duplex>()
-  private readonly proxy = http.createServer((request, response) => {
+  private readonly proxy = http.createServer({ keepAliveTimeout: 0 }, (request, response) => {
     this.relay(request, response).catch(() => response.destroy())
   })
 

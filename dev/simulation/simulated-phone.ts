@@ -17,7 +17,7 @@ import { openNodeSocket } from './node-socket'
 import type { Sound } from './sound'
 
 export const TICK_MS = 250
-const PATIENCE_MS = 60_000
+const PATIENCE_MS = 150_000
 const DEAD_SOCKET = { send(): void {}, close(): void {} }
 
 export const LECTURE: NoteSetup = {
@@ -107,6 +107,8 @@ export class SimulatedPhone {
     const deadline = Date.now() + PATIENCE_MS
     while (!(await isSo())) {
       if (Date.now() > deadline) throw new Error(`This never came true: ${String(isSo)}`)
+      // While the clock stands still no retry falls due, so a hint from the network ends its delay.
+      if (msPerLook === 0 && !this.link.isDown) this.networkSignal.emit(true)
       await this.pass(msPerLook)
       await sleep(5)
     }

@@ -70,13 +70,13 @@ test('after a 401 capture goes on, and its chunks go to their own account only',
   const noteId = await phone.record()
   await phone.pass(10_000)
   await account.post('/auth/sign-out')
-  await phone.until(() => session.store.getState().kind === 'expired')
+  await phone.until(() => session.store.getState().kind === 'expired', 0)
   await phone.pass(70_000)
   expect(viewOf(phone).phase).toBe('recording')
 
   await phone.signIn(other)
   const requestsBefore = phone.link.requests.length
-  await phone.until(() => phone.account.socket.isOpen)
+  await phone.until(() => phone.account.socket.isOpen, 0)
   await phone.pass(60_000)
   expect(phone.audio.isRecording).toBe(false)
   expect(phone.account.notes.store.getState()).toEqual([])
@@ -187,7 +187,7 @@ test.each(['before', 'after'])(
     expect(phone.audio).toMatchObject({ isAwakeForUploads: true, isSessionOpen: false })
 
     upload.open()
-    await untilSettled(phone)
+    await phone.until(() => phone.account.outbox.entries.length === 0, 0)
     expect(phone.audio.isAwakeForUploads).toBe(false)
   }
 )
@@ -229,7 +229,8 @@ test('after 20 minutes without the server, phone and viewer have no hole and no 
   const account = await server.signUp()
   const phone = await phoneFor(server, account, 'android')
   const noteId = await phone.record()
-  await phone.until(() => transcriptOf(phone, noteId)?.segments.length > 0)
+  await phone.pass(30 * SENTENCE_MS)
+  await phone.until(() => transcriptOf(phone, noteId)?.segments.length > 0, 0)
   const { token } = (await account.post(`/notes/${noteId}/share`)).body
   const viewers = []
   const viewed = () =>

@@ -26,6 +26,8 @@ test('what was meant for an earlier document leaves a newer one alone, and costs
   const newer = (await account.post(`${path}/formatted/edits`, renaming)).body
 
   phone.setAirplaneMode(false)
+  const { documentVersion } = (await account.get(path)).body
+  await phone.until(() => notes.get(id).held.document === documentVersion)
   await untilSettled(phone)
   expect(await documentOn(phone, id)).toMatchObject({
     body: newer.body,

@@ -1,20 +1,13 @@
 import { expect, onTestFinished, test } from 'vitest'
+import { createMemoryStore } from '../../dev/simulation/memory-stores'
 import { createCore } from '../../src/mobile/src/core/core'
 import { serverForFile } from '../support/server'
 
 const server = await serverForFile()
 
-function storeInMemory(values = new Map()) {
-  return {
-    get: async (key) => values.get(key) ?? null,
-    set: async (key, value) => values.set(key, value),
-    remove: async (key) => values.delete(key),
-  }
-}
-
 const newDevice = (languages = ['en-GB']) => ({
-  settings: storeInMemory(),
-  secrets: storeInMemory(),
+  settings: createMemoryStore(),
+  secrets: createMemoryStore(),
   network: { serverUrl: server.url, subscribe: () => {} },
   system: { languages: () => languages, onAttentionChange: () => {} },
 })

@@ -125,6 +125,7 @@ test('recorded and downloaded audio make way before a full disk stops a recordin
   const account = await server.signUp()
   const [phone, other] = [await phoneFor(server, account), await phoneFor(server, account)]
   const downloaded = await recordNote(other)
+  await untilSettled(other)
   await phone.until(() => phone.account.notes.get(downloaded)?.transcription === 'done')
   await playedMs(phone, downloaded)
   await recordNote(phone, SENTENCE_COUNT * SENTENCE_MS)
