@@ -43,6 +43,16 @@ body {
   flex-direction: column;
   overflow: hidden;
   background: var(--page);
+  user-select: none;
+}
+
+/*
+ * As on a phone, a screen under the top one keeps its layout. The navigator gives it
+ * `display: none`, where a list finds all its rows 0 high and so draws ever more of them.
+ */
+#screen [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
 }
 
 #screen > p {
