@@ -57,10 +57,9 @@ export class Messages {
   /** For a message that the server has refused. */
   async discard(friendId: string, id: string): Promise<void> {
     const { outbox } = this.account
-    const entries = outbox.store.getState()[laneOf(friendId)]
-    const entry = entries?.find(
-      ({ payload }) => sendMessage.payload.safeParse(payload).data?.id === id
-    )
+    const entry = outbox
+      .entriesOf(laneOf(friendId))
+      .find(({ payload }) => sendMessage.payload.safeParse(payload).data?.id === id)
     if (entry) await outbox.remove(entry)
   }
 

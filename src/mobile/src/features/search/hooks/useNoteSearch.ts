@@ -6,6 +6,8 @@ import type { LocalNote } from '@/features/notes/store/local-note'
 import { type NoteResult, searchNotes } from '../store/search-notes'
 import { type Term, termsOf } from '../utils/terms'
 
+const REFRESH_MS = 1000
+
 export type Found = { query: string; terms: Term[]; results: NoteResult[] }
 
 export type NoteSearch = {
@@ -31,8 +33,20 @@ export function useNoteSearch(query: string): NoteSearch {
     structuralSharing: false,
     gcTime: 0,
   })
-  // A note that was opened from here may have been edited, cleared or deleted since.
-  useFocusEffect(useCallback(() => void refetch(), [refetch]))
+  // A note that was opened from here may have changed since, and others may still be arriving.
+  useFocusEffect(
+    useCallback(() => {
+      let searched: readonly LocalNote[] | undefined
+      function refresh(): void {
+        const notes = account.notes.store.getState()
+        if (notes !== searched) void refetch()
+        searched = notes
+      }
+      refresh()
+      const timer = setInterval(refresh, REFRESH_MS)
+      return () => clearInterval(timer)
+    }, [account, refetch])
+  )
 
   const found = useMemo(() => {
     const [first] = data?.pages ?? []

@@ -38,7 +38,7 @@ export async function readNoteLines(account: Account, note: LocalNote): Promise<
       readTranslation(sql, note.id),
     ])
   )
-  const { body } = toLocalDocument(note, held, account.outbox.store.getState()[note.id])
+  const { body } = toLocalDocument(note, held, account.outbox.entriesOf(note.id))
 
   const linesIn = (lang: Lang, isTranslated: boolean, notes: DocumentBody | null): NoteLine[] => [
     ...spoken.map(({ index, startMs: atMs, text, translated }) => ({
