@@ -7,6 +7,7 @@ import { useEntitlement } from '@/features/plans/api/entitlement'
 import { CurrentPlan } from '@/features/plans/components/CurrentPlan'
 import { Offers } from '@/features/plans/components/Offers'
 import { ReadPlansButton } from '@/features/plans/components/ReadPlansButton'
+import { LegalLinks } from '@/features/settings/components/LegalLinks'
 
 export function PlansScreen(): ReactNode {
   const { t } = useTranslation()
@@ -25,6 +26,7 @@ export function PlansScreen(): ReactNode {
       ) : (
         <LoadingState message={online ? undefined : t('common.waitingForConnection')} />
       )}
+      <LegalLinks />
     </Screen>
   )
 }

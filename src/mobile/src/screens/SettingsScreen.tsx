@@ -5,13 +5,15 @@ import { Section } from '@/components/Section'
 import { OwnLanguageFields } from '@/features/languages/components/OwnLanguageFields'
 import { AccountRows } from '@/features/settings/components/AccountRows'
 import { DisplayRows } from '@/features/settings/components/DisplayRows'
+import { LegalLinks } from '@/features/settings/components/LegalLinks'
 import { ProfileCard } from '@/features/settings/components/ProfileCard'
+import { ReadSettingsButton } from '@/features/settings/components/ReadSettingsButton'
 import { VoiceRows } from '@/features/settings/components/VoiceRows'
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation()
   return (
-    <Screen title={t('settings.title')}>
+    <Screen title={t('settings.title')} actions={<ReadSettingsButton />}>
       <Section title={t('settings.display')}>
         <DisplayRows />
       </Section>
@@ -25,6 +27,7 @@ export function SettingsScreen(): ReactNode {
         <ProfileCard />
         <AccountRows />
       </Section>
+      <LegalLinks />
     </Screen>
   )
 }

@@ -10,6 +10,7 @@ import { ProviderButtons } from '@/features/auth/components/ProviderButtons'
 import { useEntryForm, useProviderEntry } from '@/features/auth/hooks/useEntryForm'
 import { useSession } from '@/features/auth/hooks/useSession'
 import { JoinRoomButton } from '@/features/home/components/JoinRoomButton'
+import { LegalLinks } from '@/features/settings/components/LegalLinks'
 import { useTheme } from '@/theme/theme'
 
 export function SignInScreen(): ReactNode {
@@ -32,6 +33,7 @@ export function SignInScreen(): ReactNode {
       <EntryFields form={form} />
       <ProviderButtons purpose="signIn" onGrant={enterWithGrant} />
       <JoinRoomButton />
+      <LegalLinks />
     </Screen>
   )
 }
