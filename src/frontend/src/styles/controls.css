@@ -44,6 +44,13 @@
 /* Wide enough for "Copied", so that the other controls stay where they are. */
 .copy {
   min-width: 7.25em;
+
+  /* On a phone, only its icon fits beside them. */
+  @media (width < 30rem) {
+    gap: 0;
+    min-width: 0;
+    font-size: 0;
+  }
 }
 
 .button-pair {

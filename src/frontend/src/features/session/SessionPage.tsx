@@ -1,3 +1,4 @@
+import { ownNameOf } from '@hearleaf/contracts'
 import { AudioLines, Info, TriangleAlert } from 'lucide-react'
 import { type ReactNode, useEffect, useState } from 'react'
 import { Banner } from '@/components/Banner'
@@ -5,6 +6,8 @@ import { Page } from '@/components/Page'
 import { DisplayControls } from '@/features/display/DisplayControls'
 import { CopyButton } from '@/features/transcript/CopyButton'
 import { Transcript } from '@/features/transcript/Transcript'
+import { ReadAloudButton } from '@/features/voice/ReadAloudButton'
+import { useReadAloud } from '@/features/voice/useReadAloud'
 import { useI18n } from '@/i18n/useI18n'
 import { emptyReasonOf, hintOf, statusOf } from './describe-session'
 import { RefusalPage } from './RefusalPage'
@@ -17,12 +20,13 @@ export function SessionPage({ token }: { token: string }): ReactNode {
   useEffect(() => watchShare(token, setSession), [token])
 
   const { link, transcript } = session
+  const status = statusOf(session)
+  const reading = useReadAloud(transcript, status === 'ended')
   if (link === 'notFound' || link === 'full') return <RefusalPage cause={link} />
 
   const { note, segments, drafts } = transcript
   const hasText = note !== null && segments.length + drafts.length > 0
   const title = note?.title || t(note ? 'transcript.untitled' : 'transcript.name')
-  const status = statusOf(session)
   const hint = hintOf(session)
   return (
     <Page
@@ -35,6 +39,7 @@ export function SessionPage({ token }: { token: string }): ReactNode {
       tools={
         <>
           <DisplayControls withTextSize />
+          <ReadAloudButton reading={reading} disabled={!hasText && !reading.isOn} />
           <CopyButton transcript={transcript} disabled={!hasText} />
         </>
       }
@@ -55,6 +60,11 @@ export function SessionPage({ token }: { token: string }): ReactNode {
         </div>
       )}
       <div aria-live="polite">
+        {reading.voiceless && (
+          <Banner icon={Info} tint="neutral">
+            {t('voice.none', { language: ownNameOf(reading.voiceless) })}
+          </Banner>
+        )}
         {hint && (
           <Banner icon={Info} tint={status === 'ended' ? 'neutral' : 'waiting'}>
             {t(`hint.${hint}`)}

@@ -9,12 +9,10 @@ import {
 import { Keyboard, MicOff, Phone } from 'lucide-react'
 import { memo, type ReactNode } from 'react'
 import { useI18n } from '@/i18n/useI18n'
+import type { Columns } from './columns'
 import { wordingOf } from './wording'
 
 const GAP_ICONS = { call: Phone, dictation: Keyboard, microphone: MicOff }
-
-/** `targetLang` is null where there is no translated column. */
-export type Columns = { sourceLang: Lang; targetLang: Lang | null }
 
 function Spoken({
   lang,

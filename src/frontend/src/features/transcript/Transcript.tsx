@@ -8,7 +8,8 @@ import {
 import { ArrowDown } from 'lucide-react'
 import { memo, type ReactNode } from 'react'
 import { useI18n } from '@/i18n/useI18n'
-import { type Columns, Line } from './Line'
+import { type Columns, targetLangOf } from './columns'
+import { Line } from './Line'
 import { useFollowLatest } from './useFollowLatest'
 
 type Props = { note: NoteProgress; segments: readonly Segment[]; drafts: readonly Draft[] }
@@ -25,9 +26,8 @@ const Lines = memo(function Lines({
 export function Transcript({ note, segments, drafts }: Props): ReactNode {
   const { t } = useI18n()
   const { scroller, isFollowing, jumpToLatest } = useFollowLatest()
-  const { sourceLang, translate, translationQuality } = note
-  const isTranslated = note.targetLang !== sourceLang && (translate || translationQuality !== null)
-  const targetLang = isTranslated ? note.targetLang : null
+  const { sourceLang, translationQuality } = note
+  const targetLang = targetLangOf(note)
 
   return (
     <div className={targetLang ? 'transcript two-columns' : 'transcript'}>

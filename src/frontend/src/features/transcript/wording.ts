@@ -14,14 +14,15 @@ export function wordingOf(line: Segment | Draft, { t, language }: I18n): string 
   return t(`transcript.gap.${line.cause}`, { length: spokenLength(line.lengthMs, language) })
 }
 
+export const noticesOf = (note: LiveTranscript['note'], { t }: I18n): string[] =>
+  note?.docType === 'medical' ? [t('medical.draft'), t('medical.noRecord')] : []
+
 export function transcriptAsText({ note, segments, drafts }: LiveTranscript, i18n: I18n): string {
-  const notice =
-    note?.docType === 'medical' ? [i18n.t('medical.draft'), i18n.t('medical.noRecord')] : []
   const lines = [...segments, ...drafts].map((line) => [
     `[${clockTime(line.startMs)}] ${wordingOf(line, i18n)}`,
     line.translated,
   ])
-  return [[note?.title], notice, ...lines]
+  return [[note?.title], noticesOf(note, i18n), ...lines]
     .map((paragraph) => paragraph.filter(Boolean).join('\n'))
     .filter(Boolean)
     .join('\n\n')
