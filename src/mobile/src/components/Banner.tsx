@@ -10,6 +10,7 @@ import { useTheme } from '@/theme/theme'
 import { Card } from './Card'
 import { Icon } from './Icon'
 import { IconButton } from './IconButton'
+import { Inline } from './Layout'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
@@ -36,30 +37,36 @@ export function Banner({
   const { ink } = TINTS[tint]
   return (
     <Card tint={tint} style={styles.banner}>
-      {icon && !isCramped && <Icon icon={icon} size={20} tone={ink} />}
-      <View style={styles.content}>
-        <View
-          role={tint === 'danger' ? 'alert' : 'status'}
-          aria-live="polite"
-          style={[styles.words, Boolean(title) && styles.fullLine]}
-        >
-          {title ? (
-            <Text variant="caption" weight="bold" tone={ink}>
-              {title}
-            </Text>
-          ) : null}
-          <Text variant="caption" tone={ink}>
-            {message}
-          </Text>
-        </View>
-        {action && (
-          <Touchable onPress={() => action.onPress()} style={styles.action}>
-            <Text variant="caption" weight="bold" tone={ink} style={styles.actionLabel}>
-              {action.label}
-            </Text>
-          </Touchable>
+      <Inline fill align="flex-start">
+        {icon && !isCramped && (
+          <View style={styles.icon}>
+            <Icon icon={icon} size={20} tone={ink} />
+          </View>
         )}
-      </View>
+        <View style={styles.content}>
+          <View
+            role={tint === 'danger' ? 'alert' : 'status'}
+            aria-live="polite"
+            style={[styles.words, Boolean(title) && styles.fullLine]}
+          >
+            {title ? (
+              <Text variant="caption" weight="bold" tone={ink}>
+                {title}
+              </Text>
+            ) : null}
+            <Text variant="caption" tone={ink}>
+              {message}
+            </Text>
+          </View>
+          {action && (
+            <Touchable onPress={() => action.onPress()} style={styles.action}>
+              <Text variant="caption" weight="bold" tone={ink} style={styles.actionLabel}>
+                {action.label}
+              </Text>
+            </Touchable>
+          )}
+        </View>
+      </Inline>
       {onDismiss && (
         <IconButton
           icon={X}
@@ -76,6 +83,7 @@ export function Banner({
 
 const useStyles = makeStyles(({ scale }) => ({
   banner: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: 0 },
+  icon: { paddingTop: 10 },
   content: {
     flex: 1,
     flexDirection: 'row',

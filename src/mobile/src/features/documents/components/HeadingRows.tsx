@@ -83,9 +83,9 @@ export function RemarkRow({ passage }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: SPACE.md },
+  heading: { paddingTop: SPACE.lg, paddingBottom: 2 },
   onCard: { paddingTop: SPACE.xs },
-  topic: { marginTop: SPACE.xs, marginBottom: -SPACE.sm },
+  topic: { marginTop: SPACE.sm, marginBottom: -SPACE.sm },
   topicWords: { flex: 1, paddingVertical: SPACE.sm },
   sub: { paddingTop: SPACE.md },
   remark: { paddingVertical: SPACE.sm },

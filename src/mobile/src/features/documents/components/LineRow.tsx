@@ -126,7 +126,7 @@ function LineWords({ passage: { line, lang } }: { passage: LinePassage }): React
   return (
     <Text lang={lang} tone={done ? 'muted' : 'body'} style={done && styles.done}>
       {lead ? (
-        <Span weight="bold" tone="strong">
+        <Span weight="bold" tone={done ? 'muted' : 'strong'}>
           <Words text={lead} />
         </Span>
       ) : null}
@@ -145,7 +145,7 @@ export function PointRow({ passage }: { passage: LinePassage }): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors, scale }) => ({
-  line: { flex: 1, paddingVertical: SPACE.xs + 1 },
+  line: { flex: 1, paddingVertical: SPACE.sm },
   besideControl: { paddingVertical: roomAroundLine(scale) },
   firstLine: { minHeight: TYPE.body.line * scale, justifyContent: 'center' },
   marker: { marginEnd: SPACE.md },

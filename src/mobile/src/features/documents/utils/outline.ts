@@ -1,4 +1,4 @@
-import type { Assignment, Line } from '@hearleaf/contracts'
+import type { Assignment, Line, RecipeFact } from '@hearleaf/contracts'
 
 export type LineLook =
   | 'title'
@@ -21,6 +21,7 @@ export type OutlineLine = Pick<Line, 'id' | 'text' | 'sources'> &
     /** The subheading that it stands under. */
     group?: string
     done?: boolean
+    fact?: RecipeFact['kind']
     /** The stored lines that dismissing it removes, where it stands for several. */
     ids?: string[]
   }

@@ -11,6 +11,7 @@ import { useNoteTitle } from '@/features/notes/hooks/useNotes'
 import { useNoteStatus, useNoteStatusLine } from '@/features/notes/hooks/useNoteStatus'
 import type { LocalNote } from '@/features/notes/store/local-note'
 import { DOC_TYPE_ICONS } from '@/features/notes/utils/doc-types'
+import { isTranslated } from '@/features/recording/hooks/useLiveTranslation'
 import { useRecording } from '@/features/recording/hooks/useRecording'
 import { useFormat } from '@/i18n/useFormat'
 import { TINTS } from '@/theme/palettes'
@@ -29,13 +30,12 @@ export function NoteRow({ note }: { note: LocalNote }): ReactNode {
 
   const tint = status?.tint ?? 'neutral'
   const length = !isBeingRecorded && note.durationMs > 0 && format.duration(note.durationMs)
-  const isTranslated = note.translate && note.sourceLang !== note.targetLang
   const facts = status
     ? [status.text]
     : [
         format.day(note.createdAt),
         openActions > 0 && t('meeting.openActions', { count: openActions }),
-        isTranslated && pairName(note.sourceLang, note.targetLang),
+        isTranslated(note) && pairName(note.sourceLang, note.targetLang),
       ]
 
   return (

@@ -18,6 +18,8 @@ export type PlayerState = {
   speed: number
   /** Rises whenever the listener starts or moves the playback, so that text can follow again. */
   cues: number
+  /** The stretches that are still to be played, where it is not the whole note. */
+  excerpts: readonly Excerpt[]
 }
 
 type Surroundings = { device: Player; claim: ClaimAudio; onError(error: unknown): void }
@@ -29,6 +31,7 @@ export class NotePlayer {
     positionMs: 0,
     speed: 1,
     cues: 0,
+    excerpts: [],
   }))
   private readonly deviceTurns = pLimit(1)
   /** Rises with each command, which voids what an earlier one is still waiting for. */
@@ -37,7 +40,6 @@ export class NotePlayer {
   private loadedPath?: string
   /** Set only once the device has followed the last command. Until then its reports are stale. */
   private sounding?: AudioSpan
-  private excerpts: readonly Excerpt[] = []
 
   constructor(
     readonly audio: NoteAudio,
@@ -55,7 +57,7 @@ export class NotePlayer {
   playExcerpts(excerpts: readonly Excerpt[]): void {
     if (!excerpts[0]) return
     this.play(excerpts[0].startMs)
-    this.excerpts = excerpts
+    this.store.setState({ excerpts })
   }
 
   pause(): void {
@@ -80,9 +82,8 @@ export class NotePlayer {
   }
 
   private cue(toMs: number): void {
-    this.excerpts = []
     const positionMs = Math.max(0, Math.min(toMs, this.audio.durationMs))
-    this.store.setState(({ cues }) => ({ positionMs, cues: cues + 1 }))
+    this.store.setState(({ cues }) => ({ positionMs, cues: cues + 1, excerpts: [] }))
   }
 
   private start(positionMs = this.store.getState().positionMs): void {
@@ -149,11 +150,11 @@ export class NotePlayer {
     if (!span) return
     const positionMs = span.startMs + Math.max(0, fileMs - span.fileStartMs)
     this.store.setState({ positionMs: Math.min(positionMs, span.endMs) })
-    const [excerpt, ...later] = this.excerpts
+    const [excerpt, ...later] = this.store.getState().excerpts
     if (excerpt && positionMs >= excerpt.endMs) {
-      this.excerpts = later
       if (later[0]) this.start(later[0].startMs)
       else this.pause()
+      this.store.setState({ excerpts: later })
     } else if (positionMs >= span.endMs) {
       this.start(span.endMs)
     }

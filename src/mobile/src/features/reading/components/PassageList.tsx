@@ -27,7 +27,7 @@ export function PassageList({ header }: { header: ReactNode }): ReactNode {
         data={passages}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
-        estimatedItemSize={80}
+        estimatedItemSize={56}
         contentContainerStyle={MARGINS}
         initialScrollIndex={following.start}
         ListHeaderComponent={<View style={styles.header}>{header}</View>}

@@ -4,7 +4,6 @@ import { Icon } from '@/components/Icon'
 import { Inline } from '@/components/Layout'
 import { Text } from '@/components/Text'
 import { Touchable, type TouchableProps } from '@/components/Touchable'
-import { useOnline } from '@/core/context'
 import { MARK_ICONS } from '@/features/notes/utils/marks'
 import { Matches } from '@/features/search/components/Matches'
 import { useReading } from '../hooks/useReading'
@@ -45,15 +44,17 @@ export function MarkBadges({ passage }: { passage: Passage }): ReactNode {
   ))
 }
 
-/** Under a line of a translated page: its original, or the word that it is the original. */
+/**
+ * Under a line of a translated page: its original, or the word that it has no translation. One that
+ * is on its way gets no word, which would move the rows below as it went.
+ */
 export function TranslationNote({ passage }: { passage: Passage }): ReactNode {
   const { t } = useTranslation()
-  const { note, choices, translationStatus = 'pending' } = useReading()
-  const isComing = useOnline() && translationStatus === 'pending'
-  if (passage.isUntranslated) {
+  const { note, choices, isTranslating } = useReading()
+  if (passage.isUntranslated && !isTranslating) {
     return (
-      <Text variant="small" weight="medium" tone={isComing ? 'muted' : 'waiting'}>
-        {t(`notes.untranslated.${isComing ? 'pending' : 'failed'}`)}
+      <Text variant="small" weight="medium" tone="waiting">
+        {t('notes.untranslated.failed')}
       </Text>
     )
   }

@@ -18,7 +18,7 @@ import { LineTouchable, MarkBadges, TranslationNote, Words } from './RowParts'
 
 export function SegmentRow({ passage }: { passage: SegmentPassage }): ReactNode {
   const { t } = useTranslation()
-  const { player, playingIndex, choose } = useReading()
+  const { player, playingIndex, choose, isTranslating } = useReading()
   const openMenu = useSpeechMenu(passage)
   const { line } = passage
 
@@ -29,6 +29,16 @@ export function SegmentRow({ passage }: { passage: SegmentPassage }): ReactNode 
       </RowFrame>
     )
   }
+  const badge = (
+    <>
+      <MarkBadges passage={passage} />
+      {passage.isUntranslated && isTranslating && (
+        <Text variant="small" weight="medium" tone="muted">
+          {t('notes.untranslated.pending')}
+        </Text>
+      )}
+    </>
+  )
   return (
     <RowFrame passage={passage}>
       <LineTouchable
@@ -39,7 +49,7 @@ export function SegmentRow({ passage }: { passage: SegmentPassage }): ReactNode 
         }}
         onMenu={openMenu}
       >
-        <TranscriptRow line={line} lang={passage.lang} badge={<MarkBadges passage={passage} />}>
+        <TranscriptRow line={line} lang={passage.lang} badge={badge}>
           <Words text={passage.text} />
         </TranscriptRow>
         <View style={styles.underSegment}>

@@ -53,9 +53,7 @@ export function TranslationPanel(): ReactNode {
   const { t } = useTranslation()
   const { note, source, choices, choose, speaker } = useReading()
   const { chooseLanguage } = useTranslating()
-  const { showsOriginal } = choices
   const language = ownNameOf(note.targetLang)
-  const isBasic = note.translationQuality === 'basic'
 
   function show(translatedText: (typeof TEXTS)[number]): void {
     void speaker.stop()
@@ -91,64 +89,68 @@ export function TranslationPanel(): ReactNode {
           </Inline>
         )}
       </Inline>
-      <Byline
-        icon={isBasic ? TriangleAlert : Languages}
-        tone={isBasic ? 'waiting' : 'muted'}
-        text={
-          isBasic
-            ? t('languages.remarks.basic')
-            : t('detail.translation.from', { language: ownNameOf(note.sourceLang) })
-        }
-        action={{
-          label: t(showsOriginal ? 'common.hideOriginal' : 'common.showOriginal'),
-          onPress: () => choose({ showsOriginal: !showsOriginal }),
-        }}
-      />
-      <TranslationStatus />
+      <TranslationByline />
+      <TranslationProblem />
     </Stack>
   )
 }
 
-function TranslationStatus(): ReactNode {
+/** It tells the progress too, since a banner would move the page as it went. */
+function TranslationByline(): ReactNode {
   const { t } = useTranslation()
   const format = useFormat()
-  const isOnline = useOnline()
-  const { note, document, passages, translationStatus: held } = useReading()
-  const { translateInto } = useTranslating()
-  const offer = useTranslationOffer(note)
-  const status = held ?? (offer === 'none' ? 'unsupported' : 'pending')
+  const { note, passages, isTranslating, choices, choose } = useReading()
+  const isBasic = note.translationQuality === 'basic'
   const missing = passages.filter(({ isUntranslated }) => isUntranslated).length
-  const translated = passages.filter(({ original }) => original).length
-  const meanwhile = t('detail.translation.meanwhile')
+  const done = passages.filter(({ original }) => original).length
+  const isUnderWay = isTranslating && missing > 0
+  const settledIcon = isBasic ? TriangleAlert : Languages
+  const remarks = format.facts(
+    isUnderWay &&
+      t('detail.translation.pending', { percent: format.percent(done / (done + missing)) }),
+    isBasic && t('languages.remarks.basic')
+  )
+  return (
+    <Byline
+      icon={isUnderWay ? Hourglass : settledIcon}
+      tone={isBasic ? 'waiting' : 'muted'}
+      text={remarks || t('detail.translation.from', { language: ownNameOf(note.sourceLang) })}
+      action={{
+        label: t(choices.showsOriginal ? 'common.hideOriginal' : 'common.showOriginal'),
+        onPress: () => choose({ showsOriginal: !choices.showsOriginal }),
+      }}
+    />
+  )
+}
+
+function TranslationProblem(): ReactNode {
+  const { t } = useTranslation()
+  const isOnline = useOnline()
+  const { note, passages, translationStatus: status } = useReading()
+  const { translateInto } = useTranslating()
 
   if (status === 'unsupported') {
     const reason =
       note.docType === 'medical' ? 'detail.translation.notMedical' : 'errors.pair_unsupported'
     return <Banner icon={TriangleAlert} message={t(reason)} />
   }
-  const isSettled = status === 'done' && !document?.hasUnsentEdits
-  if (isSettled || missing === 0) return null
+  if (status === 'done' || !passages.some(({ isUntranslated }) => isUntranslated)) return null
   if (!isOnline) {
-    return <Banner icon={CloudOff} title={t('common.waitingForConnection')} message={meanwhile} />
-  }
-  if (status === 'failed') {
-    const retry = { label: t('common.retry'), onPress: () => translateInto(note.targetLang) }
     return (
       <Banner
-        tint="danger"
-        icon={TriangleAlert}
-        message={t('errors.translation_failed')}
-        action={retry}
+        icon={CloudOff}
+        title={t('common.waitingForConnection')}
+        message={t('detail.translation.meanwhile')}
       />
     )
   }
-  const percent = format.percent(translated / (translated + missing))
+  if (status !== 'failed') return null
   return (
     <Banner
-      tint="neutral"
-      icon={Hourglass}
-      title={t('detail.translation.pending', { percent })}
-      message={meanwhile}
+      tint="danger"
+      icon={TriangleAlert}
+      message={t('errors.translation_failed')}
+      action={{ label: t('common.retry'), onPress: () => translateInto(note.targetLang) }}
     />
   )
 }

@@ -1,12 +1,13 @@
 import type { NoteTranslation, RecipeScale } from '@hearleaf/contracts'
 import { useMemo } from 'react'
+import { useOnline } from '@/core/context'
 import { useDocument } from '@/features/documents/hooks/useDocument'
 import type { LocalDocument } from '@/features/documents/store/local-document'
 import { useNoteTranslation } from '@/features/notes/hooks/useNoteTranslation'
 import { NO_TEXT, useTranscript } from '@/features/notes/hooks/useTranscript'
 import type { LocalNote } from '@/features/notes/store/local-note'
 import { type Scaling, scalingOf } from '@/features/recipe/utils/scale-steps'
-import { isTranslated } from '@/features/recording/hooks/useLiveTranslation'
+import { isTranslated, useTranslationOffer } from '@/features/recording/hooks/useLiveTranslation'
 import { type PagePassage, type PageSource, writePage } from '../utils/page'
 import { useWording } from './useWording'
 
@@ -27,16 +28,30 @@ export type Page = {
   isLoading: boolean
   document: LocalDocument | undefined
   scaling: Scaling | null
-  translationStatus: NoteTranslation['status'] | undefined
+  translationStatus: NoteTranslation['status']
+  /** Whether the missing translations are on their way. */
+  isTranslating: boolean
   source: PageSource
   passages: readonly PagePassage[]
+}
+
+function useTranslationStatus(
+  note: LocalNote,
+  document?: LocalDocument
+): NoteTranslation['status'] {
+  const held = useNoteTranslation(note)?.status
+  const offer = useTranslationOffer(note)
+  if (held === 'done' && document?.hasUnsentEdits) return 'pending'
+  return held ?? (offer === 'none' ? 'unsupported' : 'pending')
 }
 
 export function usePage(note: LocalNote, choices: Choices): Page {
   const wording = useWording()
   const transcript = useTranscript(note)
   const document = useDocument(note)
-  const { document: translatedTexts, status: translationStatus } = useNoteTranslation(note) ?? {}
+  const translatedTexts = useNoteTranslation(note)?.document
+  const translationStatus = useTranslationStatus(note, document)
+  const isTranslating = useOnline() && translationStatus === 'pending'
   const { sourceLang: lang, title } = note
   const { tab, translatedText, scale } = choices
   const body = tab === 'raw' ? null : (document?.body ?? null)
@@ -70,5 +85,5 @@ export function usePage(note: LocalNote, choices: Choices): Page {
     return writePage(source, wording).filter((passage) => !repeatsTitle(passage))
   }, [isLoading, source, targetLang, title, wording])
 
-  return { isLoading, document, scaling, translationStatus, source, passages }
+  return { isLoading, document, scaling, translationStatus, isTranslating, source, passages }
 }

@@ -23,6 +23,8 @@ export function useSounding(
 ): Sounding {
   const spokenKey = useStore(speaker.store)
   const isPlaying = useStore(player.store, (state) => state.isPlaying)
+  // An excerpt runs a little into the next sentence, whose row must not light up for that.
+  const playsTappedLine = useStore(player.store, ({ excerpts }) => isPlaying && excerpts.length > 0)
   const playingIndex = useStore(player.store, ({ cues, positionMs }) =>
     cues > 0 ? segmentAt(source.transcript.segments, positionMs + SEEK_SLACK_MS)?.index : undefined
   )
@@ -34,6 +36,6 @@ export function useSounding(
   return {
     isSounding: isPlaying || spokenKey !== null,
     playingIndex,
-    soundingKey: spokenKey ?? playing?.key,
+    soundingKey: spokenKey ?? (playsTappedLine ? tappedKey : playing?.key),
   }
 }

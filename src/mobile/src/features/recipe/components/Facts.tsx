@@ -1,4 +1,7 @@
 import { recipeBodySchema } from '@hearleaf/contracts'
+import Flame from 'lucide-react-native/icons/flame'
+import Timer from 'lucide-react-native/icons/timer'
+import Utensils from 'lucide-react-native/icons/utensils'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Chip } from '@/components/Chip'
@@ -8,19 +11,35 @@ import { AddLineButton } from '@/features/documents/components/AddButtons'
 import { useEdits } from '@/features/documents/hooks/useEdits'
 import { usePlayLine } from '@/features/documents/hooks/usePlayLine'
 import type { OutlineLine, OutlineSection } from '@/features/documents/utils/outline'
+import { useReading } from '@/features/reading/hooks/useReading'
 
 const KINDS = recipeBodySchema.shape.facts.element.shape.kind.options
+const ICONS = {
+  serves: Utensils,
+  makes: Utensils,
+  prep: Timer,
+  rest: Timer,
+  cook: Timer,
+  total: Timer,
+  oven: Flame,
+}
+const RANGE = /\d\D+\d/
 
-/** Servings and times, side by side. */
+/** Times and yield, side by side. A plain number of servings is left to the stepper. */
 export function FactsRow({ facts }: { facts: readonly OutlineLine[] }): ReactNode {
   const { t } = useTranslation()
   const edits = useEdits()
   const playLine = usePlayLine()
+  const stepsServings = useReading().scaling?.unit === 'servings'
+  const shown = facts.filter(
+    ({ fact, text }) => fact !== 'serves' || !stepsServings || RANGE.test(text)
+  )
   return (
     <Inline wrap="tight">
-      {facts.map(({ id, text, sources }) => (
+      {shown.map(({ id, fact, text, sources }) => (
         <Chip
           key={id}
+          icon={fact && ICONS[fact]}
           label={text}
           onPress={() =>
             sources.length > 0 ? playLine({ id, sources }) : edits.editLine(id, t('common.edit'))

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { Icon } from '@/components/Icon'
-import { Divider, Inline } from '@/components/Layout'
+import { Divider } from '@/components/Layout'
 import { Text } from '@/components/Text'
 import { LineRow } from '@/features/documents/components/LineRow'
 import { useEdits } from '@/features/documents/hooks/useEdits'
@@ -15,11 +15,6 @@ import { Words } from '@/features/reading/components/RowParts'
 import { useReading } from '@/features/reading/hooks/useReading'
 import { makeStyles } from '@/theme/make-styles'
 import { RADIUS, SPACE } from '@/theme/metrics'
-import { useTheme } from '@/theme/theme'
-
-/** Each row is laid out alone, so the amounts' column is sized by counting letters. */
-const LETTER_WIDTH = 8.5
-const WIDEST_AMOUNT = 14
 
 type Props = { passage: LinePassage }
 
@@ -35,26 +30,14 @@ export function TitleRow({ passage }: Props): ReactNode {
 }
 
 export function IngredientRow({ passage }: Props): ReactNode {
-  const styles = useStyles()
-  const { line, lang, section, card } = passage
-  const longest = Math.max(...section.lines.map(({ lead = '' }) => lead.length))
-  const width = Math.min(longest + 1, WIDEST_AMOUNT) * LETTER_WIDTH * useTheme().scale
-  const tone = line.done ? 'muted' : undefined
   return (
     <>
-      <LineRow hasTickBox passage={passage} trailing={<Icon icon={Play} size={16} tone="accent" />}>
-        <Inline wrap="tight" align="flex-start">
-          {longest > 0 && (
-            <Text weight="bold" tone={tone} lang={lang} style={{ minWidth: width }}>
-              <Words text={line.lead ?? ''} />
-            </Text>
-          )}
-          <Text tone={tone} lang={lang} style={[styles.item, line.done && styles.done]}>
-            <Words text={line.words ?? ''} />
-          </Text>
-        </Inline>
-      </LineRow>
-      {!card?.isLast && <Divider />}
+      <LineRow
+        hasTickBox
+        passage={passage}
+        trailing={<Icon icon={Play} size={16} tone="accent" />}
+      />
+      {!passage.card?.isLast && <Divider />}
     </>
   )
 }
@@ -91,8 +74,6 @@ export function QuestionRow({ passage: { line, startMs } }: Props): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors, scale }) => ({
-  item: { flexGrow: 1, flexBasis: 100 * scale },
-  done: { textDecorationLine: 'line-through' },
   number: {
     minWidth: 22 * scale,
     minHeight: 22 * scale,

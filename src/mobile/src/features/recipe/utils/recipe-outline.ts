@@ -14,7 +14,7 @@ function ingredientLines(ingredients: Ingredient[]): OutlineLine[] {
     .flatMap((group) => ingredients.filter((line) => line.group === group))
     .map((line) => ({
       ...line,
-      lead: line.qty,
+      lead: line.qty && `${line.qty} `,
       words: line.item,
       text: [line.qty, line.item].filter(Boolean).join(' '),
     }))
@@ -44,6 +44,7 @@ export function recipeOutline(body: RecipeBody, wording: Wording): Outline {
   const title = body.title ? [{ id: 'title', text: body.title, sources: [] }] : []
   const facts = body.facts.map((fact) => ({
     ...fact,
+    fact: fact.kind,
     text: t(`recipe.facts.${fact.kind}.line`, { value: fact.text }),
   }))
   const questions = openQuestions(body).map((question) => ({

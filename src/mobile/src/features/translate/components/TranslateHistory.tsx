@@ -54,6 +54,7 @@ export const TranslateHistory = memo(function TranslateHistory({
           kind="plain"
           label={t('translate.clear.action')}
           onPress={() => void clear().catch(toast.error)}
+          style={{ paddingHorizontal: 0 }}
         />
       </Inline>
       {history.map(({ id, input, sourceLang, targetLang, createdAt }) => (

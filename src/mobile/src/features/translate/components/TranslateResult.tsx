@@ -15,6 +15,7 @@ import { SpeakButton } from '@/features/voice/components/SpeakButton'
 import { useSpeaker } from '@/features/voice/hooks/useSpeaker'
 import { errorMessage } from '@/i18n/messages'
 import { useFormat } from '@/i18n/useFormat'
+import { SPACE } from '@/theme/metrics'
 import type { Translator } from '../hooks/useTranslator'
 
 export function TranslateResult({ translator }: { translator: Translator }): ReactNode {
@@ -57,7 +58,7 @@ function ResultCard({ item }: { item: TranslationItem }): ReactNode {
       >
         {output}
       </Text>
-      <Inline gap="none">
+      <Inline gap="none" style={{ marginEnd: -SPACE.sm, marginBottom: -SPACE.sm }}>
         <Stack fill>
           <Text variant="caption" tone={problem ? 'waiting' : 'muted'}>
             {format.facts(
