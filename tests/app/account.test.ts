@@ -2,16 +2,11 @@ import { unzipSync } from 'fflate'
 import { expect, test } from 'vitest'
 import { ApiNote } from '../../dev/server/api-note'
 import { serverWithEveryWayIn } from '../support/accounts'
-import { expectAccessible, openPhone, screenshot } from '../support/app'
+import { inspect, openPhone } from '../support/app'
 import { query, saying } from '../support/notes'
 
 const server = await serverWithEveryWayIn()
 const NEW_PASSWORD = 'a better password'
-
-async function look(phone, name) {
-  await screenshot(phone.page, name)
-  await expectAccessible(phone.page)
-}
 
 async function visitProvider(phone, button, email) {
   server.signInProviders.appLink = new URL('/signed-in.html', phone.page.url()).href
@@ -27,16 +22,16 @@ test('a forgotten password is reset with the mailed code', async () => {
   const phone = await openPhone(server)
   await phone.field('Email').fill(user.email)
   await phone.button('Forgot your password?').waitFor()
-  await look(phone, 'sign-in')
+  await inspect(phone, 'sign-in')
   await phone.button('Forgot your password?').click()
-  await look(phone, 'forgot-password')
+  await inspect(phone, 'forgot-password')
   await phone.button('Send code').click()
 
   await phone.field('Code').fill('AAAAAAAA')
   await phone.field('New password').fill(NEW_PASSWORD)
   await phone.button('Save and sign in').click()
   await phone.text('This code is wrong or has expired.').waitFor()
-  await look(phone, 'reset-password')
+  await inspect(phone, 'reset-password')
   await phone.field('Code').fill((await server.nextMailTo(user.email)).code.toLowerCase())
   await phone.button('Save and sign in').click()
   await phone.text('No notes yet').waitFor()
@@ -51,7 +46,7 @@ test('the password is changed, and the new one signs in after signing out', asyn
   await phone.field('New password').fill(NEW_PASSWORD)
   await phone.button('Save').click()
   await phone.text('The password is wrong.').waitFor()
-  await look(phone, 'change-password')
+  await inspect(phone, 'change-password')
   await phone.button('Back').click()
   await phone.button('Keep editing').click()
   await phone.field('Current password').fill(account.password)
@@ -74,7 +69,7 @@ test('an account is exported and then deleted, from the server and from the phon
   await phone.button('Settings').click()
   await phone.button('Delete account').click()
   await phone.text('Cancel it in the store').waitFor()
-  await look(phone, 'delete-account')
+  await inspect(phone, 'delete-account')
 
   await phone.button(/^Export my data/).click()
   await expect.poll(() => phone.outputs('shared')).toMatchObject([{ text: 'Hearleaf.zip' }])
@@ -87,7 +82,7 @@ test('an account is exported and then deleted, from the server and from the phon
   await phone.field('Password').fill('not the password')
   await phone.button('Delete').click()
   await phone.text('The password is wrong.').waitFor()
-  await look(phone, 'delete-account-password')
+  await inspect(phone, 'delete-account-password')
   await phone.field('Password').fill(account.password)
   await phone.button('Delete').click()
   await phone.text('Your account has been deleted').waitFor()

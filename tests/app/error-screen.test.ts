@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
-import { expectAccessible, openPhone, screenshot } from '../support/app'
+import { inspect, openPhone } from '../support/app'
 import { serverForFile } from '../support/server'
 
 const server = await serverForFile()
@@ -35,8 +35,7 @@ test('a screen that fails to draw does not stop the recording', async () => {
 
   await phone.text('Something went wrong').waitFor()
   await phone.button('Stop').waitFor()
-  await expectAccessible(phone.page)
-  await screenshot(phone.page, 'error')
+  await inspect(phone, 'error')
   const { audioMs } = await recorded()
   await expect.poll(async () => (await recorded()).audioMs).toBeGreaterThan(audioMs + 1000)
   expect(phone.page.complaints.splice(0).join()).toContain('A planted fault')

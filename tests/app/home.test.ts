@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { EntitlementsService } from '@hearleaf/backend/src/features/entitlements/entitlements.service'
 import { SAMPLE_RATE, writeWav } from '@hearleaf/contracts'
 import { expect, test } from 'vitest'
-import { expectAccessible, openPhone, screenshot } from '../support/app'
+import { buttonsCutOff, inspect, openPhone, screenshot } from '../support/app'
 import { serverForFile } from '../support/server'
 
 const server = await serverForFile()
@@ -43,15 +43,13 @@ test('Home shows the notes and what is left, and follows a change of plan', asyn
   await phone.button('30 min left 50 translations').waitFor()
   await phone.button('Broadcast Plan').waitFor()
   await phone.button('Party Room Plan').waitFor()
-  await expectAccessible(phone.page)
-  await screenshot(phone.page, 'home-empty')
+  await inspect(phone, 'home-empty')
 
   await addThreeNotes(account)
   await phone.button(/^Entropy and the second law 24 s · .+ · English → Español$/).waitFor()
   await phone.text('Spring launch <b>planning</b>').waitFor()
   await phone.text('27 min left').waitFor()
-  await expectAccessible(phone.page)
-  await screenshot(phone.page, 'home')
+  await inspect(phone, 'home')
 
   await server.app
     .get(EntitlementsService)
@@ -79,12 +77,19 @@ test('the app starts without the server, and catches up when it is back', async 
   await expect.poll(() => phone.text('Waiting for connection').count()).toBe(0)
 })
 
-test('only the notes in view are drawn, and the oldest can be reached', async () => {
+test('only the notes in view are drawn, also under another screen, and the oldest can be reached', async () => {
   const account = await server.signUp()
-  for (let age = 0; age < 120; age++) await addNote(account, `Lecture ${age}`, { daysAgo: age })
   const phone = await openPhone(server, { account })
-  await phone.button(/^Lecture 0 /).waitFor()
+  const drawn = phone.page.getByText(/^Lecture \d+$/)
+  await phone.button('Search notes').click()
+  await phone.field('Search all notes').fill('119')
+  await phone.set({ airplane: true })
+  for (let age = 0; age < 120; age++) await addNote(account, `Lecture ${age}`, { daysAgo: age })
+  await phone.set({ airplane: false })
+  await phone.text('Lecture 119').waitFor()
+  expect(await drawn.count()).toBeLessThan(60)
 
+  await phone.button('Back').click()
   await phone.page.mouse.move(200, 500)
   await expect
     .poll(async () => {
@@ -92,7 +97,7 @@ test('only the notes in view are drawn, and the oldest can be reached', async ()
       return phone.text('Lecture 119').count()
     })
     .toBe(1)
-  expect(await phone.button(/^Lecture \d/).count()).toBeLessThan(60)
+  expect(await drawn.count()).toBeLessThan(60)
 })
 
 test("the account's text size, contrast and direction apply at once, and nothing is cut off", async () => {
@@ -104,8 +109,7 @@ test("the account's text size, contrast and direction apply at once, and nothing
   const styleOf = (property) =>
     label.evaluate((node, name) => getComputedStyle(node)[name], property)
   await phone.text('27 min left').waitFor()
-  await expectAccessible(phone.page)
-  await screenshot(phone.page, 'home-dark')
+  await inspect(phone, 'home-dark')
 
   await account.patch('/me', { uiLang: 'ar' })
   await expect
@@ -116,18 +120,6 @@ test("the account's text size, contrast and direction apply at once, and nothing
   await account.patch('/me', { uiLang: 'en', textScale: 2, highContrast: true })
   await expect.poll(() => styleOf('fontSize')).toBe('28px')
   expect(await styleOf('color')).toBe('rgb(255, 255, 255)')
-  const overflowing = await phone.page
-    .getByRole('button')
-    .evaluateAll((buttons) =>
-      buttons
-        .filter(
-          (button) =>
-            button.scrollWidth > button.offsetWidth ||
-            button.getBoundingClientRect().right > innerWidth
-        )
-        .map((button) => button.textContent)
-    )
-  expect(overflowing).toEqual([])
-  await expectAccessible(phone.page)
-  await screenshot(phone.page, 'home-large')
+  expect(await buttonsCutOff(phone)).toEqual([])
+  await inspect(phone, 'home-large')
 })

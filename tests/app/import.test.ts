@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest'
 import { cannedSentence } from '../../dev/server/canned/speech'
-import { openPhone } from '../support/app'
+import { inspect, openPhone } from '../support/app'
 import { encoded, minutesLeft, saying } from '../support/notes'
-import { inspect, positionOf } from '../support/reading'
+import { positionOf } from '../support/reading'
 import { serverForFile } from '../support/server'
 
 const server = await serverForFile()

@@ -1,8 +1,7 @@
 import { expect, test } from 'vitest'
 import { cannedSentence } from '../../dev/server/canned/speech'
 import { createCannedTranslation } from '../../dev/server/canned/translation'
-import { openPhone, screenshot } from '../support/app'
-import { inspect } from '../support/reading'
+import { inspect, openPhone, screenshot } from '../support/app'
 import { finalLines, say, startRecording } from '../support/recording'
 import { serverForFile } from '../support/server'
 

@@ -1,14 +1,7 @@
 import { expect, test } from 'vitest'
+import { inspect } from '../support/app'
 import { WITHOUT_SPEECH } from '../support/notes'
-import {
-  documentOf,
-  inspect,
-  longPress,
-  openNote,
-  outputOf,
-  positionOf,
-  scrollTo,
-} from '../support/reading'
+import { documentOf, longPress, openNote, outputOf, positionOf, scrollTo } from '../support/reading'
 import { finalLines } from '../support/recording'
 import { scriptOf } from '../support/scripts'
 import { serverForFile } from '../support/server'
@@ -70,10 +63,7 @@ test('minutes are checked against their quotes, put right, and copied in either 
     edits: [suggest('a', 'New posters?'), suggest('b', 'A raffle?'), suggest('c', 'Music?')],
   })
 
-  await phone
-    .button(/book the hall.* 0:0\d$/i)
-    .last()
-    .click()
+  await phone.page.getByRole('button', { name: /book the hall/i, expanded: false }).click()
   await phone.text('“David, can you book the hall by Friday?”').waitFor()
   await inspect(phone, 'minutes-quote')
   await expect.poll(() => positionOf(phone)).toBeGreaterThanOrEqual(8000)
@@ -100,7 +90,7 @@ test('minutes are checked against their quotes, put right, and copied in either 
   await longPress(phone, phone.text(SHORT_MEETING[4]))
   await inspect(phone, 'line-menu')
   await phone.button('Move to Actions').click()
-  await phone.role('checkbox', SHORT_MEETING[4]).waitFor()
+  await scrollTo(phone, phone.role('checkbox', SHORT_MEETING[4]))
 
   const copyMinutes = () =>
     outputOf(phone, 'copied', async () =>
@@ -114,7 +104,8 @@ test('minutes are checked against their quotes, put right, and copied in either 
   await expect.poll(async () => (await documentOf(note)).body.actions.length).toBe(3)
 
   await phone.role('tab', 'Translated').click()
-  await phone.role('checkbox', `[nl] ${SHORT_MEETING[4]}`).waitFor()
+  await scrollTo(phone, phone.role('checkbox', `[nl] ${SHORT_MEETING[4]}`))
+  await phone.text('Translated from English').waitFor()
   expect((await copyMinutes()).text).toMatch(/\n☐ \[nl\] .*the vouchers.* \(Zoë\)\n/)
 
   await phone.button('Back').click()

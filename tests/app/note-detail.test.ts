@@ -1,14 +1,14 @@
 import { expect, test } from 'vitest'
-import { openPhone } from '../support/app'
+import { buttonsCutOff, inspect, openPhone } from '../support/app'
 import { WITHOUT_SPEECH } from '../support/notes'
 import {
-  inspect,
   isInView,
   openNote,
   outputOf,
   positionOf,
   scrollTo,
   share,
+  untilStill,
 } from '../support/reading'
 import { addNote, scriptOf, SENTENCE_MS } from '../support/scripts'
 import { serverForFile } from '../support/server'
@@ -51,11 +51,13 @@ test('the player seeks, skips and speeds up, and the text follows it until the r
   await phone.set({ airplane: true })
   await phone.button('Play').click()
   await phone.page.mouse.move(180, 400)
+  await untilStill(phone.page)
   // The list ignores a turn of the wheel that it hears of only once the top has been reached.
   await phone.page.mouse.wheel(0, -60)
   await phone.button('Follow along').waitFor()
-  await phone.page.mouse.wheel(0, -5000)
-  await expect.poll(() => isInView(phone.text(LECTURE[0]))).toBe(true)
+  await expect
+    .poll(() => phone.page.mouse.wheel(0, -5000).then(() => isInView(phone.text(LECTURE[0]))))
+    .toBe(true)
   const leftAtMs = await positionOf(phone)
   await expect.poll(phone.playingMs).toBeGreaterThan(leftAtMs + SENTENCE_MS)
   expect(await isInView(phone.text(LECTURE[0]))).toBe(true)
@@ -69,6 +71,7 @@ test('the player seeks, skips and speeds up, and the text follows it until the r
 
 test('a note is renamed, exported whole, read aloud, and transcribed again at the cost shown', async () => {
   const { note, phone } = await openNote(server, LECTURE, { title: 'Untidy name' })
+  await phone.text(LECTURE[0]).waitFor()
   await phone.button('More').click()
   await phone.button('Rename').click()
   await phone.field('Title').fill('Лекция 3/4: 熱力学')
@@ -97,7 +100,7 @@ test('a note is renamed, exported whole, read aloud, and transcribed again at th
   await phone.button('Transcribe').click()
   await phone.text('No text yet').waitFor()
   await inspect(phone, 'raw-waiting')
-  expect(await note.read()).toMatchObject({ sourceLang: 'ru', transcription: 'pending' })
+  await expect.poll(() => note.read()).toMatchObject({ sourceLang: 'ru', transcription: 'pending' })
 })
 
 test('Chinese and Japanese are joined without spaces, and Arabic runs from the right', async () => {
@@ -145,17 +148,6 @@ test.each(['meeting', 'recipe'])(
     await expect.poll(async () => (await phone.text('Raw').boundingBox()).height).toBe(44)
     await scrollTo(phone, tickBoxes)
     await inspect(phone, `${docType}-large`)
-    const cutOff = await phone.page
-      .getByRole('button')
-      .evaluateAll((buttons) =>
-        buttons
-          .filter(
-            (button) =>
-              button.scrollWidth > button.offsetWidth + 1 ||
-              button.getBoundingClientRect().right > innerWidth
-          )
-          .map((button) => button.textContent)
-      )
-    expect(cutOff).toEqual([])
+    expect(await buttonsCutOff(phone)).toEqual([])
   }
 )

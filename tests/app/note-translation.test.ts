@@ -1,8 +1,9 @@
 import { LANGUAGES } from '@hearleaf/contracts'
 import { expect, test } from 'vitest'
 import { createCannedTranslation } from '../../dev/server/canned/translation'
+import { inspect } from '../support/app'
 import { WITHOUT_SPEECH } from '../support/notes'
-import { inspect, openNote } from '../support/reading'
+import { documentOf, openNote } from '../support/reading'
 import { scriptOf } from '../support/scripts'
 import { serverForFile } from '../support/server'
 
@@ -24,9 +25,9 @@ const server = await serverForFile({
 
 test('the original shows while a translation waits or fails, and stays one tap away', async () => {
   let fail
-  const failure = new Promise((_, reject) => (fail = reject))
-  beforeTranslating = () => failure
-  const { account, phone } = await openNote(server, LECTURE, {
+  const failing = new Promise((resolve) => (fail = resolve))
+  beforeTranslating = () => failing.then(() => Promise.reject(new Error('The translator stopped')))
+  const { account, note, phone } = await openNote(server, LECTURE, {
     title: 'The water cycle',
     targetLang: 'de',
     formatted: true,
@@ -42,7 +43,7 @@ test('the original shows while a translation waits or fails, and stays one tap a
   await phone.set({ airplane: true })
   await phone.text('Waiting for connection').waitFor()
   await phone.set({ airplane: false })
-  fail(new Error('The translator stopped'))
+  fail()
   await phone.text('Translation unavailable, retry').waitFor()
   await inspect(phone, 'translation-failed')
 
@@ -60,9 +61,10 @@ test('the original shows while a translation waits or fails, and stays one tap a
   await phone.role('radio', /^Français/).click()
   await phone.text('This uses 1 translation.').waitFor()
   await phone.button('Translate').click()
-  await phone.text(/^\[fr\] Evaporation is the process/).waitFor()
+  const [{ text }] = (await documentOf(note)).body.summary
+  await phone.text(/^\[fr\] /).waitFor()
   await phone.button('Show original').click()
-  await phone.text(/^Evaporation is the process/).waitFor()
+  await phone.page.getByText(text, { exact: true }).first().waitFor()
   await inspect(phone, 'translation-notes')
   expect((await account.get('/me/entitlement')).body.translationsLeft).toBe(1999)
 })

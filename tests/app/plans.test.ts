@@ -2,12 +2,16 @@ import { expect, onTestFinished, test } from 'vitest'
 import { ScratchServer } from '../../dev/server/scratch-server'
 import { testStore } from '../../dev/server/test-store'
 import { devReceipt } from '../support/accounts'
-import { expectAccessible, openPhone, screenshot } from '../support/app'
+import { inspect, openPhone, screenshot } from '../support/app'
 import { spendMinutes, standingOf } from '../support/plans'
 import { serverForFile } from '../support/server'
 
+const TERMS_URL = 'https://hearleaf.test/terms'
+const PRIVACY_URL = 'https://hearleaf.test/privacy'
+
 const server = await serverForFile({
   adapters: { stores: { apple: testStore, google: testStore } },
+  environment: { TERMS_URL, PRIVACY_URL },
 })
 
 async function openPlans(account, on = server) {
@@ -23,8 +27,7 @@ test('a plan and a pack are bought, and the plan badges go', async () => {
   const phone = await openPlans(account)
   await phone.text('22 of 30 left').waitFor()
   expect(await phone.button(/Buy 20 AI formatting runs/).isDisabled()).toBe(true)
-  await screenshot(phone.page, 'plans-free')
-  await expectAccessible(phone.page)
+  await inspect(phone, 'plans-free')
 
   await phone.button('Choose Plus').click()
   await phone.text('You’re now on Plus').waitFor()
@@ -94,6 +97,17 @@ test('no second plan is sold beside one from the other store', async () => {
   const phone = await openPlans(account)
   await phone.text('billed by Google Play').waitFor()
   expect(await phone.button('Choose Plus').isDisabled()).toBe(true)
+})
+
+test('the terms and the privacy policy open from Plans, and before signing up', async () => {
+  async function follow({ page, role }, name) {
+    await page.context().route('https://hearleaf.test/*', (route) => route.fulfill({ body: name }))
+    const [popup] = await Promise.all([page.waitForEvent('popup'), role('link', name).click()])
+    await popup.getByText(name).waitFor()
+    return popup.url()
+  }
+  expect(await follow(await openPlans(await server.signUp()), 'Terms of Use')).toBe(TERMS_URL)
+  expect(await follow(await openPhone(server), 'Privacy Policy')).toBe(PRIVACY_URL)
 })
 
 test('nothing is sold where the server cannot check receipts', async () => {

@@ -1,14 +1,7 @@
 import { expect, test } from 'vitest'
+import { inspect } from '../support/app'
 import { WITHOUT_SPEECH } from '../support/notes'
-import {
-  documentOf,
-  inspect,
-  openNote,
-  outputOf,
-  positionOf,
-  scrollTo,
-  share,
-} from '../support/reading'
+import { documentOf, openNote, outputOf, positionOf, scrollTo, share } from '../support/reading'
 import { scriptOf } from '../support/scripts'
 import { serverForFile } from '../support/server'
 
@@ -32,6 +25,7 @@ test('a card scales its amounts, keeps its ticks, and is cooked from step by ste
   await phone.button('Make more').click()
   await phone.button('Make more').click()
   await phone.button('375 g red lentils').waitFor()
+  expect(await phone.page.getByText('Serves 6').count()).toBe(1)
   await inspect(phone, 'recipe')
 
   const { text } = await share(phone, 'Share as text')
@@ -73,6 +67,7 @@ test('an edit answers a question to the cook, and the translated card doubles al
 
   await phone.role('tab', 'Translated').click()
   await phone.button(/^400 ?g \[nl\] sugar$/).waitFor()
+  await phone.text('Translated from English').waitFor()
   const { text } = await share(phone, 'Share as text')
   expect(text).toMatch(/3 cups \[nl\] flour/)
   expect(text).toContain('[nl] Whisk 4 eggs with the sugar.')

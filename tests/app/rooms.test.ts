@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest'
 import { ApiSeat } from '../../dev/server/api-room'
 import { cannedSentence } from '../../dev/server/canned/speech'
-import { expectAccessible, openPhone, screenshot } from '../support/app'
+import { inspect, openPhone, screenshot } from '../support/app'
 import { query } from '../support/notes'
 import { say } from '../support/recording'
 import { serverForFile } from '../support/server'
@@ -28,13 +28,11 @@ test('check 9: a guest joins the room K7B2QA with a Cyrillic К and В', async (
   await guest.button('Join a room with a code').click()
   await joinRoom(guest, 'К7В2QB', 'Deutsch')
   await guest.text('Code not found').waitFor()
-  await expectAccessible(guest.page)
-  await screenshot(guest.page, 'join')
+  await inspect(guest, 'join')
   await joinRoom(guest, 'К7В2QA')
   await guest.text('Waiting for the host to start').waitFor()
   await host.text('1 person has joined').waitFor()
-  await expectAccessible(host.page)
-  await screenshot(host.page, 'lobby')
+  await inspect(host, 'lobby')
 
   await host.button('Start').click()
   await say(host, [1])
@@ -74,8 +72,7 @@ test('check 10: in a Party Room, Spanish speech appears in English for the Engli
 
   await typeAndSend(english, 'Type in English', 'Welcome, everyone.')
   await spanish.text('[es] Welcome, everyone.').waitFor()
-  await expectAccessible(spanish.page)
-  await screenshot(spanish.page, 'party')
+  await inspect(spanish, 'party')
   await spanish.button('Leave').click()
   await spanish.button('Leave room').click()
   await english.text('1 person').waitFor()

@@ -1,27 +1,28 @@
 import { expect, test } from 'vitest'
-import { openPhone } from '../support/app'
+import { inspect, openPhone } from '../support/app'
 import { WITHOUT_SPEECH } from '../support/notes'
-import { inspect, isInView } from '../support/reading'
+import { isInView } from '../support/reading'
 import { addNote, scriptOf } from '../support/scripts'
 import { serverForFile } from '../support/server'
 
 const server = await serverForFile(WITHOUT_SPEECH)
 
-test('a search from Home works offline, opens its moment, and no longer finds what was cleared', async () => {
+test('a search from Home finds notes as they arrive, works offline, opens its moment, and no longer finds what was cleared', async () => {
   const account = await server.signUp()
-  await addNote(server, account, scriptOf('lecture'), { title: 'Geography' })
-  await addNote(server, account, scriptOf('recipe'), { title: 'Soup', docType: 'recipe' })
   const phone = await openPhone(server, { account })
-  await phone.text('Geography').click()
-  await phone.text('Good morning, everyone.').waitFor()
-  await phone.set({ airplane: true })
-  await phone.restart()
-
   await phone.button('Search notes').click()
   await inspect(phone, 'search-start')
   await phone.field('Search all notes').fill('cold')
+  await phone.text('No note matches').waitFor()
+  await addNote(server, account, scriptOf('lecture'), { title: 'Geography' })
+  await addNote(server, account, scriptOf('recipe'), { title: 'Soup', docType: 'recipe' })
+  await phone.button(/^Geography/).waitFor()
   await phone.button(/^Soup/).waitFor()
   await inspect(phone, 'search')
+
+  await phone.set({ airplane: true })
+  await phone.restart()
+  await phone.button('Search notes').click()
   await phone.field('Search all notes').fill(' ÁQUIFER ')
   await phone.button(/^0:48 .*deep aquifer/).click()
   await phone.text('2 of 2').waitFor()

@@ -1,6 +1,6 @@
 import { Engines } from '@hearleaf/backend/src/engines/engines'
 import { expect, onTestFinished, test } from 'vitest'
-import { expectAccessible, openPhone, screenshot } from '../support/app'
+import { inspect, openPhone, screenshot } from '../support/app'
 import { serverForFile } from '../support/server'
 
 const server = await serverForFile()
@@ -17,16 +17,14 @@ const fontSizeOf = (words) => words.evaluate((node) => getComputedStyle(node).fo
 test('settings apply at once, and follow the account to another phone', async () => {
   const account = await server.signUp({ plan: 'plus' })
   const phone = await openSettings(account)
-  await screenshot(phone.page, 'settings')
-  await expectAccessible(phone.page)
+  await inspect(phone, 'settings')
 
   await phone.role('radio', /^Premium/).click()
   await phone.role('switch', /^Auto-read/).click()
   await phone.role('switch', 'High contrast').click()
   while (await phone.button('Larger text').isEnabled()) await phone.button('Larger text').click()
   expect(await fontSizeOf(phone.text('Text size'))).toBe('32px')
-  await screenshot(phone.page, 'settings-large')
-  await expectAccessible(phone.page)
+  await inspect(phone, 'settings-large')
 
   const chosen = { voicePref: 'premium', autoRead: true, highContrast: true, textScale: 2 }
   await expect.poll(async () => (await account.get('/me')).body).toMatchObject(chosen)

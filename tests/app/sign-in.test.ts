@@ -1,6 +1,6 @@
 import { Database } from '@hearleaf/backend/src/database/database'
 import { expect, test } from 'vitest'
-import { expectAccessible, openPhone, screenshot } from '../support/app'
+import { inspect, openPhone, screenshot } from '../support/app'
 import { serverForFile } from '../support/server'
 
 const server = await serverForFile()
@@ -15,8 +15,7 @@ async function signIn(phone, email, password) {
 test('a newcomer signs up, picks their languages and reaches Home', async () => {
   const taken = await server.signUp()
   const phone = await openPhone(server)
-  await expectAccessible(phone.page)
-  await screenshot(phone.page, 'sign-in')
+  await inspect(phone, 'sign-in')
 
   await phone.field('Email').fill('ana@')
   await phone.role('tab', 'Create account').click()
@@ -24,8 +23,7 @@ test('a newcomer signs up, picks their languages and reaches Home', async () => 
   await phone.button('Create account').click()
   await phone.text('Enter an email address').waitFor()
   await phone.text('Use at least 8 characters.').waitFor()
-  await expectAccessible(phone.page)
-  await screenshot(phone.page, 'sign-up-errors')
+  await inspect(phone, 'sign-up-errors')
 
   await phone.field('Email').fill(' Ana@Hearleaf.test ')
   await phone.page.keyboard.press('Enter')
@@ -40,11 +38,10 @@ test('a newcomer signs up, picks their languages and reaches Home', async () => 
   await phone.restart()
   await phone.button('Your language: English').click()
   await phone.field('Search languages').fill('espanol')
-  await expectAccessible(phone.page)
+  await inspect(phone, 'languages')
   await phone.role('radio', /^Español/).click()
   await phone.button('Your language: Español').waitFor()
-  await expectAccessible(phone.page)
-  await screenshot(phone.page, 'welcome')
+  await inspect(phone, 'welcome')
   await phone.button('Continue').click()
   await phone.text(NO_NOTES).waitFor()
 

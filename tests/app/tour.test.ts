@@ -1,11 +1,10 @@
 import { describe, onTestFinished, test } from 'vitest'
-import { bodyOf } from '../../dev/server/api-note'
 import { ApiSeat } from '../../dev/server/api-room'
 import { cannedSentence, createCannedSpeech } from '../../dev/server/canned/speech'
 import { createCannedTranslation } from '../../dev/server/canned/translation'
 import { serverWithEveryWayIn } from '../support/accounts'
 import { saying, wavOf, WITHOUT_SPEECH } from '../support/notes'
-import { scrollTo } from '../support/reading'
+import { format, scrollTo } from '../support/reading'
 import { say } from '../support/recording'
 import { addNote, scriptOf } from '../support/scripts'
 import { befriend, write } from '../support/talk'
@@ -33,7 +32,13 @@ const translation = {
     return phrase ? inLanguage(phrase, to) : `[${to}] ${text}`
   },
 }
-const server = await serverWithEveryWayIn({ engines: { speech, translation } })
+const server = await serverWithEveryWayIn({
+  engines: { speech, translation },
+  environment: {
+    TERMS_URL: 'https://hearleaf.test/terms',
+    PRIVACY_URL: 'https://hearleaf.test/privacy',
+  },
+})
 
 /** The speech engine rests meanwhile, so that the notes hold the samples' scripts. */
 async function addSampleNotes(account) {
@@ -47,7 +52,7 @@ async function addSampleNotes(account) {
       docType,
       targetLang: 'es',
     })
-    if (docType !== 'lecture') await bodyOf(account.post(`${note.path}/format`))
+    if (docType !== 'lecture') await format(note)
   }
 }
 
@@ -57,16 +62,18 @@ describe.each(TOURED_LOOKS)(
     const start = async (plan) => startTour(server, look, await server.signUp({ plan }))
 
     test('Home, Search and the notes', async () => {
-      const phone = await start('plus')
+      const account = await server.signUp({ plan: 'plus' })
+      await addSampleNotes(account)
+      const phone = await startTour(server, look, account)
       const { t, tap, type, named, see, seeAndClose, back } = phone
       const reach = async (name) => (await scrollTo(phone, named('button', name))).click()
-      await addSampleNotes(phone.account)
-      await see('home', 'The water cycle')
+      await named('button', t('voice.read')).waitFor()
+      await see('home')
       await phone.listenFor('The water cycle')
 
       await tap('home.search')
       await type('search.label', 'water')
-      await see('search', 'The water cycle')
+      await see('search', scriptOf('lecture')[1])
       await phone.listenFor(scriptOf('lecture')[1])
       await back()
 
@@ -88,14 +95,14 @@ describe.each(TOURED_LOOKS)(
       await tap('detail.tabs.translated', 'tab')
       await see('translation-offer', t('detail.translation.offer.title'))
       await reach(t('detail.translation.into', { language: 'Español' }))
-      await see('translated', /^\[es\]/)
+      await see('translated', t('detail.translation.from', { language: 'English' }))
       await tap('search.find.label')
       await type('search.find.label', 'water')
       await see('find')
       await back()
 
       await reach('Science fair')
-      await see('minutes', t('meeting.decisions.heading'))
+      await see('minutes', t('documents.ownWords'))
       await reach(t('meeting.date.title'))
       await seeAndClose('due-date')
       await see('actions')
@@ -220,11 +227,12 @@ describe.each(TOURED_LOOKS)(
 
       await tap('settings.title')
       await see('settings', t('settings.textSize'))
+      await listenFor(t('settings.textSize'))
       await visit('my-voice', 'settings.voice.names.myvoice', 'voice.mine.heading', 'radio')
       await tap('settings.plan')
       await see('plans', t('plans.packsHint'))
       await listenFor(t('plans.current', { plan: 'Voice Pro' }))
-      await named('button', t('plans.restore')).scrollIntoViewIfNeeded()
+      await named('link', t('settings.privacy')).scrollIntoViewIfNeeded()
       await see('packs')
       await back()
       await visit('change-password', 'settings.password.title', 'settings.password.current')

@@ -1,8 +1,8 @@
 import { EntitlementsService } from '@hearleaf/backend/src/features/entitlements/entitlements.service'
 import { expect, test } from 'vitest'
 import { cannedSentence } from '../../dev/server/canned/speech'
-import { openPage, openPhone } from '../support/app'
-import { inspect } from '../support/reading'
+import { inspect, openPage, openPhone } from '../support/app'
+import { untilStill } from '../support/reading'
 import { finalLines, newestNote, say, startRecording, tapRecord } from '../support/recording'
 import { serverForFile } from '../support/server'
 
@@ -15,8 +15,7 @@ async function signedIn() {
 
 const finalLine = (phone, n) => finalLines(phone).filter({ hasText: cannedSentence(n) })
 
-/** The silence after the test's speech may have brought its warning by now. */
-const recordingBar = (phone) => phone.button(/^(Recording|No sound is coming in) \d+:\d\d$/)
+const recordingBar = (phone) => phone.button(/^Recording \d+:\d\d$/)
 
 const confirm = (phone, question, name) =>
   phone.role('dialog').filter({ hasText: question }).getByRole('button', { name }).click()
@@ -274,6 +273,7 @@ test('after 5,000 segments, one more redraws no old row and keeps the reader’s
   await startRecording(phone, [0])
   await finalLine(phone, 0).waitFor()
   await phone.button('Pause').click()
+  await expect.poll(() => newestNote(account)).toMatchObject({ state: 'paused' })
   const note = await newestNote(account)
   function deliver(indexes) {
     for (const index of indexes) {
@@ -286,8 +286,10 @@ test('after 5,000 segments, one more redraws no old row and keeps the reader’s
   }
   deliver(Array.from({ length: 4999 }, (_, n) => n + 1))
   await phone.text('Line 4999').hover()
+  await untilStill(phone.page)
   await phone.page.mouse.wheel(0, -150)
   await phone.button('Jump to latest').waitFor()
+  await untilStill(phone.page)
 
   // React hands an element new props each time that it draws it.
   const row = await phone.text('Line 4994').elementHandle()
@@ -297,7 +299,6 @@ test('after 5,000 segments, one more redraws no old row and keeps the reader’s
     return { top: element.getBoundingClientRect().top, wasRedrawn: props !== element.firstProps }
   }
   const listHeight = () => row.evaluate((element) => element.closest('[tabindex]').scrollHeight)
-  await row.waitForElementState('stable')
   const [before, heightBefore] = [await row.evaluate(look), await listHeight()]
   deliver([5000])
   await expect.poll(listHeight).toBeGreaterThan(heightBefore)

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { cannedSentence } from '../../dev/server/canned/speech'
-import { expectAccessible, openPhone, screenshot } from '../support/app'
+import { inspect, openPhone, screenshot } from '../support/app'
 import { say } from '../support/recording'
 import { serverForFile } from '../support/server'
 import { bubbles, holdAndSay, left, typeAndSend, watchedTranslator } from '../support/talk'
@@ -28,8 +28,7 @@ test('Translate counts, copies and swaps, and its history works offline', async 
   await phone.button('Copy').click()
   const output = '[es] Where is the station?\n[es] Is it far?'
   await expect.poll(() => phone.outputs('copied')).toMatchObject([{ text: output }])
-  await expectAccessible(phone.page)
-  await screenshot(phone.page, 'translate')
+  await inspect(phone, 'translate')
   await phone.button('Swap languages').click()
   await phone.button('Translate from: Español').waitFor()
   expect(await input.inputValue()).toBe(output)
@@ -80,8 +79,7 @@ test('Live Chat takes speech and typing on both sides, and survives a mode switc
   await typeAndSend(phone, 'Type in Español', 'Muchas gracias.')
   const retry = mine.getByRole('button', { name: 'Translation unavailable, retry' })
   await retry.waitFor()
-  await expectAccessible(phone.page)
-  await screenshot(phone.page, 'chat-failed')
+  await inspect(phone, 'chat-failed')
   translator.isDown = false
   await retry.click()
   await mine.getByText('[en] Muchas gracias.').waitFor()

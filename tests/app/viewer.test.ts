@@ -4,7 +4,7 @@ import { expect, test } from 'vitest'
 import { ApiNote } from '../../dev/server/api-note'
 import { createCannedTranslation } from '../../dev/server/canned/translation'
 import { silence } from '../../dev/server/pcm'
-import { expectAccessible, openPage, screenshot } from '../support/app'
+import { inspect, openPage, screenshot } from '../support/app'
 import { dictate, signUpWithMinutes, WITHOUT_SPEECH } from '../support/notes'
 import { serverForFile } from '../support/server'
 
@@ -47,10 +47,7 @@ async function openViewer(url, options = {}) {
   return page
 }
 
-async function review(page, name) {
-  await screenshot(page, `viewer-${name}`)
-  await expectAccessible(page)
-}
+const review = (page, name) => inspect({ page }, `viewer-${name}`)
 
 async function copyFrom(page) {
   await button(page, 'Copy').click()
@@ -134,6 +131,36 @@ test('a medical note carries its notice, and markup stays text', async () => {
   await review(page, 'medical-narrow')
 })
 
+/** Chromium has no voices here. Its English one stands for a voice that runs elsewhere. */
+function addVoices() {
+  window.spoken = []
+  window.SpeechSynthesisUtterance = function (text) {
+    this.text = text
+  }
+  speechSynthesis.getVoices = () => [
+    { lang: 'en-US', localService: false },
+    { lang: 'es-ES', localService: true },
+  ]
+  speechSynthesis.speak = ({ text, onend }) => onend(window.spoken.push(text))
+}
+
+test('the translation is read aloud as it comes, and only by a voice on the device', async () => {
+  const { note, share } = await sharedNote({ targetLang: 'es' })
+  await dictate(server, note, [HEAT])
+  const page = await openViewer(share.url)
+  const spoken = () => page.evaluate(() => window.spoken)
+  await page.evaluate(addVoices)
+  await button(page, 'Read aloud').click()
+  await seeText(page, 'This device has no voice for English')
+
+  await account.patch(note.path, { translate: true })
+  await seeText(page, HEAT_IN_SPANISH)
+  await button(page, 'Read aloud').click()
+  await dictate(server, note, ['So how do we put a number on it?'])
+  await expect.poll(spoken).toEqual([HEAT_IN_SPANISH, 'Entonces, ¿cómo lo cuantificamos?'])
+  await review(page, 'reading')
+})
+
 test('Arabic that starts with a Latin word runs right to left, and Japanese gains no spaces', async () => {
   const { note, share } = await sharedNote({ sourceLang: 'ar', targetLang: 'ja', translate: true })
   await dictate(server, note, ['DNA هو المادة الوراثية.'])
@@ -166,6 +193,7 @@ test("with 5,000 segments, one more redraws no old row and keeps the reader's pl
   const scroller = page.locator('.scroller')
   const isAtEnd = () =>
     scroller.evaluate((list) => list.scrollHeight - list.scrollTop - list.clientHeight < 2)
+  await expect.poll(() => page.locator('.original').count()).toBe(5000)
   await expect.poll(isAtEnd).toBe(true)
   await scroller.evaluate((list) => {
     list.scrollTop = 50_000

@@ -2,7 +2,7 @@ import { LANGUAGES } from '@hearleaf/contracts'
 import { beforeEach, expect, test } from 'vitest'
 import { createCannedSpeech } from '../../dev/server/canned/speech'
 import { createCannedVoice } from '../../dev/server/canned/voice'
-import { expectAccessible, openPhone, screenshot } from '../support/app'
+import { inspect, openPhone, screenshot } from '../support/app'
 import { serverForFile } from '../support/server'
 import { holdAndSay, leaveOnly, left, typeAndSend } from '../support/talk'
 
@@ -86,8 +86,7 @@ test('My Voice needs consent and a reading, speaks only its owner’s words, and
   await phone.role('radio', /^My Voice/).click()
   expect(await phone.button('Continue').isDisabled()).toBe(true)
   await phone.role('checkbox', /^This is my own voice/).click()
-  await expectAccessible(phone.page)
-  await screenshot(phone.page, 'my-voice-consent')
+  await inspect(phone, 'my-voice-consent')
   await phone.button('Continue').click()
   engines.heard = 'Something else entirely.'
   await holdAndSay(phone, 'Hold to talk', [1])

@@ -9,32 +9,28 @@ import { serveBuiltApp } from '../../dev/browser/serve'
 const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', timezoneId: 'UTC' }
 const SAFE_AREA = { top: 24, bottom: 16 }
 const WAIT_MS = Number(process.env.WAIT_MS ?? 60_000)
+const JITTER_MS = Number(process.env.JITTER_MS ?? 0)
 
 /** Chromium's own reports of a refused or failed request, which the app is expected to handle. */
 const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection to)/
 
-const browsers = new Map()
-const sites = new Map()
+const opened = new Map()
 
-afterAll(async () => {
-  for (const opened of [...browsers.values(), ...sites.values()]) await (await opened).close()
-})
+afterAll(() => Promise.all([...opened.values()].map(async (opening) => (await opening).close())))
 
-function once(opened, key, open) {
+function oncePerFile(key, open) {
   if (!opened.has(key)) opened.set(key, open())
   return opened.get(key)
 }
 
-function launchChromium(microphoneWav) {
+function launchChromium() {
   const args = ['--use-fake-device-for-media-stream', '--autoplay-policy=no-user-gesture-required']
-  if (microphoneWav)
-    args.push(`--use-file-for-fake-audio-capture=${path.resolve(microphoneWav)}%noloop`)
   return chromium.launch({ executablePath: findChromium(), args })
 }
 
 /** A page with storage of its own, closed with the test. A console error or warning fails the test. */
-export async function openPage({ microphoneWav, ...options } = {}) {
-  const browser = await once(browsers, microphoneWav, () => launchChromium(microphoneWav))
+export async function openPage(options) {
+  const browser = await oncePerFile('browser', launchChromium)
   const context = await browser.newContext({
     permissions: ['microphone', 'clipboard-read', 'clipboard-write'],
     reducedMotion: 'reduce',
@@ -56,12 +52,21 @@ export async function openPage({ microphoneWav, ...options } = {}) {
   return Object.assign(page, { complaints })
 }
 
+function delayRequests(longestMs) {
+  const { send } = XMLHttpRequest.prototype
+  XMLHttpRequest.prototype.send = function (body) {
+    const sendUnlessAborted = () => this.readyState === this.OPENED && send.call(this, body)
+    setTimeout(sendUnlessAborted, Math.random() * longestMs)
+  }
+}
+
 /** The app on a phone of its own, signed in if `account` is given. Other options go to `openPage`. */
 export async function openPhone(server, { account, ...options } = {}) {
-  const site = await once(sites, server.url, () => serveBuiltApp(inject('appFolder'), server.url))
+  const site = await oncePerFile(server.url, () => serveBuiltApp(inject('appFolder'), server.url))
   const page = await openPage({ ...PHONE, ...options })
   const devtools = await page.context().newCDPSession(page)
   await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA })
+  if (JITTER_MS) await page.addInitScript(delayRequests, JITTER_MS)
 
   const started = () => page.locator('body[data-started]').waitFor({ state: 'attached' })
   const login = account ? { email: account.user.email, password: account.password } : {}
@@ -108,7 +113,9 @@ function controlsOf(page) {
   }
 }
 
-export async function expectAccessible(page) {
+/** Takes a picture of a screen, and has axe check it. */
+export async function inspect({ page }, name) {
+  await screenshot(page, name)
   await page.evaluate(axe.source)
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }))
   const faults = violations
@@ -116,6 +123,15 @@ export async function expectAccessible(page) {
     .flatMap(({ help, nodes }) => nodes.map(({ html }) => `${help}: ${html}`))
   expect(faults).toEqual([])
 }
+
+/** The buttons whose words overflow them, or that reach beyond the screen. */
+export const buttonsCutOff = ({ page }) =>
+  page.getByRole('button').evaluateAll((buttons) => {
+    const isCutOff = (button) =>
+      button.scrollWidth > button.offsetWidth + 1 ||
+      button.getBoundingClientRect().right > innerWidth
+    return buttons.filter(isCutOff).map((button) => button.textContent)
+  })
 
 /** Saves a picture only where SCREENSHOTS names a folder. */
 export async function screenshot(page, name) {

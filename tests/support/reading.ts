@@ -1,14 +1,15 @@
 import { expect } from 'vitest'
 import { bodyOf } from '../../dev/server/api-note'
-import { expectAccessible, openPhone, screenshot } from './app'
+import { openPhone } from './app'
 import { addNote } from './scripts'
+import { outlastATap } from './talk'
 
 /** A phone with a note of these sentences open. `formatted` has it formatted beforehand. */
 export async function openNote(server, sentences, options) {
   const { plan = 'plus', formatted, device, ...fields } = options
   const account = await server.signUp({ plan })
   const note = await addNote(server, account, sentences, fields)
-  if (formatted) await bodyOf(account.post(`${note.path}/format`))
+  if (formatted) await format(note)
   const phone = await openPhone(server, { account, ...device })
   await phone.text(fields.title).click()
   return { account, note, phone }
@@ -16,15 +17,26 @@ export async function openNote(server, sentences, options) {
 
 export const documentOf = async (note) => (await note.client.get(`${note.path}/formatted`)).body
 
+export async function format(note) {
+  await bodyOf(note.client.post(`${note.path}/format`))
+  await expect.poll(() => documentOf(note)).toMatchObject({ status: 'done' })
+}
+
 export const positionOf = async (phone) =>
   Number(await phone.role('slider', 'Position').getAttribute('aria-valuenow'))
 
-/** Holds a finger on a line until its menu has opened. */
+/** Presses until the line's menu opens. A list scrolls as its rows change, which ends a press. */
 export async function longPress(phone, line) {
-  await line.hover()
-  await phone.page.mouse.down()
-  await phone.button('Close').waitFor()
-  await phone.page.mouse.up()
+  const { mouse } = phone.page
+  async function press() {
+    await (await scrollTo(phone, line)).hover()
+    await mouse.down()
+    await outlastATap(phone.page)
+    await mouse.move(0, 0)
+    await mouse.up()
+    return phone.button('Close').count()
+  }
+  await expect.poll(press).toBe(1)
 }
 
 /** Whether a row starts between the tabs and the player. Lists also draw some beyond them. */
@@ -35,13 +47,38 @@ export async function isInView(locator) {
   return tops.some((top) => top > 150 && top < 740)
 }
 
-/** Lists draw only what is in view, so this scrolls down until the thing is there. */
-export async function scrollTo(phone, locator) {
-  await phone.page.mouse.move(180, 560)
-  await expect
-    .poll(async () => (await locator.count()) || phone.page.mouse.wheel(0, 250))
-    .toBeTruthy()
-  await locator.first().scrollIntoViewIfNeeded()
+/** Waits until the lists have stopped moving and measuring, and gives whether any can scroll on. */
+export const untilStill = (page) =>
+  page.evaluate(async () => {
+    const scrollers = () =>
+      [...document.querySelectorAll('#screen div[tabindex]:not([role])')].filter((scroller) =>
+        scroller.checkVisibility({ visibilityProperty: true })
+      )
+    for (let stillFrames = 0, before; stillFrames < 4;) {
+      await new Promise(requestAnimationFrame)
+      const now = String(scrollers().map((list) => [list.scrollTop, list.scrollHeight]))
+      stillFrames = now === before ? stillFrames + 1 : 0
+      before = now
+    }
+    return scrollers().some((list) => list.scrollHeight - list.scrollTop - list.clientHeight > 1)
+  })
+
+/**
+ * Lists draw only what is in view, so this scrolls down until the thing is there. It starts again
+ * from the top at the end, since the thing may have arrived after its place was passed.
+ */
+export async function scrollTo({ page }, locator) {
+  async function step() {
+    const wasDrawn = await locator.evaluateAll(([first]) => {
+      first?.scrollIntoViewIfNeeded()
+      return Boolean(first)
+    })
+    const hasMore = await untilStill(page)
+    if (await locator.count()) return wasDrawn
+    await page.mouse.wheel(0, hasMore ? 250 : -100_000)
+  }
+  await page.mouse.move(180, 560)
+  await expect.poll(step).toBe(true)
   return locator.first()
 }
 
@@ -60,8 +97,3 @@ export const share = (phone, choice) =>
     await phone.button('Share').click()
     await phone.button(choice).click()
   })
-
-export async function inspect(phone, name) {
-  await screenshot(phone.page, name)
-  await expectAccessible(phone.page)
-}

@@ -1,6 +1,6 @@
 import { expect } from 'vitest'
 import { createI18n } from '../../src/mobile/src/i18n/create-i18n'
-import { expectAccessible, openPhone, screenshot } from './app'
+import { inspect, openPhone } from './app'
 
 const TRAITS = {
   wide: { width: 430, height: 900 },
@@ -47,8 +47,7 @@ export async function startTour(server, look, account) {
 
   async function see(name, awaited) {
     if (awaited) await phone.text(awaited).waitFor()
-    await screenshot(phone.page, `${look}/${name}`)
-    await expectAccessible(phone.page)
+    await inspect(phone, `${look}/${name}`)
     expect(await phone.page.evaluate(wordsCutOff), name).toEqual([])
   }
 
