@@ -1,6 +1,6 @@
 import { WatchersService } from '@hearleaf/backend/src/features/live/watchers.service'
 import { LIMITS, shareSessionSchema } from '@hearleaf/contracts'
-import { expect, test } from 'vitest'
+import { expect, onTestFinished, test } from 'vitest'
 import { ApiNote } from '../../dev/server/api-note'
 import { silence } from '../../dev/server/pcm'
 import {
@@ -99,6 +99,27 @@ test('viewers learn when the phone goes silent, and when it is back', async () =
     .toMatchObject({ kind: 'paused', cause: 'offline' })
   phone.send(note.liveFrame(164_000, silence(250)))
   await expect.poll(() => eventsOf(viewer, 'recording')).toHaveLength(2)
+})
+
+test('a viewer who is slow to take a long text holds nobody up, and then gets all of it', async () => {
+  const { note, share } = await sharedNote()
+  // More than a socket may hold unsent.
+  const long = Array.from({ length: 300 }, (_, n) => `${n} ${'word '.repeat(20_000)}`)
+  await dictate(server, note, long, 10)
+  const slow = await server.stranger.openSocket()
+  slow.raw.pause()
+  slow.send({ kind: 'view', token: share.token })
+  const stayingAlive = setInterval(() => slow.raw.pong(), 1000)
+  onTestFinished(() => clearInterval(stayingAlive))
+  await expect.poll(() => viewerCount(note)).toBe(1)
+
+  const quick = await view({ token: share.token, revision: 0, after: 300 })
+  await dictate(server, note, ['Last.'])
+  await expect.poll(() => textsOf(quick)).toEqual(['Last.'])
+  slow.raw.resume()
+  await expect
+    .poll(() => eventsOf(slow, 'segment').map(({ segment }) => segment.index))
+    .toEqual([...Array(302).keys()])
 })
 
 test('two servers seat 500 viewers between them, and free a seat when one leaves', async () => {

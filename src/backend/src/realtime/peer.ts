@@ -1,3 +1,4 @@
+import type { Duplex } from 'node:stream'
 import { SOCKET_CLOSE, type SocketEvent } from '@hearleaf/contracts'
 import { WebSocket } from 'ws'
 import type { Session } from '@/http/access'
@@ -10,8 +11,12 @@ const MAX_UNSENT_BYTES = 16 * 1024 ** 2
 export class Peer {
   session: Session | null = null
   private readonly held = new Map<string, () => void>()
+  private draining?: Promise<void>
 
-  constructor(private readonly socket: WebSocket) {
+  constructor(
+    private readonly socket: WebSocket,
+    private readonly connection: Duplex
+  ) {
     socket.once('close', () => {
       for (const key of this.held.keys()) this.release(key)
     })
@@ -26,9 +31,28 @@ export class Peer {
     return this.session.userId
   }
 
+  get isBackedUp(): boolean {
+    return this.connection.writableNeedDrain
+  }
+
+  /** Call while it is backed up. Other sockets get their turn first, and a closed one never drains. */
+  drained(): Promise<void> {
+    this.draining ??= new Promise<void>((resolve) => {
+      this.connection.once('drain', () => {
+        this.draining = undefined
+        setImmediate(resolve)
+      })
+    })
+    return this.draining
+  }
+
+  /** Events that are sent together leave in one write. */
   send(event: SocketEvent): void {
     if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) this.close('tooSlow')
-    else if (this.isOpen) this.socket.send(JSON.stringify(event))
+    if (!this.isOpen) return
+    this.connection.cork()
+    this.socket.send(JSON.stringify(event))
+    process.nextTick(() => this.connection.uncork())
   }
 
   close(reason: keyof typeof SOCKET_CLOSE): void {

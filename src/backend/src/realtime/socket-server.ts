@@ -61,7 +61,7 @@ export class SocketServer implements OnModuleInit, OnModuleDestroy {
   }
 
   private accept(socket: WebSocket, request: IncomingMessage): void {
-    const peer = new Peer(socket)
+    const peer = new Peer(socket, request.socket)
     let queue = Promise.resolve()
     const enqueue = (work: () => Promise<void>): void => {
       queue = queue

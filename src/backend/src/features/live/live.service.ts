@@ -36,7 +36,7 @@ export class LiveService {
     peer.release(subscriptionKey(noteId))
   }
 
-  /** Resolves once the reader has caught up. */
+  /** Resolves once what the reader has missed is on its way. */
   attach(reader: Reader, seat: Seat): Promise<void> {
     const { noteId } = seat
     const feed = this.feeds.get(noteId) ?? new NoteFeed(noteId, this.sources)

@@ -1,8 +1,9 @@
 import {
   type Draft,
   draftsAhead,
+  type LiveStatus,
+  type NoteProgress,
   noteProgressSchema,
-  type ResumePoint,
   type Segment,
   withDraft,
 } from '@hearleaf/contracts'
@@ -12,6 +13,7 @@ import type { NoteRecords } from '@/features/notes/note-records'
 import type { NoteSignal, NoteSignals } from '@/features/notes/note-signals'
 import type { TranscriptService } from '@/features/transcript/transcript.service'
 import { liveStatusOf } from './live-status'
+import { MissedSegments } from './missed-segments'
 import type { Reader } from './reader'
 import type { WatchersService } from './watchers.service'
 
@@ -26,6 +28,9 @@ export type FeedSources = {
   log: Log
 }
 
+/** What one look at the note found. */
+type Round = { record: NoteRecord; note: NoteProgress; status: LiveStatus; count: number }
+
 /** Keeps this server's readers of one note up to date, reading each change once for all of them. */
 export class NoteFeed {
   readonly readers = new Set<Reader>()
@@ -35,6 +40,7 @@ export class NoteFeed {
   private isPhoneOffline = false
   private lastRound = Promise.resolve()
   private isRoundWaiting = false
+  private readonly missed: MissedSegments
   private readonly timer: NodeJS.Timeout
   private readonly unsubscribe: () => void
 
@@ -42,6 +48,7 @@ export class NoteFeed {
     private readonly noteId: string,
     private readonly sources: FeedSources
   ) {
+    this.missed = new MissedSegments(sources.transcript)
     this.timer = setInterval(() => this.refresh(), LOOK_AGAIN_MS)
     this.unsubscribe = sources.signals.subscribe(noteId, (signal) => this.onSignal(signal))
   }
@@ -97,24 +104,39 @@ export class NoteFeed {
     this.isPhoneOffline = status.kind === 'paused' && status.cause === 'offline'
     const note = noteProgressSchema.parse(sources.records.present(record))
     const count = await sources.watchers.viewerCount(noteId)
-    const missedBy = this.segmentFinder(record)
-    const { revision, lastIndex, translationVersion } = record
+
     for (const reader of readers) {
-      const missed = await missedBy(reader.point)
+      const missed = reader.isReceiving ? null : await this.missed.by(reader.point, record)
       if (!this.readers.has(reader)) continue
-      if (!reader.mayRead(record)) {
-        reader.dismiss(noteId, 'unshared')
-        continue
-      }
-      for (const segment of [...missed, ...(reader.isNew ? this.draftsOf(revision) : [])]) {
-        reader.peer.send({ kind: 'segment', revision, segment })
-      }
-      reader.point = { revision, after: lastIndex, translationVersion }
-      reader.isNew = false
-      reader.tellIfChanged('progress', { kind: 'progress', noteId, note })
-      reader.tellIfChanged('status', status)
-      if (reader.isOwner) reader.tellIfChanged('viewers', { kind: 'viewers', noteId, count })
+      if (!reader.mayRead(record)) reader.dismiss(noteId, 'unshared')
+      else if (missed) void this.deliver(reader, missed, { record, note, status, count })
     }
+  }
+
+  /** Goes at the reader's own pace, so that a long text piles up in no buffer and holds nobody up. */
+  private async deliver(reader: Reader, missed: Segment[], round: Round): Promise<void> {
+    const { record, note, status, count } = round
+    const { id: noteId, revision, lastIndex, translationVersion } = record
+    const { peer } = reader
+    for (const segment of missed) {
+      if (peer.isBackedUp) {
+        reader.isReceiving = true
+        await peer.drained()
+        if (!this.readers.has(reader)) return
+      }
+      if (this.record?.revision !== revision) break
+      peer.send({ kind: 'segment', revision, segment })
+    }
+    for (const draft of reader.isNew ? this.draftsOf(revision) : []) {
+      peer.send({ kind: 'segment', revision, segment: draft })
+    }
+    reader.point = { revision, after: lastIndex, translationVersion }
+    reader.isNew = false
+    reader.tellIfChanged('progress', { kind: 'progress', noteId, note })
+    reader.tellIfChanged('status', status)
+    if (reader.isOwner) reader.tellIfChanged('viewers', { kind: 'viewers', noteId, count })
+    if (reader.isReceiving) void this.refresh()
+    reader.isReceiving = false
   }
 
   private remember(record: NoteRecord): void {
@@ -122,25 +144,5 @@ export class NoteFeed {
     this.record = record
     if (revision < this.recent.revision) return
     this.recent = { revision, drafts: draftsAhead(this.draftsOf(revision), transcribedMs) }
-  }
-
-  /** Readers at the same point, as nearly all are, share one query. */
-  private segmentFinder(record: NoteRecord): (point: ResumePoint) => Promise<Segment[]> {
-    const { revision, lastIndex, translationVersion } = record
-    const found = new Map<string, Segment[]>()
-    return async (given) => {
-      const point =
-        given.revision === revision ? given : { revision, after: -1, translationVersion }
-      if (point.after >= lastIndex && point.translationVersion >= translationVersion) return []
-      const key = `${point.after}:${point.translationVersion}`
-      if (!found.has(key)) {
-        const segments = await this.sources.transcript.changedSince(this.noteId, point)
-        found.set(
-          key,
-          segments.filter(({ index }) => index <= lastIndex)
-        )
-      }
-      return found.get(key)!
-    }
   }
 }

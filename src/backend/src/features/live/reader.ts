@@ -7,6 +7,8 @@ export const subscriptionKey = (noteId: string): string => `note:${noteId}`
 /** One socket's place in one note, and what it was last told. */
 export class Reader {
   isNew = true
+  /** An earlier round's text is still on its way. */
+  isReceiving = false
   private readonly told = new Map<string, string>()
 
   constructor(
