@@ -5,7 +5,7 @@ import { createMailer, type Mail, type Mailer } from '@hearleaf/backend/src/mail
 import PostalMime from 'postal-mime'
 import { SMTPServer } from 'smtp-server'
 
-type MailCatcher = { mailer: Mailer; close(): Promise<void> }
+type MailCatcher = { mailer: Mailer; port: number; close(): Promise<void> }
 
 /** An SMTP server that delivers nothing, and the real mailer pointed at it. */
 export async function startMailCatcher(onMail: (mail: Mail) => void): Promise<MailCatcher> {
@@ -27,6 +27,7 @@ export async function startMailCatcher(onMail: (mail: Mail) => void): Promise<Ma
       SMTP_URL: `smtp://127.0.0.1:${port}`,
       MAIL_FROM: 'Hearleaf <mail@hearleaf.test>',
     }),
+    port,
     close: () => new Promise((resolve) => smtp.close(() => resolve())),
   }
 }

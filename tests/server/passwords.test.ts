@@ -2,8 +2,9 @@ import { Database } from '@hearleaf/backend/src/database/database'
 import { UsersService } from '@hearleaf/backend/src/features/users/users.service'
 import { createMailer } from '@hearleaf/backend/src/mail/mailer'
 import { SOCKET_CLOSE } from '@hearleaf/contracts'
-import { expect, test } from 'vitest'
+import { expect, onTestFinished, test } from 'vitest'
 import { ApiClient } from '../../dev/server/api-client'
+import { startMailCatcher } from '../../dev/server/mail-catcher'
 import { serverWithEveryWayIn } from '../support/accounts'
 import { outcome, query, secondServer, someoneWaits } from '../support/notes'
 
@@ -111,4 +112,15 @@ test('a server without mail or providers offers neither', async () => {
   expect(body).toEqual({ passwordReset: false, providers: [] })
   expect(outcome(await forget('reader@hearleaf.test', plain))).toBe('503 unavailable')
   expect(() => createMailer({ SMTP_URL: 'mail.hearleaf.test' })).toThrow('SMTP_URL: write it as')
+})
+
+test('a mail server that offers no encryption gets no password, and no mail', async () => {
+  const { port, close } = await startMailCatcher(() => {})
+  onTestFinished(close)
+  const mailer = createMailer({
+    SMTP_URL: `smtp://hearleaf:secret@127.0.0.1:${port}`,
+    MAIL_FROM: 'mail@hearleaf.test',
+  })
+  const mail = { to: 'reader@hearleaf.test', subject: 'Code', text: 'ABAB2323' }
+  await expect(mailer.send(mail)).rejects.toThrow('ETLS')
 })

@@ -15,7 +15,7 @@ const environmentSchema = z.object({
   ROLE: z.enum(['all', 'api', 'worker']).default('all'),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  PUBLIC_URL: webAddress.optional(),
+  PUBLIC_URL: webAddress.regex(/^\w+:\/\/[^/?#]+\/*$/, 'leave the path out.').optional(),
   TERMS_URL: webAddress.optional(),
   PRIVACY_URL: webAddress.optional(),
   STORE_TESTERS: z.string().toLowerCase().default(''),

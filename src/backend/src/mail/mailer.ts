@@ -27,7 +27,10 @@ export function createMailer(environment: Environment): Mailer {
   if (!SMTP_URL) {
     return { isAvailable: false, send: () => Promise.reject(new Failure('SMTP_URL is not set')) }
   }
-  const transport = createTransport(SMTP_URL)
+  const url = new URL(SMTP_URL)
+  // Otherwise the password would go in the clear to a server that offers no encryption.
+  if (url.password) url.searchParams.set('requireTLS', 'true')
+  const transport = createTransport(url.href)
   return {
     isAvailable: true,
     async send({ to, ...content }) {
