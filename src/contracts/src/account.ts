@@ -106,7 +106,7 @@ export const providerPageSchema = z.object({ url: z.string() })
 export type ProviderPage = z.infer<typeof providerPageSchema>
 
 /** The one-time code that the server's link brought back, and the secret behind the challenge. */
-export const providerGrantSchema = z.object({
+const providerGrantSchema = z.object({
   code: z.base64url().max(100),
   verifier: z.string().min(43).max(128),
 })

@@ -3,7 +3,7 @@ import { langSchema } from './languages'
 import { translationPairsSchema } from './translation'
 import { voiceLanguagesSchema } from './voice'
 
-export const engineStatusSchema = z.object({
+const engineStatusSchema = z.object({
   state: z.enum(['ready', 'preparing', 'unavailable']),
   /** The model in use, a download's progress, or one sentence on what to do. */
   detail: z.string(),

@@ -3,12 +3,11 @@ import { timestampSchema, typedText } from './fields'
 import { langSchema } from './languages'
 
 /** The voices that the server makes. Standard is the device's own. */
-export const serverVoiceSchema = z.enum(['premium', 'myvoice'])
+const serverVoiceSchema = z.enum(['premium', 'myvoice'])
 export type ServerVoice = z.infer<typeof serverVoiceSchema>
 
 /** The languages that each voice speaks. A voice with none is unavailable on this server. */
 export const voiceLanguagesSchema = z.record(serverVoiceSchema, z.array(langSchema))
-export type VoiceLanguages = z.infer<typeof voiceLanguagesSchema>
 
 export const VOICE_LIMITS = {
   /** Longer texts are spoken in pieces, so that the first starts soon and the unheard rest is free. */

@@ -1,11 +1,11 @@
-import { type SocketEvent, socketEventSchema, type StaleData } from '@hearleaf/contracts'
+import { type StaleData, staleDataSchema } from '@hearleaf/contracts'
 import { Injectable } from '@nestjs/common'
 import * as z from 'zod'
 import type { Session } from '@/http/access'
 import { Bus, type Topic } from './bus'
 import type { Peer } from './peer'
 
-const USER_EVENT: Topic<SocketEvent> = { name: 'user', payload: socketEventSchema }
+const STALE: Topic<StaleData> = { name: 'stale', payload: staleDataSchema }
 const SESSION_ENDED: Topic<null> = { name: 'session-ended', payload: z.null() }
 
 /** Reaches every socket of one account, on whichever server holds it. */
@@ -13,12 +13,8 @@ const SESSION_ENDED: Topic<null> = { name: 'session-ended', payload: z.null() }
 export class UserEvents {
   constructor(private readonly bus: Bus) {}
 
-  send(userId: string, event: SocketEvent): Promise<void> {
-    return this.bus.publish(USER_EVENT, userId, event)
-  }
-
   markStale(userId: string, data: StaleData): Promise<void> {
-    return this.send(userId, { kind: 'stale', data })
+    return this.bus.publish(STALE, userId, data)
   }
 
   disconnect(sessionId: string): Promise<void> {
@@ -31,8 +27,8 @@ export class UserEvents {
     const onMissed = (): void => peer.close('failed')
     peer.hold(
       'user',
-      this.bus.subscribe(USER_EVENT, session.userId, {
-        onEvent: (event) => peer.send(event),
+      this.bus.subscribe(STALE, session.userId, {
+        onEvent: (data) => peer.send({ kind: 'stale', data }),
         onMissed,
       })
     )

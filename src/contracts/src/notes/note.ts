@@ -7,7 +7,7 @@ import { translationQualitySchema } from '../translation'
 export const docTypeSchema = z.enum(['lecture', 'meeting', 'recipe', 'medical', 'general'])
 export type DocType = z.infer<typeof docTypeSchema>
 
-export const noteStateSchema = z.enum(['recording', 'paused', 'interrupted', 'stopped'])
+const noteStateSchema = z.enum(['recording', 'paused', 'interrupted', 'stopped'])
 export type NoteState = z.infer<typeof noteStateSchema>
 
 /** A moment that the listener tapped while recording. */

@@ -6,7 +6,7 @@ import { wordsSchema, renderingSchema } from './rendering'
 
 export const friendRequestSchema = z.object({ username: usernameSchema })
 
-export const contactSchema = z.object({
+const contactSchema = z.object({
   friendId: idSchema,
   username: z.string(),
   /** `pending` is the caller's own request, and `incoming` the other's. */

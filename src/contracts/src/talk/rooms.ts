@@ -53,7 +53,7 @@ export type Admission = z.infer<typeof admissionSchema>
 export const typedUtteranceSchema = z.object({ text: wordsSchema })
 
 /** An utterance as one member gets it. */
-export const utteranceSchema = renderingSchema.extend({
+const utteranceSchema = renderingSchema.extend({
   id: idSchema,
   roomId: idSchema,
   index: countSchema,

@@ -61,17 +61,6 @@ export class EntitlementsService {
     })
   }
 
-  /** Spends as much of the amount as is left, and gives how much that was. */
-  async spendUpTo(userId: string, allowance: Allowance, amount: number): Promise<number> {
-    let spent = 0
-    if (amount === 0) return spent
-    await this.change(userId, (balance) => {
-      spent = Math.min(amount, leftOf(balance, allowance))
-      return afterSpending(balance, allowance, spent)
-    })
-    return spent
-  }
-
   /** Grants a period of a plan that no store bills, with its monthly allowances whole. */
   startPeriod(userId: string, plan: Plan, periodEnd: Date): Promise<void> {
     return this.change(userId, (balance) => ({ ...balance, plan, periodEnd, used: NO_AMOUNTS }))

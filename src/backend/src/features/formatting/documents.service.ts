@@ -19,7 +19,7 @@ import type { StoredDocument } from './documents.table'
 
 type ChangeHook = (note: Note, document: FormattedDoc) => Promise<void>
 
-export function toFormattedDoc(stored: StoredDocument): FormattedDoc {
+function toFormattedDoc(stored: StoredDocument): FormattedDoc {
   const { run, ...shown } = stored
   return { ...shown, isDraft: stored.docType === 'medical' }
 }

@@ -11,7 +11,7 @@ import { Injectable } from '@nestjs/common'
 import type { Urgency } from '@/engines/engine'
 import { EntitlementsService } from '@/features/entitlements/entitlements.service'
 import { TranslatorService } from '@/features/translation/translator.service'
-import { Refusal } from '@/http/refusal'
+import { ignoreRefusal, Refusal } from '@/http/refusal'
 
 /** Anything longer was pasted, and must not hold up live speech. */
 const LONGEST_TURN = 500
@@ -78,7 +78,9 @@ export class RenderingService {
   /** Gives the rendering to keep, and charges for the first whole one. Lock `stored` before. */
   async settle(payerId: string | null, stored: Rendering, made: Rendering): Promise<Rendering> {
     const isDue = payerId !== null && isWhole(made) && !isWhole(stored)
-    const isUnpaid = isDue && (await this.entitlements.spendUpTo(payerId, 'translations', 1)) === 0
+    const isUnpaid =
+      isDue &&
+      (await this.entitlements.spend(payerId, 'translations', 1).catch(ignoreRefusal)) === null
     const latest: Rendering = isUnpaid ? { ...NO_RENDERING, problem: 'out_of_translations' } : made
     return renderingSchema.parse(stored.translated === null || isWhole(latest) ? latest : stored)
   }

@@ -1,11 +1,7 @@
 import * as z from 'zod'
 import { countSchema, idSchema } from '../../fields'
-import { LIMITS } from '../../limits'
 import { gapSchema } from '../segment'
 import { readAscii, writeAscii } from './bytes'
-
-/** The most audio that fits one frame beside its header. */
-export const LIVE_AUDIO_BYTES = LIMITS.socketFrameBytes - 256
 
 const headerSchema = z.object({
   noteId: idSchema,
