@@ -32,7 +32,7 @@ export function SignInScreen(): ReactNode {
       )}
       <EntryFields form={form} />
       <ProviderButtons purpose="signIn" onGrant={enterWithGrant} />
-      <JoinRoomButton />
+      {form.values.mode === 'signIn' && <JoinRoomButton />}
       <LegalLinks />
     </Screen>
   )

@@ -36,7 +36,7 @@ export const TranscriptRow = memo(function TranscriptRow({
   return (
     <View testID={line.final ? 'segment' : 'draft'} style={styles.row}>
       <Inline>
-        <Text variant="small" tone="muted" lang={lang} style={styles.time}>
+        <Text variant="small" tone="muted" lang={lang} style={!badge && styles.time}>
           {clockTime(line.startMs)}
         </Text>
         {badge}

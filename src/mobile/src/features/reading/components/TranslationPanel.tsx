@@ -13,7 +13,6 @@ import { EmptyState } from '@/components/EmptyState'
 import { Inline, Stack } from '@/components/Layout'
 import { useOnline } from '@/core/context'
 import { usePreferences } from '@/features/auth/hooks/usePreferences'
-import { useTranslationOffer } from '@/features/recording/hooks/useLiveTranslation'
 import { useFormat } from '@/i18n/useFormat'
 import { useReading } from '../hooks/useReading'
 import { useTranslating } from '../hooks/useTranslating'
@@ -51,7 +50,7 @@ export function TranslationOffer(): ReactNode {
 
 export function TranslationPanel(): ReactNode {
   const { t } = useTranslation()
-  const { note, source, choices, choose, speaker } = useReading()
+  const { note, source, choose, speaker } = useReading()
   const { chooseLanguage } = useTranslating()
   const language = ownNameOf(note.targetLang)
 

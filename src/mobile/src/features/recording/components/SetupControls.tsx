@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@hearleaf/contracts'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Chip } from '@/components/Chip'
@@ -74,6 +75,7 @@ function TranslationSwitch({ setup, changeLanguages }: SetupForm): ReactNode {
           title={t('languages.to')}
           from={setup.sourceLang}
           value={setup.targetLang}
+          languages={LANGUAGES.filter((other) => other !== setup.sourceLang)}
           onChoose={(targetLang) => changeLanguages({ targetLang, translate: true })}
           onClose={() => setChoosing(false)}
         />
