@@ -24,7 +24,7 @@ test('check 2: a call interrupts the recording, which resumes by itself after a 
   const { account, phone } = await signedIn()
   const state = async () => (await newestNote(account))?.state
   await startRecording(phone, [0, 1])
-  await phone.heardAll()
+  await finalLine(phone, 1).waitFor()
 
   await phone.set({ call: true })
   await phone.text('A call has the microphone').waitFor()

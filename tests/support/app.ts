@@ -116,7 +116,7 @@ function controlsOf(page) {
 /** Takes a picture of a screen, and has axe check it. */
 export async function inspect({ page }, name) {
   await screenshot(page, name)
-  await page.evaluate(axe.source)
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source)
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }))
   const faults = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
