@@ -33,10 +33,15 @@ export function amountTest(card: RecipeBody, kitchen: Kitchen): (figure: Figure)
       .filter((word) => word.length > 2 && !kitchen.pattern('^(?:<and>|<to>|<of>)$').test(word))
       .map((word) => word.slice(0, STEM_LENGTH))
   )
-  const namesFood = (after: string): boolean => {
-    const [next = ''] = wordsIn(after.replace(kitchen.pattern('^(?: <sizes>)*'), ''))
-    return after.startsWith(' ') && stems.has(next.slice(0, STEM_LENGTH))
-  }
+  const isFood = (word = ''): boolean => stems.has(word.slice(0, STEM_LENGTH))
+  const namesFood = (after: string): boolean =>
+    after.startsWith(' ') &&
+    isFood(wordsIn(after.replace(kitchen.pattern('^(?: <sizes>)*'), ''))[0])
+  // "The eggs, 3."
+  const followsFood = ({ before, after }: Figure): boolean =>
+    before.endsWith(', ') &&
+    isFood(wordsIn(before).pop()) &&
+    kitchen.pattern('^(?:[,.]|$| <of>)').test(after)
 
   return (figure) => {
     const { noun, before, after, values, inDigits } = figure
@@ -47,7 +52,8 @@ export function amountTest(card: RecipeBody, kitchen: Kitchen): (figure: Figure)
       return isSurelyMeasure || kitchen.pattern('^ <of>').test(after) || namesFood(after)
     }
     const isSetting = kitchen.pattern('<settings> $').test(before)
-    return !isSetting && values.every((value) => value.lte(MOST_COUNTED)) && namesFood(after)
+    const counts = namesFood(after) || followsFood(figure)
+    return counts && !isSetting && values.every((value) => value.lte(MOST_COUNTED))
   }
 }
 

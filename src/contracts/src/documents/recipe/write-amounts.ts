@@ -14,6 +14,9 @@ function fractionOf(count: string | undefined, part: string, kitchen: Kitchen): 
   return new Fraction(Number(count) || 1, Number(denominator))
 }
 
+const asFraction = ([count, part = '']: string[], kitchen: Kitchen): string =>
+  writeFraction(fractionOf(count, part, kitchen))
+
 function rangeOf(low: string, high: string, widest: number): string | undefined {
   const [from, to] = [readNumeral(low), readNumeral(high)]
   return to.gt(from) && to.lte(from.mul(widest)) ? `${low}–${high}` : undefined
@@ -30,6 +33,13 @@ const DIGITS: Rule[] = [
   ['(\\d)-(\\d/\\d)', '$1 $2'],
   ['(\\d) ?x ?(?=\\d)', '$1 × '],
   ['(\\d)-?(<measure>|<time>(?!\\d)|(?!%)<size>)', '$1 $2'],
+  [
+    '(?<!\\d)(\\d?[¼-¾]|\\d) ([a-z])\\.?(?= <word>)',
+    ([count = '', letter = ''], kitchen) => {
+      const unit = kitchen.words.initials?.[letter]
+      return unit && `${count} ${kitchen.agree(unit, readNumeral(count))}`
+    },
+  ],
 ]
 
 const FRACTIONS: Rule[] = [
@@ -83,8 +93,10 @@ const FRACTIONS: Rule[] = [
   // a quarter to half a cup
   [
     '(?<!<into> )(?:(\\d|<articles>) )?(<parts>)(?= <to> (?:[¼-¾⅓-⅞1]|<ones>) <measure>)',
-    ([count, part = ''], kitchen) => writeFraction(fractionOf(count, part, kitchen)),
+    asFraction,
   ],
+  // no, a half
+  ['(?<=^|, )(\\d|<articles>) (<parts>)(?=[,.]|$)', asFraction],
   // a scant half cup
   ['<articles> (<sizes>) ([¼-¾⅓-⅞]) (?=<exact>)', '$2 $1 '],
 ]
@@ -96,8 +108,9 @@ const ARTICLES: Rule[] = [
   ['(?:<ones>)(?= (?:<sizes> ){0,2}<noun>)', '1'],
   ['<articles>(?= <to> <n> (?:<sizes> )?<noun>)', '1'],
   [
-    '<another> (<metric>|<exact>|<food>)',
-    ([noun = ''], { words }) => words.another[1].replace('#', noun),
+    '<another> (<metric>|<exact>|<food>|<time>)',
+    ([noun = ''], kitchen) =>
+      kitchen.noun(noun)?.unit === 'day' ? undefined : kitchen.words.another[1].replace('#', noun),
   ],
 ]
 
@@ -128,8 +141,11 @@ const HUNDREDS: Rule[] = [
 const RANGES: Rule[] = [
   ['<between> (<n>) (?:<and>|<to>) (<n>)', ([low = '', high = '']) => rangeOf(low, high, 10)],
   ['(<n>)(?: <to> | ?[-–] ?)(<n>)', ([low = '', high = '']) => rangeOf(low, high, 6)],
-  // fifteen, twenty minutes
-  ['(?<!<settings> |–)(<n>),? (<n>)(?= <noun>)', ([low = '', high = '']) => rangeOf(low, high, 2)],
+  // fifteen, twenty minutes, but not "not two, four cups"
+  [
+    '(?<!<settings> |<not> |–)(<n>),? (<n>)(?= <noun>)',
+    ([low = '', high = '']) => rangeOf(low, high, 2),
+  ],
   // a minute or two
   [
     '(?:(?<![\\d.,/–])1|<articles>) (<noun>) <to> 2(?![\\d¼-¾–]| (?:<sizes> )?<noun>)',

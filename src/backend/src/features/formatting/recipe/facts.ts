@@ -18,7 +18,11 @@ function counted({ heard }: Telling, cue: RegExp, withNoun = false): Finding {
     const numberAt = terms.findIndex((term) => term.text === text)
     const nounAt = skip(terms, numberAt + 1, 'size')
     const unit = terms[nounAt]?.unit?.kind
-    if (numberAt < 0 || unit === 'time' || unit === 'heat') continue
+    const thing = terms[skip(terms, nounAt, 'measure', 'of', 'sort', 'state')]
+    // "You get a pound of beef."
+    const isIngredient =
+      is(thing, 'food') && !is(thing, 'dish') && has(terms.slice(0, numberAt), 'fetches')
+    if (numberAt < 0 || unit === 'time' || unit === 'heat' || isIngredient) continue
     const hasNoun = withNoun && is(terms[nounAt], 'dish', 'shape', 'measure', 'food')
     const said = terms.slice(numberAt, (hasNoun ? nounAt : numberAt) + 1)
     return { text: textOf(said), terms: said }

@@ -30,6 +30,16 @@ function cook(speech, lang) {
 const unpunctuated = (speech) => speech.toLowerCase().replace(/[.,?](?!\d)/g, '')
 
 describe('amounts', () => {
+  test('clipped amounts double in the steps as in the list', () => {
+    const { body } = cook('Beat the eggs, 3. Add 2 T milk, pinch of salt.')
+    const doubled = scaleRecipe({ body, lang: 'en' }, { from: 1, to: 2 })
+    expect(doubled.ingredients.map(({ qty }) => qty)).toEqual(['6', '4 tbsp', '2 pinches'])
+    expect(doubled.steps.map(({ text }) => text)).toEqual([
+      'Beat the eggs, 6.',
+      'Add 4 tbsp milk, 2 pinches of salt.',
+    ])
+  })
+
   test('fractions are exact, and "to taste" gets no number', () => {
     const { ingredients } =
       cook(`Mix an eighth of a teaspoon of nutmeg with a third of a cup of sugar.
@@ -149,6 +159,20 @@ describe('amounts', () => {
 })
 
 describe('second thoughts', () => {
+  test.each([
+    ['Add a teaspoon of salt, no, a half.', 'Add ½ teaspoon of salt.'],
+    ['Simmer for 20 minutes, well, 25.', 'Simmer for 25 minutes.'],
+    ['Add two cups, three cups, sorry, of stock.', 'Add 3 cups of stock.'],
+    ['Add two cups of stock, three cups, sorry.', 'Add 3 cups of stock.'],
+    ['Add two cups of stock. Sorry, not two, four cups.', 'Add 4 cups of stock.'],
+    [
+      'Simmer for 5 minutes and stir it well, 2 minutes.',
+      'Simmer for 5 minutes and stir it well, 2 minutes.',
+    ],
+  ])('"%s" is the step "%s"', (said, step) => {
+    expect(cook(`Fry an onion in butter.\n${said}`).steps.slice(1)).toEqual([step])
+  })
+
   test.each([
     ['Add two cups of flour, no wait, three.', '3 cups | flour'],
     ['add two cups of flour no wait three', '3 cups | flour'],
@@ -300,6 +324,29 @@ describe('steps', () => {
 })
 
 describe('the card', () => {
+  test.each([
+    'Your grandfather only ever wanted steak and beer.',
+    'We ate a lot of herring in those days.',
+    "My mother put raisins in, but I don't like them.",
+    'I left out the garlic.',
+    'Never cream.',
+    'Strain the broth and flake the fish.',
+  ])('lists no food from "%s"', (aside) => {
+    const { ingredients } = cook(
+      `Simmer a kilo of cod in two litres of water.\n${aside}\nAdd a leek.`
+    )
+    expect(ingredients).toEqual(['1 kg | cod', '2 litres | water', '1 | leek'])
+  })
+
+  test('lists a food that only its title names', () => {
+    const { ingredients } = cook('Steak. Salt it, and fry it in oil for three minutes a side.')
+    expect(ingredients).toEqual(['steak', 'salt', 'oil'])
+  })
+
+  test('lists a stock that is poured in, though water came first', () => {
+    expect(cook('Soak the rice in water. Pour in the stock.').ingredients).toContain('stock')
+  })
+
   const PIE = `This is my apple pie, and it serves six.
     For the dough, rub 100 grams of butter into 200 grams of flour until it looks like breadcrumbs.
     For the filling, slice four apples and toss them with sugar.

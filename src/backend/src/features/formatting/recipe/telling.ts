@@ -1,12 +1,14 @@
 import type { Lang } from '@hearleaf/contracts'
 import type { Transcript } from '../transcript'
 import { announcedPart } from './ingredients/groups'
+import { markLaterNames } from './ingredients/later-names'
 import { applyLaterRemarks } from './ingredients/later-remarks'
 import { type Mention, mentionsIn } from './ingredients/mentions'
 import { withNeighbours } from './ingredients/neighbours'
 import type { RecipeLanguage } from './languages/types'
 import { type Clause, JOINERS, tidy } from './speech/clause'
 import { readSpeech } from './speech/read-speech'
+import { isStory } from './speech/stories'
 import { has, is, skip, type Term, textOf } from './speech/term'
 
 export type Heard = Clause & {
@@ -18,6 +20,7 @@ export type Heard = Clause & {
   isOption: boolean
   /** It is about the telling, and not about the food. */
   isChatter: boolean
+  isStory: boolean
 }
 
 /** A recipe as the cook told it, clause by clause. */
@@ -35,17 +38,22 @@ export function listenTo(transcript: Transcript, language: RecipeLanguage): Tell
     const answersOption = onlyTalks && previous?.isQuestion === true && previous.isOption
     const chatsOn =
       onlyTalks && previous?.utterance === utterance && previous.isChatter && !has(terms, 'subject')
+    const mentions = withNeighbours(mentionsIn(clause, language), terms)
+    const disowns = cues.disowning.test(text)
+    if (disowns && mentions.length === 0 && previous?.mentions.length) previous.isOption = true
     heard.push({
       ...clause,
       text,
-      mentions: withNeighbours(mentionsIn(clause, language), terms),
+      mentions,
       part: announcedPart(clause),
-      isOption: cues.option.test(text) || answersOption,
+      isOption: cues.option.test(text) || answersOption || disowns,
       isChatter: (cues.chatter.test(text) || chatsOn) && !has(terms, 'number'),
+      isStory: previous?.utterance === utterance ? previous.isStory : isStory(utterance, language),
     })
   }
   // "That makes thirty" and "it serves two" measure no food.
   applyLaterRemarks(heard.filter(({ text }) => !cues.makes.test(text) && !cues.serves.test(text)))
+  markLaterNames(heard, language)
   return { lang: transcript.lang, language, heard }
 }
 

@@ -14,7 +14,8 @@ function opensTip(clause: Heard, { language: { cues } }: Telling): boolean {
   const opensWithDont = is(terms[skip(terms, 0, ...JOINERS)], 'negation')
   const rulesOutFood = action !== undefined && mentions.some(({ stance }) => stance === 'denied')
   if (rulesOutFood || (opensWithDont && cues.warning.test(text))) return true
-  if (clause.isOption) return has(terms, ...KITCHEN_THINGS, 'state') || settingsIn(terms).length > 0
+  if (clause.isOption)
+    return has(terms, ...KITCHEN_THINGS, 'state', 'number') || settingsIn(terms).length > 0
   const isOfKitchen = has(utterance, ...KITCHEN_THINGS, ...COOKING_VERBS, 'thing', 'number')
   return cues.tip.test(text) && isOfKitchen
 }

@@ -29,8 +29,11 @@ function nameAround(
 const instructs = (action?: Action): boolean =>
   action !== undefined && !is(action.verb, 'makes', 'ongoing')
 
-function endsName(term: Term, next: Term | undefined): boolean {
+function endsName(terms: readonly Term[], index: number): boolean {
+  const [before, term, next] = [terms[index - 1], terms[index], terms[index + 1]]
   if (is(next, 'dish', 'tool', 'form')) return false
+  // "Tomato sauce".
+  if (is(term, 'component') && is(before, 'food', 'dish')) return true
   return is(term, 'dish') || (is(term, 'food') && !is(term, 'generic') && !is(next, 'food'))
 }
 
@@ -39,7 +42,7 @@ function candidatesIn({ terms, action }: Heard, place: number, telling: Telling)
   const isInStep = instructs(action)
 
   return terms.flatMap((term, index) => {
-    if (!endsName(term, terms[index + 1]) || term === action?.verb) return []
+    if (!endsName(terms, index) || term === action?.verb) return []
     const [start, end] = nameAround(terms, index, telling)
     const name = terms.slice(start, end)
     const before = terms[skipBack(terms, start, 'of', 'article') - 1]
@@ -50,7 +53,9 @@ function candidatesIn({ terms, action }: Heard, place: number, telling: Telling)
     const isNamed = telling.language.cues.naming.test(textOf(terms.slice(0, start)))
     const isDish = is(term, 'dish') && (isNamed || isEarly || !is(term, 'food', 'verb'))
     const isAnnounced =
-      !isInStep && ((isNamed && (isEarly || has(name, 'style'))) || (place === 0 && start <= 1))
+      !isInStep &&
+      ((isNamed && (isEarly || has(name, 'style'))) ||
+        (place === 0 && (start <= 1 || (start === 2 && is(before, 'comma')))))
     if (!isDish && !isAnnounced) return []
     const points =
       (isDish ? POINTS.dish : 0) +
@@ -79,11 +84,16 @@ export function findTitle(telling: Telling): Term[] {
 export function markTitleFoods({ heard }: Telling, title: readonly Term[]): void {
   const names = title.flatMap((term) => (is(term, 'food') ? (term.name ?? []) : []))
   const isOwnDish = title.length === 1 && is(title[0], 'dish')
+  const heads = heard.flatMap(({ mentions }) => mentions.map(({ head }) => head))
+  // After "Baked potato", the cook may say only "it".
+  const firstObject = heard.find(({ action }) => action)?.action?.words[1]
+  const isCalledIt = is(firstObject, 'pronoun') && !has(title, 'dish', 'component')
+  const isSaidOnce = (head: string): boolean =>
+    isCalledIt && heads.indexOf(head) === heads.lastIndexOf(head)
   for (const { mentions, action } of heard) {
-    const isInStep = instructs(action)
     for (const mention of mentions.filter(({ amount, head }) => !amount && names.includes(head))) {
       const isTheTitle = isOwnDish || mention.terms.some((term) => title.includes(term))
-      if (isTheTitle && !isInStep) mention.stance = 'aside'
+      if (isTheTitle && !instructs(action) && !isSaidOnce(mention.head)) mention.stance = 'aside'
       else mention.isInTitle = true
     }
   }

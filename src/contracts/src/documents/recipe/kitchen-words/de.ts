@@ -105,6 +105,7 @@ export const de: KitchenWords = {
     rote, reife, weitere`,
   and: 'und',
   of: 'à, zu je, von',
+  not: 'nicht',
   to: 'bis, oder',
   between: 'zwischen',
   zero: 'null',

@@ -85,6 +85,7 @@ export const fr: KitchenWords = {
     petite, petits, petites, beau, bel, belle, beaux, belles, autres`,
   and: 'et',
   of: "de, d'",
+  not: 'pas',
   to: 'à, ou',
   between: 'entre',
   zero: 'zéro',

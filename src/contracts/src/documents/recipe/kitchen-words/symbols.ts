@@ -30,6 +30,7 @@ export const symbols: KitchenWords = {
   sizes: '',
   and: '',
   of: '',
+  not: '',
   to: '',
   between: '',
   zero: '',

@@ -67,14 +67,17 @@ export type KitchenWords = {
   parts: Record<number, string>
   /** Parts that may also be a place in a row: "a third egg". */
   ordinals: string
-  /** Single words for a fraction, such as "anderthalb". */
+  /** Set phrases for an amount, such as "anderthalb". */
   fractions: Record<string, string>
+  /** Units that are written as one letter, whose case tells them apart. */
+  initials?: Record<string, string>
   /** "Another cup", and its form with a figure, where `#` is the measure. */
   another: [said: string, written: string]
   /** May stand between a number and its noun. */
   sizes: string
   and: string
   of: string
+  not: string
   /** Joins the ends of a range. */
   to: string
   between: string

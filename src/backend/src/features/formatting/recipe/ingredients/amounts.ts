@@ -39,7 +39,8 @@ export function amountBefore(terms: Term[], food: FoodPhrase, start: number): Qu
   const [first] = amount.terms
   if (!first || !is(first, 'article')) return amount
   const isCounted =
-    has(terms.slice(food.start, food.end), 'countable') && !is(terms[food.end - 1], 'form')
+    has(terms.slice(food.start, food.end), 'countable', 'measure') &&
+    !is(terms[food.end - 1], 'form')
   return isCounted ? { ...amount, terms: [{ ...first, text: '1' }] } : undefined
 }
 
@@ -65,7 +66,9 @@ export function amountAfter(terms: Term[], end: number): Quantity | undefined {
     const standsAlone = !terms[amount.end] || is(terms[amount.end], 'comma')
     return isCount && standsAlone ? amount : undefined
   }
-  if (amount?.kind !== 'amount' || !amount.unit || amount.unit.kind === 'cut') return undefined
+  if (amount?.kind !== 'amount' || !amount.unit) return undefined
+  const isCounted = is(terms[end], 'comma') && is(amount.terms[0], 'number') && at === end + 1
+  if (amount.unit.kind === 'cut' && !isCounted) return undefined
   const measuresAnother = is(
     terms[skip(terms, amount.end, 'state', 'sort', 'size')],
     'of',

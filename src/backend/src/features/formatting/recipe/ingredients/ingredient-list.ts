@@ -17,6 +17,8 @@ export type Listed = {
   group?: string
   /** It is used only when the dish is served. */
   isSide: boolean
+  /** A step has put all of it in. */
+  isSpent?: boolean
 }
 
 function isExact(mention?: Mention): boolean {
@@ -41,7 +43,7 @@ function isSameFood(use: Use, { named, measured }: Listed): boolean {
 }
 
 /** Whether a second amount for a food is a second use of it, and no repeat or share of the first. */
-function isSecondUse(use: Use, { measured: first, group }: Listed): boolean {
+function isSecondUse(use: Use, { measured: first, group, isSpent }: Listed): boolean {
   if (!first?.amount || !use.amount || !isExact(first) || !isExact(use)) return false
   const wasTotal = first.role === 'named'
   if (use.isRest) return !wasTotal
@@ -55,7 +57,7 @@ function isSecondUse(use: Use, { measured: first, group }: Listed): boolean {
   if (had === now) return first.role === 'added' && use.role === 'added'
   if (use.role === 'named' && !['exact', 'metric'].includes(use.amount.unit?.kind ?? ''))
     return false
-  return !(now < had && wasTotal && use.role !== 'named')
+  return !(now < had && wasTotal && !isSpent && use.role !== 'named')
 }
 
 function addTo(lines: Listed[], use: Use): void {
@@ -67,11 +69,14 @@ function addTo(lines: Listed[], use: Use): void {
     return
   }
   line.isSide &&= use.role === 'served' || use.role === 'named'
+  line.isSpent ||= use.role !== 'named' && !use.amount && !has(use.terms, 'countable')
   if (isExact(line.measured)) return
   line.noted ??= noted
   const isFuller = use.words.length > line.named.words.length && !has(use.terms, 'part')
   if (isFuller || (isExact(use) && mayReferTo(line.named, use))) line.named = use
-  if (isExact(use) && !(use.isShare && use.amount?.kind === 'count')) line.measured = use
+  // "Two of the eggs" and "a cup of the pasta water" leave the whole amount unsaid.
+  const isOnlyPart = use.isShare && (use.amount?.kind === 'count' || has(use.terms, 'staple'))
+  if (isExact(use) && !isOnlyPart) line.measured = use
 }
 
 export function listIngredients(telling: Telling, instructions: readonly Instruction[]): Listed[] {

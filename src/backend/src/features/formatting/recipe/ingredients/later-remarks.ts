@@ -2,12 +2,13 @@ import { type Clause, JOINERS } from '../speech/clause'
 import { mayBeSame } from '../speech/foods'
 import { quantitiesIn, type Quantity, quantityAt } from '../speech/quantities'
 import { has, is, type Role, skip, skipBack, type Term, textOf } from '../speech/term'
-import { type Mention, noteAt } from './mentions'
+import { type Mention, type Mentioning, noteAt } from './mentions'
 
 const REACH_IN_CLAUSES = 3
 export const BEFORE_AMOUNT: Role[] = [
   ...JOINERS,
   'about',
+  'mayCorrect',
   'thing',
   'copula',
   'subject',
@@ -15,8 +16,6 @@ export const BEFORE_AMOUNT: Role[] = [
   'stop',
   'helper',
 ]
-
-type Mentioning = Clause & { mentions: Mention[] }
 
 /** A remark that is an amount and little else: "About two cups." "Two big ones." */
 function loneAmount({ terms, mentions }: Mentioning): Quantity | undefined {
@@ -32,7 +31,8 @@ function loneAmount({ terms, mentions }: Mentioning): Quantity | undefined {
 
 /** "There's sugar in it as well, two tablespoons." */
 function closingAmount({ terms, mentions, action }: Mentioning): Quantity | undefined {
-  if (mentions.length !== 1 || (action && !is(action.verb, 'adds'))) return undefined
+  const mayMeasureOther = action && !is(action.verb, 'adds') && has(terms, 'preposition')
+  if (mentions.length !== 1 || mayMeasureOther) return undefined
   const amount = quantitiesIn(terms).at(-1)
   if (amount?.kind !== 'amount' || !amount.unit || amount.unit.kind === 'cut') return undefined
   const isFenced = is(terms[skipBack(terms, amount.start, 'about') - 1], 'comma')

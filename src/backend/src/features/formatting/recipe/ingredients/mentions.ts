@@ -18,6 +18,8 @@ export type Mention = FoodName & {
   choices?: Term[]
   /** `aside`: a comparison or a dish's name. `denied`: "don't burn the garlic". `refused`: "no garlic". */
   stance: 'plain' | 'aside' | 'denied' | 'refused'
+  /** It may stand for foods that have their own names: "the meat", "the herbs". */
+  isGeneric: boolean
   /** "Another cup". */
   isMore: boolean
   /** "Two of the eggs". */
@@ -29,6 +31,8 @@ export type Mention = FoodName & {
   /** Its amount came in a later remark. */
   isAnswered?: boolean
 }
+
+export type Mentioning = Clause & { mentions: Mention[] }
 
 /** Where "finely chopped fresh" or "skinless, boneless" begins before a food. */
 function descriptionStart({ terms, action }: Clause, food: FoodPhrase): number {
@@ -69,7 +73,7 @@ function stanceOf(
 ): Mention['stance'] {
   const isMeasured = amount?.unit !== undefined || is(amount?.terms[0], 'number')
   // In "like two cups of flour", "like" means "about".
-  const isCompared = termsBefore(terms, start, 2).some(
+  const isCompared = termsBefore(terms, start, is(terms[start - 1], 'or') ? 3 : 2).some(
     (term) => is(term, 'like') && !(isMeasured && is(term, 'about'))
   )
   const next = terms[skip(terms, end, 'style')]
@@ -102,14 +106,16 @@ function toMention(clause: Clause, food: FoodPhrase, language: RecipeLanguage): 
   const lead = terms.slice(phraseStart, start)
   const after = amountAfter(terms, end)
   const weight = before?.kind === 'count' && after?.unit ? weightNote(terms, end, after) : undefined
+  const name = terms.slice(Math.max(start, described), end).filter((term) => !is(term, 'filler'))
   return {
     head: food.head,
     words: food.words,
-    terms: terms.slice(Math.max(start, described), end).filter((term) => !is(term, 'filler')),
+    terms: name,
     phrase: terms.slice(phraseStart, end),
     amount: before ? withPackSize(terms, before, end) : after,
     note: clause.isQuestion ? [] : (weight ?? noteAt(terms, end)),
     stance: stanceOf(clause, phraseStart, end, before),
+    isGeneric: name.every((term) => is(term, 'generic', 'shape')),
     isMore: has(lead, 'again'),
     isShare: terms
       .slice(before?.end ?? start, start)
@@ -122,7 +128,8 @@ function toMention(clause: Clause, food: FoodPhrase, language: RecipeLanguage): 
 function isMeantAsFood({ start, end }: FoodPhrase, { terms, action }: Clause): boolean {
   const [term, before] = [terms[start], terms[skipBack(terms, start, 'state', 'size') - 1]]
   if (end - start > 1) return true
-  if (term === action?.verb) return is(term, 'staple')
+  if (term === action?.verb)
+    return is(term, 'staple') || (!is(term, 'mixes', 'unsure') && has(action?.words ?? [], 'food'))
   return !is(term, 'unsure') || is(before, 'determiner', 'of', 'number', 'measure')
 }
 

@@ -35,15 +35,15 @@ function isNeeded(mention: Mention, clause: Heard, isWhileCooking: boolean): boo
   if (clause.isQuestion) return mention.isAnswered === true
   if (clause.isOption) return false
   if (mention.isInTitle) return true
+  if (clause.isStory) return namesSupplies(clause)
   if (mention.amount || has(mention.note, 'toTaste') || isListOfFoods(clause)) return true
   if (clause.isChatter) return false
   if (namesSupplies(clause)) return true
   return isWhileCooking && soundsLikeCooking(mention, clause)
 }
 
-/** "The meat" and "the herbs" mostly stand for foods that have their own names. */
-export const standsForOthers = ({ terms, amount }: Mention): boolean =>
-  terms.every((term) => is(term, 'generic', 'shape')) && !amount?.unit
+export const standsForOthers = ({ isGeneric, amount }: Mention): boolean =>
+  isGeneric && !amount?.unit
 
 /** The water of "rinse it in cold water". */
 export const onlyWashes = ({ terms, amount }: Mention, { action }: Heard): boolean =>

@@ -131,6 +131,10 @@ export type Cues = {
   tip: RegExp
   /** Offers another way, whose foods are no ingredients. */
   option: RegExp
+  /** Turns down the food that was just named: "but I don't". */
+  disowning: RegExp
+  /** Speaks of the past. */
+  memory: RegExp
   /** Makes a tip of a "don't". */
   warning: RegExp
   /** "Did I say…". */
@@ -157,6 +161,8 @@ export type RecipeLanguage = {
   grammar: Grammar
   cues: Cues
   verbs: Verbs
+  /** What a cook may later call a food, or what it cooks into, with the foods that it may be. */
+  laterNames: Record<string, string>
   /** Verb forms that are more often a noun or an adjective. */
   nounish: string
   /** The verb for foods that were named without one. */

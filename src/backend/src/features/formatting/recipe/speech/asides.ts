@@ -11,7 +11,7 @@ function isAside(words: readonly Term[]): boolean {
     is(words[0], 'subject', 'teller', 'thing', 'stop') &&
     !instructs &&
     !is(words[1], 'food') &&
-    !has(words, 'number', 'measure', 'goesIn', 'supply', 'negation', 'toTaste')
+    !has(words, 'number', 'measure', 'goesIn', 'negation', 'toTaste')
   )
 }
 

@@ -67,8 +67,11 @@ function endsLoosely(words: readonly Term[]): boolean {
 export function tidy(terms: readonly Term[]): Term[] {
   const said = terms.filter((term, index) => {
     const isFenced = is(terms[index + 1], 'filler') && is(terms[index + 2], 'comma')
-    const followsArticle = is(terms[index - 1], 'article') && is(term, 'size')
-    return (followsArticle || !is(term, 'filler', 'forgot')) && !(is(term, 'comma') && isFenced)
+    // "A nice handful", "it's lovely with cream".
+    const isMeant =
+      (is(terms[index - 1], 'article') && is(term, 'size')) ||
+      (is(terms[index - 1], 'copula') && is(terms[index + 1], 'with'))
+    return (isMeant || !is(term, 'filler', 'forgot')) && !(is(term, 'comma') && isFenced)
   })
   const words = said
     .slice(skip(said, 0, ...JOINERS))

@@ -1,9 +1,41 @@
 import { commaAfter } from './clause'
-import { quantityAt } from './quantities'
-import { has, is, type Role, skip, type Term } from './term'
+import { quantitiesIn, type Quantity, quantityAt } from './quantities'
+import { has, is, type Role, skip, skipBack, type Term } from './term'
 
 export const CUE: Role[] = ['corrects', 'mayCorrect', 'comma']
 export const AFTER_CUE: Role[] = [...CUE, 'thing', 'copula', 'about', 'filler', 'setting']
+const LONGEST_APOLOGY = 4
+
+/** "Two tablespoons, I mean teaspoons". */
+export function bareUnitAt(terms: readonly Term[], start: number): Quantity | undefined {
+  const term = terms[start]
+  if (!term || !is(term, 'measure')) return undefined
+  return { kind: 'amount', start, end: start + 1, terms: [term], unit: term.unit }
+}
+
+/** The quantity after a cue. After a sure one it may end the utterance: "I misread that, 375". */
+export function offeredAt(
+  terms: readonly Term[],
+  index: number,
+  isSure: boolean
+): Quantity | undefined {
+  // Reading from a card: "that's a 2", "that's a 7, 375".
+  if (is(terms[index], 'article') && is(terms[index + 1], 'number')) {
+    const isSpeltOut = is(terms[index + 2], 'comma') && is(terms[index + 3], 'number')
+    return quantityAt(terms, isSpeltOut && index + 4 === terms.length ? index + 3 : index + 1)
+  }
+  const next = quantityAt(terms, index)
+  const isArticle =
+    next?.kind === 'count' && is(terms[index], 'article') && index + 1 < terms.length
+  if (next && !isArticle) return next
+  if (!isSure) return undefined
+  const last = quantitiesIn(terms).at(-1)
+  const standsAlone =
+    last?.end === terms.length && last.start > index && last.start - index <= LONGEST_APOLOGY
+  return (
+    bareUnitAt(terms, index) ?? (standsAlone && !has(terms.slice(index), 'food') ? last : undefined)
+  )
+}
 
 const asCue = (term: Term): Term => ({ ...term, roles: new Set([...term.roles, 'corrects']) })
 
@@ -19,12 +51,17 @@ function onlyOffers(terms: readonly Term[], corrected: readonly Term[]): boolean
   return !food || (is(food, 'food') && corrected.some(({ text }) => text === food.text))
 }
 
-/** "Three cups, sorry" is "sorry, three cups". */
+/** "Two cups, three cups, sorry" is "two cups, sorry, three cups". */
 function withCueFirst(terms: Term[]): Term[] {
-  const end = is(terms[0], 'measure') ? 1 : (quantityAt(terms, 0)?.end ?? 0)
-  const cue = terms.slice(skip(terms, end, 'comma'))
-  const isRefused = has(cue, 'without', 'negation')
-  return end > 0 && isOnlyCue(cue) && !isRefused ? [...cue, ...terms.slice(0, end)] : terms
+  const cueAt = terms.findLastIndex((term) => is(term, 'corrects', 'mayCorrect'))
+  const end = skipBack(terms, cueAt, ...AFTER_CUE)
+  const right = [bareUnitAt(terms, 0), ...quantitiesIn(terms)].find((each) => each?.end === end)
+  if (!right || (right.start > 0 && !is(terms[right.start - 1], 'comma'))) return terms
+  const cue = terms.slice(skip(terms, end, 'comma'), cueAt + 1)
+  const rest = terms.slice(skip(terms, cueAt, ...AFTER_CUE))
+  const endsThere = rest.length === 0 || (has(cue, 'corrects') && is(rest[0], 'of', 'and', 'then'))
+  if (!endsThere || has(cue, 'without', 'negation')) return terms
+  return [...terms.slice(0, right.start), ...cue, ...right.terms, ...rest]
 }
 
 const areAlike = (a: Term | undefined, b: Term | undefined): boolean =>

@@ -1,49 +1,14 @@
-import { kitchenOf, type Lang } from '@hearleaf/contracts'
+import type { Lang } from '@hearleaf/contracts'
 import type { RecipeLanguage } from '../languages/types'
-import { AFTER_CUE, CUE, withPlainCues } from './correction-cues'
-import { type FoodPhrase, foodsIn, mayBeSame } from './foods'
+import { AFTER_CUE, bareUnitAt, CUE, offeredAt, withPlainCues } from './correction-cues'
+import { foodsIn } from './foods'
 import { quantitiesIn, type Quantity, quantityAt, valueOf } from './quantities'
-import { has, is, type Role, skip, skipBack, type Term, textOf } from './term'
+import { haveSameFood, haveSameValue, replaceQuantity, type Said, saidAt, saidIn } from './said'
+import { has, is, skip, skipBack, type Term, textOf } from './term'
 
-const BEFORE_FOOD: Role[] = ['of', 'size', 'state', 'determiner']
 /** How many utterances back a correction reaches: without naming its food, and naming it. */
 const REACH = { unnamed: 1, named: 200 }
 const MOST_CANDIDATES = 4
-
-/** A quantity where it was said, with the food that it measures. */
-type Said = { utterance: Term[]; quantity: Quantity; food?: FoodPhrase }
-
-const haveSameFood = (a: Said, b: Said): boolean =>
-  a.food !== undefined && b.food !== undefined && mayBeSame(a.food, b.food)
-
-const haveSameValue = (a: Said, b: Said): boolean => valueOf(a.quantity) === valueOf(b.quantity)
-
-/** "Two tablespoons, I mean teaspoons". */
-function bareUnitAt(terms: readonly Term[], start: number): Quantity | undefined {
-  const term = terms[start]
-  if (!term || !is(term, 'measure')) return undefined
-  return { kind: 'amount', start, end: start + 1, terms: [term], unit: term.unit }
-}
-
-/** The quantity after a cue. After a sure one it may end the utterance: "I misread that, 375". */
-function offeredAt(terms: readonly Term[], index: number, isSure: boolean): Quantity | undefined {
-  // Reading from a card: "that's a 2", "that's a 7, 375".
-  if (is(terms[index], 'article') && is(terms[index + 1], 'number')) {
-    const isSpeltOut = is(terms[index + 2], 'comma') && is(terms[index + 3], 'number')
-    return quantityAt(terms, isSpeltOut && index + 4 === terms.length ? index + 3 : index + 1)
-  }
-  const next = quantityAt(terms, index)
-  const isArticle =
-    next?.kind === 'count' && is(terms[index], 'article') && index + 1 < terms.length
-  if (next && !isArticle) return next
-  if (!isSure) return undefined
-  const last = quantitiesIn(terms).at(-1)
-  const standsAlone =
-    last?.end === terms.length && last.start > index && last.start - index <= MOST_CANDIDATES
-  return (
-    bareUnitAt(terms, index) ?? (standsAlone && !has(terms.slice(index), 'food') ? last : undefined)
-  )
-}
 
 function mayReplace(right: Quantity, wrong: Quantity): boolean {
   if (right.unit) return right.kind === wrong.kind
@@ -79,46 +44,50 @@ class Corrector {
     const isSure = cues.length > 1 || has(cues, 'corrects')
     const quantity = offeredAt(terms, next, isSure)
     const saysToWait = !isSure && has(cues, 'verb') && quantity?.kind === 'time'
-    if (saysToWait) return cueAt
+    // Not the "well" of "mix it well, two minutes", nor "make that 15 if they're thick".
+    const saysHow =
+      !isSure &&
+      is(terms[cueAt - 1], 'verb', 'pronoun', 'particle', 'manner') &&
+      !is(terms[cueAt - 1], 'food', 'measure')
+    const isConditional = this.language.cues.option.test(
+      textOf(terms.slice(cueAt, (quantity?.end ?? 0) + 1))
+    )
+    if (saysToWait || saysHow || isConditional) return cueAt
     const isFencedNo = start < cueAt && has(cues, 'without') && is(terms[cueAt + 1], 'comma')
-    if (quantity) this.correctQuantity(this.saidAt(terms, quantity), start, isSure)
+    if (quantity) this.correctQuantity(saidAt(terms, quantity, this.language), start, isSure)
     else if (isSure || isFencedNo) {
       this.correctFood(terms, start, skip(terms, cueAt, ...CUE, 'determiner'))
     }
     return terms.length < length ? start : cueAt
   }
 
-  private saidAt(utterance: Term[], quantity: Quantity): Said {
-    const foodAt = skip(utterance, quantity.end, ...BEFORE_FOOD)
-    const foods = foodsIn(utterance, this.language)
-    const food = foods.find(({ start }) => start >= quantity.end && start <= foodAt)
-    return { utterance, quantity, food }
-  }
-
   /** Latest first. */
   private saidBefore(terms: Term[], end: number, reach: number): Said[] {
     return [...this.done.slice(-reach), terms]
-      .flatMap((utterance) =>
-        quantitiesIn(utterance)
-          .filter((quantity) => utterance !== terms || quantity.end <= end)
-          .map((quantity) => this.saidAt(utterance, quantity))
-      )
-      .filter(({ quantity, food }) => food || quantity.unit || is(quantity.terms[0], 'number'))
+      .flatMap((utterance) => saidIn(utterance, this.language))
+      .filter(({ utterance, quantity }) => utterance !== terms || quantity.end <= end)
       .reverse()
   }
 
   private correctQuantity(right: Said, cueStart: number, isSure: boolean): void {
     const { utterance, quantity, food } = right
+    // "Two cups, sorry, three cups of flour."
+    const awaitsFood = (said: Said): boolean =>
+      said.utterance === utterance &&
+      said.quantity.end === cueStart &&
+      mayReplace(quantity, said.quantity)
     const wrong = food
-      ? this.saidBefore(utterance, cueStart, REACH.named).find((said) => haveSameFood(said, right))
+      ? this.saidBefore(utterance, cueStart, REACH.named).find(
+          (said) => haveSameFood(said, right) || awaitsFood(said)
+        )
       : this.saidBefore(utterance, cueStart, REACH.unnamed)
           .slice(0, isSure ? MOST_CANDIDATES : 1)
           .find((said) => mayReplace(quantity, said.quantity))
     if (!wrong) return
     const original = this.originalOf(wrong)
     utterance.splice(cueStart, this.endOfCorrection(right, wrong) - cueStart)
-    this.replace(wrong, quantity)
-    if (original) this.replace(original, quantity)
+    replaceQuantity(wrong, quantity, this.lang)
+    if (original) replaceQuantity(original, quantity, this.lang)
   }
 
   /** "Did I say one cup of sugar?" and a listener's "Two?" only recall what was said before. */
@@ -146,7 +115,7 @@ class Corrector {
     const wrong = this.saidBefore([], 0, REACH.named).find((said) => haveSameFood(said, right))
     if (!wrong || (quantity.unit && quantity.unit.unit !== wrong.quantity.unit?.unit)) return false
     if (!mayReplace(quantity, wrong.quantity)) return false
-    this.replace(wrong, quantity)
+    replaceQuantity(wrong, quantity, this.lang)
     return true
   }
 
@@ -164,7 +133,7 @@ class Corrector {
     )
     const start = skipBack(terms, negationAt, 'comma')
     terms.splice(start, denied.end - start)
-    if (wrong) this.replace(wrong, right.quantity)
+    if (wrong) replaceQuantity(wrong, right.quantity, this.lang)
   }
 
   private correctDeniedUnit(terms: Term[], negationAt: number): void {
@@ -175,32 +144,19 @@ class Corrector {
     )
     if (!right || !wrong) return
     terms.splice(start, negationAt + 2 - start)
-    this.replace(wrong, right)
+    replaceQuantity(wrong, right, this.lang)
   }
 
   /** Past an echo too: "no wait, three, three eggs". */
   private endOfCorrection(right: Said, wrong: Said): number {
     const { utterance, quantity, food } = right
-    const end = food?.end ?? quantity.end
+    const end = food && wrong.food ? food.end : quantity.end
     const next = quantityAt(utterance, skip(utterance, end, 'comma'))
     if (!next) return end
-    const echo = this.saidAt(utterance, next)
+    const echo = saidAt(utterance, next, this.language)
     if (!haveSameValue(echo, is(quantity.terms[0], 'measure') ? wrong : right)) return end
     if (echo.food) return haveSameFood(echo, wrong) ? echo.food.end : end
     return next.unit?.unit === (quantity.unit ?? wrong.quantity.unit)?.unit ? next.end : end
-  }
-
-  private replace({ utterance, quantity: wrong }: Said, right: Quantity): void {
-    const [number, ...unit] = wrong.terms
-    const isUnitOnly = is(right.terms[0], 'measure')
-    const terms = isUnitOnly && number ? [number, ...right.terms] : [...right.terms]
-    if (!right.unit) terms.push(...unit)
-    utterance.splice(wrong.start, wrong.terms.length, ...terms)
-
-    const value = valueOf({ terms }) ?? 1
-    const nounAt = skip(utterance, wrong.start + 1, 'size')
-    const noun = utterance[nounAt]
-    if (noun) utterance[nounAt] = { ...noun, text: kitchenOf(this.lang).agree(noun.text, value) }
   }
 
   /** "Add the cumin, sorry, the coriander". */

@@ -16,23 +16,22 @@ const asDigit = (one: Term): Term => ({
 /** "One" is a number in "no, one", and before any food: `writeAmounts` knows only the commonest. */
 function withOnesCounted(terms: Term[]): Term[] {
   return terms.map((term, index) => {
+    const [before, next] = [terms[index - 1], terms[index + 1]]
+    if (!is(term, 'one', 'article') || is(before, 'determiner')) return term
+    if (!next && is(before, 'comma', 'corrects', 'mayCorrect')) return asDigit(term)
     // Spanish and French say the article for it: "una de leche".
-    const isOne = is(term, 'one') || (is(term, 'article') && is(terms[index + 1], 'of'))
-    if (!isOne || is(terms[index - 1], 'determiner')) return term
-    if (index === terms.length - 1 && is(terms[index - 1], 'comma', 'corrects', 'mayCorrect'))
-      return asDigit(term)
+    if (!is(term, 'one') && !is(next, 'of')) return term
     const counted = terms[skip(terms, index + 1, 'size', 'sort', 'state', 'of')]
     return is(counted, 'food') ? asDigit(term) : term
   })
 }
 
-/** "Tablespoon of oil" is one, and must double like one. */
+/** "Tablespoon of oil" and "good pinch of salt" are one, and must double like one. */
 function withBareMeasuresCounted(terms: Term[]): Term[] {
   return terms.flatMap((term, index) => {
-    const isOne = term.unit?.kind === 'exact' && term.text === term.unit.singular
     const opensItem = index === 0 || is(terms[index - 1], 'comma', 'and', 'with', 'then', 'adds')
-    const isBare = isOne && opensItem && is(terms[index + 1], 'of')
-    return isBare ? [asDigit(term), { ...term, gap: ' ' }] : term
+    const [first] = quantityAt(terms, skip(terms, index, 'size'))?.terms ?? []
+    return opensItem && is(first, 'measure') ? [asDigit(term), { ...term, gap: ' ' }] : term
   })
 }
 

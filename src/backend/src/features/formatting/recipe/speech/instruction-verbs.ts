@@ -13,6 +13,8 @@ export type VerbPlace = {
   /** The word before those. None at the start of an utterance. */
   before?: Term
   next?: Term
+  /** What an amount after it measures. */
+  measured?: Term
   /** The verb of the last instruction in this utterance. */
   previous?: Term
 }
@@ -38,16 +40,21 @@ function hasInstructingForm({ verb, lead, before, next, previous }: VerbPlace): 
   return has(lead, 'then') && !is(verb, 'state', 'sort', 'style') && !is(next, 'food')
 }
 
-function instructsAtOpening({ verb, lead, before, next }: VerbPlace): boolean {
+function instructsAtOpening({ verb, lead, before, next, measured }: VerbPlace): boolean {
   // A list would have a comma after the cream in "Cream butter and sugar".
   const takesFood =
     !is(before, 'food', 'part', 'form') && verb.sentence.punctuated && is(next, 'food')
-  if (is(verb, 'mixes') && (takesFood || (!before && is(next, 'number')))) return true
+  const takesParticle = is(next, 'particle') && !is(next, 'preposition') && !is(before, 'food')
+  if (is(verb, 'mixes') && (takesFood || takesParticle || (!before && is(next, 'number'))))
+    return true
+  // "Butter 2 slices of bread", but not "butter 50 grams".
+  const countsOther =
+    !is(verb, 'food') || (!before && verb.sentence.punctuated && is(measured, 'food', 'tool'))
   if (is(verb, 'food', 'sort', 'state'))
-    return is(next, 'determiner', 'pronoun') || (is(next, 'number') && !is(verb, 'food'))
+    return is(next, 'determiner', 'pronoun') || (is(next, 'number') && countsOther)
   if (!is(verb, ...OTHER_MEANINGS)) return true
   if (is(lead.at(-1), 'determiner')) return is(next, 'with')
-  return is(next, ...OBJECT, ...COMPLEMENTS, 'about', 'dish', 'component', 'oven')
+  return is(next, ...OBJECT, ...COMPLEMENTS, 'about', 'dish', 'component', 'oven', 'measure')
 }
 
 /** Without punctuation, an instruction may follow the last word of another. */
@@ -91,6 +98,8 @@ export function isInstruction(place: VerbPlace): boolean {
   // "They chopped the greens" are cooks, and "they simmer" are foods.
   if (has(lead, 'thing')) return is(verb, 'past') && is(next, ...OBJECT)
   if (has(lead, 'subject', 'teller')) return true
+  // "Never cream."
+  if (has(lead, 'negation') && is(verb, 'food') && (!next || is(next, 'comma'))) return false
   if (has(lead, 'helper', 'may', 'negation')) {
     const isAboutThing = is(before, 'thing', 'copula') || is(lead[0], 'copula', 'may')
     return opensClause || !isAboutThing

@@ -1,6 +1,6 @@
 import type { Lexicon } from '../../text/lexicon'
 import { quantitiesIn, type Quantity } from './quantities'
-import { is, type Role, skip, skipBack, type Term } from './term'
+import { is, type Role, skip, type Term } from './term'
 
 const LONGEST_NAME = 2
 const ENDS_NAME: Role[] = ['comma', 'and', 'number', 'article', 'preposition', 'particle']
@@ -36,23 +36,11 @@ function namedAfter(terms: Term[], amount: Quantity, lexicon: Lexicon): [Term, R
   return name.map((term) => [term, term === name.at(-1) ? 'food' : 'sort'])
 }
 
-/** "Your amchur, half a teaspoon". */
-function namedBefore(terms: Term[], amount: Quantity, lexicon: Lexicon): [Term, Role][] {
-  const [name, comma, next] = [terms[amount.start - 2], terms[amount.start - 1], terms[amount.end]]
-  const isFenced = is(comma, 'comma') && (!next || is(next, 'comma'))
-  const article = terms[skipBack(terms, amount.start - 2, 'state', 'sort') - 1]
-  const isNamed = isSureMeasure(amount) && isFenced && is(article, 'determiner')
-  return isNamed && mayBeInName(name, lexicon) ? [[name, 'food']] : []
-}
-
 /** A word that the pantry lacks is a food once the cook measures it, wherever else it is said. */
 export function withNewFoods(utterances: Term[][], lexicon: Lexicon): Term[][] {
   const learned = new Map(
     utterances.flatMap((terms) =>
-      quantitiesIn(terms).flatMap((amount) => [
-        ...namedAfter(terms, amount, lexicon),
-        ...namedBefore(terms, amount, lexicon),
-      ])
+      quantitiesIn(terms).flatMap((amount) => namedAfter(terms, amount, lexicon))
     )
   )
   const foods = new Set(

@@ -94,7 +94,9 @@ function termsOf(text: string, sentence: Sentence, dictionary: Dictionary): Term
 function runsOn(utterance: readonly Term[], next: Term): boolean {
   const last = utterance.at(-1)
   if (!last || last.text === '?' || utterance.length > LONGEST_UTTERANCE) return false
-  if (is(last, 'and', 'or', 'of', 'article') && !is(last, 'one')) return true
+  const isCount =
+    is(last, 'one') || (is(last, 'article') && is(utterance.at(-3), 'corrects', 'mayCorrect'))
+  if (is(last, 'and', 'or', 'of', 'article') && !isCount) return true
   if (last.sentence.punctuated) return false
   if (is(last, 'subject', 'helper', 'until', 'condition') || (is(last, 'number') && next.unit))
     return true

@@ -79,6 +79,7 @@ function headsIn(terms: readonly Term[]): Head[] {
       lead: terms.slice(lead, verb),
       before: terms[lead - 1],
       next: terms[skip(terms, verb + 1, 'filler')],
+      measured: terms[skip(terms, verb + 1, 'number', 'size', 'measure', 'of')],
       previous: terms[floor - 1],
     }
     if (onlyHelps || isSecondOfPair || !isInstruction(place)) return

@@ -33,6 +33,7 @@ function foodJustNamed(between: readonly Heard[], verb: Term, words: Term[]): Te
   const clause = lastOfKitchen(between)
   const [food, another] = clause?.mentions.filter((each) => !standsForOthers(each)) ?? []
   if (!clause || !food?.amount || another || food.stance !== 'plain') return []
+  if (has(food.terms, 'potent') && !is(verb, 'adds', 'heats')) return []
   if (food.isAnswered) return food.amount.unit ? [] : [...food.amount.terms, ...food.terms]
   const endsLongerList = between
     .slice(-REACH_IN_CLAUSES - 1)
@@ -47,11 +48,14 @@ function foodJustNamed(between: readonly Heard[], verb: Term, words: Term[]): Te
 /** "For the glaze you need sugar and lemon juice. Stir that together." */
 function foodsOfNewPart(between: readonly Heard[], { sentence }: Term, lang: Lang): Term[] {
   const start = between.findLastIndex(({ part }) => part !== undefined)
-  const measured = between
-    .slice(start < 0 ? -MOST_MIXED_FOODS - 1 : start)
-    .flatMap(({ mentions, isOption }) => (isOption ? [] : mentions))
-    .filter(({ stance, amount }) => stance === 'plain' && amount)
-  return listOf(measured, sentence, lang)
+  const setOut = between
+    .slice(Math.max(0, start))
+    .filter(({ mentions, isOption }) => !isOption && mentions.some(({ amount }) => amount))
+  return listOf(
+    setOut.flatMap(({ mentions }) => mentions),
+    sentence,
+    lang
+  )
 }
 
 /** "That's ghee, cumin and garlic, you fry that." */
@@ -60,15 +64,12 @@ function foodsJustListed(between: readonly Heard[], { sentence }: Term, lang: La
   const endsWithFood = clause?.mentions.at(-1)?.terms.at(-1) === clause?.terms.at(-1)
   if (!clause || !endsWithFood || clause.isOption || clause.terms[0]?.sentence !== sentence)
     return []
-  return listOf(
-    clause.mentions.filter(({ stance }) => stance === 'plain'),
-    sentence,
-    lang
-  )
+  return listOf(clause.mentions, sentence, lang)
 }
 
 function listOf(foods: Mention[], sentence: Sentence, lang: Lang): Term[] {
-  const names = foods.map(({ terms }) => textOf(terms))
+  const plain = foods.filter(({ stance }) => stance === 'plain')
+  const names = [...new Set(plain.map(({ terms }) => textOf(terms)))]
   if (names.length < 2 || names.length > MOST_MIXED_FOODS) return []
   const { the, and } = kitchenOf(lang).words
   const list = `${names.slice(0, -1).join(', ')} ${and} ${names.at(-1)}`

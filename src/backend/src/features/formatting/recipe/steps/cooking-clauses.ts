@@ -1,6 +1,6 @@
 import { type Action, isNegated, JOINERS } from '../speech/clause'
 import { heatsIn, settingsIn } from '../speech/quantities'
-import { has, is, skip, type Term } from '../speech/term'
+import { has, is, skip, type Term, termsBefore } from '../speech/term'
 import type { Heard } from '../telling'
 import { COOKING_VERBS } from './instruction'
 
@@ -33,7 +33,8 @@ const onlyMoves = (rest: Term[]): boolean =>
 
 /** "Take the pan off the heat" is a step. "Take two eggs" only leads to one. */
 function fetchIsStep(clause: Heard, rest: Term[]): boolean {
-  if (onlyMoves(rest) && is(rest[0], 'pronoun')) return true
+  const afterPreface = rest.slice(rest.findIndex((term) => is(term, 'comma')) + 1)
+  if (onlyMoves(afterPreface) && is(afterPreface[0], 'pronoun')) return true
   const changesThing = has(rest, 'particle') || is(rest.at(-1), 'state')
   const hasObject = !is(rest[0], 'preposition') || is(rest[0], 'particle')
   if (changesThing && hasObject && has(rest, 'tool', 'oven', 'shape')) return true
@@ -59,6 +60,10 @@ export function isCookingAction(clause: Heard, action: Action): boolean {
   if (isNegated(action) && (isMemory || is(verb, 'fetches', 'makes', 'serves'))) return false
 
   const rest = words.filter((term) => term.command !== verb.command)
+  // "El gazpacho lleva tomates" only lists them, and "add 2" names nothing.
+  const onlyLists =
+    is(verb, 'supply') && !is(verb, 'fetches') && is(rest[0], 'number', 'article', 'food')
+  if (onlyLists || (rest.length === 1 && is(rest[0], 'number'))) return false
   if (is(verb, 'makes')) return makingIsStep(clause, rest)
   // A particle that joined its verb: "rausnehmen".
   const hasMoved = rest.some(({ command }) => command?.endsWith(verb.command ?? verb.text))
@@ -67,7 +72,12 @@ export function isCookingAction(clause: Heard, action: Action): boolean {
   if (is(verb, 'general')) return rest.some(isCookingVerb) || onlyMoves(rest)
   const object = rest[skip(rest, 0, 'particle')]
   const hasObject = is(object, 'pronoun') || (is(object, 'determiner') && !has(lead, 'teller'))
-  return hasObject || isMostlyKnown(rest) || has(rest, 'until', 'number')
+  return (
+    hasObject ||
+    action.objectAt !== undefined ||
+    isMostlyKnown(rest) ||
+    has(rest, 'until', 'number')
+  )
 }
 
 /** "That soaks in a cup of milk", "it simmers until it's thick". */
@@ -85,8 +95,11 @@ export function isCookingStatement(clause: Heard): boolean {
   if (has(terms, 'negation') || is(opening, 'stop', 'moment')) return false
   if (has(terms, 'goesIn')) return isConcrete(clause)
 
-  const settings = new Set(settingsIn(terms).map(({ kind }) => kind))
-  if (settings.size === 0) return tellsOfCooking(clause)
-  const saysWhere = has(terms, 'tool') && terms.length <= SHORT_STATEMENT
-  return settings.size > 1 || saysWhere || has(terms, 'heats', 'bakes', 'rests', 'oven')
+  const settings = settingsIn(terms)
+  if (settings.length === 0) return tellsOfCooking(clause)
+  const isTimeAndHeat = new Set(settings.map(({ kind }) => kind)).size > 1
+  const nearby =
+    terms.length <= SHORT_STATEMENT ? terms : termsBefore(terms, settings[0]?.start ?? 0, 2)
+  const saysWhere = has(nearby, 'tool')
+  return isTimeAndHeat || saysWhere || has(terms, 'heats', 'bakes', 'rests', 'oven')
 }

@@ -1,7 +1,7 @@
 import { BEFORE_AMOUNT } from '../ingredients/later-remarks'
 import { type Action, asCommand, commaAfter, tidy } from '../speech/clause'
 import { has, is, skip, type Term } from '../speech/term'
-import { foodListIn, type Heard, type Telling } from '../telling'
+import { foodListIn, type Heard, isListOfFoods, type Telling } from '../telling'
 import { withAntecedent } from './antecedents'
 import { isConcrete, isCookingAction, isCookingStatement } from './cooking-clauses'
 import { measures, timingIn } from './details'
@@ -18,6 +18,15 @@ const namesAmount = ({ mentions }: Heard): boolean => mentions.some(({ amount })
 /** "For the filling you need…" begins a list of foods that no step has reached yet. */
 const setsFoodsOut = (clause: Heard): boolean =>
   clause.part !== undefined || (has(clause.terms, 'supply') && namesAmount(clause))
+
+/** "A knob of butter in the pan." */
+const saysWhereTo = ({ terms }: Heard): boolean =>
+  terms.some(
+    (term, index) =>
+      is(term, 'particle') &&
+      is(terms[index + 1], 'determiner', 'article') &&
+      is(terms[index + 2], 'tool')
+  )
 
 /** "Now the rice, two cups, you rinse it." */
 function isTopicOf(clause: Heard, next: Heard | undefined): boolean {
@@ -45,7 +54,7 @@ class InstructionFinder {
   find(): Instruction[] {
     this.telling.heard.forEach((clause, place) => {
       if (this.take(clause, place)) this.between = []
-      else this.between.push(clause)
+      else if (!clause.isStory) this.between.push(clause)
     })
     return this.instructions
   }
@@ -56,7 +65,7 @@ class InstructionFinder {
 
   private take(clause: Heard, place: number): boolean {
     const { cues } = this.telling.language
-    if (clause.isQuestion || clause.isOption || clause.isChatter) return false
+    if (clause.isQuestion || clause.isOption || clause.isChatter || clause.isStory) return false
     if (clause.action) return this.takeAction(clause, clause.action)
     if (cues.total.test(clause.text) || cues.prep.test(clause.text)) return false
     if (this.takeAnswer(clause) || this.takeDetail(clause)) return true
@@ -124,7 +133,8 @@ class InstructionFinder {
   private takeFoods(clause: Heard, place: number): boolean {
     const { terms, mentions } = clause
     const isNext = has(terms, 'then') && this.between.length === 0
-    const isUnderWay = this.recent || (this.instructions.length > 0 && has(terms, 'then', 'forgot'))
+    const isResumed = this.instructions.length > 0 && has(terms, 'then', 'forgot')
+    const isUnderWay = this.recent || isResumed || (saysWhereTo(clause) && isListOfFoods(clause))
     if (!isUnderWay || [...this.between.slice(-2 * REACH), clause].some(setsFoodsOut)) return false
     if (!isNext && !this.namesStrayFood(clause, place)) return false
     if (isTopicOf(clause, this.telling.heard[place + 1])) return false
@@ -161,12 +171,11 @@ class InstructionFinder {
   }
 
   private addWithVerb(clause: Heard, verb: Term, rest: Term[], preface: Term[] = []): boolean {
-    const isFirst = this.telling.language.verbPlace === 'first'
-    return this.add(
-      clause,
-      isFirst ? [...preface, verb, ...rest] : [...preface, ...rest, verb],
-      verb
-    )
+    if (this.telling.language.verbPlace === 'first')
+      return this.add(clause, [...preface, verb, ...rest], verb)
+    // "Öl dazu" has the start of "dazugeben" already.
+    const object = rest.filter((term) => !(is(term, 'particle') && verb.text.startsWith(term.text)))
+    return this.add(clause, [...preface, ...object, verb], verb)
   }
 
   private extend(clause: Heard, more: Term[]): boolean {

@@ -49,7 +49,7 @@ export const grammar: Grammar = {
   yes: 'ja, genau, natürlich, okay',
   corrects: `nein warte, nee warte, ach nein, ach nee, Entschuldigung, ich meine, ich meinte, Quatsch,
     besser gesagt, stimmt nicht, ach was, was sag ich, was rede ich, sorry, Verzeihung`,
-  mayCorrect: 'nein, nee, warte, Moment, lieber, doch, eher',
+  mayCorrect: 'nein, nee, na ja, naja, warte, Moment, lieber, doch, eher',
   forgot: `vergessen, ich habe vergessen, ich hab vergessen, hab ich vergessen, habe ich vergessen,
     fast vergessen, ganz vergessen, übrigens, das hab ich vergessen, das habe ich vergessen,
     ach ja, ach so, aber vorher, davor`,
