@@ -45,7 +45,9 @@ function followsFinalMark(tokens: Token[], position: number, habits: Habits): bo
   const isInitial = sameSegment && /^[a-zа-я]$/.test(last.word)
   if (!isOrdinal && !isInitial && !habits.abbreviations.has(last.word)) return true
   const isCommonWord = habits.clauseOpeners.has(next.word) || habits.danglers.has(next.word)
-  return startsUpper(next.text) && isCommonWord && !next.text.endsWith('.')
+  // Unlike "Dr.", "p.m." awaits no name.
+  const mayEndSegment = !sameSegment && last.word.includes('.')
+  return startsUpper(next.text) && (mayEndSegment || (isCommonWord && !next.text.endsWith('.')))
 }
 
 /** How likely it is that a sentence starts at `position`, where no mark says so. */

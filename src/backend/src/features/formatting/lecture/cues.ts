@@ -19,6 +19,8 @@ export type CuePhrases = {
   leaning: string
   /** Opens one that finishes the thought of the one before, so that the two can be one point. */
   sequel: string
+  /** Opens the next member of a list, or the other side of a contrast. */
+  counterpart: string
   pronoun: string
   /** Opens a question, whatever mark the recogniser gave it. */
   question: string

@@ -3,13 +3,13 @@ import type { DocumentType } from '../document-type'
 import { asMeant } from './as-meant'
 import { type HeadedPart, withHeadings } from './headings'
 import { findHints, isPartOf } from './hints'
-import { findOutline } from './outline'
+import { findOutline, withoutPoints } from './outline'
 import { findCandidates, inSpokenOrder, toLine } from './points'
 import type { Quote } from './quotes'
 import { findSubject } from './subject'
 import { findSummary } from './summary'
 import { readTalk, type Talk } from './talk'
-import { findTerms, type Term } from './terms'
+import { findTerms, onlyDefines, type Term } from './terms'
 import { rewordHeading, rewordLine } from './wording'
 
 function toSection({ start, heading, points }: HeadedPart, { sentences }: Talk): Section {
@@ -38,10 +38,13 @@ export const lecture: DocumentType<LectureBody> = {
     const hints = findHints(talk)
     const isMatter = (quote: Quote): boolean => !hints.some((hint) => isPartOf(hint, quote))
     const terms = inSpokenOrder(findTerms(talk)).filter(isMatter)
-    const outline = findOutline(talk, findCandidates(talk, terms).filter(isMatter))
-    const parts = withHeadings(outline, terms, talk)
     const subject = findSubject(terms, talk)
-    const summary = findSummary(subject, parts, talk)
+    const candidates = findCandidates(talk, terms).filter(isMatter)
+    const outline = withHeadings(findOutline(talk, candidates), terms, talk)
+    const summary = findSummary(subject, outline, talk)
+    const isElsewhere = (point: Quote): boolean =>
+      point.text === subject.aim?.text || terms.some((term) => onlyDefines(point, term, talk))
+    const parts = withoutPoints(isElsewhere, outline, candidates, talk)
 
     const body: LectureBody = {
       kind: 'lecture',
@@ -61,6 +64,6 @@ export const lecture: DocumentType<LectureBody> = {
     return { body, passages }
   },
 
-  refusalOf: ({ sections, hints }) =>
-    sections.length + hints.length === 0 ? 'not_enough_speech' : undefined,
+  refusalOf: ({ sections, terms, hints }) =>
+    sections.length + terms.length + hints.length === 0 ? 'not_enough_speech' : undefined,
 }

@@ -81,8 +81,8 @@ describe.each([
     const points = pointsOf(notes)
     expect(points).toContainEqual(
       expect.objectContaining({
-        text: 'A glacier is a mass of ice that moves under its own weight.',
-        sources: [3],
+        text: 'Glaciers form wherever more snow falls in winter than melts in summer.',
+        sources: [4],
       })
     )
     expect(points.length).toBeGreaterThanOrEqual(10)
@@ -91,18 +91,32 @@ describe.each([
     )
   })
 
-  test('explains its terms', () => {
+  test('explains each of its terms once', () => {
     const terms = Object.fromEntries(notes.terms.map(({ term, text }) => [term, text]))
     expect(Object.keys(terms)).toEqual(
       expect.arrayContaining(['Glacier', 'Firn', 'Abrasion', 'Plucking', 'Fjord', 'Moraine'])
     )
     expect(terms.Moraine).toBe('A ridge of unsorted debris left behind at the margin.')
     expect(terms.Firn).toMatch(/^The old snow/)
+    expect(textsOf(pointsOf(notes)).join(' ')).not.toContain('ridge of unsorted debris')
   })
 
   test('lists the homework and the exam hint with what they refer to', () => {
     expect(notes.hints.map(({ sources }) => sources)).toEqual([[26, 27], [36], [37, 38]])
   })
+})
+
+test('a brief talk keeps each statement, both sides of a contrast, and its opening subject as the title', () => {
+  const facts = [
+    'The Bronze Age ended around 1200 BC.',
+    'Drought ruined the harvests.',
+    'When trade in tin stopped, smiths turned to iron.',
+    'When it resumed, few went back.',
+    'Raiders were long blamed, but few historians accept that today.',
+  ]
+  const notes = notesOf(['Good morning.', ...facts, 'Tin and iron.'])
+  expect(notes.title).toBe('Bronze Age')
+  expect(textsOf(pointsOf(notes))).toEqual(facts)
 })
 
 test.each([

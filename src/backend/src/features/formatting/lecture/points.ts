@@ -14,7 +14,10 @@ export type Point = Quote & { worth: number; stems: Set<string> }
 const WORDS_PER_POINT = { fewest: 80, usual: 130, most: 450 }
 const POINTS = { usual: 5, most: 8 }
 /** The more points a section has, the more the next must be worth. */
-const [PASSABLE, FAIR, GOOD, VERY_GOOD] = [-0.9, 0.1, 0.4, 1]
+const [POOR, PASSABLE, FAIR, GOOD, VERY_GOOD] = [-3, -0.9, 0.1, 0.4, 1]
+/** A talk of a few minutes has no room to ramble, so its notes keep all that makes sense. */
+const BRIEF = { words: 400, least: -0.6 }
+const LONGEST_FRAGMENT_WORDS = 4
 const LONGEST_SILENCE_MS = 8 * 60_000
 /** A listener taps the bookmark just after hearing what it is for. */
 const BOOKMARK_REACH_MS = 20_000
@@ -75,6 +78,24 @@ function overlap(a: Point, b: Point): number {
 const continues = (pair: Point, point: Point): boolean =>
   pair.sentences.length > point.sentences.length && pair.sentences[0] === point.sentences[0]
 
+/** "The other is ..." or a second "If ...", without which the point before tells only half. */
+function isCounterpart(
+  { sentences: [sentence], words }: Point,
+  point: Point,
+  { cues }: Talk
+): boolean {
+  if (point.sentences.at(-1)?.position !== sentence.position - 1) return false
+  const opener = words[0]?.text ?? ''
+  const isParallel =
+    cues.has('subordinate', opener, 'whole') && point.words[0]?.stem === words[0]?.stem
+  return isParallel || cues.has('counterpart', sentence.text, 'start')
+}
+
+/** Unlike "Acids and bases." or "Not for luxury goods." */
+const isStatement = ({ words }: Point): boolean =>
+  words.length > LONGEST_FRAGMENT_WORDS ||
+  (words.length > 2 && words.some(({ role }) => role === 'verb'))
+
 /** What a candidate adds to the points already chosen. */
 function gainOf(candidate: Point, chosen: Point[]): number {
   const clashes = (point: Point): boolean =>
@@ -112,10 +133,15 @@ export function choosePoints(span: Span, all: Point[], talk: Talk): Point[] {
   }
 
   const words = sizeOf(talk.sentences.slice(span.start, span.end))
+  const isBrief = sizeOf(talk.sentences) <= BRIEF.words
+  const statements = candidates.filter(isStatement)
   const usual = Math.max(POINTS.usual, words / WORDS_PER_POINT.usual)
   while (chosen.length < Math.max(POINTS.most, words / WORDS_PER_POINT.fewest)) {
     const least = [PASSABLE, FAIR][chosen.length] ?? (chosen.length < usual ? GOOD : VERY_GOOD)
-    if (!addBest(candidates, least)) break
+    if (!addBest(candidates, least) && !(isBrief && addBest(statements, BRIEF.least))) break
+  }
+  for (const candidate of candidates) {
+    if (chosen.some((point) => isCounterpart(candidate, point, talk))) addBest([candidate], POOR)
   }
   return inSpokenOrder(chosen.filter((point) => !chosen.some((pair) => continues(pair, point))))
 }

@@ -1,7 +1,7 @@
 import { capitalise } from '@hearleaf/contracts'
 import { bestOf } from '../text/ranking'
 import { isQuestion, type Sentence } from '../transcript'
-import type { Name } from './names'
+import { type Name, nounPhrasesIn, termOf } from './names'
 import { type Quote, quoteOf } from './quotes'
 import { announcedIn, countEchoes, signpostIn, topicsIn } from './signposts'
 import type { Talk } from './talk'
@@ -74,6 +74,16 @@ function announcementIn(sentence: Sentence, themes: Topic[], talk: Talk): Announ
   if (isBorneOut) return { sentence, title: labelOf(leading(named), talk), weight: share }
 }
 
+/** "Roman Empire", where the first thing said of any substance is "The Roman Empire fell in 476." */
+function firstSubject(talk: Talk): Name | undefined {
+  const { sentences, cues } = talk
+  const sentence = sentences.find(({ text, size }) => size > 1 && !cues.has('greeting', text))
+  if (!sentence || cues.nouns !== 'tagged') return
+  const { words } = quoteOf(sentence, talk)
+  const subject = nounPhrasesIn(sentence, talk).find(([first]) => first === words[0])
+  return termOf(words.length <= 2 ? words : (subject ?? []), sentence)
+}
+
 /** A talk that announces nothing may open with its subject: "So, eigenvalues." */
 function openingName(terms: Term[], talk: Talk): Name | undefined {
   const { sentences } = talk
@@ -82,9 +92,12 @@ function openingName(terms: Term[], talk: Talk): Name | undefined {
     .slice(0, FIRST_SENTENCES)
     .flatMap((sentence) => signpostIn(sentence, talk) ?? [])
   const borneOut = signposts.find((name) => countEchoes(name, whole, talk) > sentences.length / 8)
-  const isOneExplanation = sentences.length <= PREAMBLE_SENTENCES
-  const first = terms.find(({ name }) => name.sentence.position < 3)
-  return borneOut ?? (isOneExplanation ? first?.name : undefined)
+  if (borneOut || sentences.length > PREAMBLE_SENTENCES) return borneOut
+  // A short talk repeats nothing, so its opening words are the best sign.
+  const opening = [...signposts, ...terms.map(({ name }) => name)].filter(
+    ({ sentence }) => sentence.position < 3
+  )
+  return opening[0] ?? firstSubject(talk)
 }
 
 function aimOf(sentence: Sentence, talk: Talk): Quote | undefined {

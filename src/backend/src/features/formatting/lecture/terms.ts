@@ -2,6 +2,7 @@ import { sumOf } from '../text/ranking'
 import { type Definition, definitionsIn } from './definitions'
 import { isUncommon } from './keyness'
 import { type Name, wordsBetween } from './names'
+import type { Quote } from './quotes'
 import type { Talk } from './talk'
 import { isContent } from './words'
 
@@ -15,6 +16,8 @@ const NOTABLE_BONUS = 0.6
 const SPOILERS = ['stumble', 'transition', 'anotherDay'] as const
 const LEAST_KEYNESS = 0.85
 const FEWEST_MEANING_STEMS = { sure: 2, likely: 2, faint: 3 }
+/** A word such as "called" is in a definition, and not in its term. */
+const FRAME_STEMS = 1
 
 /** For each stem, the positions of the sentences that have it. */
 function indexStems({ words }: Talk): Map<string, Set<number>> {
@@ -28,10 +31,11 @@ function indexStems({ words }: Talk): Map<string, Set<number>> {
 }
 
 /** "The losers were the savers" is about particular things. "The dew point" and "the cytoplasm" are terms. */
-function isParticular({ sentence, start, words }: Name, talk: Talk): boolean {
+function isParticular({ sentence, start, words, text }: Name, talk: Talk): boolean {
   const article = wordsBetween(sentence, 0, start, talk).at(-1)?.text ?? ''
   const isCompound = words.length > 1 && words[0]?.role === 'noun'
-  const isTechnical = isCompound || words.some((word) => isUncommon(word, talk.lang))
+  const isRare = words.some((word) => isUncommon(word, talk.lang))
+  const isTechnical = isCompound || (isRare && !talk.cues.has('generic', text, 'whole'))
   return talk.cues.has('particular', article, 'whole') && !isTechnical
 }
 
@@ -82,4 +86,12 @@ export function findTerms(talk: Talk): Term[] {
     if (margin > (earlier ? earlier.margin + 1 : 0)) terms.set(stems.join(' '), { term, margin })
   }
   return Array.from(terms.values(), ({ term }) => term)
+}
+
+export function onlyDefines(point: Quote, { name, meaning }: Term, { lexicon }: Talk): boolean {
+  if (!point.sentences.includes(name.sentence)) return false
+  const defining = new Set([...name.stems, ...lexicon.contentStems(meaning)])
+  return (
+    lexicon.contentStems(point.text).filter((stem) => !defining.has(stem)).length <= FRAME_STEMS
+  )
 }

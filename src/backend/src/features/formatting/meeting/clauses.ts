@@ -95,8 +95,7 @@ export class ClauseReader {
     if (!match) return [text]
     const first = text.slice(0, match.index)
     const [second = '', ...rest] = this.split(text.slice(match.index + match[0].length))
-    const isMarked =
-      match[0].trim() !== '' || this.people.find(second, this.language.phrasing.doer, false)
+    const isMarked = match[0].trim() !== '' || this.namesDoer(second)
     return isMarked && this.areSeparate(first, second)
       ? [first, second, ...rest]
       : [first + match[0] + second, ...rest]
@@ -108,11 +107,24 @@ export class ClauseReader {
     const cues = this.cuesOf(said)
     if (this.subjectOf(said).size === 0 || cues.has('condition')) return false
     if (this.lexicon.words(said).length < FEWEST_CLAUSE_WORDS) return false
-    return !this.cuesOf(second).has('promise') || OWN_MATTER.some((cue) => cues.has(cue))
+    if (!this.cuesOf(second).has('promise')) return true
+    return OWN_MATTER.some((cue) => cues.has(cue)) || this.namesDoer(said)
+  }
+
+  private namesDoer(text: string): boolean {
+    return this.people.find(text, this.language.phrasing.doer, false) !== undefined
+  }
+
+  /** In "Thursday I'm out, make it Wednesday", the first day is no deadline. */
+  private dueIn(text: string): string | undefined {
+    const { firm, loose } = this.language.deadlines
+    const isExcuse = (part: string): boolean => this.cuesOf(part).has('unable')
+    const meant = text.replace(/^[^,]+, /, (part) => (isExcuse(part) ? '' : part))
+    return (firm.exec(meant) ?? loose.exec(meant))?.[0]
   }
 
   private read(text: string, sentence: Sentence): Omit<Clause, 'id' | 'isCutOff'> {
-    const { phrasing, deadlines } = this.language
+    const { phrasing } = this.language
     const core = text.replace(phrasing.leadIn, '')
     const named = (patterns: RegExp[]): Person | undefined =>
       this.people.find(core, patterns, sentence.punctuated)
@@ -130,7 +142,7 @@ export class ClauseReader {
       addressed: named(phrasing.addressed),
       doer: named(phrasing.doer),
       thanked: named([phrasing.thanked]),
-      due: (deadlines.firm.exec(core) ?? deadlines.loose.exec(core))?.[0],
+      due: this.dueIn(core),
     }
   }
 

@@ -15,6 +15,7 @@ const TURNS_PER_SUBJECT = 6
 /** "Day" or "pound" comes up in any subject. */
 const UNIT_WORTH = 0.6
 const LONGEST_LEAD_UP = 14
+const GREETING_TURNS = 4
 
 const endsMatter = (turn: Turn): boolean =>
   chanceOf(turn, 'accept', 'commit', 'defer', 'leaveOpen') > 0.6 ||
@@ -24,6 +25,8 @@ const endsMatter = (turn: Turn): boolean =>
 /** A meeting as a row of turns, each with the move that it makes. */
 export class Discussion {
   readonly turns: readonly Turn[]
+  /** The opening words that name the meeting: "Sales meeting, Monday." */
+  readonly titling?: Turn
   readonly lexicon: Lexicon
   readonly cues: Cues
   readonly phrasing: Phrasing
@@ -52,6 +55,9 @@ export class Discussion {
       toTurn(clause, position, chances[position] ?? [])
     )
     this.turns = withMarks(withNewDeadlines(turns), marks)
+    this.titling = this.turns
+      .slice(0, GREETING_TURNS)
+      .find(({ core }) => this.phrasing.title.test(core))
     this.uses = countBy(
       clauses.flatMap(({ subject }) => [...subject]),
       (stem) => stem
@@ -84,7 +90,8 @@ export class Discussion {
   leadUpTo(turn: Turn): Turn[] {
     const earlier = this.before(turn, LONGEST_LEAD_UP)
     const end = earlier.findIndex(
-      (other, place) => endsMatter(other) || earlier[place - 1]?.move === 'introduce'
+      (other, place) =>
+        other === this.titling || endsMatter(other) || earlier[place - 1]?.move === 'introduce'
     )
     return end < 0 ? earlier : earlier.slice(0, end)
   }

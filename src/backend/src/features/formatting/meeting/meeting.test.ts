@@ -140,6 +140,13 @@ describe('a proposal', () => {
 })
 
 describe('a line', () => {
+  test.each([
+    "We have 80 boxes left.\nI don't think we need to order more boxes.\nNo, agreed.",
+    'We never agreed to order more boxes.',
+  ])('never loses its negation: %j', (speech) => {
+    expect(everything(minutes(speech))).not.toMatch(/^(We need to order|Order)/m)
+  })
+
   test('has no false starts or padding', () => {
     const { actions } = minutes(
       'Ana will, Ana will t talk to the sup suppliers, okay, about the d delivery costs.'
@@ -153,6 +160,28 @@ describe('a line', () => {
       We've decided to use small cans.`)
     expect(texts(body.decisions)).toEqual(['Winter stout: Use small cans.'])
   })
+})
+
+test('one voice can report a whole meeting', () => {
+  const body = minutes(`Board meeting, Tuesday.
+    The board approved the budget of 90,000.
+    We agreed to hire a gardener, we agreed to postpone the extension until May.
+    Amazon will deliver the chairs on Thursday.
+    The inspector will come on Monday.
+    Action items: Lisa to post the advert, Mark to tell the architect, and I will cancel the skip.
+    Follow-up: the insurance renewal.`)
+  expect(body.title).toBe('Board meeting')
+  expect(texts(body.decisions)).toEqual([
+    'The board approved the budget of 90,000.',
+    'Hire a gardener.',
+    'Postpone the extension until May.',
+  ])
+  expect(body.actions.map(({ task, owner }) => [task, owner])).toEqual([
+    ['Post the advert', 'Lisa'],
+    ['Tell the architect', 'Mark'],
+    ['Cancel the skip', undefined],
+  ])
+  expect(texts(body.followUps)).toEqual(['The insurance renewal.'])
 })
 
 test('the summary names the subjects and the report that led to an item', () => {
@@ -169,6 +198,31 @@ test('the summary names the subjects and the report that led to an item', () => 
 })
 
 describe('a decision that changes', () => {
+  test('is the one that the speaker goes back to, and not the latest', () => {
+    const body = minutes(`First, the database.
+      Okay, we're moving to MongoDB.
+      Next, the office party.
+      We'll hold it on the 20th at the Thai place.
+      Works for me.
+      Wait, going back to the database.
+      Our reporting tool can't read it.
+      Okay, scrap that, we're staying with Postgres.`)
+    expect(texts(body.decisions)).toEqual([
+      expect.stringContaining('Thai'),
+      expect.stringContaining('Postgres'),
+    ])
+  })
+
+  test('is not changed by the deadline of a task', () => {
+    const body = minutes(`Let's push the webinar to April 22nd.
+      Agreed.
+      Kevin, can you write a draft by the end of March?
+      I can do April 5th.
+      Fine, April 5th.`)
+    expect(texts(body.decisions)).toEqual(['Push the webinar to April 22nd.'])
+    expect(body.actions).toMatchObject([{ owner: 'Kevin', due: 'April 5th' }])
+  })
+
   test('shows as amended forty minutes later', () => {
     const body = minutes([
       'We ship Monday.',
@@ -246,6 +300,23 @@ describe('a decision that changes', () => {
 })
 
 describe('an action', () => {
+  test("keeps a word that holds its owner's name, and takes its corrected deadline", () => {
+    const body = minutes(
+      'Chris, can you order the Christmas cards by the 1st?\nNo, sorry, by the 8th.\nSure.'
+    )
+    expect(body.actions).toMatchObject([
+      { task: 'Order the Christmas cards', owner: 'Chris', due: 'by the 8th' },
+    ])
+  })
+
+  test.each([
+    'Nora, forget the venue.\nGot it.',
+    "Actually, Nora, don't book the venue.",
+    'Oh, done already.',
+  ])('is not listed after %j', (release) => {
+    expect(minutes(`Nora, can you book the venue?\nYes.\n${release}`).actions).toEqual([])
+  })
+
   test('goes to whoever took it after a refusal', () => {
     const { actions } = minutes(`Peter, would you send the invitations?
       I can't, I'm away all week.

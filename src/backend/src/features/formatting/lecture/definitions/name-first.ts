@@ -30,6 +30,7 @@ function opensNounPhrase(from: number, sentence: Sentence, talk: Talk): boolean 
   const { text } = sentence
   const words = wordsBetween(sentence, from, text.length, talk)
   const head = words.find(({ role, start }) => role !== 'modifier' && text[start - 1] !== '-')
+  if (talk.cues.has('remark', text.slice(from), 'start')) return false
   const isCounted = words[0]?.text === 'one' && words[1]?.role === 'noun'
   return (
     words[0]?.kind === 'article' || isCounted || (head?.role === 'noun' && head.kind !== 'function')

@@ -27,6 +27,7 @@ export const de: LectureLanguage = {
     also | (in|mit|für|bei|auf) diese[mnrs]? | genau das`,
   sequel:
     'das(?= (ist|sind|heißt|bedeutet|nennt|kommt|wird) ) | dies | es | sie | er | weil | denn',
+  counterpart: '(und )?(d(er|ie|as) (andere|zweite|dritte) (ist|war)|zweitens|drittens)',
   pronoun: 'es | er | sie | dies',
   subordinate: 'wenn | falls | obwohl',
   pointing: 'hier | dort | dies(e[mnrs]?)?',

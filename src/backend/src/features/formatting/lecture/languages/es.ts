@@ -26,6 +26,8 @@ export const es: LectureLanguage = {
     o | lo (cual|mismo) | así | luego | es(?! (importante|posible|necesario)) | son |
     por (eso|lo tanto|tanto) | (en|para|con|de) (est[eoa]|es[eoa]) | allí`,
   sequel: 'esto | eso | a (esto|eso) | porque | lo cual | es | son',
+  counterpart:
+    '(y )?(el otro|la otra|el segundo|la segunda|el tercero|la tercera) (es|fue) | en cambio',
   pronoun: 'esto | eso | ell[oa]s? | él',
   subordinate: 'si | cuando | aunque',
   pointing: 'aquí | ahí | esto | eso | est[ea]s? | estos | es[ea]s? | esos',

@@ -25,6 +25,7 @@ export const fr: LectureLanguage = {
     elles? | son | sa | ses | leurs? | ici | là | celui | celle | ceux | parce | car | ou | ainsi |
     ensuite | (dans|pour|avec|de) (ce|cet|cette|ces|cela)`,
   sequel: "ça | cela | c'est | ils? | elles? | parce | car | ce qui | on (appelle|l'appelle)",
+  counterpart: "(et )?(l'autre|l[ea] (deuxième|seconde?|troisième)),? (c')?est | en revanche",
   pronoun: 'ça | cela | ils? | elles?',
   subordinate: 'si | quand | lorsque',
   pointing: 'ici | là | ça | cela | ceci | cette | cet | ces | ci',

@@ -1,8 +1,12 @@
 import type { Discussion } from '../discussion'
 import { taskLine } from '../lines/task-line'
-import { chanceOf } from '../moves/turn'
+import { chanceOf, type Turn } from '../moves/turn'
 import { either, type Item } from './item'
 import { type Task, TaskTracker } from './tasks'
+
+/** "The courier will come on Monday" is news of an outsider, though it has the form of a task. */
+const isForecast = ({ doer, cues }: Turn): boolean =>
+  doer !== undefined && cues.has('future') && (cues.has('arrival') || cues.has('hedge'))
 
 function confidenceIn({ state, turns, owner, dueIn }: Task): number {
   const raised = either(
@@ -12,7 +16,9 @@ function confidenceIn({ state, turns, owner, dueIn }: Task): number {
         (turn.doer ? chanceOf(turn, 'decide', 'amend') : 0)
     )
   )
-  if (turns.every(({ cues }) => cues.has('proviso'))) return raised * 0.4
+  const isUnsure =
+    turns.slice(0, 1).some(isForecast) || turns.every(({ cues }) => cues.has('proviso'))
+  if (isUnsure) return raised * 0.4
   if (state === 'taken') return raised
   if (state === 'asked') return raised * (owner || dueIn ? 0.8 : 0.5)
   return raised * 0.4

@@ -23,24 +23,32 @@ export type Findings = {
 }
 
 /** The least confidence for a list, and for "Also heard". */
-const LEAST = { sure: 0.48, doubtful: 0.22, doubtfulInRambling: 0.025 }
+const LEAST = { sure: 0.44, doubtful: 0.22, doubtfulInRambling: 0.025 }
 /** The share of its confidence that a line loses for each flaw. */
 const FLAW = { plain: 0.05, rambling: 0.5 }
+const RUN_TOGETHER = { words: 16, trust: 0.75 }
 const SUGGESTIONS = { fewest: 5, most: 20, lettersForEach: 600 }
 
 /** A line that names nothing is of no use in the minutes, however surely it was said. */
-function substanceOf({ text, context, owner, dueIn }: Item, discussion: Discussion): number {
+function substanceOf(
+  { text, anchor, context, owner, dueIn }: Item,
+  discussion: Discussion
+): number {
   const words = discussion.subjectOf(text).size + discussion.nounsIn(text).length
-  const details = [context, owner, dueIn, discussion.valuesIn(text)[0]].filter(Boolean).length
-  return Math.min(1, (words + details) / 1.8)
+  const details = [context, owner, dueIn, discussion.valuesIn(text)[0], anchor.cues.has('declared')]
+  return Math.min(1, (words + details.filter(Boolean).length) / 1.8)
 }
+
+/** Where several turns share a run of words, a reply may have been missed, or cut in the wrong place. */
+const trustIn = ({ sentence }: Turn): number =>
+  sentence.punctuated || sentence.size < RUN_TOGETHER.words ? 1 : RUN_TOGETHER.trust
 
 function weigh(item: Item, rambling: number, discussion: Discussion): number {
   if (turnsOf(item).some((turn) => turn.marked === item.list)) return 1
   const confidence =
     (1 - rambling) * item.confidence + rambling * confidenceAmidRambling(item, discussion)
   const legibility = (1 - FLAW.plain - rambling * FLAW.rambling) ** flawsIn(item.text, discussion)
-  return confidence * substanceOf(item, discussion) * legibility
+  return confidence * substanceOf(item, discussion) * legibility * trustIn(item.anchor)
 }
 
 function likeliest(doubtful: Item[], { turns }: Discussion): Item[] {

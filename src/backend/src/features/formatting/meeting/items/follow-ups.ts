@@ -22,7 +22,7 @@ function raisedBefore(reply: Turn, discussion: Discussion): Turn {
   const earlier = discussion.before(reply, REACH)
   const closed = earlier.findIndex(
     (turn) =>
-      chanceOf(turn, 'decide', 'accept', 'commit', 'defer', 'leaveOpen') > 0.6 ||
+      chanceOf(turn, 'decide', 'request', 'accept', 'commit', 'defer', 'leaveOpen') > 0.6 ||
       (chanceOf(turn, 'object') > 0.6 && !lacksSubject(reply.core, discussion))
   )
   const candidates = earlier
@@ -48,11 +48,9 @@ function openPoints(discussion: Discussion): OpenPoint[] {
     const namesAnother =
       standsAlone(turn.core, discussion) &&
       discussion.overlap(turn.subject, latest?.raised.subject ?? new Set()) === 0
-    const putsOffLatest =
-      turn.move === 'defer' && latest?.raised.asks && latest.replies.at(-1)?.move === 'leaveOpen'
     const isNew =
       raised === turn
-        ? namesAnother && !putsOffLatest
+        ? namesAnother
         : raised !== latest?.raised &&
           (raises(raised) > 0.5 || (turn.move === 'defer' && raised.text !== raised.core))
     if (latest && !isNew && distance(latest.replies, turn) <= 2) latest.replies.push(turn)

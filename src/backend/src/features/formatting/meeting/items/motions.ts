@@ -1,12 +1,12 @@
-import { bestOf } from '../../text/ranking'
 import { concludes, says } from '../clauses'
 import type { Discussion } from '../discussion'
 import { lacksSubject } from '../lines/line'
-import { chanceOf, distance, inOneBreath, subjectOfAll, type Turn } from '../moves/turn'
+import { chanceOf, distance, subjectOfAll, type Turn } from '../moves/turn'
 import { changesBetween } from '../speech/values'
 import { assentIn } from './assent'
 import { changeOfMindIn, wasReopened } from './change-of-mind'
-import { isDropped, isOutright, isStated, type Motion } from './motion'
+import { isDropped, isStated, type Motion } from './motion'
+import { closes, defeats, onlyComments, remarkMeantBy, revives, turnsDown } from './replies'
 import { Reversals } from './reversals'
 
 /** For how many turns a motion can still be answered, or be named or voted on. */
@@ -20,8 +20,6 @@ const mayCancel = (turn: Turn): boolean =>
   chanceOf(turn, 'withdraw', 'amend', 'decide', 'object') > 0.1
 
 const isVerdict = ({ cues }: Turn): boolean => cues.has('adopt') || cues.has('defeated')
-
-const refusesOutright = (turn: Turn): boolean => says(turn, 'reject') || says(turn, 'no')
 
 /** Follows each subject from its proposal, through objections, to its settlement or reversal. */
 export class MotionTracker {
@@ -94,6 +92,7 @@ export class MotionTracker {
       // "The party is on Friday" and "the party costs ten pounds" are two decisions.
       const saysMore =
         isStated(motion) &&
+        subject.size > 1 &&
         turn.move !== 'agree' &&
         discussion.coverage(turn.subject, subject) < 0.6
       return discussion.overlap(turn.subject, subject) >= 0.8 && !saysMore
@@ -108,22 +107,9 @@ export class MotionTracker {
   }
 
   private propose(turn: Turn): void {
-    const [proposal] = this.answeredBy(turn)?.statements ?? []
-    const isFaint = !isOutright(turn) && chanceOf(turn, 'propose') < 0.75
-    const isArgument =
-      proposal &&
-      isFaint &&
-      this.onTable?.state === 'open' &&
-      chanceOf(turn, 'propose') < chanceOf(proposal, 'propose')
-    // "I think it's inevitable" is a view of the motion, and no new one.
-    const isView =
-      proposal &&
-      !turn.cues.has('suggest') &&
-      !turn.cues.has('plan') &&
-      turn.values.length === 0 &&
-      this.discussion.phrasing.pointer.test(turn.core) &&
-      this.discussion.nounsIn(turn.core).length === 0
-    if (!isArgument && !isView && turn.subject.size > 0) this.open(turn)
+    const motion = this.answeredBy(turn)
+    const isComment = motion && onlyComments(turn, motion, this.discussion)
+    if (!isComment && turn.subject.size > 0) this.open(turn)
   }
 
   private defer(turn: Turn): void {
@@ -139,7 +125,7 @@ export class MotionTracker {
 
   private decide(turn: Turn): void {
     if (!turn.marked && this.discussion.phrasing.purpose.test(turn.core)) return
-    if (this.turnsDown(turn)) return this.object(turn)
+    if (turnsDown(turn, this.answeredBy(turn), this.discussion)) return this.object(turn)
 
     const answered = this.answeredBy(turn)
     const replaced = this.overturn(turn)
@@ -147,8 +133,10 @@ export class MotionTracker {
       (subject) => this.discussion.coverage(turn.subject, subject) >= 0.5
     )
     if (replaced && onlyDrops && turn.values.length <= 1 && turn.subject.size <= 2) return
-    const named = this.namedBy(turn)
-    const continued = named ?? (answered && this.closes(turn, answered) ? answered : undefined)
+    // What changes one decision is no more of another.
+    const isOutcome =
+      answered && closes(turn, answered) && !(replaced && answered.state === 'settled')
+    const continued = this.namedBy(turn) ?? (isOutcome ? answered : undefined)
     continued?.turns.push(turn)
     continued?.statements.push(turn)
     const motion = continued ?? this.open(turn)
@@ -158,33 +146,10 @@ export class MotionTracker {
     this.onTable = motion
   }
 
-  /** "No video, then" only repeats a proposal to refuse it. */
-  private turnsDown(turn: Turn): boolean {
-    const motion = this.answeredBy(turn)
-    if (!motion || motion.state === 'settled' || turn.marked) return false
-    const isNegated = ({ core }: Turn): boolean => this.discussion.lexicon.isNegated(core)
-    // To a proposal to stop something, "no more of it" is a yes.
-    const isToStop = (statement: Turn): boolean =>
-      motion.state === 'open' && (isNegated(statement) || statement.cues.has('change'))
-    const repeatsIt = this.discussion.coverage(turn.subject, subjectOfAll(motion.statements)) >= 0.6
-    return repeatsIt && isNegated(turn) && !motion.statements.some(isToStop)
-  }
-
-  /** Whether a decision in other words is the outcome of the motion on the table. */
-  private closes(turn: Turn, motion: Motion): boolean {
-    if (turn.cues.has('declared') && turn.subject.size >= 2) return false
-    if (motion.state === 'open') return concludes(turn) || distance(motion.turns, turn) === 1
-    if (motion.state !== 'settled') return false
-    return turn.subject.size === 0 || (concludes(turn) && !isStated(motion))
-  }
-
   private agree(turn: Turn): void {
-    if (this.turnsDown(turn)) return this.object(turn)
+    if (turnsDown(turn, this.answeredBy(turn), this.discussion)) return this.object(turn)
     const motion = this.namedBy(turn) ?? this.answeredBy(turn) ?? this.implied(turn)
-    // "Okay, the 26th then" has nothing to agree with, and is the decision itself.
-    if (!motion && turn.move === 'agree' && turn.values.length > 0 && says(turn, 'so'))
-      return this.decide(turn)
-    if (!motion || (isDropped(motion) && !this.revives(turn, motion))) return
+    if (!motion || (isDropped(motion) && !revives(turn, motion, this.discussion))) return
     const [proposal] = motion.statements
     if (proposal && motion.state !== 'settled') {
       if (assentIn(turn, proposal, this.discussion) < LEAST_ASSENT) return
@@ -192,30 +157,10 @@ export class MotionTracker {
     }
     motion.state = 'settled'
     motion.turns.push(turn)
-    if (turn.subject.size >= 2 && chanceOf(turn, 'decide') > 0.15) motion.statements.push(turn)
   }
 
-  /** "Go ahead" outweighs a doubt, and only a vote outweighs a no. */
-  private revives(assent: Turn, { state, turns }: Motion): boolean {
-    const offersAnother = (turn: Turn): boolean => chanceOf(turn, 'propose') > 0.15
-    const replies = this.discussion.before(assent, distance(turns.slice(0, 1), assent) - 1)
-    const stands = !replies.some((reply) => refusesOutright(reply) || offersAnother(reply))
-    const isVote = replies.some(({ cues }) => cues.has('poll'))
-    return state === 'rejected' && assent.cues.has('adopt') && (stands || isVote)
-  }
-
-  /** An assent shows that a remark just before it was meant as a proposal. */
   private implied(assent: Turn): Motion | undefined {
-    const proposes = (turn: Turn): number =>
-      turn.cues.has('poll') ? 1 : chanceOf(turn, 'propose', 'decide', 'amend')
-    const mayPropose = (turn: Turn): boolean =>
-      ['talk', 'ask', 'need'].includes(turn.move) &&
-      turn.subject.size + turn.values.length >= 2 &&
-      proposes(turn) > 0.1
-    const earlier = this.discussion.before(assent, 3)
-    const wasRefused = earlier.some(({ move }) => move === 'object') || assent.cues.has('concede')
-    if (assent.move !== 'agree' || wasRefused) return
-    const remark = bestOf(earlier.filter(mayPropose), proposes)
+    const remark = remarkMeantBy(assent, this.discussion)
     return remark && this.open(remark)
   }
 
@@ -223,19 +168,9 @@ export class MotionTracker {
     const motion = this.answeredBy(turn)
     const takesBack = turn.subject.size > 0 && (turn.move === 'withdraw' || turn.cues.has('cancel'))
     if (takesBack && this.overturn(turn)) return
-    if (motion && this.defeats(turn, motion)) motion.state = 'rejected'
+    if (motion && defeats(turn, motion)) motion.state = 'rejected'
     else if (motion?.state !== 'rejected' && !takesBack) this.overturn(turn)
     if (motion?.state === 'rejected') motion.turns.push(turn)
-  }
-
-  private defeats(objection: Turn, { state, turns }: Motion): boolean {
-    const dropsIt = objection.move === 'withdraw' && objection.cues.has('reject')
-    if (dropsIt || objection.cues.has('defeated')) return true
-    // "We're dropping the band. It costs too much" gives a reason, and is no objection.
-    const isOwnReason = turns.some((turn) => inOneBreath(turn, objection))
-    const isFaint = chanceOf(objection, 'object', 'withdraw') < 0.5
-    if ((isOwnReason || isFaint) && !refusesOutright(objection)) return false
-    return state === 'open' || (turns.length === 1 && distance(turns, objection) === 1)
   }
 
   private overturn(turn: Turn): Motion | undefined {

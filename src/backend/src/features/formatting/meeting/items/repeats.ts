@@ -1,3 +1,4 @@
+import { says } from '../clauses'
 import type { Discussion } from '../discussion'
 import { flawsIn } from '../lines/flaws'
 import { chanceOf, inOneBreath } from '../moves/turn'
@@ -42,6 +43,7 @@ function toEntry(item: Item, discussion: Discussion): Entry {
     changesHands:
       anchor.cues.has('instead') ||
       anchor.leadInCues.has('wait') ||
+      says(anchor, 'so') ||
       before.some(({ cues }) => cues.has('unable')),
   }
 }
@@ -83,7 +85,10 @@ function differs(later: Entry, earlier: Entry): boolean {
 function merged(first: Item, second: Item, discussion: Discussion): Item {
   const worthOf = ({ confidence, text }: Item): number =>
     confidence - 0.3 * flawsIn(text, discussion)
-  const [main, other] = worthOf(second) > worthOf(first) + 0.2 ? [second, first] : [first, second]
+  const namesOldOwner =
+    first.owner && second.owner && first.owner !== second.owner && first.text.includes(first.owner)
+  const isBetter = namesOldOwner || worthOf(second) > worthOf(first) + 0.2
+  const [main, other] = isBetter ? [second, first] : [first, second]
   return {
     ...main,
     support: [other.anchor, ...main.support, ...other.support],

@@ -98,7 +98,7 @@ export class Reversals {
       (this.returnsTo(profile, change) ? EVIDENCE.comingBack : 0)
     // What was hardly decided must not draw a reversal away from what was.
     const weight = Math.max(0.35, Math.min(1, 1.7 * standing) ** 2)
-    return evidence === 0 || this.onlyRepeats(profile, turn) ? 0 : evidence * weight
+    return evidence * weight
   }
 
   /** "Not Tuesday", or the same decision again with another day in it. */
@@ -126,21 +126,9 @@ export class Reversals {
     return news.some(({ core }) => discussion.nounsIn(core).some(isChosen))
   }
 
-  private onlyRepeats({ motion, choice }: Profile, turn: Turn): boolean {
-    const holdsBack = ({ core, cues }: Turn): boolean =>
-      this.discussion.lexicon.isNegated(core) || cues.has('keep')
-    const givesUp =
-      turn.dropped.length > 0 ||
-      ['withdraw', 'amend'].includes(turn.move) ||
-      turn.cues.has('cancel') ||
-      turn.cues.has('instead') ||
-      (holdsBack(turn) && !motion.statements.some(holdsBack))
-    if (givesUp || newValueIn(turn, motion) > 0) return false
-    return this.discussion.coverage(turn.subject, choice) > 0.6
-  }
-
   /** How much a change of mind and the news before it speak of the same matter as a motion. */
-  private likeness({ motion, choice, leadUp }: Profile, change: ChangeOfMind): number {
+  private likeness(profile: Profile, change: ChangeOfMind): number {
+    const { motion, choice, leadUp } = profile
     const { discussion } = this
     const { turn, words } = change
     const news = subjectOfAll(change.news.filter((other) => distance(motion.turns, other) > 0))
@@ -153,15 +141,19 @@ export class Reversals {
       )
     const isBareDay = namesDay(turn) && words.size === 0
     const likeness =
-      sharedWords + newValueIn(turn, motion) * (isBareDay ? 2 : 1) + this.freshness(motion, turn)
+      sharedWords + newValueIn(turn, motion) * (isBareDay ? 2 : 1) + this.freshness(profile, change)
     const dropsAnother =
       turn.dropped.length > 0 &&
       turn.dropped.every((subject) => discussion.overlap(subject, choice) === 0)
     return dropsAnother ? 0.45 * likeness : likeness
   }
 
-  /** From 0 to 1. Once another subject has been opened, a motion is no longer in the air. */
-  private freshness({ turns, statements }: Motion, turn: Turn): number {
+  /** From 0 to 1. Once another subject has been opened, a motion is no longer in the air, until someone goes back to it. */
+  private freshness({ motion, choice, leadUp }: Profile, { turn, news }: ChangeOfMind): number {
+    const { turns, statements } = motion
+    const reopened = news.find(({ cues }) => cues.has('backTo'))?.subject
+    if (reopened)
+      return Math.min(1, this.discussion.overlap(reopened, new Set([...choice, ...leadUp])))
     // A new day cannot take the place of a decision that had none.
     if (namesDay(turn) && !statements.some(namesDay)) return 0
     const since = distance(turns, turn)

@@ -1,6 +1,7 @@
 import type { Discussion } from '../discussion'
 import { pointsBack } from '../lines/line'
 import { chanceOf, distance, inOneBreath, subjectOfAll, type Turn } from '../moves/turn'
+import { withoutName } from '../speech/people'
 
 /** One piece of work that came up, and who ended up with it. */
 export type Task = {
@@ -29,8 +30,6 @@ export class TaskTracker {
     switch (turn.move) {
       case 'need':
         return turn.addressed ? this.request(turn) : this.note(turn, this.open(), 'wanted')
-      case 'ask':
-        return turn.cues.has('someone') ? this.seekTaker(turn) : undefined
       case 'request':
         return this.request(turn)
       case 'commit':
@@ -62,7 +61,7 @@ export class TaskTracker {
 
   private latest(turn: Turn, reach = REACH): Task | undefined {
     const task = this.tasks.at(-1)
-    return task && distance(task.turns, turn) <= reach ? task : undefined
+    if (task && task.state !== 'cancelled' && distance(task.turns, turn) <= reach) return task
   }
 
   private open(): Task {
@@ -81,7 +80,7 @@ export class TaskTracker {
 
   /** A turn's words without who and when. */
   private workIn({ core, addressed, doer, due = '' }: Turn): string {
-    return core.replaceAll((addressed ?? doer)?.words ?? '', '').replace(due, '')
+    return withoutName(core, addressed ?? doer).replace(due, '')
   }
 
   /** Whether a turn speaks of the same work, by its name or by "it". */
@@ -91,12 +90,6 @@ export class TaskTracker {
     const subject = discussion.subjectOf(work)
     if (subject.size === 0 || (subject.size <= 3 && pointsBack(work, discussion))) return true
     return discussion.overlap(subject, subjectOfAll(task.turns)) >= 0.8
-  }
-
-  private seekTaker(turn: Turn): void {
-    const latest = this.latest(turn)
-    const isSame = latest && latest.state !== 'taken' && this.refersTo(turn, latest)
-    this.note(turn, isSame ? latest : this.open(), 'wanted')
   }
 
   private request(turn: Turn): void {
@@ -115,12 +108,12 @@ export class TaskTracker {
 
   /** A task that has a taker goes to another only with a "then", after an excuse, or by "Ana, could you?" */
   private isUpForTaking(task: Task, request: Turn): boolean {
-    const { addressed, cues, subject } = request
+    const { addressed, doer, cues, subject } = request
     if (task.state !== 'taken') return true
     const isBare = cues.has('request') && subject.size <= 1
     const passesOn =
       isBare || cues.has('so') || cues.has('instead') || this.followsExcuse(request, task)
-    return addressed !== undefined && passesOn
+    return (addressed ?? doer) !== undefined && passesOn
   }
 
   /** "That's Ana's job", or "I'd rather Ana did it". */
@@ -158,16 +151,28 @@ export class TaskTracker {
   }
 
   private repliesTo(turn: Turn, task: Task): boolean {
+    // "Can you check it, and I'll ring them" is one voice, and two tasks.
+    if (
+      turn.sentence.punctuated &&
+      task.turns.at(-1)?.sentence === turn.sentence &&
+      task.state === 'asked'
+    )
+      return false
     if (task.state !== 'taken') return turn.move === 'accept' || this.refersTo(turn, task)
-    if (turn.doer && (turn.cues.has('instead') || turn.cues.has('so')))
-      return this.refersTo(turn, task)
-    const namesNothing = !turn.doer && this.discussion.nounsIn(this.workIn(turn)).length === 0
+    const takesOver = turn.cues.has('instead') || turn.cues.has('so') || turn.subject.size <= 1
+    if (turn.doer && takesOver) return this.refersTo(turn, task)
+    // After "Ana will ring him", "I'll write to the others" is more work, and no answer.
+    const isAnnounced = task.turns.every(({ move, doer }) => move === 'commit' && doer)
+    const sharesWords = this.discussion.overlap(turn.subject, subjectOfAll(task.turns)) > 0
+    if (isAnnounced && this.discussion.subjectOf(this.workIn(turn)).size > 1 && !sharesWords)
+      return false
     // "Of course. I will write to them tomorrow."
     const spellsOut =
       turn.text === turn.core &&
       task.turns.at(-1)?.move !== 'commit' &&
       !turn.doer &&
       this.refersTo(turn, task)
+    const namesNothing = !turn.doer && this.discussion.nounsIn(this.workIn(turn)).length === 0
     return distance(task.turns, turn) === 1 && (turn.move === 'accept' || namesNothing || spellsOut)
   }
 

@@ -12,6 +12,7 @@ export type Cue =
   | 'so'
   | 'but'
   | 'wait'
+  | 'backTo'
   | 'thanks'
   | 'praise'
   | 'ratify'
@@ -41,6 +42,7 @@ export type Cue =
   | 'promise'
   | 'future'
   | 'errand'
+  | 'arrival'
   | 'willing'
   | 'unable'
   | 'question'
@@ -118,6 +120,8 @@ export type Phrasing = Naming & {
   dropped: RegExp[]
   /** A sentence that says what the meeting is for. */
   purpose: RegExp
+  /** The group `title` is what the opening words call the meeting. */
+  title: RegExp
   /** The summary's list of subjects, which stand in place of `%`. */
   covered: string
   /** The articles that a subject keeps in that list. */

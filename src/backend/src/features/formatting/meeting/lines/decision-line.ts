@@ -72,14 +72,20 @@ function amended(earlier: string, course: string, discussion: Discussion): strin
     (stem) => !known.has(stem)
   )
   if (saysMore) return
-  const revised =
-    earlier.slice(0, change.from.start) + change.to.words + earlier.slice(change.from.end)
+  const { from, to } = change
+  const words = to.kind === 'number' ? to.words.toLowerCase() : to.words
+  const revised = earlier.slice(0, from.start) + words + earlier.slice(from.end)
   return capitalise(revised, discussion.lexicon.lang)
 }
 
 /** The fullest of the statements that were adopted, unless the last word changed it. */
 function bestStatement(motion: Motion, discussion: Discussion): Turn | undefined {
-  const naming = motion.statements.filter(({ subject }) => subject.size > 0)
+  // "Friday or Saturday?" says less than whatever answered it.
+  const isAnswered = (turn: Turn): boolean =>
+    turn.asks &&
+    !turn.cues.has('suggest') &&
+    turn !== motion.statements.findLast(({ subject }) => subject.size > 0)
+  const naming = motion.statements.filter((turn) => turn.subject.size > 0 && !isAnswered(turn))
   const standing = (turn: Turn): number => standingOf(turn, motion, discussion)
   const adopted = naming.filter((turn) => standing(turn) > 0.6 * Math.max(...naming.map(standing)))
   const last = adopted.at(-1) ?? naming[0]
@@ -111,7 +117,9 @@ function questionFor(course: string, opener: Turn, discussion: Discussion): Turn
     turn.asks &&
     !turn.cues.has('wait') &&
     turn.subject.size > 0 &&
-    (place === 0 ? turn.move === 'ask' : discussion.coverage(answer, turn.subject) > 0.9)
+    (place === 0 || !course.includes(' ')
+      ? turn.move === 'ask'
+      : discussion.coverage(answer, turn.subject) > 0.9)
   return discussion.before(opener, QUESTION_REACH).find(isSettled)
 }
 

@@ -3,6 +3,7 @@ import { bestOf } from '../../text/ranking'
 import type { Discussion } from '../discussion'
 import type { Cue } from '../languages/language'
 import { chanceOf, type Turn } from '../moves/turn'
+import { withoutName } from '../speech/people'
 import { contextOf, headingOver } from './context'
 import { lacksSubject, type Line, standsAlone, trimmed, withoutAside } from './line'
 
@@ -13,7 +14,7 @@ function bare({ core, addressed, due, move }: Turn, text = core): string {
   const isVocative = (part: string): boolean => part.replace(/[\s.?!]+$/, '') === addressed?.words
   const parts = text.replace(due ?? '', '').split(', ')
   const rest = parts.filter((part) => !isVocative(part)).join(', ')
-  return move === 'request' && addressed ? rest.replace(addressed.words, '') : rest
+  return move === 'request' && !parts.some(isVocative) ? withoutName(rest, addressed) : rest
 }
 
 /** The work that a turn names, with the words that led up to it where it needs them. */
@@ -24,8 +25,6 @@ function workIn(turn: Turn, discussion: Discussion): string {
 
   const text = trimmed(bare(turn), discussion)
   const frame = discussion.phrasing.taskFrame.exec(text)
-  const isTag = frame && frame.index > 0 && text[frame.index + frame[0].length] === ','
-  if (isTag) return trimmed(text.slice(0, frame.index), discussion)
   if (!frame) return withoutAside(text, discussion)
   const work = trimmed(text.slice(frame.index + frame[0].length), discussion)
   const leadUp = trimmed(text.slice(0, frame.index), discussion)
@@ -47,18 +46,23 @@ function contextFor(
   discussion: Discussion
 ): Turn | undefined {
   if (work.endsWith(')')) return
-  if (lacksSubject(work, discussion))
-    return contextOf(anchor, work, discussion) ?? contextOf(first, work, discussion)
   const subject = discussion.subjectOf(work)
+  if (lacksSubject(work, discussion)) {
+    if (first !== anchor && first.move === 'commit' && !lacksSubject(first.core, discussion))
+      return first
+    const context = contextOf(anchor, work, discussion) ?? contextOf(first, work, discussion)
+    // A decision closes its matter, so a task that says much for itself is likely about another.
+    return context?.move === 'decide' && subject.size >= 3 ? undefined : context
+  }
   const heading = headingOver(first, discussion)
   const addsSubject = heading && discussion.overlap(subject, heading.subject) === 0
-  return addsSubject && discussion.nounsIn(work).length === 1 ? heading : undefined
+  const [noun, another] = discussion.nounsIn(work)
+  const isUnexplained = noun && !another && discussion.usesOf(noun) === 1
+  return addsSubject && isUnexplained ? heading : undefined
 }
 
 export function taskLine(turns: readonly Turn[], discussion: Discussion): Line | undefined {
-  const naming = turns.filter(({ move }) =>
-    ['ask', 'need', 'request', 'commit', 'accept'].includes(move)
-  )
+  const naming = turns.filter(({ move }) => ['need', 'request', 'commit', 'accept'].includes(move))
   const anchor = bestOf(naming, (turn) => {
     const work = workIn(turn, discussion).replace(turn.doer?.words ?? '', '')
     const fullness =
@@ -71,7 +75,7 @@ export function taskLine(turns: readonly Turn[], discussion: Discussion): Line |
       fullness +
       (isFramed ? 1 + 2 * Math.min(1, discussion.subjectOf(work).size) : 0) +
       3 * chanceOf(turn, 'request', 'commit') +
-      2.5 * chanceOf(turn, 'need', 'ask')
+      2.5 * chanceOf(turn, 'need')
     )
   })
   if (!anchor) return

@@ -1,6 +1,6 @@
 import { tagEnglish } from '../../text/english-tagger'
 import type { Lexicon } from '../../text/lexicon'
-import { everydayUses } from '../speech/english-words'
+import { everydayUses } from '../../text/english-words'
 
 /** A word, and what stands for it where it belongs to a topic: its part of speech or its ending. */
 export type Token = { word: string; mask: string; start: number }

@@ -1,14 +1,22 @@
-import { type Clause, concludes, namesDay, says, statesOpenPoint } from '../clauses'
+import { type Clause, namesDay, says, statesOpenPoint } from '../clauses'
 import type { Cue } from '../languages/language'
 import { type Move, MOVES, type PerMove } from './move'
 
 /** Hands a share of the chance of some moves to another, where a clause's form calls for it. */
 type Correction = { from: Move[]; to: Move; share: number; applies(clause: Clause): unknown }
 
-const has = ({ cues }: Clause, ...wanted: Cue[]): boolean => wanted.some((cue) => cues.has(cue))
+const COURSE_CUES: Cue[] = [
+  'declared',
+  'settled',
+  'plan',
+  'rule',
+  'suggest',
+  'opinion',
+  'instead',
+  'cancel',
+]
 
-const namesNoDoer = (clause: Clause): boolean =>
-  !clause.doer && !has(clause, 'promise', 'plan', 'request')
+const has = ({ cues }: Clause, ...wanted: Cue[]): boolean => wanted.some((cue) => cues.has(cue))
 
 const isInEarnest = (clause: Clause): boolean =>
   !has(clause, 'chairing', 'hedge', 'condition', 'hearsay', 'filler')
@@ -16,25 +24,11 @@ const isInEarnest = (clause: Clause): boolean =>
 const isPlainStatement = (clause: Clause): boolean =>
   isInEarnest(clause) && !clause.asks && !has(clause, 'past', 'suggest', 'opinion', 'drawback')
 
-const assignsByName = (clause: Clause): boolean =>
-  Boolean(clause.doer?.isFramed) && has(clause, 'future')
-
 /** Forms that say outright what they are. */
 const OUTRIGHT: Correction[] = [
-  // "Item two is the roof."
-  {
-    from: ['talk'],
-    to: 'introduce',
-    share: 0.6,
-    applies: (clause) =>
-      has(clause, 'topic') &&
-      clause.subject.size > 0 &&
-      clause.tokens.length < 8 &&
-      isPlainStatement(clause),
-  },
   // "We decided to close."
   {
-    from: ['talk'],
+    from: ['talk', 'agree', 'recap'],
     to: 'decide',
     share: 0.7,
     applies: (clause) => has(clause, 'declared') && !clause.asks,
@@ -46,17 +40,6 @@ const OUTRIGHT: Correction[] = [
     share: 0.5,
     applies: (clause) => has(clause, 'plan') && namesDay(clause) && isPlainStatement(clause),
   },
-  // "We'll put a night shift on."
-  {
-    from: ['talk'],
-    to: 'decide',
-    share: 0.35,
-    applies: (clause) =>
-      has(clause, 'plan') &&
-      has(clause, 'errand') &&
-      !has(clause, 'agenda') &&
-      isPlainStatement(clause),
-  },
   // "We open on Wednesday instead of Monday."
   {
     from: ['talk', 'propose'],
@@ -67,14 +50,6 @@ const OUTRIGHT: Correction[] = [
       has(clause, 'instead') &&
       clause.dropped.length > 0 &&
       isPlainStatement(clause),
-  },
-  // "Then the raffle's off."
-  {
-    from: ['talk'],
-    to: 'decide',
-    share: 0.3,
-    applies: (clause) =>
-      concludes(clause) && has(clause, 'cancel', 'rule', 'settled') && isInEarnest(clause),
   },
   // "Make it Wednesday."
   {
@@ -94,25 +69,16 @@ const OUTRIGHT: Correction[] = [
     share: 0.8,
     applies: (clause) =>
       has(clause, 'cancel') &&
-      clause.dropped.length > 0 &&
+      (clause.dropped.length > 0 || has(clause, 'plan')) &&
       clause.subject.size > 2 &&
       clause.core.includes(', '),
   },
-  // "Ana will tell sales."
-  {
-    from: ['talk'],
-    to: 'commit',
-    share: 0.6,
-    applies: (clause) => assignsByName(clause) && has(clause, 'errand') && isInEarnest(clause),
-  },
   // "Ana will do it instead."
-  { from: ['decide', 'amend', 'propose'], to: 'commit', share: 1, applies: assignsByName },
-  // "Ana is checking them tonight."
   {
-    from: ['decide'],
+    from: ['decide', 'amend', 'propose'],
     to: 'commit',
-    share: 0.8,
-    applies: (clause) => clause.doer && clause.due && !has(clause, 'plan', 'change'),
+    share: 1,
+    applies: (clause) => clause.doer?.isFramed && has(clause, 'future'),
   },
   // "I'll send it."
   {
@@ -141,13 +107,12 @@ const OUTRIGHT: Correction[] = [
     share: 0.6,
     applies: (clause) => clause.asks && has(clause, 'request') && has(clause, 'errand'),
   },
-  // "Ana is getting it printed by Friday."
+  // "Can Ana do it?"
   {
-    from: ['talk'],
-    to: 'commit',
-    share: 0.5,
-    applies: (clause) =>
-      clause.doer && has(clause, 'errand', 'future') && clause.due && isPlainStatement(clause),
+    from: ['ask'],
+    to: 'request',
+    share: 0.8,
+    applies: ({ doer, subject }) => doer && subject.size <= 1,
   },
   // "What about the train instead?"
   {
@@ -164,6 +129,15 @@ const OUTRIGHT: Correction[] = [
     applies: (clause) =>
       has(clause, 'postpone') && (has(clause, 'later') || clause.subject.size <= 2),
   },
+  // "Follow-up: hosting."
+  {
+    from: ['talk', 'introduce', 'decide', 'request'],
+    to: 'defer',
+    share: 1,
+    applies: ({ leadInCues }) => leadInCues.has('postpone'),
+  },
+  // "We agreed to postpone the launch."
+  { from: ['defer'], to: 'decide', share: 0.8, applies: (clause) => has(clause, 'declared') },
   // "The motion fails."
   {
     from: ['talk', 'agree', 'decide'],
@@ -188,7 +162,8 @@ const RULED_OUT: Correction[] = [
     from: ['request'],
     to: 'ask',
     share: 0.7,
-    applies: (clause) => has(clause, 'question') && !has(clause, 'request', 'someone'),
+    applies: (clause) =>
+      has(clause, 'question') && !clause.doer && !has(clause, 'request', 'someone'),
   },
   // "Ana, you did the last one."
   {
@@ -212,22 +187,13 @@ const RULED_OUT: Correction[] = [
       clause.leadInCues.size === 0 &&
       !has(clause, 'willing', 'promise', 'future', 'but', 'yes'),
   },
-  // "Hang on, I've just had a message."
+  // "Going back to the venue."
   {
-    from: ['decide', 'propose'],
+    from: ['amend', 'decide', 'agree'],
     to: 'talk',
-    share: 0.5,
+    share: 1,
     applies: (clause) =>
-      says(clause, 'wait') &&
-      !has(clause, 'instead', 'plan', 'cancel', 'settled', 'change', 'suggest', 'opinion'),
-  },
-  // "Don't bother with the quote."
-  {
-    from: ['ask'],
-    to: 'talk',
-    share: 0.5,
-    applies: (clause) =>
-      clause.sentence.punctuated && !clause.asks && !has(clause, 'question', 'topic'),
+      has(clause, 'backTo') && clause.values.length === 0 && clause.subject.size <= 2,
   },
   // "I'm not sure", or just "mm".
   {
@@ -243,16 +209,20 @@ const RULED_OUT: Correction[] = [
     share: 1,
     applies: (clause) => says(clause, 'no') && !has(clause, 'willing', 'promise', 'praise', 'yes'),
   },
-  // "The launch is going to be in June."
+  // "The photos are awful."
   {
     from: ['commit'],
-    to: 'decide',
-    share: 1,
-    applies: (clause) =>
-      !clause.doer && has(clause, 'future') && !has(clause, 'errand', 'promise', 'request'),
+    to: 'talk',
+    share: 0.6,
+    applies: (clause) => !clause.doer && !has(clause, 'promise', 'plan', 'request'),
   },
-  // "The photos are awful."
-  { from: ['commit'], to: 'talk', share: 0.6, applies: namesNoDoer },
+  // "We can't agree on the colour."
+  {
+    from: ['decide'],
+    to: 'leaveOpen',
+    share: 0.8,
+    applies: (clause) => has(clause, 'settled') && has(clause, 'unknown'),
+  },
   // "If they sign, we hire."
   {
     from: ['decide', 'amend'],
@@ -260,14 +230,13 @@ const RULED_OUT: Correction[] = [
     share: 1,
     applies: (clause) => has(clause, 'proviso'),
   },
-  // "Yesterday I closed two tickets."
+  // "Yesterday I closed two tickets." "Hang on, I've just had a message."
   {
     from: ['decide', 'propose'],
     to: 'talk',
-    share: 0.6,
+    share: 0.7,
     applies: (clause) =>
-      has(clause, 'past') &&
-      !has(clause, 'declared', 'settled', 'plan', 'suggest', 'opinion', 'rule'),
+      (has(clause, 'past') || says(clause, 'wait')) && !has(clause, ...COURSE_CUES),
   },
   // "At the last meeting we agreed to repaint."
   {
@@ -283,9 +252,8 @@ export function withinGrammar(clause: Clause, chances: PerMove): PerMove {
   const corrected = new Map(MOVES.map((move, place) => [move, chances[place] ?? 0]))
   const add = (move: Move, chance: number): unknown =>
     corrected.set(move, (corrected.get(move) ?? 0) + chance)
-  for (const { from, to, share } of [...OUTRIGHT, ...RULED_OUT].filter(({ applies }) =>
-    applies(clause)
-  )) {
+  for (const { from, to, share, applies } of [...OUTRIGHT, ...RULED_OUT]) {
+    if (!applies(clause)) continue
     for (const move of from) {
       const moved = share * (corrected.get(move) ?? 0)
       add(move, -moved)

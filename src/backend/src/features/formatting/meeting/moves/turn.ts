@@ -38,14 +38,17 @@ export const distance = (earlier: readonly Turn[], turn: Turn): number =>
 export const inOneBreath = (first: Turn, second: Turn): boolean =>
   first.sentence.punctuated && first.sentence.sources.at(-1) === second.sentence.sources[0]
 
-/** Right after a task with a deadline, "make it Friday" moves that deadline and decides nothing. */
+/** Right after a task with a deadline, "make it Friday" or "fine, Friday" sets that deadline and decides nothing. */
 export function withNewDeadlines(turns: readonly Turn[]): Turn[] {
   const isTask = ({ move }: Turn): boolean => ['request', 'commit', 'accept'].includes(move)
+  const corrects = ({ move, cues, leadInCues }: Turn): boolean =>
+    move === 'amend' || cues.has('instead') || (leadInCues.has('wait') && !cues.has('unable'))
+  const namesOnlyDay = (turn: Turn): boolean =>
+    (corrects(turn) || (turn.move === 'decide' && !turn.cues.has('plan'))) &&
+    turn.subject.size <= turn.values.length
   return turns.map((turn, position) => {
-    if (turn.move !== 'amend' || !turn.due || turn.subject.size > turn.values.length) return turn
     const justBefore = turns.slice(Math.max(0, position - 2), position)
-    return justBefore.some((other) => isTask(other) && other.due)
-      ? { ...turn, move: 'accept' }
-      : turn
+    const followsDeadline = justBefore.some((other) => isTask(other) && other.due)
+    return turn.due && namesOnlyDay(turn) && followsDeadline ? { ...turn, move: 'accept' } : turn
   })
 }

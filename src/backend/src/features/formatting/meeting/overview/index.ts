@@ -51,6 +51,9 @@ function objectOf({ core }: Turn, discussion: Discussion): string | undefined {
   return fits ? object : undefined
 }
 
+const spokenTitle = ({ titling, phrasing }: Discussion): string | undefined =>
+  titling && phrasing.title.exec(titling.core)?.groups?.title
+
 function lineOf({ id, core, sentence }: Turn, discussion: Discussion): Line {
   const text = asSentence(trimmed(core, discussion), false, discussion)
   return { id: `summary-${id}`, text, sources: sentence.sources }
@@ -72,7 +75,7 @@ export function overviewOf(
   discussion: Discussion
 ): Pick<MeetingBody, 'title' | 'summary'> {
   const purpose = purposeOf(discussion)
-  const subjects = subjectsOf(findings.sure, discussion)
+  const subjects = subjectsOf(findings, discussion)
   const further = subjects.filter(({ stems }) => !stems.every((stem) => purpose?.subject.has(stem)))
 
   const summary = purpose ? [lineOf(purpose, discussion)] : []
@@ -82,6 +85,7 @@ export function overviewOf(
   }
   const title =
     (purpose && objectOf(purpose, discussion)) ??
+    spokenTitle(discussion) ??
     listed(subjects.slice(0, SUBJECTS_IN_TITLE), nameOf, discussion)
   return { title: capitalise(title, discussion.lexicon.lang) || undefined, summary }
 }

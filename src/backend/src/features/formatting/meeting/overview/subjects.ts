@@ -1,7 +1,9 @@
 import { bestOf, countBy } from '../../text/ranking'
 import type { Discussion } from '../discussion'
+import type { Findings } from '../items/findings'
 import type { Item } from '../items/item'
 import { subjectOpenedBy } from '../lines/context'
+import { subjectOfAll } from '../moves/turn'
 import type { Thing } from '../speech/things'
 
 type Subject = Thing & { weight: number }
@@ -45,11 +47,11 @@ function recurringIn(discussion: Discussion): Subject[] {
 }
 
 /** What was announced as a subject, what the items name, and what kept coming up, the weightiest first. */
-export function subjectsOf(items: Item[], discussion: Discussion): Subject[] {
+export function subjectsOf({ sure, dropped }: Findings, discussion: Discussion): Subject[] {
   const announced = discussion.turns
     .flatMap((turn) => subjectOpenedBy(turn, discussion) ?? [])
     .map((thing) => weighed(thing, WEIGHT.heading, discussion))
-  const minuted = items.flatMap((item) => {
+  const minuted = sure.flatMap((item) => {
     const named = thingsOf(item, discussion).map((thing) =>
       weighed(thing, WEIGHT[item.list], discussion)
     )
@@ -57,8 +59,11 @@ export function subjectsOf(items: Item[], discussion: Discussion): Subject[] {
   })
 
   const people = discussion.subjectOf(discussion.turns.map(({ doer }) => doer?.words).join(' '))
+  const [refused, listed] = [subjectOfAll(dropped), subjectOfAll(sure.map(({ anchor }) => anchor))]
+  const isBeside = (stem: string): boolean =>
+    people.has(stem) || (refused.has(stem) && !listed.has(stem))
   const candidates = [...announced, ...minuted, ...recurringIn(discussion)].filter(
-    ({ stems }) => !stems.every((stem) => people.has(stem))
+    (subject) => announced.includes(subject) || !subject.stems.every(isBeside)
   )
 
   const subjects: Subject[] = []

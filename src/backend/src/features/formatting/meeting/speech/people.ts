@@ -1,7 +1,7 @@
-import { capitalise } from '@hearleaf/contracts'
+import { capitalise, wordList } from '@hearleaf/contracts'
 import type { Lexicon } from '../../text/lexicon'
 import type { Phrasing } from '../languages/language'
-import { everydayUses } from './english-words'
+import { everydayUses } from '../../text/english-words'
 
 export type Person = {
   /** As the minutes show it. */
@@ -12,6 +12,20 @@ export type Person = {
   isFramed: boolean
   end: number
 }
+
+/** Only as whole words: "Chris" is no part of "Christmas". */
+export function withoutName(text: string, person?: Person): string {
+  if (!person) return text
+  return text.replaceAll(person.words, (name, start: number) =>
+    /\p{L}/u.test(text.charAt(start - 1) + text.charAt(start + name.length)) ? name : ''
+  )
+}
+
+/** What one of these "will" do is news, and nobody's task. */
+const FIRMS =
+  wordList(`adobe airbnb aldi amazon apple aws correos costco dell dhl dpd ebay facebook fedex github
+  google ibm ikea instagram lidl linkedin microsoft netflix oracle paypal salesforce samsung sap shopify siemens
+  spotify telefónica telekom tesco tiktok uber ups usps verizon vodafone walmart youtube`)
 
 /** Finds the people in a clause by where they stand in it, since capitals may be missing. */
 export class People {
@@ -48,6 +62,7 @@ export class People {
     if (hasCapitals && word === name) return false
     if (phrasing.alsoName?.exec(text)?.[0] === name) return true
     const isOtherWord =
+      FIRMS.has(word) ||
       phrasing.notNames.has(word) ||
       phrasing.lightWords.has(word) ||
       phrasing.leadIn.test(word) ||

@@ -22,8 +22,8 @@ const STRETCHES = [
 ] as const
 
 /** Runs of this many words are cut wherever a full stop is as likely as not. */
-const LONG_RUN = 20
-const LEAST_CHANCE = { stop: 0.35, comma: 0.55, question: 0.65 }
+const LONG_RUN = 16
+const LEAST_CHANCE = { stop: 0.32, comma: 0.45, question: 0.65 }
 
 export function wordsOf(text: string, lexicon: Lexicon, vocabulary: ReadonlySet<string>): Word[] {
   const tokens = tokensOf(text.toLowerCase(), lexicon)

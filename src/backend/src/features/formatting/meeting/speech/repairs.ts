@@ -1,6 +1,6 @@
 import type { Lexicon } from '../../text/lexicon'
 import type { MeetingLanguage, Phrasing } from '../languages/language'
-import { everydayUses, isEnglishWord } from './english-words'
+import { usesInAnyCase } from '../../text/english-words'
 import { valuesIn } from './values'
 
 const REPEATED_WORDS = /(?<![\p{L}'])((?:[\p{L}']+ ){1,3}[\p{L}']+),? (?=\1(?![\p{L}']))/giu
@@ -16,7 +16,7 @@ export const respelled = (text: string, { respellings }: Phrasing): string =>
 export function isScrap(word: string): boolean {
   if (!/^[a-z]{1,5}$/.test(word)) return false
   if (word.length === 1) return !'ai'.includes(word)
-  return word.length <= 3 ? everydayUses(word) < FEWEST_USES_OF_SHORT_WORD : !isEnglishWord(word)
+  return usesInAnyCase(word) < (word.length <= 3 ? FEWEST_USES_OF_SHORT_WORD : 1)
 }
 
 /** The "m" of "introduce m this model", or the "wan" of "people wan want". */
@@ -26,7 +26,7 @@ function isFalseStart(written: string, place: number, words: string[]): boolean 
   if (/^(?:[b-hj-wyz]|th|wh)$/.test(written)) return true
   const goesOn = (later: string): boolean =>
     later.startsWith(word) && /^(?!s\b)[a-z]/.test(later.slice(word.length))
-  const isUnknown = isScrap(word) || (word.length > 1 && everydayUses(word) === 0)
+  const isUnknown = isScrap(word) || (word.length > 1 && usesInAnyCase(word) === 0)
   return isUnknown && words.slice(place + 1, place + 1 + RESTART_REACH).some(goesOn)
 }
 

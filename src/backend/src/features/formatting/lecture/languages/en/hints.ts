@@ -39,7 +39,7 @@ export const hints: Partial<CuePhrases> = {
     papers? | (the|a|your) test(?! \\w{4}) | marks | grades? | paragraphs? | words | drafts? |
     (discussion )?(board|forum) | module | revis(e|ing|ion) | fair game`,
   deadline: `due(?! to) | deadline | (hand|turn)(ed)? (\\w+ ){0,3}in | submit(ted)? | ${DAY} |
-    (next|this) week | weeks? from | in \\w+ (weeks|days) | posted | extended | postponed |
+    (next|this) week | weeks? from | in \\w+ (weeks|days) | posted | extended | postponed | (been|is) (moved|rescheduled|cancell?ed) |
     (open|closed)[- ]book | graded | percent of |
     (by|before) (the end of (the )?(week|month|term|semester)|then|class) | over the weekend |
     (for|before|by) ${NEXT_CLASS} | closes | last day |
@@ -53,6 +53,6 @@ export const hints: Partial<CuePhrases> = {
     please | make (\\w+ )?sure | every(one|body) (needs|has) to | i (want|need) an? | don't forget |
     needs? to be in | let me know | there will be an? |
     (each|every) (team|group|student) (should|must|needs) | has to be (\\w+ )?in`,
-  examinedThing: `(this|that|these|it)('s|'ll| is| are| will| comes?)( \\w+){0,3} (on|in) the
+  examinedThing: `(this|that|these|it)( one)?('s|'ll| is| are| will| comes?)( \\w+){0,3} (on|in) the
     (${EXAM}|test|final)`,
 }

@@ -23,7 +23,7 @@ export const quotes: Partial<CuePhrases> = {
     (it's|it is) (important|worth) (to (note|remember)|noting|mentioning) that |
     (the|my|one) (\\w+ )?(point|thing|idea|takeaway|upshot)( here| to remember)? is( that|(?=,)) |
     ((first|second|third|fourth)(ly| thing| of all)?|number (one|two|three|four|five)|next|look|
-    listen|incidentally|honestly)(?=,) | the (first|second|third|last|other)( \\w+)? is
+    listen|guys|folks|before we (start|begin)|incidentally|honestly)(?=,) | the (first|second|third|last|other)( \\w+)? is
     that | whereas(?=[^,]*(,[^,]*,[^,]*)?$) | put simply | simply put | in a (word|nutshell)(?=,) |
     as said(?=,)`,
   tail: `(?<=, )(right|okay|ok|yeah|you know|so to speak|as i said|as we saw)| basically |
@@ -50,6 +50,8 @@ export const quotes: Partial<CuePhrases> = {
   sequel: `it('s)? | they('re)? |
     (this|that|these|those)('s|(?= (is|are|was|were|\\w+s|can|will) )) | he | she | because |
     which`,
+  counterpart: `(and )?(the (other|second|third|fourth)( \\w+)? (is|was|says) | (second|third|fourth)(ly)?(?=,)) |
+    whereas | (more recent|newer|later) (work|research|studies)`,
   pronoun: "it | it's | its | they | they're | them | their | he | she | his | that's",
   pointing: `this | these | those | here | over there | (that|which) one |
     (in|of|to|at|for|with|by|on|from|do|if|than|about|like|use|uses|add|beyond) that |

@@ -10,13 +10,13 @@ export const terms: Partial<CuePhrases> = {
     word) for)) | refers? to | (just |simply )?(?<!-)means(?! that) | (?<=\\p{Lu}\\d? )stands
     for |
     (is|are|(?<=, )(this is|that's|it's))( just| basically)?(?= (when|(?<=, \\w+( is|'s) )where|
-    one (that|where|in which)) ) | (?<=(${CONCEPT}) )(states|says) that | (?<=\\w+ \\w+
+    one (that|where|in which)) ) | (?<=(${CONCEPT}) )(states|says)( that)? | (?<=\\w+ \\w+
     (${CONCEPT}) )is(?= (the|an?) (idea|finding|tendency|principle|claim|view|observation|rule|
     process|fact) ) | (occurs|happens|arises|is reached)(?= (when|where) )`,
   copula: `is your |
     (is|are|was|were|equals|measures|(?<=, )(it's|that's|that is|this is|they're))( (just|simply|
     basically|essentially|really|actually))?`,
-  remark: `(an?|the) (bit|little|lot|good|great|very|really|nice|big (part|deal|\\w+ (of|for))|huge|
+  remark: `more | less | (an?|the) (bit|little|lot|good|great|very|really|nice|big (part|deal|\\w+ (of|for))|huge|
     important|same|first|second|last|next|other|one|only|most|more|least|main|key|opposite|reverse|
     reason|problem|(\\w+ )?example|bad|pretty|(?!(inter|t|for|requ|prot|cont|harv|small|simpl|low|
     short)est)\\w+est)`,
@@ -53,7 +53,7 @@ export const terms: Partial<CuePhrases> = {
     (?= (in which|whereby) )`,
   article: 'a | an | the',
   generic: `(system|code|resource|project|object|effect|test|item|program|value|process|model|group|
-    work|level|form|area|team|user|tool|service)(e?s)? | data | world | information`,
+    input|output|work|level|form|area|team|user|tool|service)(e?s)? | data | world | information`,
   abstract: `\\w{3,}([ts]ion|ment|ism|sis|ity|ence|ance|ology|ating)s? |
     \\w{5,}(al|ive)`,
   link: 'of',

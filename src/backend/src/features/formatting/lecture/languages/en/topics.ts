@@ -30,8 +30,9 @@ export const topics: Partial<CuePhrases> = {
     ${SESSION}) is( to (${DISCUSS}|\\w+))? | today's (topic|subject) is | here,? we (${DISCUSS}) |
     (this|today's|welcome( \\w+){1,9}) (${SESSION}) (on|about) | (${SESSION}),? is called |
     ${WE_WILL}( \\w+){0,4} (${DISCUSS}) |
-    (topic|subject|theme) this (morning|afternoon|evening|week) is | (take|walk) you through`,
-  today: `today | (this|today's) (${SESSION}) | this (morning|afternoon|evening|week) | tonight`,
+    (topic|subject|theme) this (morning|afternoon|evening|week) is | (take|walk) you through |
+    (quick|short|brief|my) (talk|word|lesson|presentation)( is)? (on|about) | welcome to (an? )?intro(duction)? to`,
+  today: `today(?!\\W*$) | (?<=\\b(i|we|our|you)\\b.*)today | (this|today's) (${SESSION}) | this (morning|afternoon|evening|week) | tonight`,
   noTopic: `definitions?(?! of) | housekeeping | announcements | admin | logistics | recap |
     homework | everyone | everybody | guess(es)? |
     (?<=^)(think|consider|look|talk|read|creat|tak|writ|load)ing | morning | afternoon | evening |

@@ -19,6 +19,7 @@ export const cues: Cues = {
   wait: anywhere(
     'moment; warte[t]?; halt$; stopp; entschuldig\\S+; mist; gerade; noch ?mal zu\\S*; zurück zu\\S*'
   ),
+  backTo: anywhere('^(?:noch ?mal )?zurück zu[mr]?; ^noch ?mal zu[mr]?'),
   thanks: anywhere('danke; dank; ein schatz'),
   praise:
     anywhere(`passt; gute idee; einverstanden; (?:klingt|finde ich|find ich) (?:\\S+ )?(?:gut|vernünftig|richtig); auch so; ich auch
@@ -40,7 +41,7 @@ export const cues: Cues = {
     anywhere(`haben (?:\\S+ ){0,2}(?:beschlossen|entschieden|geeinigt|vereinbart); (?:bleibt es|es bleibt|bleiben wir|wir bleiben) bei\\S*
     wir nehmen; nehmen wir; die entscheidung; steht fest; halten wir fest`),
   declared: anywhere(
-    '(?:wir haben|haben wir)(?!.* noch nicht) .*(?:beschlossen|entschieden|geeinigt|vereinbart)'
+    '(?:wir haben|haben wir|es wurde|(?:vorstand|rat|versammlung) hat)(?!.* noch nicht) .*(?:beschlossen|entschieden|geeinigt|vereinbart|genehmigt)'
   ),
   recalled: anywhere('letzte[nsr]? .*(?:beschlossen|entschieden|vereinbart)(?!.* aber )'),
   plan: anywhere(`wir (?!haben|hatten|könnten|sollten|waren|müssen|können)\\S+en; (?!haben|hatten|könnten|sollten|waren|können)\\S+en wir
@@ -84,6 +85,7 @@ export const cues: Cues = {
     `wird; kümmert sich; übernimmt; hat (?:angeboten|zugesagt); ^\\S+ ${ERRAND}t; zuständig`
   ),
   errand: anywhere(`\\S*${ERRAND}(?:e|st|t|e?n)`),
+  arrival: anywhere('liefer[tn]; kommt (?:am|morgen)'),
   willing:
     anywhere(`mache? ich; ich mache? (?:das|es); wird (?:erledigt|gemacht); geht klar; kein (?:problem|thema|ding); gerne?; übernehme?
     kümmere? (?:ich )?mich; kann ich (?:machen|übernehmen); kriege? ich hin; notiert`),

@@ -63,7 +63,10 @@ export const phrasing: Phrasing = {
     'achtung vorsicht sorry puh tja äh nee leute mensch chef schatz moment mist entschuldigung übrigens okay kinder jungs'
   ),
   purpose:
-    anywhere(`heute geht es (?:\\S+ )?(?:um|darum); ziel (?:der sitzung|des treffens|heute) ist; wir sind (?:heute )?hier,? um
+    anywhere(`(?:heute geht es|es geht heute) (?:\\S+ )?(?:um|darum); ziel (?:der sitzung|des treffens|heute) ist; wir sind (?:heute )?hier,? um
     wir (?:wollen|müssen) heute`),
+  title: pattern(
+    '^(?:kurze[sr]? )?(?<title>\\p{L}+(?:besprechung|sitzung|versammlung|treffen))[,.]'
+  ),
   covered: 'Themen: %.',
 }

@@ -6,6 +6,14 @@ const IS = "(?:'s|'re| is| are)"
 const GOOD = anyOf(`good; great; fine; perfect; sensible; reasonable; fair; right; better; best;
   ideal; lovely; doable; easier; easiest; simpler; safer; nicer; plenty; a plan; okay`)
 
+const BODY =
+  '(?:board|committee|council|trustees|governors|members|management|team|group|everyone|they(?= approved))'
+const RESOLVED =
+  anyOf(`decided; agreed; settled on; resolved; chosen?; approved; adopted; authori[sz]ed
+  voted(?! on| down| against)`)
+export const DID =
+  'gave|broke|kept|found|saw|went|got|sent|paid|came|wrote|lost|spent|took|made|sold|bought|ran|won|left|spoke|met'
+
 export const ERRANDS = anyOf(`send; e ?mail; mail; call; ring; phone; text; message; write; draft;
   book; order; check; chase; ask; tell; update; fix; prepare; arrange; organi[sz]e; contact; print;
   post; buy; collect; fetch; bring; schedule; circulate; review; confirm; cancel; pay; submit;
@@ -31,6 +39,7 @@ export const cues: Cues = {
   but: anywhere('^but; though$; however; except; mind you; trouble is; problem is'),
   wait: anywhere(`wait; hang on; hold on; actually; sorry; oh no; go(?:ing)? back to; i come back to; earlier
     just (?:replied|written|emailed|texted|rung|come|landed|heard|checked|seen|had|realised|realized|remembered|got); thinking about (?:it|that); been thinking; apologies; should have said`),
+  backTo: anywhere('^(?:going |coming |to go |can we go )?back to'),
   thanks: anywhere(`thanks; thank you; cheers; ta; good on you; good man; nice one; bless you
     you're a star; legend`),
   praise:
@@ -53,7 +62,7 @@ export const cues: Cues = {
     anywhere(`^fair$; fair (?:enough|point); that's (?:fair|true|right); good point; point taken; ^true$
     you're (?:probably )?right; (?:suppose|guess)(?: so| not)?$; probably not$; (?:has|got) a point; thought of that`),
   defeated: anywhere(
-    "(?:motion|^it|^that) (?:fails|falls|is lost|doesn't pass)(?: \\S+ to \\S+)?$; defeated; outvoted; not carried; voted down"
+    "(?:motion|^it|^that) (?:fail(?:s|ed)|falls|(?:is|was) lost|(?:does|did)n't pass)(?: \\S+ to \\S+)?$; defeated; outvoted; not carried; voted down"
   ),
   poll: anywhere(`any (?:objections?|opposed|blocks); in favou?r; show of hands; hands up; seconder
     (?:any|every)(?:one|body) (?:\\S+ ){0,2}(?:against|disagree|object|happy|okay|agree|mind|not)
@@ -64,13 +73,13 @@ export const cues: Cues = {
     we(?:'ve| have)? (?:\\S+ )?(?:worked out|concluded|chose|opted); (?:\\S+'s|is|are) (?:scrapped|dropped|banned|cancell?ed)
     (?:go|going|goes) (?:with|(?:in )?for|ahead with); stick(?:ing)? (?:with|to); approves?; signed off; wins`),
   declared:
-    anywhere(`(?:we|we've|we have|we're|it's been|it was|team has) (?:(?!haven't|not)\\S+ )?(?:decided|agreed|settled on|resolved|chosen) \\S+
+    anywhere(`(?:we|we've|we have|we're|it's been|it was|${BODY}(?: ha(?:s|ve))?) (?:(?!\\S+n't|not|never)\\S+ )?${RESOLVED} \\S+
     (?:is|are) (?:now |hereby )?(?:approved|capped at); ^(?:final )?decision (?:is )?(?:we|the|to)`),
   recalled:
     anywhere(`(?:${BEFORE}|remember|recall) .*we(?: had|'d)? (?:decided|agreed|said)(?!.* but )
-    we (?:decided|agreed) ${BEFORE}(?!.* but ); i was going to (?:suggest|propose) .* but`),
+    ${RESOLVED} (?:(?!as |than |from )\\S+ ){0,3}${BEFORE}(?!'|.* but ); (?:almost|nearly) ${RESOLVED}; i was going to (?:suggest|propose) .* but`),
   plan: anywhere(`(?:we'll|we will)(?! (?:need|see|cope|manage$|be (?!\\S+ing))); we won't; we shall; we(?:'re| are) (?:not )?(?:going to|\\S+ing)
-    let's; ^we (?!\\S+ed |had|have|were|did|could|should|might|can|need|don't|all|used|only|just)\\S+
+    let's; ^we (?!\\S+ed |(?:${DID}|said|thought) |had|have|were|did|could|should|might|can|need|don't|all|used|only|just)\\S+
     (?:it'll|we'll|we) have to; it's going to; it's got to`),
   rule: anywhere(`from (?:now|here|today|tomorrow|next|the|\\S+day); onwards?; going forward; hereafter; henceforth; as of
     in future; starting; effective; no more; no longer; no exceptions; the rule; mandatory; max
@@ -101,11 +110,11 @@ export const cues: Cues = {
     no (?:money|budget|room|time|point); last time; we tried; (?:we|they|it|that|you)'d; risky
     costs?; thousand; grand; nobody; hate[sd]?; already; only just`),
   instead: anywhere(`instead; rather than; after all; (?:make|call) (?:it|that); change of plan
-    changed? (?:my mind|that|it|the); second thoughts?; (?:move|push|bring|switch|shift) ${IT}
+    changed? (?:my mind|that|it|the); second thoughts?; (?:(?<!^i )move|push|bring|switch|shift) ${IT}
     ^not \\S+; (?:then|it's \\S+|\\S+ty|\\S+day) not \\S+; new plan; rather \\S+ (?:did|took); switch to; revised?; back to`),
   cancel:
     anywhere(`scrap; scratch; forget; never mind \\S+; cancel (?:that|the); ignore what; strike; so much for; undo
-    ${IS} (?:off|out|dead|cut|gone|cancell?ed|withdrawn|no good); \\S+'s (?:off|out|dead|cut|no good); the end of
+    ${IS} (?:off|out|dead|cut|gone|cancell?ed|withdrawn|no good); \\S+'s (?:off|out|dead|cut|no good); (?:that's|is) the end of
     rules? (?:\\S+ ){0,3}out; kills; (?:not going to|won't|doesn't) work; reverse; rethink; there goes
     we can't (?:do|use|have|put|go); take (?:\\S+ )?back; cross (?:\\S+ ){0,2}out`),
   you: anywhere("you(?:'\\S+)?; yours?"),
@@ -130,6 +139,9 @@ export const cues: Cues = {
   errand: anywhere(
     `${ERRANDS}; (?<=(?:'ll|will|going to) (?:also |just )?)(?!${IDLE_VERB}\\b)\\S+(?= \\S)`
   ),
+  arrival: anywhere(
+    '(?:will|going to) (?:\\S+ly )?(?:come(?! up| back)|arrive|deliver|visit|retire|(?:start|join|leave)(?: us)? (?:in|next)|be (?:here|coming))'
+  ),
   willing:
     anywhere(`(?<!(?:he|they|it|that) )will do; ^can do; on it; no (?:problem|worries|bother); happy to; gladly; sure thing
     leave ${IT} (?:with|to) me; consider it; got it; on my list; put me down; you bet; pleasure
@@ -149,17 +161,17 @@ export const cues: Cues = {
     (?:nobody|no one|none of us|who|god)(?:'s)? (?:\\S+ ){0,2}(?:knows?|tell|say|sure); faintest; foggiest; a clue
     (?:couldn't|can't|hard to|too early to|no way to) (?:\\S+ )?(?:say|tell|answer); depends; mystery
     (?:haven't|hasn't) (?:\\S+ )?(?:heard|said|confirmed|decided|replied|answered|told|worked|figured|resolved|come back|got back)
-    open (?:question|issue|point|item); (?:still|stays|remains|one|it|that) open; in the air; beats me
+    (?:can't|couldn't) agree on; open (?:question|issue|point|item); (?:still|stays|remains|one|it|that) open; in the air; beats me
     still a?waiting; yet to (?:hear|decide); (?:issue|question) remains; to be (?:seen|confirmed|decided); guess is; anyone's guess; good question; we'll see
     question mark; still (?:need|have) to (?:figure|work|find) out; a maybe; either way; outstanding`),
   postpone:
-    anywhere(`(?:come|get|circle) back to; take ${IT} up (?:in|at|next|on|again); circle back; return to; revisit; park(?:ed|ing it)?; table (?:it|that|this|the); tabled
+    anywhere(`(?:come|get|circle) back to; take ${IT} up (?:in|at|next|on|again); circle back; return to; revisit; (?<!(?:car|the|a) )park(?:ing)? (?:${IT}|the); (?:is|'s|stays) parked; table (?:it|that|this|the); tabled
     defer(?:red)?; postponed?; shelve; hold (?:\\S+ ){0,2}(?:over|off); (?:carry|rolls?) (?:\\S+ ){0,2}(?:over|forward)
-    (?:leave|save) (?:\\S+ ){1,3}(?:for|until|till|open); leaving (?:\\S+ )?(?:until|till); talk then; sleep on; offline; a pin in; can wait; have to wait
+    (?:leave|save) (?:\\S+ ){1,3}(?:for|until|till|open); leaving (?:\\S+ )?(?:until|till); talk then; sleep on; (?:${IT}|talk|chat) offline; see where we are; decide (?:on \\S+day|tomorrow); ^follow ups?$; a pin in; can wait; have to wait
     pick (?:\\S+ ){1,2}up (?:again|next|at|in|on|when); look (?:at \\S+ )?again; on the (?:\\S+ )?agenda for; on hold
     (?:talk|discuss|decide|settle|think|worry|review|look at)(?: \\S+){0,4} (?:when|once|after|next|later|nearer|again|in the (?:spring|summer|autumn|fall|winter|new year))
     (?:continue|push|move|take|bring) ${IT} to (?:the |our )?\\S+ (?:meeting|agenda)
-    not (?:\\S+ ){0,2}(?:today|tonight|now); follow up on; ask me again; bring (?:it|that) (?:up|back); back burner; conversation; wait and see`),
+    not (?:\\S+ ){0,2}(?:today|tonight|now); follow up on; ask me again; bring (?:it|that) (?:up|back); back burner; (?:another|separate|different|\\S+er) conversation; conversation for; wait and see`),
   later:
     anywhere(`next (?:time|meeting|week|month|year|term|session|call); another (?:day|time|meeting|night)
     later; until; till; nearer; for now; once we; when we; yet; still`),
@@ -170,11 +182,11 @@ export const cues: Cues = {
     anywhere(`^next; item; moving on; move on; other thing; one (?:more )?thing; last thing; brings us
     ^(?:first|second|third|finally|lastly); other business; anything else; the matter of; by the way`),
   chairing:
-    anywhere(`(?:hear|see) (?:me|my|that|this|you); screen; slides?; mute; scroll; speak up; repeat that
+    anywhere(`(?:hear|see) (?:me|my|that|this|you); screen; (?:next|previous|this|that|one|my) slides?; mute; scroll; speak up; repeat that
     get (?:started|going); crack on; to order; adjourn(?:ed)?; come to the; make a start$; (?:let's|shall we) (?:(?:start|begin)(?: with| by| then|$)|see|move on|go round|wrap); agenda
     bear with; hand over;  i'll (?:be|say|admit|tell you|start|stop|keep|show|explain|just)
     let me (?:just|see|think|say); in a (?:minute|moment|second|sec); go (?:first|over|next)
-    presentations?; morning$; welcome; bye; coffee; tea; kettle; the door; talk about; (?:have|need) to (?:decide|discuss|think)
+    presentations?; morning$; welcome; bye; (?:coffee|tea)(?= break| any|$); kettle; the door; talk about; (?:have|need) to (?:decide|discuss|think)
     close (?:the (?:meeting|session)|with|there); whiteboard; (?:make|take) (?:\\S+ )?decisions?`),
   agenda:
     anywhere(`(?:let's|\\S+'ll|will|going to|^we) (?:now |first |just |then )?(?:go|come|get|move|skip|turn) (?:back |on )?(?:to|through|over)
@@ -182,7 +194,7 @@ export const cues: Cues = {
     ^first (?:we|i)\\S*`),
   inTheRoom:
     anywhere(`(?:hear|see) (?:me|my screen); (?:tell|remind|show) us; (?:walk|take|talk|run) (?:us|you) through
-    give us (?:an|a quick) (?:update|summary); share (?:my|your) screen; (?:next|previous|one) slide; speak up; repeat that; to order(?: at|$)`),
+    give us (?:an|a quick) (?:update|summary); share (?:my|your) screen; (?:next|previous|one) slide; speak up; repeat that; to order(?: at|$); (?:go first|go next|to start|kick (?:us )?off)$`),
   condition:
     anywhere(`^if; if (?:we|i|it|they|you|he|she|that|the); unless; ^were it; ^had we; would have
     otherwise; i wish`),
@@ -190,5 +202,5 @@ export const cues: Cues = {
   hearsay: anywhere(`said; says; told; apparently; according to; reckons; they (?:say|want); they'll
     they(?:'ve| have) decided`),
   past: anywhere(`last (?:year|week|month|time|meeting|night); yesterday; ago; already; used to; was; were
-    did; had; i've \\S+ed; been; (?:i|we|he|she|they) (?:(?!need|agreed|decided|settled)\\S+ed|found|saw|went|got|sent|paid|came|wrote|lost|spent|took|made|sold|bought|ran|won|left|spoke|met)`),
+    did; had; i've \\S+ed; been; (?:i|we|he|she|they) (?:(?!need|agreed|decided|settled)\\S+ed|${DID})`),
 }

@@ -11,7 +11,7 @@ const ASKS =
 const JOB =
   anyOf(`\\p{L}+(?:ist|ant|ian|eer|ger|ner|per|rer|tor); secretary; person; team; expert; executive; head
   chair; lead; clerk; committee; department`)
-const ROLE = `(?<role>${anyOf(`(?:the|our) (?:\\p{L}+ ){0,2}${JOB}s?; every(?:one|body); marketing; finance; legal
+const ROLE = `(?<role>${anyOf(`(?:the|our|their) (?:\\p{L}+ ){0,2}${JOB}s?; every(?:one|body); marketing; finance; legal
   engineering; purchasing; operations; facilities; hr; qa`)})`
 const DOES = anyOf(`takes; does; owns; handles; has the
   (?:write|send|call|book|order|check|update|draft|set|get|bring|email|sort|ring|chase|prepare|tell)s`)
@@ -39,22 +39,22 @@ export const naming: Naming = {
     `^(?:give|hand|pass|leave) (?:\\S+ ){1,3}(?:to|with) ${NAME}(?=,? (?:then|instead)[.!]$)`,
     `^i(?:'d| would) rather ${NAME}(?= (?:did|took) )`,
     // "Ana is", "that's Ana's job"
-    `^${NAME}(?= (?:is|will|can)\\.$)`,
+    `^(?:not \\p{L}+, )?${NAME}(?= (?:is|will|can)\\.$)`,
     `^that(?:'s| is) (?:one for )?${NAME}(?='s (?:job|department|area)\\b|(?<=for \\S+)[.,])`,
     // "Action for Ana", "I've asked Ana to", "Ana to"
     `^action(?: item)? (?:for|on) ${NAME}(?:[:,]| is to| to)? `,
     `^(?:i(?:'ve| have) asked|i(?:'d| would) like|let's get) ${NAME} to `,
-    `(?:^|^action.{0,16}?[:,] |^action(?: item)? )${NAME} (?:to(?= (?:${ERRANDS}|do) )|can|should|needs to|takes the action to|is (?:responsible for|in charge of)) (?!you |be |the )`,
+    `(?:^|^action.{0,16}?[:,] |^action(?: item)? )${NAME}(?: and (?<partner>\\p{L}+))? (?:to(?= (?:${ERRANDS}|do) )|can|should|needs to|takes the action to) (?!you |be |the )`,
     // "Our agent, Ana, will", "the treasurer will", "Ana's team will", "Ana from sales will"
     `^(?:our|the|my) (?:\\p{L}+ ){0,2}\\p{L}+, ${NAME},${WILL_DO}`,
-    `^${ROLE} (?:needs?|has|have) to `,
+    `^${ROLE} (?:(?:needs?|has|have) to|should(?= ${ERRANDS} )) `,
     `(?:^|, )${ROLE}(?: \\p{L}+){0,2}?${WILL_DO}`,
     `^${NAME}(?:'s (?:team|group|people|office)| madam| sir| aunt(?:y|ie)| uncle| ji)${WILL_DO}`,
     `(?<=^|, |\\b(?:so|and|that|then|sorry|good|great|lovely|fine|thanks|steps) )(?!and |so )${NAME}(?: and (?<partner>\\p{L}+)| from(?: \\p{L}+){1,3}| (?<surname>\\p{L}+))??${WILL_DO}`,
     // "Ana knows a printer, so she'll"
     `^${NAME}(?:'s (?:already|got)| knows| has| is| lives| works) [^,]+(?:,|,? so|,? and) s?he(?:'ll| will| can|'s going to) `,
     // "Ana's booking", "Ana books"
-    `${AT_START}${NAME}(?=(?:'s| is) (?:(?!retir|leav|hav|com|be|say|feel)\\p{L}+ing|on|in charge|responsible)\\b| ${DOES} )`,
+    `${AT_START}${NAME}(?: and (?<partner>\\p{L}+))?(?=(?:'s| is| are) (?:(?!retir|leav|hav|com|be|say|feel)\\p{L}+ing|on|in charge|responsible)\\b| ${DOES} )`,
   ].map(pattern),
   thanked: pattern(
     `\\b${anyOf(`thanks; thank you; cheers; ta; good on you; good (?:man|lad|woman); brave man; nice one; bless you; a star

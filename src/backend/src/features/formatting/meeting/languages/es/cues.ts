@@ -18,6 +18,7 @@ export const cues: Cues = {
   but: anywhere('^pero; aunque; sin embargo; ^es que; el problema'),
   wait: anywhere(`esper(?:a|ad|en); un momento; perdon(?:a|ad|en); perdón; oye; acab(?:o|an|a) de; volviendo
     pensándolo`),
+  backTo: anywhere('^volviendo (?:a|al)'),
   thanks: anywhere('gracias; eres un sol; te lo agradezco'),
   praise:
     anywhere(`me parece (?:muy )?(?:bien|perfecto|genial|justo); buena idea; de acuerdo; por mí; me gusta
@@ -36,7 +37,9 @@ export const cues: Cues = {
   settled:
     anywhere(`(?:hemos|queda|está) (?:decidido|acordado); decidimos; acordamos; quedamos en; nos quedamos con
     vamos con; la decisión; optamos por; tiramos`),
-  declared: anywhere('(?<!no )(?:hemos (?:decidido|acordado)|decidimos|acordamos) (?!cuando)\\S+'),
+  declared: anywhere(
+    '(?<!no )(?<!no se )(?:(?:hemos|se ha|junta ha|comité ha|consejo ha) (?:decidido|acordado|aprobado)|decidimos|acordamos|(?:se|junta|comité|consejo) (?:decidió|acordó|aprobó)) (?!cuando)\\S+'
+  ),
   recalled: anywhere('(?:pasad[oa]|última|anterior) .*(?:decidimos|acordamos)(?!.* pero )'),
   plan: anywhere(
     `vamos a; (?!ten|est|hem|pod|som|sab)\\S+(?<!í|áb)(?:amos|emos|imos); ^se \\S+[ae]n?; será`
@@ -84,6 +87,7 @@ export const cues: Cues = {
     'van? a \\S+r; \\S+rán?; se (?:encarga|ocupa)n?; se (?:ha )?(?:comprometi|ofreci)\\S+ a; quedó en'
   ),
   errand: anywhere(`${ERRAND}(?:o|[ae]s?|[aei]r\\S*|é|án?)`),
+  arrival: anywhere('(?:vendr|llegar|entregar)án?; van? a (?:venir|llegar|entregar)'),
   willing:
     anywhere(`me (?:encargo|ocupo); sin problema; cuenta con; ahora mismo; lo hago; déjamelo; sin falta; ^hecho
     hacerlo yo; encantad[oa]; con gusto; apuntado`),

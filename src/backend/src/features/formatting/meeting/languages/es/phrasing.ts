@@ -64,6 +64,7 @@ export const phrasing: Phrasing = {
   purpose:
     anywhere(`el objetivo de (?:hoy|esta reunión|la reunión) es; (?:estamos aquí|nos reunimos) para
     hoy (?:vamos a|tenemos que) (?:hablar|decidir|revisar|tratar)`),
+  title: pattern('^(?<title>(?:reunión|junta|asamblea)(?: \\p{L}+){1,4})[,.]'),
   covered: 'Temas tratados: %.',
   definite: pattern('^(?:el|l[oa]s|la)$'),
 }

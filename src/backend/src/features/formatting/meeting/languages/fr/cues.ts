@@ -17,6 +17,7 @@ export const cues: Cues = {
   wait: anywhere(
     'attend(?:s|ez); pardon; excuse[sz]?; mince; (?:viens|vient) de; en fait; je reviens sur; en y repensant'
   ),
+  backTo: anywhere('^(?:pour (?:en )?revenir|je reviens) (?:à|au|aux|sur)'),
   thanks: anywhere("merci; tu es un ange; c'est gentil"),
   praise:
     anywhere(`ça (?:me va|marche|roule|se tient|me convient|me paraît \\S+); bonne idée; suis (?:d'accord|pour); moi aussi
@@ -35,7 +36,9 @@ export const cues: Cues = {
   settled:
     anywhere(`(?:avons|on a|c'est) (?:décidé|convenu); on (?:part|reste) sur; on (?:retient|valide|garde|prend); va pour
     la décision; ce sera`),
-  declared: anywhere('(?:avons|on a) (?:décidé|convenu|choisi) \\S+'),
+  declared: anywhere(
+    '(?:avons|(?:on|conseil|bureau|comité|assemblée) a|il a été) (?:décidé|convenu|choisi|approuvé|adopté|voté(?! contre)) \\S+'
+  ),
   recalled: anywhere('derni(?:er|ère) .*(?:décidé|convenu)(?!.* mais )'),
   plan: anywhere(
     `on va; nous allons; on (?:ne |n')?${CLITIC}*(?!a |est |avait|était|peut|pourrait|devrait|sait)\\S+; nous \\S+ons; sera`
@@ -78,6 +81,7 @@ export const cues: Cues = {
     "(?<!on |ça )(?:va|vont) \\S+(?:er|ir|re); \\S+(?:ra|ront); (?:se charge|s'occupe|s'en occupe|s'en charge|s'engage|a promis|s'est proposée?)"
   ),
   errand: anywhere(`(?:\\S')?${ERRAND}(?:e?s?|e[rz]|ir|re|e?rai?|a)`),
+  arrival: anywhere('(?:viendr|arriver|livrer)(?:a|ont); (?:va|vont) (?:venir|arriver|livrer)'),
   willing:
     anywhere(`m'en (?:occupe|charge); pas de (?:problème|souci); c'est noté; ce sera fait; comptez? sur moi; tout de suite
     je (?:le )?fais; volontiers; avec plaisir; sans faute; je (?:le )?prends; je veux bien`),

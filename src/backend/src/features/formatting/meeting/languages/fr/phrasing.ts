@@ -6,7 +6,7 @@ const ASKS =
   '(?:tu|vous pouvez|(?:peux|pourrais)[- ]tu|(?:pouvez|pourriez)[- ]vous|est[- ]ce que (?:tu|vous)|il fau\\p{L}+ que tu)'
 const WILL =
   "(?:va |vont |s'engage à |a promis (?:de |d')|s'est proposée? pour |(?:se charge|s'occupe)(?:ra|nt)? (?:de |d')(?=\\p{L}+(?:er|ir|re) ))"
-const DOES = `${CLITIC}*(?:\\p{L}+(?:ra|ront)|${ERRAND}(?:e|t|ent)?)`
+const DOES = `${CLITIC}*(?:s'en (?:occupe|charge)|\\p{L}+(?:ra|ront)|${ERRAND}(?:e|t|ent)?)`
 
 export const phrasing: Phrasing = {
   respellings: [],
@@ -54,7 +54,7 @@ export const phrasing: Phrasing = {
   doer: [
     pattern(`c'est ${NAME}(?= qui (?:va |${DOES}))`),
     pattern(`(?:^|, | et )${NAME}(?: et (?<partner>\\p{L}+))? ${WILL}`),
-    pattern(`(?:^|, | et )${NAME}(?: et (?<partner>\\p{L}+))?(?= ${DOES} )`),
+    pattern(`(?:^|, | et )${NAME}(?: et (?<partner>\\p{L}+))?(?= ${DOES}[ .])`),
   ],
   thanked: pattern(`(?:merci(?: beaucoup)?|tu es un ange),? ${NAME}(?=\\s?[,.!]|$)`),
   notNames: wordList(
@@ -63,6 +63,7 @@ export const phrasing: Phrasing = {
   purpose:
     anywhere(`(?:le but|l'objectif|l'objet) (?:de (?:la|cette) réunion|aujourd'hui|du jour); (?:on est là|nous sommes réunis|on se réunit) pour
     aujourd'hui,? (?:on va|nous allons|on doit) (?:parler|décider|discuter|voir)`),
+  title: pattern("^(?<title>(?:réunion|assemblée|point(?= d))(?: [\\p{L}']+){1,4})[,.]"),
   covered: 'Sujets abordés : %.',
   definite: pattern("^(?:les?|la|l')$"),
 }

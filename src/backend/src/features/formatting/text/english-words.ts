@@ -16,6 +16,6 @@ export function everydayUses(word: string): number {
   return counts.get(word) ?? 0
 }
 
-/** Whether the list has a lower-case word at all, as a name or otherwise. */
-export const isEnglishWord = (word: string): boolean =>
-  everydayUses(word) > 0 || everydayUses(capitalise(word, 'en')) > 0
+/** The same, whether the list has it as a name or otherwise. */
+export const usesInAnyCase = (word: string): number =>
+  everydayUses(word) + everydayUses(capitalise(word, 'en'))
