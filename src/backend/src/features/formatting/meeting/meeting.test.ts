@@ -198,6 +198,14 @@ test('the summary names the subjects and the report that led to an item', () => 
 })
 
 describe('a decision that changes', () => {
+  test.each([
+    ["We'll buy three laptops.", "Sorry, we have nothing left for laptops.\nOkay, that's off."],
+    ['We close at five from now on.', "I'm having second thoughts about closing early.\nMe too."],
+  ])('"%s" leaves the list after %j', (decision, doubt) => {
+    const body = minutes([decision, 'Okay.', ...reports(3), ...doubt.split('\n')])
+    expect(body.decisions).toEqual([])
+  })
+
   test('is the one that the speaker goes back to, and not the latest', () => {
     const body = minutes(`First, the database.
       Okay, we're moving to MongoDB.

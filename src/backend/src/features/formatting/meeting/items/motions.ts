@@ -36,6 +36,8 @@ export class MotionTracker {
   }
 
   private hear(turn: Turn): void {
+    for (const motion of this.reversals.unsettledBy(turn, this.motions)) motion.isChallenged = true
+    if (turn.cues.has('poll') && turn.asks) this.putToVote(turn)
     if (this.namesReplacement(turn)) return this.decide(turn)
     switch (turn.move) {
       case 'propose':
@@ -112,6 +114,12 @@ export class MotionTracker {
     if (!isComment && turn.subject.size > 0) this.open(turn)
   }
 
+  /** A seconded motion is in doubt until the vote's result is heard. */
+  private putToVote(turn: Turn): void {
+    const motion = this.answeredBy(turn)
+    if (motion?.state === 'settled' && !isStated(motion)) motion.isChallenged = true
+  }
+
   private defer(turn: Turn): void {
     const motion = this.answeredBy(turn)
     const wasOnlyPraised =
@@ -156,6 +164,7 @@ export class MotionTracker {
       motion.replaces = this.overturn(proposal) ?? this.justWithdrawn(proposal)
     }
     motion.state = 'settled'
+    if (motion === this.answeredBy(turn)) motion.isChallenged = false
     motion.turns.push(turn)
   }
 

@@ -1,10 +1,11 @@
-import { namesDay } from '../clauses'
+import { namesDay, says } from '../clauses'
 import type { Discussion } from '../discussion'
 import { distance, subjectOfAll, type Turn } from '../moves/turn'
 import { changesBetween } from '../speech/values'
 import { standingOf } from './assent'
 import type { ChangeOfMind } from './change-of-mind'
 import type { Motion } from './motion'
+import { ramblingOf } from './rambling'
 
 export type Challenge = { motion: Motion; isCertain: boolean }
 
@@ -28,6 +29,9 @@ const EVIDENCE = { toDoubt: 0.6, comingBack: 0.9, toReverse: 1, outright: 2 }
 /** How many decisions back a reversal is looked for, so that the time stays linear. */
 const MEMORY = 60
 
+const standingAmong = (motions: readonly Motion[]): Motion[] =>
+  motions.filter(({ state }) => state === 'settled').slice(-MEMORY)
+
 /** From 0 to 1: whether a turn has another day or number than the motion. Numbers are common. */
 function newValueIn(turn: Turn, { statements }: Motion): number {
   if (turn.values.length === 0) return 0
@@ -43,17 +47,19 @@ function newValueIn(turn: Turn, { statements }: Motion): number {
 /** Works out which standing decision a change of mind is about. */
 export class Reversals {
   private readonly profiles = new Map<Motion, Profile>()
+  /** Where people think aloud, "actually" and "sorry" take nothing back. */
+  private readonly isRambling: boolean
 
-  constructor(private readonly discussion: Discussion) {}
+  constructor(private readonly discussion: Discussion) {
+    this.isRambling = ramblingOf(discussion) > 0.5
+  }
 
   /** The likeliest, and the next if it is nearly as likely. */
   challengesBy(change: ChangeOfMind, motions: readonly Motion[]): Challenge[] {
     const { strength, turn, followsTrouble } = change
     if (strength === 0 && !followsTrouble && turn.dropped.length + turn.values.length === 0)
       return []
-    const [first, second] = motions
-      .filter(({ state }) => state === 'settled')
-      .slice(-MEMORY)
+    const [first, second] = standingAmong(motions)
       .reverse()
       .map((motion) => ({ motion, evidence: this.evidenceAgainst(this.profileOf(motion), change) }))
       .sort((a, b) => b.evidence - a.evidence)
@@ -61,6 +67,18 @@ export class Reversals {
     const likeliest = { motion: first.motion, isCertain: first.evidence >= EVIDENCE.toReverse }
     const isClose = second && second.evidence >= Math.max(EVIDENCE.toReverse, 0.75 * first.evidence)
     return isClose ? [likeliest, { motion: second.motion, isCertain: false }] : [likeliest]
+  }
+
+  /** "Wait, the sponsor has paid for the newsletter" unsettles what it names, whatever follows. */
+  unsettledBy(turn: Turn, motions: readonly Motion[]): Motion[] {
+    const statesCourse = ['decide', 'amend', 'propose'].includes(turn.move)
+    if (!says(turn, 'wait') && (statesCourse || !says(turn, 'instead'))) return []
+    if (this.isRambling) return []
+    return standingAmong(motions).filter(
+      ({ turns, statements }) =>
+        distance(turns, turn) > 1 &&
+        this.discussion.overlap(turn.subject, subjectOfAll(statements)) >= 1
+    )
   }
 
   private profileOf(motion: Motion): Profile {

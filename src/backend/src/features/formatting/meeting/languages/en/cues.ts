@@ -77,7 +77,7 @@ export const cues: Cues = {
     (?:is|are) (?:now |hereby )?(?:approved|capped at); ^(?:final )?decision (?:is )?(?:we|the|to)`),
   recalled:
     anywhere(`(?:${BEFORE}|remember|recall) .*we(?: had|'d)? (?:decided|agreed|said)(?!.* but )
-    ${RESOLVED} (?:(?!as |than |from )\\S+ ){0,3}${BEFORE}(?!'|.* but ); (?:almost|nearly) ${RESOLVED}; i was going to (?:suggest|propose) .* but`),
+    ${RESOLVED} (?:(?!as |than |from )\\S+ ){0,3}${BEFORE}(?!'|.* but ); (?:almost|nearly) ${RESOLVED}; having second thoughts; i was going to (?:suggest|propose) .* but`),
   plan: anywhere(`(?:we'll|we will)(?! (?:need|see|cope|manage$|be (?!\\S+ing))); we won't; we shall; we(?:'re| are) (?:not )?(?:going to|\\S+ing)
     let's; ^we (?!\\S+ed |(?:${DID}|said|thought) |had|have|were|did|could|should|might|can|need|don't|all|used|only|just)\\S+
     (?:it'll|we'll|we) have to; it's going to; it's got to`),
