@@ -110,6 +110,27 @@ test('a lecture is transcribed although its worker is killed', async () => {
   expect(heard.at(-1)).toBe('Please read the next chapter before Friday.')
 })
 
+test('windows of different lengths that are decoded together keep their own words', async () => {
+  const oneCore = createEngineContext({ ...process.env, ENGINE_CORES: '1' }, context.log)
+  const engine = createSpeechEngine(oneCore)
+  onTestFinished(engine.close)
+  await engine.prepare()
+
+  const demand = { urgency: 'backlog', userId: 'ana', signal: new AbortController().signal }
+  const heard = await Promise.all(
+    [exam, lecture.subarray(0, 20 * 16_000), important, grams].map((audio) => {
+      const spans = [{ startMs: 0, endMs: Math.floor(lengthMsOf(audio)) }]
+      return engine.transcribe({ audio, speech: spans, lang: 'en' }, demand)
+    })
+  )
+  expect(heard.map((sentences) => sentences.map(({ text }) => text))).toEqual([
+    ['The exam will take place in the library.'],
+    expect.arrayContaining(['Plants use sunlight to turn water and carbon dioxide into sugar.']),
+    ['This is the most important idea of the course.'],
+    [expect.stringMatching(GRAMS)],
+  ])
+})
+
 test('a live phrase is drafted', async () => {
   const note = await ApiNote.create(account)
   const socket = await account.openSocket()

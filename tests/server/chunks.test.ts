@@ -165,8 +165,7 @@ test('one AAC stream, cut into chunks and live frames and read in small steps, h
   const whole = await decoded(aac)
   const parts = []
   for (let ms = 0; ms < 6000; ms += 250) {
-    const floats = await server.app.get(TimelineService).read(await note.read(), ms, ms + 250)
-    parts.push(Int16Array.from(floats, (sample) => sample * 32_768))
+    parts.push(await server.app.get(TimelineService).read(await note.read(), ms, ms + 250))
   }
   expect(joinPcm(parts).findIndex((sample, n) => sample !== whole[n])).toBe(-1)
 

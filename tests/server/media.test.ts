@@ -51,6 +51,6 @@ test('a clip decodes from WAV and from AAC', async () => {
   for (const clip of [wavOf(saying(1)), await encoded(saying(1), 'clip.aac', '-ar 44100 -ac 2')]) {
     const samples = await decodeClip(Buffer.from(clip))
     expect(samples.length / 16_000).toBeCloseTo(3, 1)
-    expect(samples.findIndex((sample) => sample > 0.1) / 16_000).toBeCloseTo(0.5, 1)
+    expect(samples.findIndex((sample) => sample > 3000) / 16_000).toBeCloseTo(0.5, 1)
   }
 })

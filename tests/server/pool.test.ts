@@ -85,3 +85,26 @@ test('of a task that stays warm, one idle process remains', async () => {
   const [{ pid }] = pool.processes()
   expect((await warm.run({}, backlog)).pid).toBe(pid)
 })
+
+test('the backlog of one job shares a process, but does not overtake to do so', async () => {
+  const task = sleeper(poolOf(1), { maxBatch: 3 })
+  const job = new AbortController()
+  const own = { ...backlog, signal: job.signal }
+  const long = task.run({ ms: 600_000 }, own).catch(() => 'called off')
+  await task.run({}, own)
+
+  const live = task.run({}, { urgency: 'live', userId: 'bo' })
+  const behind = task.run({}, own).catch(() => 'called off')
+  await task.run({}, { urgency: 'draft', userId: 'cy' })
+  job.abort()
+  expect(await Promise.all([long, behind])).toEqual(['called off', 'called off'])
+  expect((await live).cores).toBe(1)
+})
+
+test('a call may borrow idle cores, unless they are kept for someone who is live', async () => {
+  const task = sleeper(poolOf(2))
+  const both = await Promise.all([task.run({}, backlog), task.run({}, backlog)])
+  expect(both.map(({ mayBorrow }) => mayBorrow)).toEqual([true, false])
+  expect((await task.run({}, { urgency: 'turn', userId: 'bo' })).mayBorrow).toBe(true)
+  expect((await task.run({}, backlog)).mayBorrow).toBe(false)
+})

@@ -210,11 +210,10 @@ test('a spoken turn is heard in one pass, ahead of other work', async () => {
     return canned.transcribe(request, demand)
   }
   const turns = server.app.get(TurnsService)
-  const audio = Float32Array.from(talk(10), (sample) => sample / 32_768)
 
-  expect((await turns.transcribe('ana', audio, 'en')).text).toBe(sentences(10).join(' '))
+  expect((await turns.transcribe('ana', talk(10), 'en')).text).toBe(sentences(10).join(' '))
   expect(urgencies).toEqual(new Set(['turn']))
-  expect(await turns.transcribe('ana', new Float32Array(8001), 'en')).toEqual({
+  expect(await turns.transcribe('ana', new Int16Array(8001), 'en')).toEqual({
     text: '',
     speechMs: 0,
   })

@@ -22,7 +22,7 @@ const SENTENCES = [
 export const CANNED_SENTENCE_COUNT = 300
 const LOWEST_HZ = 300
 const STEP_HZ = 10
-const AUDIBLE = 0.015
+const AUDIBLE = 500
 const FRAME_SAMPLES = FRAME_MS * SAMPLES_PER_MS
 
 /** What the canned engine hears in `cannedTone(n)`. */
@@ -46,7 +46,7 @@ export const saying = (...numbers: number[]): Int16Array =>
   joinPcm(numbers.flatMap((n) => [silence(500), cannedTone(n, SENTENCE_MS - 1000), silence(500)]))
 
 /** Counts waves in the middle of the sound, away from the edges that codecs smear. */
-function pitchOf(sound: Float32Array): number {
+function pitchOf(sound: Int16Array): number {
   const middle = sound.subarray(sound.length / 4, (3 * sound.length) / 4)
   const rises: number[] = []
   let wasLow = false
@@ -65,7 +65,7 @@ function hear({ audio, speech }: SpeechRequest): Heard[] {
   })
 }
 
-function findSound(audio: Float32Array): Float32Array {
+function findSound(audio: Int16Array): Float32Array {
   return new Float32Array(Math.floor(audio.length / FRAME_SAMPLES)).map((_, frame) => {
     const samples = audio.subarray(frame * FRAME_SAMPLES, (frame + 1) * FRAME_SAMPLES)
     return samples.some((sample) => sample > AUDIBLE) ? 1 : 0
@@ -76,7 +76,7 @@ function findSound(audio: Float32Array): Float32Array {
 export function createCannedSpeech(): SpeechEngine {
   return {
     ...alwaysReady,
-    capacity: 2,
+    capacity: 4,
     languages: () => LANGUAGES.map((lang) => ({ lang, weak: false })),
     detectVoice: async (audio) => ({ odds: findSound(audio) }),
     transcribe: async (request) => hear(request),

@@ -70,11 +70,5 @@ export function inspectAudio(bytes: Buffer): AudioLayout {
   return layout
 }
 
-export function pcmToFloats(pcm: Buffer): Float32Array {
-  const view = new DataView(pcm.buffer, pcm.byteOffset, pcm.length)
-  const floats = new Float32Array(pcm.length / BYTES_PER_SAMPLE)
-  for (let sample = 0; sample < floats.length; sample += 1) {
-    floats[sample] = view.getInt16(sample * BYTES_PER_SAMPLE, true) / 32_768
-  }
-  return floats
-}
+/** A copy, since a Buffer can begin at an odd address. */
+export const samplesOf = (pcm: Buffer): Int16Array => new Int16Array(new Uint8Array(pcm).buffer)

@@ -6,7 +6,8 @@ import { afterAll, expect, test } from 'vitest'
 import { Graph } from './graph'
 import { blockLinear, embedding, linear } from './layers'
 import { Safetensors } from './safetensors'
-import { intTensor, openSession } from './session'
+import { openSession } from './session'
+import { intTensor } from './tensors'
 
 const folder = mkdtempSync(path.join(tmpdir(), 'hearleaf-graph-'))
 afterAll(() => rmSync(folder, { recursive: true }))

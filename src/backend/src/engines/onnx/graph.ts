@@ -11,7 +11,7 @@ import {
   type TensorProtoSchema,
   type ValueInfoProtoSchema,
 } from 'onnx-buf'
-import type { Safetensors } from './safetensors'
+import type { Weights } from './safetensors'
 
 /** The name of a tensor in a graph. An empty one leaves an optional input out. */
 export type Value = string
@@ -58,7 +58,9 @@ function describePort(
   return { name, type: { value: { case: 'tensorType', value: { elemType: ELEMENT_TYPES[type] } } } }
 }
 
-/** An ONNX graph in the making. Large constants go straight to a file beside it. */
+type Store = { name: string; handle: number }
+
+/** An ONNX graph in the making. Where it has a store, large constants go straight to that file. */
 export class Graph {
   private readonly nodes: MessageInitShape<typeof NodeProtoSchema>[] = []
   private readonly constants = new Map<Value, MessageInitShape<typeof TensorProtoSchema>>()
@@ -67,12 +69,12 @@ export class Graph {
   private storedBytes = 0
 
   private constructor(
-    readonly weights: Safetensors,
-    private readonly store: { name: string; handle: number }
+    readonly weights: Weights,
+    private readonly store?: Store
   ) {}
 
   /** Writes `file`, and `file.data` beside it. This blocks for seconds, so call it in a worker. */
-  static write(file: string, weights: Safetensors, build: (graph: Graph) => void): void {
+  static write(file: string, weights: Weights, build: (graph: Graph) => void): void {
     const handle = openSync(`${file}.data`, 'w')
     try {
       const graph = new Graph(weights, { name: `${path.basename(file)}.data`, handle })
@@ -82,6 +84,13 @@ export class Graph {
     } finally {
       closeSync(handle)
     }
+  }
+
+  /** For a model that is small enough to be built each time it is loaded. */
+  static inMemory(weights: Weights, build: (graph: Graph) => void): Uint8Array {
+    const graph = new Graph(weights)
+    build(graph)
+    return graph.encode('graph')
   }
 
   input(name: string, type: ElementType = 'float32'): Value {
@@ -98,7 +107,8 @@ export class Graph {
   constant(name: string, data: TensorData, shape: number[] = [data.length]): Value {
     if (this.constants.has(name)) return name
     const bytes = new Uint8Array(data.buffer, data.byteOffset, data.byteLength)
-    const content = bytes.length < PAGE_BYTES ? { rawData: bytes.slice() } : this.storeAside(bytes)
+    const store = bytes.length >= PAGE_BYTES && this.store
+    const content = store ? this.storeAside(bytes, store) : { rawData: bytes.slice() }
     const dims = shape.map(BigInt)
     this.constants.set(name, { name, dims, dataType: dataTypeOf(data), ...content })
     return name
@@ -146,11 +156,11 @@ export class Graph {
     return Object.fromEntries(results) as Record<Label, Value>
   }
 
-  private storeAside(bytes: Uint8Array): object {
-    const place = { location: this.store.name, offset: this.storedBytes, length: bytes.length }
+  private storeAside(bytes: Uint8Array, store: Store): object {
+    const place = { location: store.name, offset: this.storedBytes, length: bytes.length }
     const padding = new Uint8Array(-bytes.length & (PAGE_BYTES - 1))
-    appendFileSync(this.store.handle, bytes)
-    appendFileSync(this.store.handle, padding)
+    appendFileSync(store.handle, bytes)
+    appendFileSync(store.handle, padding)
     this.storedBytes += bytes.length + padding.length
     return {
       dataLocation: DataLocation.EXTERNAL,

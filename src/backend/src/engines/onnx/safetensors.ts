@@ -3,6 +3,7 @@ import * as z from 'zod'
 import { Failure } from '@/config/failure'
 
 export type Weight = { shape: number[]; values: Float32Array }
+export type Weights = { has(name: string): boolean; read(name: string): Weight }
 
 const entrySchema = z.object({
   dtype: z.enum(['F32', 'F16', 'BF16']),
@@ -39,7 +40,7 @@ const TO_FLOATS = {
 }
 
 /** A model's weights in the safetensors format, read from disk one at a time. */
-export class Safetensors {
+export class Safetensors implements Weights {
   private readonly index: Record<string, unknown>
   private readonly dataStart: number
 

@@ -1,18 +1,23 @@
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
 import { Tokenizer } from '@huggingface/tokenizers'
-import { InferenceSession, Tensor } from 'onnxruntime-node'
+import { InferenceSession } from 'onnxruntime-node'
 
 /** Running a session blocks the event loop, so only workers open one. */
 export function openSession(
-  file: string,
+  model: string | Uint8Array,
   options: InferenceSession.SessionOptions = {}
 ): Promise<InferenceSession> {
-  return InferenceSession.create(file, { intraOpNumThreads: 1, logSeverityLevel: 3, ...options })
+  return InferenceSession.create(model as string, {
+    intraOpNumThreads: 1,
+    // A thread that spins while it waits would take a core from live text.
+    extra: { session: { intra_op: { allow_spinning: '0' } } },
+    // Shapes change from call to call, and a plan would be kept in memory for each.
+    enableMemPattern: false,
+    logSeverityLevel: 3,
+    ...options,
+  })
 }
-
-export const intTensor = (values: readonly number[], shape = [values.length]): Tensor =>
-  new Tensor(Int32Array.from(values), shape)
 
 export function readModelJson(folder: string, name: string): object {
   return JSON.parse(readFileSync(path.join(folder, `${name}.json`), 'utf8'))

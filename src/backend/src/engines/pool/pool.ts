@@ -1,7 +1,7 @@
 import { Failure } from '@/config/failure'
 import type { Log } from '@/config/log'
 import type { Demand } from '../engine'
-import { Schedule } from './schedule'
+import { type Grant, Schedule } from './schedule'
 import { type Outcome, WorkerProcess } from './worker-process'
 
 export type TaskOptions<Setup> = {
@@ -13,6 +13,11 @@ export type TaskOptions<Setup> = {
   /** The most cores that one call can use; 1 unless given. Work too light to count takes 0. */
   maxCores?: number
   maxProcesses?: number
+  /**
+   * For work that costs less together: how many backlog calls of one job a process takes when no core
+   * is free. Calls are of one job if they have the same signal.
+   */
+  maxBatch?: number
   /** How long a process waits for another call before it gives its memory back. */
   idleMs?: number
   /** Its last process stays until the memory is needed, so that nobody waits for it to load. */
@@ -27,7 +32,9 @@ export type Task<Input, Output> = {
 }
 
 type Kind = Required<TaskOptions<unknown>> & { closed: boolean }
-type Member = { kind: Kind; process: WorkerProcess; call?: Call; idleTimer?: NodeJS.Timeout }
+type Member = { kind: Kind; process: WorkerProcess; work?: Work; idleTimer?: NodeJS.Timeout }
+/** The calls that a process has in hand, and the cores that they share. */
+type Work = { member: Member; calls: Set<Call>; grant: Grant }
 type Call = {
   kind: Kind
   input: unknown
@@ -40,6 +47,7 @@ type Call = {
 const DEFAULTS = {
   maxCores: 1,
   maxProcesses: Infinity,
+  maxBatch: 1,
   idleMs: 2 * 60_000,
   staysWarm: false,
   closed: false,
@@ -69,10 +77,10 @@ export class Pool {
   }
 
   processes(): { entry: string; pid?: number; busy: boolean }[] {
-    return [...this.members].map(({ kind, process, call }) => ({
+    return [...this.members].map(({ kind, process, work }) => ({
       entry: kind.entry,
       pid: process.pid,
-      busy: call !== undefined,
+      busy: work !== undefined,
     }))
   }
 
@@ -94,7 +102,6 @@ export class Pool {
   private withdraw(call: Call, reason: unknown): void {
     call.reject(reason)
     this.waiting = this.waiting.filter((other) => other !== call)
-    for (const member of this.members) if (member.call === call) member.process.abort()
   }
 
   private async close(kind: Kind): Promise<void> {
@@ -106,18 +113,37 @@ export class Pool {
   }
 
   private dispatch(): void {
-    for (const call of this.schedule.order(this.waiting)) {
-      const { kind, demand } = call
-      const cores = Math.min(kind.maxCores, this.schedule.freeCores(demand, performance.now()))
-      if (cores === 0 && kind.maxCores > 0) continue
-      const own = this.membersOf(kind)
-      const idle = own.find((member) => !member.call)
-      if (!idle && (own.length >= kind.maxProcesses || !this.makeRoom(kind))) continue
+    const queue = this.schedule.order(this.waiting)
+    for (const call of queue) {
+      // A batch keeps its core for as long as calls join it, so none may overtake to do that.
+      const work = this.newWorkFor(call) ?? (call === queue[0] && this.batchFor(call))
+      if (!work) continue
       this.waiting = this.waiting.filter((other) => other !== call)
-      void this.start(call, idle ?? this.spawn(kind), cores)
+      void this.start(call, work)
       // Serving one user changes whose turn it is.
       return this.dispatch()
     }
+  }
+
+  private newWorkFor({ kind, demand }: Call): Work | undefined {
+    const cores = Math.min(kind.maxCores, this.schedule.freeCores(demand, performance.now()))
+    if (cores === 0 && kind.maxCores > 0) return
+    const own = this.membersOf(kind)
+    const idle = own.find((member) => !member.work)
+    if (!idle && (own.length >= kind.maxProcesses || !this.makeRoom(kind))) return
+    const member = idle ?? this.spawn(kind)
+    clearTimeout(member.idleTimer)
+    member.work = { member, calls: new Set(), grant: this.schedule.grant(demand, cores) }
+    return member.work
+  }
+
+  private batchFor({ kind, demand }: Call): Work | undefined {
+    if (demand.urgency !== 'backlog' || !demand.signal) return
+    return this.membersOf(kind)
+      .flatMap(({ work }) => work ?? [])
+      .filter(({ grant, calls }) => grant.urgency === 'backlog' && calls.size < kind.maxBatch)
+      .filter(({ calls }) => [...calls].every((other) => other.demand.signal === demand.signal))
+      .sort((a, b) => a.calls.size - b.calls.size)[0]
   }
 
   /**
@@ -131,7 +157,7 @@ export class Pool {
       this.budget.memoryMb
     for (const member of this.members) {
       const isSpare = isFirst || this.membersOf(member.kind).length > 1
-      if (!fits() && !member.call && isSpare) void this.dismiss(member)
+      if (!fits() && !member.work && isSpare) void this.dismiss(member)
     }
     return isFirst || fits()
   }
@@ -143,19 +169,27 @@ export class Pool {
     return member
   }
 
-  private async start(call: Call, member: Member, cores: number): Promise<void> {
-    const grant = this.schedule.grant(call.demand, cores)
+  private async start(call: Call, work: Work): Promise<void> {
+    const { kind, input, demand } = call
+    const { member, calls, grant } = work
+    const mayBorrow = this.schedule.hasCoresToLend(demand, performance.now())
+    const order = { setup: kind.setup, input, cores: grant.cores, mayBorrow }
     const watchdog = setTimeout(() => member.process.kill(), HUNG_AFTER_MS)
-    clearTimeout(member.idleTimer)
-    member.call = call
-    const outcome = await member.process.call(call.kind.setup, call.input, cores)
-    member.call = undefined
+    this.schedule.takeTurn(demand)
+    calls.add(call)
+    const outcome = await member.process.call(order, demand.signal)
+    calls.delete(call)
     clearTimeout(watchdog)
-    this.schedule.release(grant)
+    if (calls.size === 0) this.finish(work)
     if (outcome.kind === 'died') void this.dismiss(member)
-    else member.idleTimer = setTimeout(() => this.retire(member), call.kind.idleMs).unref()
     this.settle(call, outcome)
     this.dispatch()
+  }
+
+  private finish({ member, grant }: Work): void {
+    this.schedule.release(grant)
+    member.work = undefined
+    member.idleTimer = setTimeout(() => this.retire(member), member.kind.idleMs).unref()
   }
 
   private settle(call: Call, outcome: Outcome): void {

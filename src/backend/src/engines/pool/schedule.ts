@@ -39,10 +39,18 @@ export class Schedule {
     return Math.max(0, Math.min(free, leftForLong))
   }
 
-  grant({ urgency, userId }: Demand, cores: number): Grant {
+  hasCoresToLend({ urgency }: Demand, now: number): boolean {
+    const areKeptForLive = LONG.includes(urgency) && now < this.liveUntil
+    return !areKeptForLive && this.heldBy(URGENCIES) < this.cores
+  }
+
+  takeTurn({ userId }: Demand): void {
+    this.lastTurns.set(userId, ++this.turn)
+  }
+
+  grant({ urgency }: Demand, cores: number): Grant {
     const grant = { urgency, cores }
     this.grants.add(grant)
-    this.lastTurns.set(userId, ++this.turn)
     return grant
   }
 

@@ -3,7 +3,7 @@ import { createRequire } from 'node:module'
 import path from 'node:path'
 import { fileURLToPath, pathToFileURL } from 'node:url'
 import { packagePath } from '@/config/package-path'
-import type { FromWorker, ToWorker } from './serve'
+import type { Answer, FromWorker, Order, ToWorker } from './serve'
 
 /** The build puts every worker beside this module. From source, tsx reads the TypeScript. */
 function forkWorker(entry: string): ChildProcess {
@@ -25,23 +25,24 @@ function forkWorker(entry: string): ChildProcess {
   })
 }
 
-export type Outcome = FromWorker | { kind: 'died'; reason: string }
+export type Outcome = Answer | { kind: 'died'; reason: string }
 
-/** One child process, which takes one call at a time. */
+/** One child process, and the calls that it has yet to answer. */
 export class WorkerProcess {
   readonly ended: Promise<void>
   private readonly child: ChildProcess
-  private settle?: (outcome: Outcome) => void
+  private readonly unanswered = new Map<number, (outcome: Outcome) => void>()
+  private lastId = 0
 
   constructor(entry: string) {
     this.child = forkWorker(entry)
-    this.child.on('message', (reply: FromWorker) => this.settle?.(reply))
+    this.child.on('message', ({ id, answer }: FromWorker) => this.unanswered.get(id)?.(answer))
     this.ended = new Promise<string>((resolve) => {
       this.child.once('exit', (code, signal) => resolve(signal ?? `exit code ${code}`))
       this.child.on('error', (error) => resolve(error.message))
     }).then((reason) => {
       this.kill()
-      this.settle?.({ kind: 'died', reason })
+      for (const settle of this.unanswered.values()) settle({ kind: 'died', reason })
     })
   }
 
@@ -49,15 +50,17 @@ export class WorkerProcess {
     return this.child.pid
   }
 
-  call(setup: unknown, input: unknown, cores: number): Promise<Outcome> {
-    return new Promise((resolve) => {
-      this.settle = resolve
-      this.send({ kind: 'call', setup, input, cores })
+  async call(order: Order, signal?: AbortSignal): Promise<Outcome> {
+    const id = ++this.lastId
+    const abort = (): void => this.send({ id })
+    signal?.addEventListener('abort', abort)
+    const outcome = await new Promise<Outcome>((resolve) => {
+      this.unanswered.set(id, resolve)
+      this.send({ id, order })
     })
-  }
-
-  abort(): void {
-    this.send({ kind: 'abort' })
+    signal?.removeEventListener('abort', abort)
+    this.unanswered.delete(id)
+    return outcome
   }
 
   kill(): void {

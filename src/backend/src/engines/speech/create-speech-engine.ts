@@ -13,13 +13,17 @@ import type { RecognitionCall } from './serve-recognition'
 import type { Heard, SpeechEngine, Voice } from './speech-engine'
 import { listenOn, type SpeechServer } from './speech-server'
 import type { VoiceCall } from './voice-detector.worker'
+import { MOST_WINDOWS } from './whisper/config'
 
 /** The folder of a converted model. Any change to the graphs needs a new name. */
 const GRAPHS = 'int8-v2'
 
+/** For a window that finds the machine idle. */
+const MOST_THREADS = 4
+
 /** Loads a model and shows that it runs. */
 const REHEARSAL: RecognitionCall = {
-  audio: new Float32Array(SAMPLE_RATE),
+  audio: new Int16Array(SAMPLE_RATE),
   speech: [{ startMs: 0, endMs: 1000 }],
   lang: 'en',
   pass: 'quick',
@@ -47,14 +51,18 @@ function onThisMachine({ environment, models, pool }: EngineContext): Recognizer
   const given = parseEnvironment(localSchema, environment)
   const exact = WHISPER_MODELS[given.SPEECH_MODEL]
   const quick = WHISPER_MODELS[given.SPEECH_DRAFT_MODEL]
-  const taskFor = (model: WhisperModel): Task<RecognitionCall, Heard[]> =>
+  const taskFor = (model: WhisperModel, threads: number): Task<RecognitionCall, Heard[]> =>
     pool.task({
       entry: 'speech/whisper/whisper',
-      setup: path.join(models.folderOf(model), GRAPHS),
+      setup: { folder: path.join(models.folderOf(model), GRAPHS), threads },
       memoryMb: model.memoryMb,
+      maxBatch: MOST_WINDOWS,
       staysWarm: true,
     })
-  const tasks = { exact: taskFor(exact), quick: taskFor(quick) }
+  const tasks = {
+    exact: taskFor(exact, Math.min(MOST_THREADS, pool.budget.cores)),
+    quick: taskFor(quick, 1),
+  }
 
   async function convert(folders: object, { signal }: Progress): Promise<void> {
     const task = pool.task({ entry: 'speech/whisper/convert-whisper', setup: null, memoryMb: 600 })
@@ -63,7 +71,7 @@ function onThisMachine({ environment, models, pool }: EngineContext): Recognizer
 
   return {
     ...tasks,
-    capacity: pool.budget.cores,
+    capacity: (MOST_WINDOWS + 1) * pool.budget.cores,
     strongLanguages: exact.strongLanguages,
     async getReady(progress) {
       for (const model of [exact, quick]) {
@@ -76,7 +84,7 @@ function onThisMachine({ environment, models, pool }: EngineContext): Recognizer
   }
 }
 
-function onServer({ pool }: EngineContext, server: SpeechServer, capacity: number): Recognizers {
+function onServer({ pool }: EngineContext, server: SpeechServer, requests: number): Recognizers {
   const taskOf = (maxProcesses: number): Task<RecognitionCall, Heard[]> =>
     pool.task({
       entry: 'speech/speech-server',
@@ -86,12 +94,12 @@ function onServer({ pool }: EngineContext, server: SpeechServer, capacity: numbe
       maxProcesses,
     })
   return {
-    exact: taskOf(capacity),
-    quick: taskOf(Math.ceil(capacity / 2)),
-    capacity,
+    exact: taskOf(requests),
+    quick: taskOf(Math.ceil(requests / 2)),
+    capacity: 2 * requests,
     strongLanguages: WHISPER_MODELS['large-v3-turbo'].strongLanguages,
     async getReady({ signal }) {
-      await listenOn(server, REHEARSAL.audio, REHEARSAL.lang, signal).catch(() => {
+      await listenOn(server, new Float32Array(SAMPLE_RATE), 'en', signal).catch(() => {
         throw new SetupError(
           'The speech server does not answer: check SPEECH_URL, SPEECH_MODEL and SPEECH_API_KEY.'
         )

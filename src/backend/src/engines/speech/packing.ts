@@ -1,4 +1,5 @@
 import { SAMPLES_PER_MS } from '@hearleaf/contracts'
+import { toFloats } from '../to-floats'
 import { KEPT_PAUSE_MS, type Span } from './speech-engine'
 
 export type Packed = {
@@ -30,7 +31,7 @@ function withMargins(speech: Span[], bounds: Span): Span[] {
 }
 
 /** Lays the speech end to end with long pauses cut down, and turns quiet speakers up. */
-export function pack(audio: Float32Array, speech: Span[], bounds: Span): Packed {
+export function pack(audio: Int16Array, speech: Span[], bounds: Span): Packed {
   let packedMs = 0
   const pieces = withMargins(speech, bounds).map((piece) => {
     const packedStartMs = packedMs
@@ -40,7 +41,7 @@ export function pack(audio: Float32Array, speech: Span[], bounds: Span): Packed 
 
   const samples = new Float32Array(packedMs * SAMPLES_PER_MS)
   for (const { startMs, endMs, packedStartMs } of pieces) {
-    const sound = audio.subarray(startMs * SAMPLES_PER_MS, endMs * SAMPLES_PER_MS)
+    const sound = toFloats(audio.subarray(startMs * SAMPLES_PER_MS, endMs * SAMPLES_PER_MS))
     const gain = Math.min(HIGHEST_GAIN, QUIETEST_PEAK / peakOf(sound))
     const audible = gain > 1 ? sound.map((sample) => sample * gain) : sound
     samples.set(audible, packedStartMs * SAMPLES_PER_MS)

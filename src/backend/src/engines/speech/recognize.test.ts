@@ -5,8 +5,8 @@ const SAID = ['The first one.', 'The second one.', 'The third one.', 'The fourth
 
 /** Each sentence takes 3 s of every 5, and is marked by the level of its samples. */
 const speech = SAID.map((_, n) => ({ startMs: 5000 * n + 1000, endMs: 5000 * n + 4000 }))
-const audio = new Float32Array(20_000 * 16)
-speech.forEach(({ startMs, endMs }, n) => audio.fill((n + 1) / 8, startMs * 16, endMs * 16))
+const audio = new Int16Array(20_000 * 16)
+speech.forEach(({ startMs, endMs }, n) => audio.fill(4096 * (n + 1), startMs * 16, endMs * 16))
 
 function wordsIn(samples) {
   return SAID.flatMap((sentence, n) => {

@@ -1,5 +1,5 @@
 import type { Lang } from '@hearleaf/contracts'
-import { serve } from '../pool/serve'
+import { serve, type WorkerCall } from '../pool/serve'
 import type { Attempt } from './attempt'
 import { Scripts } from './languages'
 import { type Effort, Recognition } from './recognize'
@@ -8,7 +8,7 @@ import type { Heard, SpeechRequest } from './speech-engine'
 export type RecognitionCall = SpeechRequest & { pass: 'exact' | 'quick' }
 
 export type Recognizer = {
-  listen(samples: Float32Array, lang: Lang, effort: Effort, signal: AbortSignal): Promise<Attempt>
+  listen(samples: Float32Array, lang: Lang, effort: Effort, call: WorkerCall): Promise<Attempt>
 }
 
 /** Makes a worker of a model. */
@@ -16,11 +16,11 @@ export function serveRecognition<Setup>(open: (setup: Setup) => Promise<Recogniz
   serve<Setup, RecognitionCall, Heard[]>(async (setup) => {
     const recognizer = await open(setup)
     const scripts = new Scripts()
-    return async (call, { signal }) => {
-      const recognition = new Recognition(call, (samples, effort) =>
-        recognizer.listen(samples, call.lang, effort, signal)
+    return async (request, call) => {
+      const recognition = new Recognition(request, (samples, effort) =>
+        recognizer.listen(samples, request.lang, effort, call)
       )
-      return scripts.settle(await recognition[call.pass](), call.lang)
+      return scripts.settle(await recognition[request.pass](), request.lang)
     }
   })
 }

@@ -21,7 +21,7 @@ export type Voice = {
 }
 
 export type SpeechRequest = {
-  audio: Float32Array
+  audio: Int16Array
   /** Where in `audio` someone speaks. */
   speech: Span[]
   lang: Lang
@@ -30,9 +30,9 @@ export type SpeechRequest = {
 /** All audio is mono at 16 kHz. */
 export type SpeechEngine = Engine & {
   languages(): Capabilities['speech']
-  /** How many windows it can work on side by side. */
+  /** How many windows must be under way to keep it busy. */
   readonly capacity: number
-  detectVoice(audio: Float32Array, memory: Voice['memory'], demand: Demand): Promise<Voice>
+  detectVoice(audio: Int16Array, memory: Voice['memory'], demand: Demand): Promise<Voice>
   /** The exact pass. Times are positions in the request's audio. */
   transcribe(request: SpeechRequest, demand: Demand): Promise<Heard[]>
   /** The quick pass, over one phrase. */

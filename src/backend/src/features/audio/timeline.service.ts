@@ -2,7 +2,7 @@ import { SAMPLES_PER_MS } from '@hearleaf/contracts'
 import { Injectable } from '@nestjs/common'
 import { NoteMediaService } from '@/features/notes/note-media.service'
 import type { NoteKey } from '@/features/notes/note-record'
-import { BYTES_PER_SAMPLE, needsDecoding, pcmToFloats } from '@/media/encoded-audio'
+import { BYTES_PER_SAMPLE, needsDecoding, samplesOf } from '@/media/encoded-audio'
 import { AudioRepository, type PlacedChunk } from './audio.repository'
 import { chunkName } from './chunk-name'
 import { cutExcerpt, cutWav, type Excerpt, groupByFormat, joinExcerpts, type Span } from './excerpt'
@@ -28,9 +28,9 @@ export class TimelineService {
     private readonly decoders: WarmDecoders
   ) {}
 
-  async read(note: NoteKey, fromMs: number, toMs: number): Promise<Float32Array> {
+  async read(note: NoteKey, fromMs: number, toMs: number): Promise<Int16Array> {
     const span = { from: fromMs * SAMPLES_PER_MS, to: toMs * SAMPLES_PER_MS }
-    return pcmToFloats(await this.readPcm(note, span))
+    return samplesOf(await this.readPcm(note, span))
   }
 
   /** Always as long as the span. What cannot be decoded is silent, so later audio keeps its place. */

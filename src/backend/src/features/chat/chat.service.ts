@@ -24,11 +24,7 @@ export class ChatService {
     return this.translate(userId, await this.store(userId, turn, 0))
   }
 
-  async addSpoken(
-    userId: string,
-    turn: TurnKey & TurnSetup,
-    audio: Float32Array
-  ): Promise<ChatTurn> {
+  async addSpoken(userId: string, turn: TurnKey & TurnSetup, audio: Int16Array): Promise<ChatTurn> {
     await this.chats.addSessionIfNew(userId, turn.sessionId)
     const tab = await this.lockTab(userId, turn)
     const earlier = await this.chats.findTurn(turn)

@@ -42,7 +42,7 @@ export class HearingService {
     private readonly engines: Engines
   ) {}
 
-  async hear(tab: Tab, audio: Float32Array, lang: Lang, continues = false): Promise<Hearing> {
+  async hear(tab: Tab, audio: Int16Array, lang: Lang, continues = false): Promise<Hearing> {
     const { payerId } = tab
     await this.entitlements.require(payerId, 'listenMinutes', minutesFor(tab, 1))
     const takenMs = continues ? await this.finishedMs(payerId, audio) : samplesToMs(audio.length)
@@ -57,7 +57,7 @@ export class HearingService {
     return tab.speechMs + speechMs
   }
 
-  private async finishedMs(userId: string, audio: Float32Array): Promise<number> {
+  private async finishedMs(userId: string, audio: Int16Array): Promise<number> {
     const { speech } = this.engines
     if (speech.status().state !== 'ready') throw new Refusal('unavailable')
     const tape = new Tape(speech, 0)

@@ -17,7 +17,7 @@ export async function readClip(
   request: IncomingMessage,
   longestMs: number = LONGEST_CLIP_MS,
   tooLong: ErrorCode = 'clip_too_long'
-): Promise<Float32Array> {
+): Promise<Int16Array> {
   const bytes = await buffer(readUpload(request, LIMITS.chunkBytes, tooLong))
   if (samplesToMs(inspectAudio(bytes).samples) > longestMs) throw new Refusal(tooLong)
   return decodeClip(bytes)

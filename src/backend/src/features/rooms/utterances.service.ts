@@ -44,7 +44,7 @@ export class UtterancesService {
   addSpoken(
     member: Member,
     id: string,
-    audio: Float32Array,
+    audio: Int16Array,
     continues: boolean
   ): Promise<UtteranceReceipt> {
     const hear = (room: RoomRow): Promise<Hearing> =>

@@ -109,7 +109,10 @@ export class NoteRun {
   }
 
   private canListen(): boolean {
-    const hasRoom = this.underway.length < 2 * this.services.speech.capacity
+    const { capacity } = this.services.speech
+    const unheard = this.underway.filter(({ outcome }) => !outcome)
+    // One hard window can take as long as many others, which then wait here to be committed.
+    const hasRoom = unheard.length < capacity && this.underway.length < 3 * capacity
     return hasRoom && this.tape.endMs < this.note.audioMs
   }
 

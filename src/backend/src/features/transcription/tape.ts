@@ -16,12 +16,12 @@ const SHORTEST_PAUSE_MS = 3 * FRAME_MS
 const SHORTEST_SPEECH_MS = 3 * FRAME_MS
 
 type Frame = { atMs: number; odds: number }
-type Excerpt = { originMs: number; audio: Float32Array; speech: Span[] }
+type Excerpt = { originMs: number; audio: Int16Array; speech: Span[] }
 
 /** The audio that still awaits its final text, with the voice found in it. */
 export class Tape {
   endMs: number
-  private blocks: (Span & { audio: Float32Array })[] = []
+  private blocks: (Span & { audio: Int16Array })[] = []
   private frames: Frame[] = []
   private memory: Voice['memory']
   private framedMs: number
@@ -33,7 +33,7 @@ export class Tape {
     this.endMs = this.framedMs = startMs
   }
 
-  async append(audio: Float32Array, demand: Demand): Promise<void> {
+  async append(audio: Int16Array, demand: Demand): Promise<void> {
     const endMs = this.endMs + Math.floor(audio.length / SAMPLES_PER_MS)
     this.blocks.push({ startMs: this.endMs, endMs, audio })
     const wholeMs = endMs - ((endMs - this.framedMs) % FRAME_MS)
@@ -107,8 +107,8 @@ export class Tape {
     return this.frames.filter(({ atMs }) => atMs + FRAME_MS > fromMs && atMs < toMs)
   }
 
-  private read(fromMs: number, toMs: number): Float32Array {
-    const samples = new Float32Array((toMs - fromMs) * SAMPLES_PER_MS)
+  private read(fromMs: number, toMs: number): Int16Array {
+    const samples = new Int16Array((toMs - fromMs) * SAMPLES_PER_MS)
     for (const { startMs, endMs, audio } of this.blocks) {
       const firstMs = Math.max(startMs, fromMs)
       const lastMs = Math.min(endMs, toMs)

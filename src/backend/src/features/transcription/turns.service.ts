@@ -20,7 +20,7 @@ export class TurnsService {
 
   async transcribe(
     userId: string,
-    audio: Float32Array,
+    audio: Int16Array,
     lang: Lang,
     signal?: AbortSignal
   ): Promise<Turn> {

@@ -11,7 +11,7 @@ import { nextWindow } from './windows'
 async function tapeOf(...lengthsMs) {
   const odds = lengthsMs.flatMap((ms, i) => Array(Math.round(ms / 32)).fill(i % 2 ? 0 : 1))
   const tape = new Tape({ detectVoice: async () => ({ odds }) }, 0)
-  await tape.append(new Float32Array(odds.length * 512), {})
+  await tape.append(new Int16Array(odds.length * 512), {})
   return tape
 }
 
@@ -27,7 +27,7 @@ test('windows cover the timeline and its speech, and each fits the model', async
       expect(window.startMs).toBe(fromMs)
       expect(window.endMs).toBeGreaterThan(fromMs)
       expect(Number.isInteger(window.endMs)).toBe(true)
-      expect(pack(new Float32Array(), window.speech, window).samples.length).toBeLessThanOrEqual(
+      expect(pack(new Int16Array(), window.speech, window).samples.length).toBeLessThanOrEqual(
         480_000
       )
       unheardMs -= totalLengthOf(window.speech)

@@ -9,6 +9,7 @@ import { Injectable } from '@nestjs/common'
 import { addMinutes } from 'date-fns/addMinutes'
 import { Database } from '@/database/database'
 import { Engines } from '@/engines/engines'
+import { toFloats } from '@/engines/to-floats'
 import { AttemptsService } from '@/features/attempts/attempts.service'
 import { EntitlementsService } from '@/features/entitlements/entitlements.service'
 import { TurnsService } from '@/features/transcription/turns.service'
@@ -50,7 +51,7 @@ export class MyVoiceService {
     await this.requireOffer(userId)
     const voice = await this.voices.find(userId)
     if (!voice) throw new Refusal('voice_not_recorded')
-    return decodeClip(voice.reading)
+    return toFloats(await decodeClip(voice.reading))
   }
 
   async prompt(userId: string, consent: Consent): Promise<VoicePrompt> {
@@ -61,7 +62,7 @@ export class MyVoiceService {
     return promptWith(checkWords)
   }
 
-  async record(userId: string, samples: Float32Array): Promise<MyVoice> {
+  async record(userId: string, samples: Int16Array): Promise<MyVoice> {
     await this.requireOffer(userId)
     const prompt = await this.voices.findOpenPrompt(userId)
     if (!prompt) throw new Refusal('voice_prompt_expired')
@@ -70,7 +71,7 @@ export class MyVoiceService {
     const { text } = await this.turns.transcribe(userId, samples, promptWith(checkWords).lang)
     if (!isReadingOf(checkWords, text)) throw new Refusal('voice_reading_mismatch')
 
-    const reading = toWav({ samples, sampleRate: SAMPLE_RATE })
+    const reading = toWav({ samples: toFloats(samples), sampleRate: SAMPLE_RATE })
     await this.database.transaction(async () => {
       // The prompt is gone if the voice was deleted while this reading was being checked.
       if (!(await this.voices.removePrompt(userId))) throw new Refusal('voice_prompt_expired')

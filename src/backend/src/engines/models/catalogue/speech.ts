@@ -51,13 +51,13 @@ export const WHISPER_MODELS = {
     revision: '973afd24965f72e36ca33b3055d56a652f456b4d',
     sha256: '1d7734884874f1a1513ed9aa760a4f8e97aaa02fd6d93a3a85d27b2ae9ca596b',
     strongLanguages: [...STRONG_FROM.base, ...STRONG_FROM.small],
-    memoryMb: 750,
+    memoryMb: 950,
   }),
   medium: whisper('medium', {
     revision: 'abdf7c39ab9d0397620ccaea8974cc764cd0953e',
     sha256: '62f73550fa6db24b0c6f6c5962bd0dae80fa644e93cde9cd9c3792971b47fd28',
     strongLanguages: Object.values(STRONG_FROM).flat(),
-    memoryMb: 1600,
+    memoryMb: 2200,
   }),
   'large-v3-turbo': whisper('large-v3-turbo', {
     revision: '41f01f3fe87f28c78e2fbf8b568835947dd65ed9',

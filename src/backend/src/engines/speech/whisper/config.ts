@@ -4,6 +4,10 @@ import { readModelJson } from '../../onnx/session'
 export const HEAD_SIZE = 64
 /** The encoder gives one frame for this much audio. */
 export const ENCODER_FRAME_MS = 20
+/** How many rival texts of one window are read side by side. */
+export const MOST_BRANCHES = 3
+/** How many windows are read side by side. */
+export const MOST_WINDOWS = 3
 
 const configSchema = z.object({
   d_model: z.int(),

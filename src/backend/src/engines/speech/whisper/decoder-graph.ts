@@ -1,22 +1,18 @@
 import type { Graph, Value } from '../../onnx/graph'
 import { embedding, linear } from '../../onnx/layers'
-import { addFeedForward, normalize, selfAttentionInputs } from './blocks'
-import { HEAD_SIZE, type WhisperConfig } from './config'
+import { addFeedForward, normalize } from './blocks'
+import type { WhisperConfig } from './config'
 import { attendToAudio } from './cross-attention'
-
-/** The caller keeps the rows of earlier tokens: it adds each `fresh.*` output to its `past.*` input. */
-function withPast(graph: Graph, name: string, fresh: Value): Value {
-  graph.output(`fresh.${name}`, fresh)
-  return graph.op('Concat', [graph.input(`past.${name}`), fresh], { axis: 1 })
-}
+import { Grid } from './grid'
+import { attendToText } from './self-attention'
 
 /**
- * Takes some `tokens`, their `positions`, and a `mask` over the rows that each must not see. Gives the
- * `logits` that follow each of the `asked` tokens, and the `attention` that they paid to each frame.
+ * Takes some `tokens` and their `positions`. Gives the `logits` that follow each of the `asked` ones,
+ * and the `attention` that all paid to each frame, as [window, token, 1, frame].
  */
 export function buildDecoder(graph: Graph, config: WhisperConfig): void {
-  const asked = graph.input('asked', 'int32')
-  const mask = graph.input('mask')
+  const grid = new Grid(graph, config.d_model)
+  const sight = { grid, counts: graph.input('counts', 'int64'), mask: graph.input('mask') }
   const positions = graph.weight('model.decoder.embed_positions.weight')
   let x = graph.op('Add', [
     embedding(graph, graph.input('tokens', 'int32'), 'model.decoder.embed_tokens'),
@@ -25,33 +21,20 @@ export function buildDecoder(graph: Graph, config: WhisperConfig): void {
   const alignments: Value[] = []
 
   for (let index = 0; index < config.decoder_layers; index++) {
-    const layer = `model.decoder.layers.${index}`
-    const { query, key, value } = selfAttentionInputs(graph, x, layer)
-    const keys = withPast(graph, `${index}.keys`, key)
-    const values = withPast(graph, `${index}.values`, value)
-    const attended = graph.op(
-      'com.microsoft.MultiHeadAttention',
-      [query, keys, values, '', '', mask],
-      {
-        num_heads: config.d_model / HEAD_SIZE,
-      }
-    )
-    x = graph.op('Add', [x, linear(graph, attended, `${layer}.self_attn.out_proj`)])
-
-    const input = normalize(graph, x, `${layer}.encoder_attn_layer_norm`)
-    const { result, weights } = attendToAudio(graph, input, index)
-    x = addFeedForward(graph, graph.op('Add', [x, result]), layer)
+    x = graph.op('Add', [x, attendToText(graph, x, index, sight)])
+    const { result, weights } = attendToAudio(graph, x, index, grid)
+    x = graph.op('Add', [x, result])
+    x = addFeedForward(graph, x, `model.decoder.layers.${index}`)
 
     const heads = config.alignment_heads.filter(([at]) => at === index).map(([, head]) => head)
     if (heads.length > 0) {
-      alignments.push(graph.op('Gather', [weights, graph.ints(...heads)], { axis: 0 }))
+      alignments.push(graph.op('Gather', [weights, graph.ints(...heads)], { axis: 1 }))
     }
   }
 
-  const allHeads = graph.op('Concat', alignments, { axis: 0 })
-  const attention = graph.op('ReduceMean', [allHeads], { axes: [0] })
-  graph.output('attention', graph.op('Gather', [attention, asked], { axis: 1 }))
-  const state = graph.op('Gather', [x, asked], { axis: 1 })
+  const allHeads = graph.op('Concat', alignments, { axis: 1 })
+  graph.output('attention', graph.op('ReduceMean', [allHeads], { axes: [1], keepdims: 0 }))
+  const state = graph.op('Gather', [x, graph.input('asked', 'int32')])
   const normalized = normalize(graph, state, 'model.decoder.layer_norm')
   graph.output('logits', linear(graph, normalized, 'model.decoder.embed_tokens'))
 }

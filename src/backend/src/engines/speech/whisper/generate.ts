@@ -1,5 +1,5 @@
-import type { WhisperConfig } from './config'
-import { MOST_BRANCHES, type Prediction, type Reader } from './network'
+import { MOST_BRANCHES, type WhisperConfig } from './config'
+import type { Prediction, Reader } from './decoder'
 
 export type Token = { id: number; logProb: number; attention: Float32Array }
 
@@ -25,11 +25,21 @@ const GLANCE_BACK_MS = 1000
 const MOST_TOKENS_A_SECOND = 30
 const LOOP = { times: 3, tokens: 24 }
 
-function likelyTokens(logits: Float32Array): { id: number; logProb: number }[] {
+function highestOf(logits: Float32Array): number {
   let top = -Infinity
   for (let id = 0; id < logits.length; id++) if (logits[id]! > top) top = logits[id]!
+  return top
+}
+
+function idsAbove(logits: Float32Array, floor: number): number[] {
   const ids: number[] = []
-  for (let id = 0; id < logits.length; id++) if (logits[id]! > top - NEGLIGIBLE) ids.push(id)
+  for (let id = 0; id < logits.length; id++) if (logits[id]! > floor) ids.push(id)
+  return ids
+}
+
+function likelyTokens(logits: Float32Array): { id: number; logProb: number }[] {
+  const top = highestOf(logits)
+  const ids = idsAbove(logits, top - NEGLIGIBLE)
   const total = top + Math.log(ids.reduce((sum, id) => sum + Math.exp(logits[id]! - top), 0))
   return ids
     .map((id) => ({ id, logProb: logits[id]! - total }))

@@ -1,13 +1,15 @@
 import { type Lang, SAMPLES_PER_MS } from '@hearleaf/contracts'
 import type { Tokenizer } from '@huggingface/tokenizers'
 import { openTokenizer } from '../../onnx/session'
+import type { WorkerCall } from '../../pool/serve'
 import type { Attempt } from '../attempt'
 import { stylePromptOf, whisperCodeOf } from '../languages'
 import type { Effort } from '../recognize'
 import { ENCODER_FRAME_MS, readConfig, type WhisperConfig } from './config'
+import { Decoder } from './decoder'
+import { Encoder } from './encoder'
 import { generate } from './generate'
 import { heardWords } from './heard-words'
-import { Network } from './network'
 import { toWords } from './words'
 
 const FULL_WINDOW_MS = 30_000
@@ -27,34 +29,39 @@ const WIDTH_OF_SMALL = 768
 
 const LAST_WORD_MS = 1200
 
+/** `threads` is how many the encoder takes when it may borrow cores. */
+export type WhisperSetup = { folder: string; threads: number }
+
 export class Whisper {
   private constructor(
     private readonly config: WhisperConfig,
     private readonly tokenizer: Tokenizer,
-    private readonly network: Network
+    private readonly encoder: Encoder,
+    private readonly decoder: Decoder
   ) {}
 
-  static async open(folder: string): Promise<Whisper> {
+  static async open({ folder, threads }: WhisperSetup): Promise<Whisper> {
     const config = readConfig(folder)
-    return new Whisper(config, openTokenizer(folder), await Network.open(folder, config))
+    const decoder = await Decoder.open(folder, config)
+    return new Whisper(config, openTokenizer(folder), new Encoder(folder, threads), decoder)
   }
 
   async listen(
     samples: Float32Array,
     lang: Lang,
     effort: Effort,
-    signal: AbortSignal
+    { signal, mayBorrow }: WorkerCall
   ): Promise<Attempt> {
     const lengthMs = samples.length / SAMPLES_PER_MS
     const { silenceMs, shortestMs } = WINDOWS[effort]
     const wantedMs = Math.max(shortestMs, PAIR_MS * Math.ceil((lengthMs + silenceMs) / PAIR_MS))
     const mayMerge = lang === 'en' && effort !== 'utmost' && this.config.d_model <= WIDTH_OF_SMALL
-    const encoded = await this.network.encode(
-      samples,
-      Math.min(wantedMs, FULL_WINDOW_MS),
-      mayMerge ? MERGED_SHARE : 0
-    )
-    const { tokens, ...outcome } = await generate(this.network.reader(encoded), this.config, {
+    const encoded = await this.encoder.encode(samples, {
+      windowMs: Math.min(wantedMs, FULL_WINDOW_MS),
+      mergedShare: mayMerge ? MERGED_SHARE : 0,
+      mayBorrow,
+    })
+    const { tokens, ...outcome } = await generate(this.decoder.reader(encoded), this.config, {
       prompt: this.promptFor(lang),
       lengthMs,
       signal,

@@ -1,4 +1,4 @@
 import { serveRecognition } from '../serve-recognition'
 import { Whisper } from './whisper'
 
-serveRecognition((folder: string) => Whisper.open(folder))
+serveRecognition(Whisper.open)

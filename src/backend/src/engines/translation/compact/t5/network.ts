@@ -1,6 +1,7 @@
 import path from 'node:path'
 import { type InferenceSession, Tensor } from 'onnxruntime-node'
-import { intTensor, openSession } from '../../../onnx/session'
+import { openSession } from '../../../onnx/session'
+import { intTensor } from '../../../onnx/tensors'
 import type { Choice, Step } from './beam-search'
 import type { T5Config } from './config'
 import { CHOICES } from './graphs'
@@ -45,9 +46,6 @@ export class Network {
     const open = (name: string): Promise<InferenceSession> =>
       openSession(path.join(folder, `${name}.onnx`), {
         intraOpNumThreads: threads,
-        // A thread that spins while it waits would take a core from live text.
-        extra: { session: { intra_op: { allow_spinning: '0' } } },
-        enableMemPattern: false,
         graphOptimizationLevel: 'disabled',
       })
     return new Network(config, await open('encoder'), await open('decoder'))
