@@ -2,6 +2,7 @@ import { expect, test } from 'vitest'
 import { cannedSentence } from '../../dev/server/canned/speech'
 import { createCannedTranslation } from '../../dev/server/canned/translation'
 import { inspect, openPhone, screenshot } from '../support/app'
+import { retryTranslation } from '../support/reading'
 import { finalLines, say, startRecording } from '../support/recording'
 import { serverForFile } from '../support/server'
 
@@ -32,8 +33,7 @@ test('live translation shows as pending, as unavailable with a retry, and as wai
   await phone.text('Translation unavailable, retry').waitFor()
   await phone.text(cannedSentence(1)).waitFor()
   await inspect(phone, 'translation-unavailable')
-  engine.onCall = async () => {}
-  await phone.button('Try again').click()
+  await retryTranslation(phone, () => (engine.onCall = async () => {}))
   await translated(1).waitFor()
   await phone.text('Translation unavailable, retry').waitFor({ state: 'hidden' })
   await screenshot(phone.page, 'translation-live')

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest'
 import { createCannedTranslation } from '../../dev/server/canned/translation'
 import { inspect } from '../support/app'
 import { WITHOUT_SPEECH } from '../support/notes'
-import { documentOf, openNote } from '../support/reading'
+import { documentOf, openNote, retryTranslation } from '../support/reading'
 import { scriptOf } from '../support/scripts'
 import { serverForFile } from '../support/server'
 
@@ -47,8 +47,7 @@ test('the original shows while a translation waits or fails, and stays one tap a
   await phone.text('Translation unavailable, retry').waitFor()
   await inspect(phone, 'translation-failed')
 
-  beforeTranslating = async () => {}
-  await phone.button('Try again').click()
+  await retryTranslation(phone, () => (beforeTranslating = async () => {}))
   await phone.text('Basic translation').waitFor()
   await phone.text(`[de] ${LECTURE[1]}`).click()
   await phone.page.getByText(LECTURE[1], { exact: true }).waitFor()

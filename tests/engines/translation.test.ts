@@ -50,9 +50,10 @@ describe('the compact translator', () => {
       'Frau Koch schickt das Angebot bis Freitag an den Kunden.',
       'Özlem ruft morgen bei der Bank an.',
     ]
-    const fields = { docType: 'meeting', sourceLang: 'de', targetLang: 'en' }
+    const fields = { docType: 'meeting', sourceLang: 'de', translate: false }
     const note = await noteToTranslate(server, texts, fields)
     const body = await note.format()
+    await note.translateInto('en')
     const { status, segments, document } = await note.settled(PATIENTLY)
     const shown = translatedBody(body, document)
 
@@ -74,9 +75,10 @@ describe('the compact translator', () => {
       'Dann 2 TL Salz und 3 EL Öl unterrühren.',
       'Den Teig 20 Minuten backen.',
     ]
-    const fields = { docType: 'recipe', sourceLang: 'de', targetLang: 'en' }
+    const fields = { docType: 'recipe', sourceLang: 'de', translate: false }
     const note = await noteToTranslate(server, texts, fields)
     const body = await note.format()
+    await note.translateInto('en')
     const { segments, document } = await note.settled(PATIENTLY)
     const { ingredients, steps } = translatedBody(body, document)
 

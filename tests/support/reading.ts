@@ -97,3 +97,12 @@ export const share = (phone, choice) =>
     await phone.button('Share').click()
     await phone.button(choice).click()
   })
+
+/** The server also tries again by itself, so the engine is mended only once the tap is on its way. */
+export async function retryTranslation(phone, mendEngine) {
+  await phone.page.route('**/translation', (route) => {
+    if (route.request().method() === 'POST') mendEngine()
+    return route.continue()
+  })
+  await phone.button('Try again').click()
+}
