@@ -40,7 +40,7 @@ export class Schedule {
   }
 
   hasCoresToLend({ urgency }: Demand, now: number): boolean {
-    const areKeptForLive = LONG.includes(urgency) && now < this.liveUntil
+    const areKeptForLive = !LIVE.includes(urgency) && now < this.liveUntil
     return !areKeptForLive && this.heldBy(URGENCIES) < this.cores
   }
 

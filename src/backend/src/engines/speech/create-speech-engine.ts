@@ -77,7 +77,8 @@ function onThisMachine({ environment, models, pool }: EngineContext): Recognizer
       for (const model of [exact, quick]) {
         await models.derive(model, GRAPHS, progress, (folders) => convert(folders, progress))
       }
-      const demand = { ...UPKEEP, signal: progress.signal }
+      // A failed call waits for this check, so it must not queue behind other work.
+      const demand: Demand = { ...UPKEEP, urgency: 'turn', signal: progress.signal }
       await Promise.all(Object.values(tasks).map((task) => task.run(REHEARSAL, demand)))
       return `${exact.name}, with ${quick.name} for drafts`
     },

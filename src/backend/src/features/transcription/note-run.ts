@@ -83,7 +83,7 @@ export class NoteRun {
     this.arrivals.observe(pending, now)
 
     if (this.canListen()) await this.listen()
-    if (this.note.state === 'recording' && this.isLive(this.tape.startMs)) {
+    if (this.note.state === 'recording' && this.isLive()) {
       this.drafter.update(this.note)
     }
     this.startWindows(pending, now)
@@ -119,7 +119,7 @@ export class NoteRun {
   private async listen(): Promise<void> {
     const toMs = Math.min(this.note.audioMs, this.tape.endMs + READ_MS)
     const audio = await this.services.timeline.read(this.note, this.tape.endMs, toMs)
-    await this.tape.append(audio, this.demandFor(toMs))
+    await this.tape.append(audio, this.newDemand())
   }
 
   private startWindows(pending: PendingAudio, now: number): void {
@@ -132,7 +132,7 @@ export class NoteRun {
     this.underway.push(entry)
     this.plannedMs = window.endMs
     void tape
-      .transcribe(window, this.note.sourceLang, this.demandFor(window.endMs))
+      .transcribe(window, this.note.sourceLang, this.newDemand())
       .catch((cause: unknown) => new RecognitionFailure('A window was not recognised', { cause }))
       .then((outcome) => (entry.outcome = outcome))
       .then(this.alarm.ring)
@@ -159,14 +159,14 @@ export class NoteRun {
     return isStored
   }
 
-  private isLive(atMs: number): boolean {
-    return this.beganLive && this.note.audioMs - atMs <= LIVE_REACH_MS
+  private isLive(): boolean {
+    return this.beganLive && this.note.audioMs - this.tape.startMs <= LIVE_REACH_MS
   }
 
-  private demandFor(atMs: number): Demand {
+  private newDemand(): Demand {
     const overdueAt = performance.now() + OVERDUE_AFTER_MS
     const urgencyNow = (): Urgency => {
-      if (!this.isLive(atMs)) return 'backlog'
+      if (!this.isLive()) return 'backlog'
       return performance.now() < overdueAt ? 'live' : 'overdueLive'
     }
     return {
