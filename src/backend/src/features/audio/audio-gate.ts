@@ -13,9 +13,13 @@ export class AudioGate {
     private readonly entitlements: EntitlementsService
   ) {}
 
+  requireConsent(record: NoteRecord): void {
+    if (lacksConsent(record)) throw new Refusal('consent_required')
+  }
+
   async requireOpen(record: NoteRecord): Promise<void> {
     const { userId } = record
-    if (lacksConsent(record)) throw new Refusal('consent_required')
+    this.requireConsent(record)
     if ((await this.records.audioBytesOf(userId)) < LIMITS.freeAudioBytes) return
     if ((await this.entitlements.get(userId)).plan === 'free') throw new Refusal('storage_full')
   }

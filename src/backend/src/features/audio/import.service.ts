@@ -7,7 +7,7 @@ import { type Note, PLAIN_PCM } from '@hearleaf/contracts'
 import { Injectable } from '@nestjs/common'
 import pLimit from 'p-limit'
 import { NoteMediaService } from '@/features/notes/note-media.service'
-import { hasAudio, lacksConsent, type NoteKey, type NoteRecord } from '@/features/notes/note-record'
+import { hasAudio, type NoteKey, type NoteRecord } from '@/features/notes/note-record'
 import { NoteRecords } from '@/features/notes/note-records'
 import { Refusal } from '@/http/refusal'
 import { BYTES_PER_SAMPLE } from '@/media/encoded-audio'
@@ -81,7 +81,7 @@ export class ImportService {
   private async isNew(record: NoteRecord, sha256: string): Promise<boolean> {
     if ((await this.audio.findChunk(record.id, 0))?.sha256 === sha256) return false
     if (hasAudio(record)) throw new Refusal('note_has_audio')
-    if (lacksConsent(record)) throw new Refusal('consent_required')
+    await this.gate.requireOpen(record)
     return true
   }
 }
