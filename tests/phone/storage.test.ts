@@ -71,23 +71,27 @@ describe.each(PLATFORMS)('on %s, a power cut', (platform) => {
     expect(await segmentsOnPhone(phone, noteId)).toMatchObject([{ text: cannedSentence(1) }])
   })
 
-  test("leaves the server's copy of a chunk whose receipt never came", async () => {
-    const account = await server.signUp()
-    const phone = await phoneFor(server, account, platform)
-    phone.link.blocksSockets = true
-    phone.link.cutConnections()
-    phone.link.faultOf = (request) => (request.includes('/chunks/') ? 'lost-reply' : undefined)
-    const noteId = await phone.record()
-    await phone.pass(SENTENCE_MS)
-    const cutPower = flush(phone)
-    await phone.pass(2 * SENTENCE_MS)
-    await phone.account.recorder.current.pause()
-    await phone.until(async () => (await account.get(`/notes/${noteId}`)).body.audioMs > 0)
-    await cutPower()
+  test.each([false, true])(
+    "leaves the server's copy of a chunk without a receipt (zeros: %s)",
+    async (keepsSize) => {
+      const account = await server.signUp()
+      const phone = await phoneFor(server, account, platform)
+      phone.link.blocksSockets = true
+      phone.link.cutConnections()
+      phone.link.faultOf = (request) => (request.includes('/chunks/') ? 'lost-reply' : undefined)
+      const noteId = await phone.record()
+      await phone.pass(SENTENCE_MS)
+      const cutPower = flush(phone)
+      await phone.pass(2 * SENTENCE_MS)
+      await phone.account.recorder.current.pause()
+      await phone.until(async () => (await account.get(`/notes/${noteId}`)).body.audioMs > 0)
+      await cutPower({ keepsSize })
 
-    expect(await segmentsOnPhone(phone, noteId)).toHaveLength(3)
-    expect(await playedMs(phone, noteId)).toBeCloseTo(3 * SENTENCE_MS, -3)
-  })
+      expect(await segmentsOnPhone(phone, noteId)).toHaveLength(3)
+      expect(phone.account.outbox.entriesOf(noteId)).toEqual([])
+      if (!keepsSize) expect(await playedMs(phone, noteId)).toBeCloseTo(3 * SENTENCE_MS, -3)
+    }
+  )
 })
 
 /** A short note that counts as so large a share of the cache. */

@@ -1,5 +1,4 @@
 import { idSchema, noteSchema } from '@hearleaf/contracts'
-import pLimit from 'p-limit'
 import * as z from 'zod'
 import { noContent } from '@/api/api-client'
 import { failedWith } from '@/api/api-error'
@@ -25,10 +24,12 @@ function ignoreRefusal(error: unknown): void {
  */
 export class SignOuts {
   private readonly kept: StoredValue<SignOut[]>
-  private readonly turns = pLimit(1)
+  /** In memory too, since the keychain can refuse a write. */
+  private unsent: Promise<SignOut[]>
 
   constructor(private readonly core: Core) {
     this.kept = new StoredValue(core.services.secrets, 'sign-outs', z.array(signOutSchema))
+    this.unsent = this.kept.read().then((unsent = []) => unsent)
   }
 
   add(signOut: SignOut): Promise<void> {
@@ -36,7 +37,7 @@ export class SignOuts {
   }
 
   async deliver(): Promise<void> {
-    for (const signOut of (await this.kept.read()) ?? []) {
+    for (const signOut of await this.unsent) {
       await this.send(signOut)
       await this.change((unsent) => unsent.filter(({ token }) => token !== signOut.token))
     }
@@ -53,7 +54,8 @@ export class SignOuts {
     await api.post('/auth/sign-out', undefined, noContent).catch(ignoreRefusal)
   }
 
-  private change(change: (unsent: SignOut[]) => SignOut[]): Promise<void> {
-    return this.turns(async () => this.kept.write(change((await this.kept.read()) ?? [])))
+  private async change(change: (unsent: SignOut[]) => SignOut[]): Promise<void> {
+    this.unsent = this.unsent.then(change)
+    await this.kept.write(await this.unsent)
   }
 }

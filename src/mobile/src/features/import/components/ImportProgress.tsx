@@ -18,7 +18,15 @@ export function ImportProgress({ noteId, status }: Props): ReactNode {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const toast = useToast()
-  const { editor } = useAccount()
+  const { editor, outbox } = useAccount()
+  const retry = { label: t('common.retry'), onPress: () => outbox.retry(noteId).catch(toast.error) }
+  const remove = {
+    label: t('detail.import.remove'),
+    onPress(): void {
+      navigation.goBack()
+      editor.delete(noteId).catch(toast.error)
+    },
+  }
 
   switch (status.kind) {
     case 'refused':
@@ -28,13 +36,7 @@ export function ImportProgress({ noteId, status }: Props): ReactNode {
           tint="danger"
           title={t(`errors.${status.code}`)}
           message={t('detail.import.nothingCharged')}
-          action={{
-            label: t('detail.import.remove'),
-            onPress() {
-              navigation.goBack()
-              editor.delete(noteId).catch(toast.error)
-            },
-          }}
+          action={status.code === 'storage_full' ? retry : remove}
         />
       )
     case 'offline':

@@ -15,6 +15,8 @@ import { readChunkFile } from '../capture/chunk-file'
 
 /** Enough for a chunk of PCM at 45 kbit/s. */
 const UPLOAD_MS = 180_000
+/** A power cut can leave a file its length, with zeros for what was not written. */
+const ZEROED_BYTES = 64
 
 export const uploadChunk = defineOperation({
   kind: 'chunk.upload',
@@ -36,7 +38,8 @@ export const uploadChunk = defineOperation({
       const receipt = await api.put(path, bytes, chunkReceiptSchema, options)
       if (receipt.sha256 !== hash) throw new ApiError('offline')
     } catch (error) {
-      const arrivedBeforeTheLoss = lostMs > 0 && failedWith(error, 'chunk_conflict')
+      const isDamaged = lostMs > 0 || bytes.subarray(-ZEROED_BYTES).every((byte) => byte === 0)
+      const arrivedBeforeTheLoss = isDamaged && failedWith(error, 'chunk_conflict')
       if (!arrivedBeforeTheLoss) throw error
     }
     return (transaction) =>

@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query'
+import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query'
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useMemo } from 'react'
 import { useAccount } from '@/features/account/hooks/useAccount'
@@ -20,6 +20,7 @@ export type NoteSearch = {
 
 export function useNoteSearch(query: string): NoteSearch {
   const account = useAccount()
+  const queryClient = useQueryClient()
   const terms = useMemo(() => termsOf(query, 'wordStart'), [query])
   const { data, error, refetch, fetchNextPage, hasNextPage } = useInfiniteQuery({
     queryKey: ['search', ...terms.map(({ word }) => word)],
@@ -39,13 +40,14 @@ export function useNoteSearch(query: string): NoteSearch {
       let searched: readonly LocalNote[] | undefined
       function refresh(): void {
         const notes = account.notes.store.getState()
-        if (notes !== searched) void refetch()
+        if (notes === searched || queryClient.isFetching({ queryKey: ['search'] })) return
         searched = notes
+        void refetch()
       }
       refresh()
       const timer = setInterval(refresh, REFRESH_MS)
       return () => clearInterval(timer)
-    }, [account, refetch])
+    }, [account, queryClient, refetch])
   )
 
   const found = useMemo(() => {
