@@ -1,7 +1,7 @@
 import { Failure } from '@/config/failure'
 import type { Log } from '@/config/log'
 import type { Demand } from '../engine'
-import { type Grant, Schedule } from './schedule'
+import { type Grant, LONG, Schedule } from './schedule'
 import { type Outcome, WorkerProcess } from './worker-process'
 
 export type TaskOptions<Setup> = {
@@ -141,7 +141,7 @@ export class Pool {
     if (demand.urgency !== 'backlog' || !demand.signal) return
     return this.membersOf(kind)
       .flatMap(({ work }) => work ?? [])
-      .filter(({ grant, calls }) => grant.urgency === 'backlog' && calls.size < kind.maxBatch)
+      .filter(({ grant, calls }) => LONG.includes(grant.urgency) && calls.size < kind.maxBatch)
       .filter(({ calls }) => [...calls].every((other) => other.demand.signal === demand.signal))
       .sort((a, b) => a.calls.size - b.calls.size)[0]
   }

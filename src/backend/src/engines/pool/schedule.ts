@@ -3,7 +3,7 @@ import { type Demand, URGENCIES, type Urgency } from '../engine'
 /** Each may always run one call, even on a full machine: the system then shares the cores out. */
 const PRESSING: readonly Urgency[] = ['overdueLive', 'turn', 'draft']
 /** Holds a core for seconds, so it leaves one alone while anyone is live. */
-const LONG: readonly Urgency[] = ['live', 'backlog', 'wording']
+export const LONG: readonly Urgency[] = ['live', 'backlog', 'wording']
 /** Shows that someone is reading along, and will soon want more. */
 const LIVE: readonly Urgency[] = ['turn', 'draft', 'liveTranslation']
 const LIVE_LINGERS_MS = 30_000

@@ -78,7 +78,7 @@ function onThisMachine({ environment, models, pool }: EngineContext): Recognizer
         await models.derive(model, GRAPHS, progress, (folders) => convert(folders, progress))
       }
       // A failed call waits for this check, so it must not queue behind other work.
-      const demand: Demand = { ...UPKEEP, urgency: 'turn', signal: progress.signal }
+      const demand: Demand = { ...UPKEEP, urgency: 'overdueLive', signal: progress.signal }
       await Promise.all(Object.values(tasks).map((task) => task.run(REHEARSAL, demand)))
       return `${exact.name}, with ${quick.name} for drafts`
     },
