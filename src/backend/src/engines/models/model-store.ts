@@ -43,8 +43,9 @@ export class ModelStore {
       await this.makeOnce(target, progress, (signal) =>
         download({ url, target, sha256, signal, onProgress })
       ).catch((error: unknown) => {
+        // Anyone can read this in /health, so it names no path of the server.
         throw new SetupError(
-          `Cannot download ${model.name} (${reasonOf(error)}): check the connection and the disk, or put ${name} from ${model.repository} in ${folder}.`
+          `Cannot download ${model.name} (${reasonOf(error)}): check the connection and the disk, or put its ${name} in MODELS_DIR/${model.repository}/${model.revision}.`
         )
       })
     }
